@@ -1,0 +1,22 @@
+import { defineConfig } from 'vitest/config';
+
+const slow = { testTimeout: 600_000, hookTimeout: 600_000, fileParallelism: false };
+
+export default defineConfig({
+  test: {
+    reporters: ['verbose'],
+    projects: [
+      {
+        test: {
+          name: 'node',
+          include: ['{core,gazetteer,server,dev,scripts}/**/*.test.ts', 'test/server/**/*.test.ts'],
+          setupFiles: ['test/seed-properties.ts'],
+          testTimeout: 60_000,
+          hookTimeout: 60_000,
+        },
+      },
+      { test: { name: 'commands', include: ['test/commands/**/*.test.ts'], ...slow } },
+      { test: { name: 'reference', include: ['test/reference/**/*.test.ts'], ...slow } },
+    ],
+  },
+});
