@@ -1,0 +1,28 @@
+import type { Alert } from '@windchill/core/alerts';
+import type { Coordinates } from '@windchill/core/place';
+
+import type { Upstream } from '../upstream/guard';
+
+export const LANGUAGES = ['en', 'fr'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+/** `near` is just across a border, which is drawn too coarsely to rule the agency out. */
+export type Reach = 'inside' | 'near' | 'outside';
+
+export interface AlertRequest {
+  point: Coordinates;
+  lang: Language;
+  /** Writes an instant on the point's own clock. */
+  stamp: (ms: number) => string;
+}
+
+export interface AlertAgency extends Upstream {
+  reach: (point: Coordinates) => Reach;
+  /** Resolves to null where the agency says that the point is not its own. */
+  fetchAlerts: (request: AlertRequest, signal: AbortSignal) => Promise<Alert[] | null>;
+}
+
+/** Both agencies have renamed their cold alerts lately, so this goes by words and not by codes. */
+export function isColdEvent(englishName: string): boolean {
+  return /\bcold\b|wind chill|arctic outflow/i.test(englishName);
+}

@@ -1,0 +1,74 @@
+import { type AlertReport, AlertReportSchema } from '@windchill/core/alerts';
+import { MINUTE_MS } from '@windchill/core/local-time';
+import { type Coordinates, placeKey } from '@windchill/core/place';
+import * as v from 'valibot';
+
+import { singleFlight } from '../cache/single-flight';
+import { createStore, type Kept, type StoreParts } from '../cache/store';
+import type { Client } from '../http/rate-limit';
+import { explainFailures, UpstreamFailure } from '../upstream/failure';
+import type { Guarded } from '../upstream/guard';
+import { stampIn, zoneAt } from '../zones';
+import type { AlertAgency, AlertRequest, Language, Reach } from './agency';
+
+type ReportSource = (point: Coordinates, lang: Language, client: Client) => Promise<Kept<AlertReport>>;
+type Candidate = Guarded<AlertAgency> & { reach: Reach };
+
+const FRESH_MS = 5 * MINUTE_MS;
+
+/** The point's own agency must answer. A neighbour can only add alerts: its silence or failure says nothing. */
+async function ask(
+  candidates: readonly Candidate[],
+  request: AlertRequest,
+): Promise<Omit<AlertReport, 'checkedAt'>> {
+  const answers = await Promise.all(
+    candidates.map(async ({ service, run, reach }) => {
+      const outcome = await run((signal) => service.fetchAlerts(request, signal));
+      if (outcome instanceof UpstreamFailure && reach === 'inside') throw explainFailures([outcome]);
+      return Array.isArray(outcome) && (reach === 'inside' || outcome.length > 0) ? outcome : null;
+    }),
+  );
+  return {
+    covered: answers.some((alerts) => alerts !== null),
+    alerts: answers.flatMap((alerts) => alerts ?? []),
+  };
+}
+
+/** There is no last good report: an old list would hide the alerts issued since. */
+export function createReportSource(
+  agencies: readonly Guarded<AlertAgency>[],
+  parts: StoreParts,
+): ReportSource {
+  const { now } = parts;
+  const store = createStore(parts, {
+    name: 'alerts',
+    schema: AlertReportSchema,
+    keepMs: FRESH_MS,
+    maxBytes: 6_000_000,
+  });
+  const share = singleFlight<Kept<AlertReport>>();
+
+  return async (point, lang, client) => {
+    const timezone = zoneAt(point);
+    const stamp = (ms: number): string => stampIn(timezone, ms);
+    const candidates = agencies
+      .map((agency) => ({ ...agency, reach: agency.service.reach(point) }))
+      .filter(({ reach }) => reach !== 'outside');
+
+    async function check(): Promise<Kept<AlertReport>> {
+      const { covered, alerts } = await ask(candidates, { point, lang, stamp });
+      // Parsing fixes the order of the fields, so that every server derives the same ETag.
+      const value = v.parse(AlertReportSchema, { covered, checkedAt: stamp(now()), alerts });
+      return { value, freshUntilMs: now() + FRESH_MS };
+    }
+    if (candidates.length === 0) return check();
+
+    const key = `${placeKey(point)}:${lang}`;
+    return share(key, client, async () => {
+      const kept = await store.get(key);
+      if (kept && kept.freshUntilMs > now()) return kept;
+      await client.charge();
+      return store.set(key, await check());
+    });
+  };
+}

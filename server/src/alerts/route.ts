@@ -1,0 +1,41 @@
+import { activeAlerts } from '@windchill/core/alerts';
+import { coarsen, placeKey } from '@windchill/core/place';
+import type { FastifyInstance } from 'fastify';
+import * as v from 'valibot';
+
+import { cachedHandler, type RelayParts } from '../http/cached-handler';
+import { POINT_PARAMETERS } from '../http/query';
+import type { Guarded } from '../upstream/guard';
+import { type AlertAgency, LANGUAGES } from './agency';
+import { createReportSource } from './report-source';
+
+export const AlertsQuerySchema = v.object({
+  ...POINT_PARAMETERS,
+  lang: v.optional(
+    v.pipe(
+      v.picklist(LANGUAGES, `must be ${LANGUAGES.join(' or ')}`),
+      v.description('The language of Canadian alerts. Those of the United States are always in English.'),
+    ),
+    'en',
+  ),
+});
+
+export function addAlertsRoute(
+  app: FastifyInstance,
+  agencies: readonly Guarded<AlertAgency>[],
+  parts: RelayParts,
+): void {
+  const reportAt = createReportSource(agencies, parts);
+  const handler = cachedHandler(parts, {
+    querySchema: AlertsQuerySchema,
+    maxBytes: 6_000_000,
+    keyOf: (query) => `${placeKey(query)} ${query.lang}`,
+    load: (query, client) => reportAt(coarsen(query), query.lang, client),
+    present({ value: report, freshUntilMs }, _query, nowMs) {
+      const alerts = activeAlerts(report.alerts, nowMs);
+      const endsMs = alerts.map(({ endsAt, expiresAt }) => Date.parse(endsAt ?? expiresAt));
+      return { document: { ...report, alerts }, validUntilMs: Math.min(freshUntilMs, ...endsMs) };
+    },
+  });
+  app.get('/alerts', handler);
+}

@@ -1,0 +1,2 @@
+/** The present instant in epoch milliseconds. */
+export type Clock = () => number;

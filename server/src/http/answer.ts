@@ -1,0 +1,42 @@
+import { createHash } from 'node:crypto';
+
+import { negotiate } from '@fastify/accept-negotiator';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+
+import { encode, type Encoding } from '../cache/encoding';
+
+/** A response that is serialised and compressed, ready to send any number of times. */
+export interface Answer {
+  body: Buffer;
+  encoding: Encoding;
+  etag: string;
+  validUntilMs: number;
+}
+
+const OFFERED: Encoding[] = ['br', 'gzip', 'identity'];
+
+export function acceptedEncoding(request: FastifyRequest): Encoding {
+  return negotiate(request.headers['accept-encoding'] ?? '', OFFERED) ?? 'identity';
+}
+
+export function prepareAnswer(document: unknown, encoding: Encoding, validUntilMs: number): Answer {
+  const json = JSON.stringify(document);
+  // Weak, because it stands for the document in every encoding.
+  const etag = `W/"${createHash('sha256').update(json).digest('base64url').slice(0, 22)}"`;
+  return { body: encode(json, encoding), encoding, etag, validUntilMs };
+}
+
+export function sendAnswer(reply: FastifyReply, answer: Answer, nowMs: number): void {
+  // The time that is left, so that a CDN does not add its own stay to ours.
+  const maxAgeS = Math.max(0, Math.floor((answer.validUntilMs - nowMs) / 1000));
+  reply.header('cache-control', `public, max-age=${maxAgeS}`);
+  reply.header('etag', answer.etag).header('vary', 'Accept-Encoding');
+
+  const held = reply.request.headers['if-none-match'];
+  if (held === '*' || held?.includes(answer.etag.slice('W/'.length))) {
+    reply.code(304).send();
+    return;
+  }
+  if (answer.encoding !== 'identity') reply.header('content-encoding', answer.encoding);
+  reply.header('content-type', 'application/json; charset=utf-8').send(answer.body);
+}

@@ -1,0 +1,30 @@
+import type { FastifyInstance } from 'fastify';
+
+import { createEccc } from './alerts/eccc';
+import { createNws } from './alerts/nws';
+import { type AppSettings, buildApp } from './app';
+import { connectSharedCache } from './cache/shared-cache';
+import { createMetNorway } from './weather/met-norway';
+import { createOpenMeteo } from './weather/open-meteo';
+
+const PRODUCT = 'WindChillWeather/1.0';
+
+/** The app with the real providers and Redis, at the addresses in the settings. */
+export async function buildLiveApp(settings: AppSettings): Promise<FastifyInstance> {
+  const { config, log, now } = settings;
+  const shared = config.REDIS_URL ? await connectSharedCache(config.REDIS_URL, log) : undefined;
+  const userAgent = config.CONTACT ? `${PRODUCT} (${config.CONTACT})` : PRODUCT;
+
+  const weatherProviders = [
+    createOpenMeteo({ origin: config.OPEN_METEO_URL, apiKey: config.OPEN_METEO_API_KEY, userAgent, now }),
+  ];
+  if (config.CONTACT) {
+    weatherProviders.push(createMetNorway({ origin: config.MET_NORWAY_URL, userAgent, now, shared }));
+  } else {
+    log.warn('MET Norway is off, so forecasts have no second provider. Set CONTACT to turn it on.');
+  }
+  const alertAgencies = [createNws(config.NWS_URL, userAgent), createEccc(config.ECCC_URL, userAgent)];
+
+  const app = await buildApp({ ...settings, weatherProviders, alertAgencies, shared });
+  return app.addHook('onClose', async () => shared?.close());
+}

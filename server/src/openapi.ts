@@ -1,0 +1,68 @@
+import { toJsonSchema } from '@valibot/to-json-schema';
+import { AlertReportSchema } from '@windchill/core/alerts';
+import { ForecastSchema } from '@windchill/core/forecast';
+import type { FastifyInstance } from 'fastify';
+import * as v from 'valibot';
+
+import { AlertsQuerySchema } from './alerts/route';
+import { HealthSchema } from './health';
+import { ErrorSchema } from './http/errors';
+import { WeatherQuerySchema } from './weather/route';
+
+function jsonSchema(schema: v.GenericSchema): object {
+  return toJsonSchema(schema, { target: 'draft-2020-12', typeMode: 'output' });
+}
+
+function json(description: string, schema: v.GenericSchema): object {
+  return { description, content: { 'application/json': { schema: jsonSchema(schema) } } };
+}
+
+function parameter([name, schema]: [string, v.GenericSchema]): object {
+  const absent = v.safeParse(schema, undefined);
+  const fallback = absent.success ? absent.output : undefined;
+  return {
+    name,
+    in: 'query',
+    required: !absent.success,
+    schema: { ...jsonSchema(schema), default: fallback },
+  };
+}
+
+function relayed(summary: string, query: Record<string, v.GenericSchema>, answer: v.GenericSchema): object {
+  const headers = { 'Retry-After': { description: 'Seconds to wait.', schema: { type: 'integer' } } };
+  const responses = {
+    200: json(summary, answer),
+    304: { description: 'The answer still has the ETag given in If-None-Match.' },
+    400: json('A parameter is missing or wrong. The message names it.', ErrorSchema),
+    429: { ...json('This client has started too many provider calls.', ErrorSchema), headers },
+    502: json('The providers failed.', ErrorSchema),
+    503: { ...json('Too many provider calls are waiting.', ErrorSchema), headers },
+    504: json('The providers did not answer in time.', ErrorSchema),
+  };
+  return { get: { summary, parameters: Object.entries(query).map(parameter), responses } };
+}
+
+function plain(summary: string, answer: v.GenericSchema): object {
+  return { get: { summary, responses: { 200: json(summary, answer) } } };
+}
+
+export function addOpenApiRoute(app: FastifyInstance): void {
+  const description = {
+    openapi: '3.1.0',
+    info: { title: 'Wind Chill Weather', version: '1.0.0' },
+    paths: {
+      '/weather': relayed('Temperature and wind at a point.', WeatherQuerySchema.entries, ForecastSchema),
+      '/alerts': relayed(
+        'Official alerts in force at a point.',
+        AlertsQuerySchema.entries,
+        AlertReportSchema,
+      ),
+      '/health': plain('The state of this server and its providers.', HealthSchema),
+      '/openapi.json': plain('This description.', v.looseObject({ openapi: v.string() })),
+    },
+  };
+  const body = Buffer.from(JSON.stringify(description));
+  app.get('/openapi.json', (_request, reply) => {
+    reply.type('application/json; charset=utf-8').header('cache-control', 'no-cache').send(body);
+  });
+}

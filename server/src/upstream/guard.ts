@@ -1,0 +1,136 @@
+import { DAY_MS } from '@windchill/core/local-time';
+import {
+  bulkhead,
+  circuitBreaker,
+  CircuitState,
+  ConsecutiveBreaker,
+  ConstantBackoff,
+  handleType,
+  handleWhen,
+  isBrokenCircuitError,
+  isBulkheadRejectedError,
+  isTaskCancelledError,
+  retry,
+  timeout,
+  TimeoutStrategy,
+} from 'cockatiel';
+import type { Logger } from 'pino';
+import * as v from 'valibot';
+
+import { FAILURE_KINDS, type FailureKind, UpstreamFailure } from './failure';
+
+/** An outside service. */
+export interface Upstream {
+  name: string;
+  limits: { inFlight: number; queued: number };
+}
+
+export const UpstreamHealthSchema = v.object({
+  name: v.string(),
+  state: v.picklist(['ready', 'failing', 'resting']),
+  calls: v.number(),
+  failures: v.number(),
+  turnedAway: v.number(),
+  inFlight: v.number(),
+  queued: v.number(),
+  lastFailure: v.optional(v.picklist(FAILURE_KINDS)),
+});
+
+type Call<Result> = (signal: AbortSignal) => Promise<Result>;
+
+export interface Guarded<Service extends Upstream> {
+  service: Service;
+  run: <Result>(call: Call<Result>) => Promise<Result | UpstreamFailure>;
+  health: () => v.InferOutput<typeof UpstreamHealthSchema>;
+}
+
+/** Two providers in turn, and Redis, fit within the 8 s in which every request is answered. */
+const DEADLINE_MS = 3500;
+/** A call that starts later than this would time out through our delay, and rest a healthy provider. */
+const START_WITHIN_MS = 2500;
+const RETRY_AFTER_MS = 150;
+const FAILURES_BEFORE_REST = 5;
+const REST_MS = 15_000;
+
+const deadline = timeout(DEADLINE_MS, { strategy: TimeoutStrategy.Aggressive, abortOnReturn: false });
+const retryOnce = retry(
+  handleType(UpstreamFailure, ({ kind }) => kind === 'unreachable' || kind === 'server_error'),
+  { maxAttempts: 1, backoff: new ConstantBackoff(RETRY_AFTER_MS) },
+);
+
+function toFailure(error: unknown): UpstreamFailure {
+  if (error instanceof UpstreamFailure) return error;
+  if (isTaskCancelledError(error)) return new UpstreamFailure('timeout');
+  if (isBulkheadRejectedError(error)) return new UpstreamFailure('queue_full');
+  return new UpstreamFailure(isBrokenCircuitError(error) ? 'resting' : 'malformed');
+}
+
+function isProviderFault(error: unknown): boolean {
+  const { kind } = toFailure(error);
+  return kind !== 'no_data' && kind !== 'queue_full';
+}
+
+/** Gives a service a deadline, a bounded queue, one retry, and a rest when it fails or is out of quota. */
+export function guard<Service extends Upstream>(service: Service, log: Logger): Guarded<Service> {
+  const { name, limits } = service;
+  const counts = { calls: 0, failures: 0, turnedAway: 0 };
+  let lastFailure: FailureKind | undefined;
+
+  const queue = bulkhead(limits.inFlight, limits.queued);
+  const breaker = circuitBreaker(handleWhen(isProviderFault), {
+    breaker: new ConsecutiveBreaker(FAILURES_BEFORE_REST),
+    halfOpenAfter: REST_MS,
+  });
+  breaker.onBreak(() => log.warn({ provider: name }, 'Resting a provider'));
+  breaker.onReset(() => log.info({ provider: name }, 'Calling a provider again'));
+
+  function noteFailure(error: unknown): void {
+    const { kind, httpStatus, restMs } = toFailure(error);
+    counts.failures += 1;
+    lastFailure = kind;
+    const fault = error instanceof UpstreamFailure ? undefined : error;
+    log.warn({ provider: name, kind, httpStatus, fault }, 'A provider call failed');
+    if (restMs) setTimeout(breaker.isolate().dispose, Math.min(restMs, DAY_MS)).unref();
+  }
+
+  async function attempt<Result>(call: Call<Result>, signal: AbortSignal): Promise<Result> {
+    counts.calls += 1;
+    try {
+      const result = await call(signal);
+      lastFailure = undefined;
+      return result;
+    } catch (error) {
+      if (isProviderFault(error)) noteFailure(error);
+      throw error;
+    }
+  }
+
+  function enqueue<Result>(call: Call<Result>, signal: AbortSignal): Promise<Result> {
+    const queuedAtMs = performance.now();
+    // The bulkhead gets no signal: it stops draining its queue when it meets an aborted entry.
+    return queue.execute(() => {
+      if (performance.now() - queuedAtMs > START_WITHIN_MS) throw new UpstreamFailure('queue_full');
+      return breaker.execute(() => retryOnce.execute(() => attempt(call, signal), signal));
+    });
+  }
+
+  return {
+    service,
+    run: (call) =>
+      deadline
+        .execute(({ signal }) => enqueue(call, signal))
+        .catch((error: unknown) => {
+          const failure = toFailure(error);
+          if (failure.kind === 'queue_full' || failure.kind === 'resting') counts.turnedAway += 1;
+          return failure;
+        }),
+    health: () => ({
+      name,
+      state: breaker.state !== CircuitState.Closed ? 'resting' : lastFailure ? 'failing' : 'ready',
+      ...counts,
+      inFlight: limits.inFlight - queue.executionSlots,
+      queued: limits.queued - queue.queueSlots,
+      lastFailure,
+    }),
+  };
+}

@@ -1,0 +1,55 @@
+import { MINUTE_MS } from '@windchill/core/local-time';
+import * as v from 'valibot';
+
+import { UpstreamFailure } from './failure';
+
+export interface UpstreamResponse {
+  status: number;
+  headers: Headers;
+  text: string;
+}
+
+/** After decompression. The largest real answers, alerts with their outlines, are a few hundred kB. */
+const MAX_BODY_BYTES = 4_000_000;
+
+/** An ISO time with its offset, as epoch milliseconds. */
+export const InstantSchema = v.pipe(v.string(), v.isoTimestamp(), v.transform(Date.parse), v.finite());
+
+async function readText(response: Response): Promise<string> {
+  const chunks: Uint8Array[] = [];
+  let sizeBytes = 0;
+  for await (const chunk of response.body ?? []) {
+    sizeBytes += chunk.length;
+    if (sizeBytes > MAX_BODY_BYTES) throw new UpstreamFailure('malformed', response.status);
+    chunks.push(chunk);
+  }
+  return Buffer.concat(chunks).toString();
+}
+
+export async function get(
+  url: URL,
+  headers: Record<string, string>,
+  signal: AbortSignal,
+): Promise<UpstreamResponse> {
+  try {
+    const response = await fetch(url, { headers, signal });
+    return { status: response.status, headers: response.headers, text: await readText(response) };
+  } catch (error) {
+    if (error instanceof UpstreamFailure) throw error;
+    throw new UpstreamFailure(signal.aborted ? 'timeout' : 'unreachable');
+  }
+}
+
+function failureOf({ status, headers }: UpstreamResponse): UpstreamFailure {
+  if (status !== 429) return new UpstreamFailure(status >= 500 ? 'server_error' : 'refused', status);
+  const askedMs = Number(headers.get('retry-after')) * 1000;
+  return new UpstreamFailure('throttled', status, askedMs > 0 ? askedMs : MINUTE_MS);
+}
+
+/** The body of a successful response, if it has the expected shape. */
+export function bodyOf<Body>(response: UpstreamResponse, schema: v.GenericSchema<unknown, Body>): Body {
+  if (response.status >= 300) throw failureOf(response);
+  const result = v.safeParse(v.pipe(v.string(), v.parseJson(), schema), response.text, { abortEarly: true });
+  if (!result.success) throw new UpstreamFailure('malformed', response.status);
+  return result.output;
+}

@@ -1,0 +1,13 @@
+import type { Coordinates } from '@windchill/core/place';
+
+import type { Upstream } from '../upstream/guard';
+import type { Series } from './series';
+
+export interface WeatherProvider extends Upstream {
+  /** Whether its terms allow a call for an app that nobody is using. */
+  allowsBackground: boolean;
+  /** An earlier answer that the provider's terms tell us to reuse. Makes no call. */
+  unexpiredSeries?: (point: Coordinates) => Promise<Series | undefined>;
+  /** Resolves to a series that has passed `checkSeries`. */
+  fetchSeries: (point: Coordinates, signal: AbortSignal) => Promise<Series>;
+}
