@@ -1,0 +1,39 @@
+import { distanceKm } from '@windchill/core/place';
+
+import type { Entry } from './entry';
+import type { Surroundings } from './surroundings';
+
+const MIN_CITY_POPULATION = 20_000;
+const MIN_TIMES_LARGER = 3;
+// The sources have no boundaries, so a city is a disc that holds its people at one of these densities.
+const CORE_PEOPLE_PER_KM2 = 15_000;
+const SPRAWL_PEOPLE_PER_KM2 = 1500;
+
+function radiusKm({ population }: Entry, peoplePerKm2: number): number {
+  return Math.sqrt(population / peoplePerKm2 / Math.PI);
+}
+
+function isPartOf(city: Entry, entry: Entry): boolean {
+  if (entry.role === 'capital' || entry.population * MIN_TIMES_LARGER > city.population) return false;
+  if (entry.countryCode !== city.countryCode || entry.regionCode !== city.regionCode) return false;
+  return entry.role !== 'town' || distanceKm(city, entry) <= radiusKm(city, CORE_PEOPLE_PER_KM2);
+}
+
+/** The city of each entry that is part of one. */
+export function findCities(entries: Entry[], surroundings: Surroundings): Map<Entry, Entry> {
+  const cityOf = new Map<Entry, Entry>();
+  const remoteness = (entry: Entry, city: Entry): number =>
+    distanceKm(entry, city) / radiusKm(city, SPRAWL_PEOPLE_PER_KM2);
+  const cities = entries
+    .filter(({ role, population }) => role !== 'neighbourhood' && population >= MIN_CITY_POPULATION)
+    .sort((a, b) => b.population - a.population);
+  for (const city of cities) {
+    if (cityOf.has(city)) continue;
+    for (const entry of surroundings.within(city, radiusKm(city, SPRAWL_PEOPLE_PER_KM2))) {
+      if (!isPartOf(city, entry)) continue;
+      const rival = cityOf.get(entry);
+      if (!rival || remoteness(entry, city) < remoteness(entry, rival)) cityOf.set(entry, city);
+    }
+  }
+  return cityOf;
+}

@@ -1,0 +1,57 @@
+import {
+  type Coordinates,
+  distanceKm,
+  NEAR_TOWN_KM,
+  type NearbyTown,
+  wrapLongitude,
+} from '@windchill/core/place';
+import type { Language } from '@windchill/core/settings';
+
+import { cellsAround, longitudeScale, UNITS_PER_DEGREE } from './grid';
+import type { Query } from './query';
+import { readTown, townColumns } from './town-row';
+
+/** Not every SQLite has trigonometry, so it shortlists on a flat map and the true distance decides. */
+const SHORTLIST = 4;
+const LON_APART = `min(abs(lon - ?3), ${360 * UNITS_PER_DEGREE} - abs(lon - ?3))`;
+
+function nearestSql(language: Language): string {
+  return `
+    SELECT spot.lat AS spot_lat, spot.lon AS spot_lon, ${townColumns(language)}
+    FROM (
+      SELECT lat, lon, coalesce(city, places.id) AS place
+      FROM json_each(?1) AS run CROSS JOIN places
+      WHERE places.id >= (SELECT first_place FROM cells WHERE cell >= run.value ->> 0 ORDER BY cell)
+        AND places.id < (SELECT first_place FROM cells WHERE cell > run.value ->> 1 ORDER BY cell)
+      ORDER BY (lat - ?2) * (lat - ?2) + ${LON_APART} * ${LON_APART} * ?4
+      LIMIT ${SHORTLIST}
+    ) AS spot
+    CROSS JOIN places AS town ON town.id = spot.place
+    CROSS JOIN areas ON areas.id = town.area`;
+}
+
+/** Where the nearest row is a neighbourhood, the answer is its city, at the neighbourhood's distance. */
+export async function nearestTown(
+  query: Query,
+  point: Coordinates,
+  language: Language,
+): Promise<NearbyTown | null> {
+  const centre = { lat: point.lat, lon: wrapLongitude(point.lon) };
+  if (!(Math.abs(centre.lat) <= 90) || Number.isNaN(centre.lon)) return null;
+  const rows = await query(nearestSql(language), [
+    JSON.stringify(cellsAround(centre, NEAR_TOWN_KM)),
+    centre.lat * UNITS_PER_DEGREE,
+    centre.lon * UNITS_PER_DEGREE,
+    longitudeScale(centre.lat) ** 2,
+  ]);
+  const towns = rows.map(([lat, lon, ...town]) => ({
+    ...readTown(town),
+    distanceKm: distanceKm(centre, {
+      lat: Number(lat) / UNITS_PER_DEGREE,
+      lon: Number(lon) / UNITS_PER_DEGREE,
+    }),
+  }));
+  return (
+    towns.sort((a, b) => a.distanceKm - b.distanceKm).find((town) => town.distanceKm <= NEAR_TOWN_KM) ?? null
+  );
+}

@@ -1,0 +1,28 @@
+export const MAX_RESULTS = 20;
+
+/** A place's own points. All points share this scale: 100 are worth ten times the population. */
+export function populationPoints(population: number): number {
+  return Math.round(100 * Math.log10(Math.max(population, 100)));
+}
+
+/** Points for matching the whole of a term, or only its start. The file stores the `id`. */
+export const TERM_KINDS = {
+  name: { id: 0, whole: 200, start: 0 },
+  otherName: { id: 1, whole: 70, start: -150 },
+  laterWords: { id: 2, whole: 20, start: -100 },
+  /** "NYC" or an airport's code, which must not beat the names that start with the same letters. */
+  code: { id: 3, whole: -50, start: -300 },
+} as const;
+
+export type TermKind = (typeof TERM_KINDS)[keyof typeof TERM_KINDS];
+
+/** Added to a kind's id where a row holds only a term's start, as one of the best for a crowded prefix. */
+export const CUT_SHORT = 4;
+
+export const PENALTIES = {
+  wholeArea: 50,
+  startOfArea: 200,
+  /** "lake lo" is Lake Louise before it is Lake Charles, Louisiana. */
+  startOfNameBeforeArea: 150,
+  typo: 300,
+} as const;
