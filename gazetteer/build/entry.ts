@@ -12,6 +12,8 @@ export interface Entry extends Coordinates {
   regionCode?: string;
   /** Another name for the region, often in its own language. */
   regionAlias?: string;
+  /** GeoNames' codes down to the municipality, where it has them. */
+  municipality?: string;
   timezone?: string;
   population: number;
   role: 'capital' | 'town' | 'neighbourhood' | 'unknown';

@@ -7,6 +7,8 @@ const ROWS: Landmark[] = [
   ['Denali', 63.069, -151.007, 'US.AK', 'America/Anchorage'],
   ['Eureka', 79.989, -85.941, 'CA.14'],
   ['Grise Fiord', 76.418, -82.894, 'CA.14', 'America/Iqaluit'],
+  ['Old Crow', 67.571, -139.839, 'CA.12', 'America/Dawson'],
+  ['Ny-Ålesund', 78.925, 11.922, 'SJ.21', 'Arctic/Longyearbyen'],
   ['Summit Station', 72.58, -38.459, 'GL'],
   ['Mount Everest', 27.988, 86.925, 'NP', 'Asia/Kathmandu'],
 ];

@@ -82,6 +82,7 @@ function withOutposts(entries: Entry[], outposts: Entry[]): Entry[] {
     if (known) {
       known.regionAlias = outpost.regionAlias;
       known.aliases.push(outpost.name);
+      known.population ||= outpost.population;
     } else if (outpost.countryCode === 'AQ' || surroundings.within(outpost, OUTPOST_ALONE_KM).length === 0) {
       added.push(outpost);
     }

@@ -16,6 +16,7 @@ function radiusKm({ population }: Entry, peoplePerKm2: number): number {
 function isPartOf(city: Entry, entry: Entry): boolean {
   if (entry.role === 'capital' || entry.population * MIN_TIMES_LARGER > city.population) return false;
   if (entry.countryCode !== city.countryCode || entry.regionCode !== city.regionCode) return false;
+  if (entry.municipality !== undefined && entry.municipality === city.municipality) return true;
   return entry.role !== 'town' || distanceKm(city, entry) <= radiusKm(city, CORE_PEOPLE_PER_KM2);
 }
 

@@ -5,10 +5,12 @@ CREATE TABLE places (
   lon INTEGER NOT NULL,
   points INTEGER NOT NULL,
   area INTEGER NOT NULL,
-  name TEXT NOT NULL,
-  city INTEGER,
-  near INTEGER
+  name TEXT NOT NULL
 );
+
+CREATE TABLE neighbourhoods (neighbourhood INTEGER PRIMARY KEY, city INTEGER NOT NULL);
+
+CREATE TABLE namesakes (namesake INTEGER PRIMARY KEY, signpost INTEGER NOT NULL);
 
 -- Only cells that hold a place, and one past the last.
 CREATE TABLE cells (cell INTEGER PRIMARY KEY, first_place INTEGER NOT NULL);

@@ -13,6 +13,8 @@ const RECENT_POPULATION = 1000;
 
 const ROLES: Record<string, Entry['role']> = { PPLC: 'capital', PPLX: 'neighbourhood' };
 
+const OUTPOST_ALIASES: Record<string, string[]> = { Resolute: ['Resolute Bay'], Vostok: ['Vostok Station'] };
+
 /** GeoNames of March 2023, with population, zone and other names. */
 export function readDetailed(): Entry[] {
   // The package's own loader makes a system call for each byte, and throws at a row with no feature code.
@@ -35,6 +37,7 @@ export function readDetailed(): Entry[] {
         role: ROLES[field(7)] ?? 'town',
         countryCode: field(8),
         regionCode: `${field(8)}.${field(10)}`,
+        municipality: field(12) ? fields.slice(11, 14).join('.') : undefined,
         population: Number(field(14)),
         timezone: field(17),
       };
@@ -63,7 +66,7 @@ export function readOutposts(): Entry[] {
     .filter(({ iso2, lat, lng }) => /^[A-Z]{2}$/.test(iso2) && (lat !== 0 || lng !== 0))
     .map(({ city, lat, lng, iso2, province, pop, timezone }) => ({
       name: city,
-      aliases: [],
+      aliases: OUTPOST_ALIASES[city] ?? [],
       translations: [],
       lat,
       lon: lng,

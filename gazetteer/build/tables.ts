@@ -1,23 +1,22 @@
 import { cellOf, UNITS_PER_DEGREE } from '../src/grid';
-import { CUT_SHORT, populationPoints } from '../src/ranking';
+import { CUT_SHORT } from '../src/ranking';
 import { listAreas } from './areas';
-import { findCrowdedPrefixes } from './crowded-prefixes';
+import { findCrowdedPrefixes, type Term } from './crowded-prefixes';
 import type { Entry } from './entry';
 import { groupBy } from './group-by';
 import { findSignposts } from './namesakes';
 import { findCities } from './neighbourhoods';
+import { pointsOf } from './place-points';
 import { readRegionNames } from './sources';
 import { indexSurroundings } from './surroundings';
 import { termsOf } from './terms';
 
-/** Rows by table, with values in the order of the columns in schema.sql. */
-export type Tables = Record<string, (string | number | undefined)[][]>;
+type Row = (string | number | undefined)[];
 
-function searchTables(entries: Entry[]): Tables {
-  const terms = entries.flatMap((entry, placeId) => {
-    const placePoints = populationPoints(entry.population);
-    return [...termsOf(entry)].map(([key, kind]) => ({ key, kind, placeId, placePoints }));
-  });
+/** Rows by table, with values in the order of the columns in schema.sql. */
+export type Tables = Record<string, Row[]>;
+
+function searchTables(terms: Term[]): Tables {
   const crowded = findCrowdedPrefixes(terms);
   return {
     terms: [
@@ -30,25 +29,33 @@ function searchTables(entries: Entry[]): Tables {
   };
 }
 
-function placeTables(entries: Entry[]): Tables {
+export function tabulate(unordered: Entry[]): Tables {
+  const entries = unordered.toSorted((a, b) => cellOf(a) - cellOf(b));
+  const ids = new Map(entries.map((entry, id) => [entry, id]));
+  const idPairs = (pairs: Map<Entry, Entry>): Row[] =>
+    [...pairs].map((pair) => pair.map((entry) => ids.get(entry)));
   const regionNames = readRegionNames();
   const surroundings = indexSurroundings(entries);
-  const cities = findCities(entries, surroundings);
-  const signposts = findSignposts(entries, surroundings, regionNames);
-  const areas = listAreas(entries, regionNames);
+  // The areas of most places get the ids that fit in a byte.
+  const areas = listAreas(entries, regionNames).sort((a, b) => b.entries.length - a.entries.length);
   const areaIds = new Map(areas.flatMap((area, id) => area.entries.map((entry) => [entry, id])));
-  const ids = new Map<Entry | undefined, number>(entries.map((entry, id) => [entry, id]));
+  const places = entries.map((entry, placeId) => ({
+    entry,
+    placeId,
+    placePoints: pointsOf(entry, surroundings),
+  }));
+
   return {
-    places: entries.map((entry, id) => [
-      id,
+    places: places.map(({ entry, placeId, placePoints }) => [
+      placeId,
       Math.round(entry.lat * UNITS_PER_DEGREE),
       Math.round(entry.lon * UNITS_PER_DEGREE),
-      populationPoints(entry.population),
+      placePoints,
       areaIds.get(entry),
       entry.name,
-      ids.get(cities.get(entry)),
-      ids.get(signposts.get(entry)),
     ]),
+    neighbourhoods: idPairs(findCities(entries, surroundings)),
+    namesakes: idPairs(findSignposts(entries, surroundings, regionNames)),
     cells: [
       ...[...groupBy(entries, cellOf)].map(([cell, [first]]) => [cell, ids.get(first)]),
       [Number.MAX_SAFE_INTEGER, entries.length],
@@ -63,10 +70,10 @@ function placeTables(entries: Entry[]): Tables {
       area.timezone,
       area.keys,
     ]),
+    ...searchTables(
+      places.flatMap(({ entry, placeId, placePoints }) =>
+        [...termsOf(entry)].map(([key, kind]) => ({ key, kind, placeId, placePoints })),
+      ),
+    ),
   };
-}
-
-export function tabulate(entries: Entry[]): Tables {
-  const inGridOrder = entries.toSorted((a, b) => cellOf(a) - cellOf(b));
-  return { ...placeTables(inGridOrder), ...searchTables(inGridOrder) };
 }

@@ -30,6 +30,14 @@ const LONG_FORMS = new Map([
   ['pt', 'port'],
 ]);
 
+/** Only at the start of a longer name: "N Vancouver". */
+const COMPASS = new Map([
+  ['n', 'north'],
+  ['s', 'south'],
+  ['e', 'east'],
+  ['w', 'west'],
+]);
+
 /** The words of a text without case, accents or punctuation: only letters and digits remain. */
 export function foldWords(text: string): string[] {
   return text
@@ -50,5 +58,9 @@ export function foldKey(text: string): string {
 
 /** The key of folded words, with one spelling for St, Ste and Saint, Ft and Fort, and the like. */
 export function spellOut(words: string[]): string {
-  return words.map((word) => LONG_FORMS.get(word) ?? word).join('');
+  return words
+    .map(
+      (word, index) => (index === 0 && words.length > 1 && COMPASS.get(word)) || LONG_FORMS.get(word) || word,
+    )
+    .join('');
 }

@@ -19,14 +19,15 @@ function nearestSql(language: Language): string {
   return `
     SELECT spot.lat AS spot_lat, spot.lon AS spot_lon, ${townColumns(language)}
     FROM (
-      SELECT lat, lon, coalesce(city, places.id) AS place
+      SELECT lat, lon, places.id
       FROM json_each(?1) AS run CROSS JOIN places
       WHERE places.id >= (SELECT first_place FROM cells WHERE cell >= run.value ->> 0 ORDER BY cell)
         AND places.id < (SELECT first_place FROM cells WHERE cell > run.value ->> 1 ORDER BY cell)
       ORDER BY (lat - ?2) * (lat - ?2) + ${LON_APART} * ${LON_APART} * ?4
       LIMIT ${SHORTLIST}
     ) AS spot
-    CROSS JOIN places AS town ON town.id = spot.place
+    LEFT JOIN neighbourhoods ON neighbourhood = spot.id
+    CROSS JOIN places AS town ON town.id = coalesce(city, spot.id)
     CROSS JOIN areas ON areas.id = town.area`;
 }
 

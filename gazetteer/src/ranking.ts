@@ -1,8 +1,8 @@
 export const MAX_RESULTS = 20;
 
-/** A place's own points. All points share this scale: 100 are worth ten times the population. */
+/** All points share this scale: 100 are worth ten times the population. Most places' fit in a byte. */
 export function populationPoints(population: number): number {
-  return Math.round(100 * Math.log10(Math.max(population, 100)));
+  return Math.round(100 * Math.log10(Math.max(population, 100) / 1000));
 }
 
 /** Points for matching the whole of a term, or only its start. The file stores the `id`. */
@@ -21,7 +21,7 @@ export const CUT_SHORT = 4;
 
 export const PENALTIES = {
   wholeArea: 50,
-  startOfArea: 200,
+  startOfArea: 250,
   /** "lake lo" is Lake Louise before it is Lake Charles, Louisiana. */
   startOfNameBeforeArea: 150,
   typo: 300,

@@ -28,9 +28,10 @@ function splits(words: string[]): Split[] {
 
 /** The last word may be unfinished: "fort st" is on its way to Fort St. John or to Fort Stockton. */
 function unfinishedKeys(words: string[]): string[] {
-  const asTyped = spellOut(words.slice(0, -1)) + words.slice(-1).join('');
+  const last = words.slice(-1).join('');
   // Alone, "ste" and "mont" are far more often the start of a longer word.
-  return words.length === 1 && asTyped.length > 2 ? [asTyped] : [asTyped, spellOut(words)];
+  if (words.length === 1 && last.length > 2) return [last];
+  return [spellOut(words), spellOut([...words.slice(0, -1), '']) + last];
 }
 
 function mistypedName(words: string[]): string[] {

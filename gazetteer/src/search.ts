@@ -25,15 +25,19 @@ async function searchWords(query: Query, words: string[], language: Language): P
   if (words.length === 0) return [];
   const asTyped = await findMatches(query, readAsTyped(words), language);
   const best = asTyped[0];
-  if (best && best.points >= CONVINCING_POINTS) return asTyped.map(({ town }) => town);
+  // "paris t" is on its way to Texas, not a mistyped Paris.
+  if (best && (best.points >= CONVINCING_POINTS || (best.isExact && words.length > 1)))
+    return asTyped.map(({ town }) => town);
   const mistyped = [...readAsMistypedName(words), ...(best ? [] : readAsMistypedWithArea(words))];
   return withCorrections(asTyped, await findMatches(query, mistyped, language));
 }
 
 export async function searchTowns(query: Query, text: string, language: Language): Promise<Town[]> {
   const kept = text.trim().slice(0, MAX_CHARACTERS);
-  const towns = await searchWords(query, foldWords(kept).slice(0, MAX_WORDS), language);
-  // What follows a comma may be a county or a postcode, which the file does not know.
-  const comma = kept.indexOf(',');
-  return towns.length === 0 && comma > 0 ? searchTowns(query, kept.slice(0, comma), language) : towns;
+  // The file knows no postcodes or counties, so a search that finds nothing is tried without them.
+  for (const attempt of new Set([kept, kept.replace(/\s\S*\d[^]*/, ''), kept.replace(/,[^]*/, '')])) {
+    const towns = await searchWords(query, foldWords(attempt).slice(0, MAX_WORDS), language);
+    if (towns.length > 0) return towns;
+  }
+  return [];
 }

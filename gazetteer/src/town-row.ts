@@ -19,7 +19,7 @@ type TownRow = [
 export function townColumns(language: Language): string {
   return `town.id, town.name, town.lat, town.lon, country_code, country_${language},
     coalesce(region_${language}, region_en) AS region, timezone,
-    (SELECT name FROM places WHERE id = town.near) AS near`;
+    (SELECT name FROM namesakes JOIN places ON id = signpost WHERE namesake = town.id) AS near`;
 }
 
 export function readTown(row: unknown[]): Town {
