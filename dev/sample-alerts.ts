@@ -7,7 +7,7 @@ import type { Clock } from '@windchill/server/clock';
 
 import { sampleClimate } from './sample-climate';
 
-const ALERT_AT_C = -25;
+const ALERT_AT_C = -22;
 const ISSUED_EVERY_MS = 6 * HOUR_MS;
 const LASTS_HOURS = 36;
 

@@ -5,7 +5,7 @@ import type { Sample } from '@windchill/server/weather/series';
 
 /** Winter's air masses: how much each adds, at its centre, to the temperature and wind of its latitude. */
 const AIR_MASSES = [
-  { name: 'Siberian high', lat: 63, lon: 125, radiusKm: 2300, tempC: -25, windKmh: -13 },
+  { name: 'Siberian high', lat: 63, lon: 125, radiusKm: 2300, tempC: -25, windKmh: -13.8 },
   { name: 'Canadian Arctic air', lat: 54, lon: -96, radiusKm: 1700, tempC: -20, windKmh: 5 },
   { name: 'Greenland ice sheet', lat: 73, lon: -40, radiusKm: 700, tempC: -18, windKmh: 8 },
   { name: 'Tibetan plateau', lat: 33, lon: 88, radiusKm: 650, tempC: -22, windKmh: 6 },
@@ -49,7 +49,7 @@ export function sampleClimate(point: Coordinates): (ms: number) => Sample {
     const afternoon = Math.cos(2 * Math.PI * (solarDays - 15 / 24));
     const airMass = drift(hours, 53);
     const front = Math.abs(drift(hours + 6, 53) - drift(hours - 6, 53));
-    const lull = Math.min(1, Math.max(0.08, (drift(hours, 19) + 0.85) * 4));
+    const lull = Math.min(1, Math.max(0.08, (drift(hours, 19) + 0.93) * 4));
     const breeze = 1 + 0.35 * drift(hours, 11) + 0.12 * drift(hours, 2) + 0.15 * afternoon + front;
     const windKmh = meanWindKmh * breeze * lull;
     return {

@@ -1,16 +1,16 @@
 import { DAY_MS } from '@windchill/core/local-time';
 import {
+  BrokenCircuitError,
   bulkhead,
+  BulkheadRejectedError,
   circuitBreaker,
   CircuitState,
   ConsecutiveBreaker,
   ConstantBackoff,
   handleType,
   handleWhen,
-  isBrokenCircuitError,
-  isBulkheadRejectedError,
-  isTaskCancelledError,
   retry,
+  TaskCancelledError,
   timeout,
   TimeoutStrategy,
 } from 'cockatiel';
@@ -60,9 +60,10 @@ const retryOnce = retry(
 
 function toFailure(error: unknown): UpstreamFailure {
   if (error instanceof UpstreamFailure) return error;
-  if (isTaskCancelledError(error)) return new UpstreamFailure('timeout');
-  if (isBulkheadRejectedError(error)) return new UpstreamFailure('queue_full');
-  return new UpstreamFailure(isBrokenCircuitError(error) ? 'resting' : 'malformed');
+  // Not isTaskCancelledError: in cockatiel 3.2.1 it tests for a bulkhead's rejection.
+  if (error instanceof TaskCancelledError) return new UpstreamFailure('timeout');
+  if (error instanceof BulkheadRejectedError) return new UpstreamFailure('queue_full');
+  return new UpstreamFailure(error instanceof BrokenCircuitError ? 'resting' : 'malformed');
 }
 
 function isProviderFault(error: unknown): boolean {

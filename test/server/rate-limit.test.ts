@@ -1,0 +1,58 @@
+import { expect, test } from 'vitest';
+
+import { place, startServer, WINNIPEG } from './live-server';
+
+test('a client may start 120 provider calls a minute, then gets 429 with Retry-After; cache hits stay free', async () => {
+  const server = await startServer();
+  for (let index = 0; index < 120; index++) {
+    expect([await server.weatherStatus(place(index)), await server.weatherStatus(place(0))]).toEqual([
+      200, 200,
+    ]);
+  }
+  const refused = await server.get(`/weather?${place(120)}`);
+  expect([refused.statusCode, refused.json().error.code]).toEqual([429, 'rate_limited']);
+  expect(Number(refused.headers['retry-after'])).toSatisfy(
+    (seconds: number) => seconds >= 1 && seconds <= 60,
+  );
+  expect(await server.weatherStatus(`${place(5)}&days=3`)).toBe(200);
+  expect(server.openMeteo.calls).toHaveLength(120);
+});
+
+test('alerts count against the same limit, except where no agency is called', async () => {
+  const server = await startServer({ RATE_LIMIT_PER_MINUTE: '1' });
+  await server.forecast();
+  expect((await server.get(`/alerts?${WINNIPEG}`)).statusCode).toBe(429);
+  expect((await server.alerts('lat=59.91&lon=10.75')).covered).toBe(false);
+});
+
+test("one client's limit never refuses another who asks for the same place at the same moment", async () => {
+  const server = await startServer({ RATE_LIMIT_PER_MINUTE: '1' });
+  await server.get(`/weather?${place(0)}`, {}, '192.0.2.1');
+  const responses = await Promise.all(
+    ['192.0.2.1', '192.0.2.2'].map((address) => server.get(`/weather?${place(1)}`, {}, address)),
+  );
+  expect(responses.map(({ statusCode }) => statusCode)).toEqual([429, 200]);
+});
+
+test.each([
+  ['count for nothing without TRUST_PROXY', '', ['192.0.2.1', '192.0.2.2'], 429],
+  ['tell clients apart with TRUST_PROXY', 'true', ['192.0.2.1', '192.0.2.2'], 200],
+  [
+    "that a client wrote before the proxy's count for nothing",
+    'true',
+    ['192.0.2.1, 192.0.2.9', '192.0.2.2, 192.0.2.9'],
+    429,
+  ],
+  [
+    'are followed through the proxies listed',
+    '127.0.0.1, 10.0.0.0/8',
+    ['192.0.2.1, 10.1.1.1', '192.0.2.2, 10.1.1.1'],
+    200,
+  ],
+  ['from a proxy that is not listed count for nothing', '10.0.0.0/8', ['192.0.2.1', '192.0.2.2'], 429],
+  ['in one IPv6 /64 are one client', 'true', ['2001:db8::1', '2001:db8::2'], 429],
+] as const)('forwarded addresses %s', async (_, TRUST_PROXY, [first, second], status) => {
+  const server = await startServer({ RATE_LIMIT_PER_MINUTE: '1', TRUST_PROXY });
+  await server.get(`/weather?${place(0)}`, { 'x-forwarded-for': first });
+  expect((await server.get(`/weather?${place(1)}`, { 'x-forwarded-for': second })).statusCode).toBe(status);
+});
