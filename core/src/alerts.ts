@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { AttributionSchema, StampSchema } from './forecast';
+import { HOUR_MS } from './local-time';
 
 const AlertSchema = v.object({
   id: v.string(),
@@ -31,8 +32,22 @@ export const AlertReportSchema = v.object({
 export type Alert = v.InferOutput<typeof AlertSchema>;
 export type AlertReport = v.InferOutput<typeof AlertReportSchema>;
 
+function endMs({ endsAt, expiresAt }: Alert): number {
+  return Date.parse(endsAt ?? expiresAt);
+}
+
+/** When a report is no longer worth keeping: its alerts have ended, and it is an hour old. */
+export function reportEndMs({ checkedAt, alerts }: AlertReport): number {
+  return Math.max(Date.parse(checkedAt) + HOUR_MS, ...alerts.map(endMs));
+}
+
+/** "No alerts" may be said only where an agency covers the place and has lately said so. */
+export function isAllClear(report: AlertReport, nowMs: number): boolean {
+  return report.covered && report.alerts.length === 0 && nowMs < reportEndMs(report);
+}
+
 /** The alerts still in force, cold ones first. */
 export function activeAlerts(alerts: readonly Alert[], nowMs: number): Alert[] {
-  const active = alerts.filter((alert) => Date.parse(alert.endsAt ?? alert.expiresAt) > nowMs);
+  const active = alerts.filter((alert) => endMs(alert) > nowMs);
   return [...active.filter((alert) => alert.cold), ...active.filter((alert) => !alert.cold)];
 }

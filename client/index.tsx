@@ -1,0 +1,29 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import { randomUUID } from 'expo-crypto';
+
+import { startPlatform } from './platform';
+import { createBackend } from './src/adapters/backend';
+import { backendUrl } from './src/adapters/backend-url';
+import { device } from './src/adapters/device';
+import { locator } from './src/adapters/locator';
+import { createPlaceSearch } from './src/adapters/place-search';
+import { openGazetteer, openUserDatabase } from './src/adapters/sqlite/open';
+import { createStorage } from './src/adapters/sqlite/storage';
+import { Root } from './src/root';
+import { createStore } from './src/state/store';
+
+const backend = createBackend(backendUrl);
+const store = createStore({
+  weather: backend,
+  alerts: backend,
+  places: createPlaceSearch(openGazetteer),
+  storage: createStorage(openUserDatabase),
+  locator,
+  device,
+  newId: randomUUID,
+});
+
+startPlatform(store);
+registerRootComponent(() => <Root store={store} />);

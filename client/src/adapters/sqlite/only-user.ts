@@ -1,0 +1,6 @@
+import type { Queue } from './storage';
+
+/** A phone runs one copy of the app, which has its files to itself. */
+export function openAsOnlyUser<T>(open: () => Promise<T>, _queue: Queue): Promise<T> {
+  return open();
+}

@@ -1,0 +1,59 @@
+import { OpenElsewhereError } from '../../ports';
+import type { Queue } from './storage';
+
+const NAME = 'stored-data';
+const HANDED_OVER = 'handed-over';
+const RELOADS = 'reloads';
+const MAX_RELOADS = 3;
+const WAIT_MS = 8_000;
+const ASK_EVERY_MS = 250;
+
+const untilUnload = new Promise<never>(() => undefined);
+let holding = false;
+
+/** SQLite's worker holds its files for as long as the page lives, so only a reload lets go or tries again. */
+function reloadWith(key: string, value: string): Promise<never> {
+  sessionStorage.setItem(key, value);
+  location.reload();
+  return untilUnload;
+}
+
+function takeNote(key: string): string | null {
+  const value = sessionStorage.getItem(key);
+  sessionStorage.removeItem(key);
+  return value;
+}
+
+async function takeOver(queue: Queue): Promise<void> {
+  const tabs = new BroadcastChannel(NAME);
+  // Asked again and again, because the holder may itself be only just starting.
+  const asking = setInterval(() => tabs.postMessage('hand over'), ASK_EVERY_MS);
+  tabs.postMessage('hand over');
+  await new Promise<void>((resolve, reject) => {
+    navigator.locks
+      .request(NAME, { signal: AbortSignal.timeout(WAIT_MS) }, () => {
+        resolve();
+        return untilUnload;
+      })
+      .catch(() => reject(new OpenElsewhereError()));
+  }).finally(() => clearInterval(asking));
+  holding = true;
+  tabs.onmessage = async () => {
+    const { pending } = await navigator.locks.query();
+    if (pending?.some(({ name }) => name === NAME)) await queue(() => reloadWith(HANDED_OVER, 'yes'));
+  };
+}
+
+/** One tab at a time can open a database. The newest takes over, and the one before it steps aside. */
+export async function openAsOnlyUser<T>(open: () => Promise<T>, queue: Queue): Promise<T> {
+  if (takeNote(HANDED_OVER)) throw new OpenElsewhereError();
+  if (!holding) await takeOver(queue);
+  const reloads = Number(takeNote(RELOADS));
+  try {
+    return await open();
+  } catch (error) {
+    // A closed page's worker can outlive its lock by a moment.
+    if (!String(error).includes('NoModificationAllowedError') || reloads >= MAX_RELOADS) throw error;
+    return reloadWith(RELOADS, String(reloads + 1));
+  }
+}

@@ -1,0 +1,59 @@
+import { SettingsSchema } from '@windchill/core/settings';
+import type { UserData } from '@windchill/core/user-data';
+import type { BaseSQLiteDatabase, SQLiteInsertValue, SQLiteTable } from 'drizzle-orm/sqlite-core';
+import * as v from 'valibot';
+
+import * as tables from './schema';
+
+type Database = BaseSQLiteDatabase<'async', unknown>;
+
+const optionalText = v.pipe(
+  v.nullable(v.string()),
+  v.transform((text) => text ?? undefined),
+);
+
+const PlaceRow = v.object({
+  name: v.string(),
+  region: optionalText,
+  country: optionalText,
+  lat: v.pipe(v.number(), v.minValue(-90), v.maxValue(90)),
+  lon: v.number(),
+  timezone: optionalText,
+});
+const SavedRows = v.array(v.object({ ...PlaceRow.entries, id: v.string(), createdAt: v.string() }));
+
+export async function readUserData(db: Database): Promise<Partial<UserData>> {
+  const [saved, [lastViewed], [settings]] = await Promise.all([
+    db.select().from(tables.savedPlaces).orderBy(tables.savedPlaces.sortIndex),
+    db.select().from(tables.lastViewed),
+    db.select().from(tables.settings),
+  ]);
+  return {
+    saved: v.parse(SavedRows, saved),
+    ...(lastViewed && { lastViewed: v.parse(PlaceRow, lastViewed) }),
+    ...(settings && { settings: v.parse(SettingsSchema, settings) }),
+  };
+}
+
+/** Replaces each table that the change names. The caller holds the transaction. */
+export async function writeUserData(db: Database, change: Partial<UserData>): Promise<void> {
+  async function replace<T extends SQLiteTable>(table: T, rows: SQLiteInsertValue<T>[]): Promise<void> {
+    await db.delete(table);
+    if (rows.length > 0) await db.insert(table).values(rows);
+  }
+
+  const { saved, lastViewed, settings } = change;
+  if (saved) {
+    await replace(
+      tables.savedPlaces,
+      saved.map((place, sortIndex) => ({ ...place, sortIndex })),
+    );
+  }
+  if (lastViewed !== undefined) {
+    await replace(
+      tables.lastViewed,
+      lastViewed ? [{ ...lastViewed, viewedAt: new Date().toISOString() }] : [],
+    );
+  }
+  if (settings) await replace(tables.settings, [settings]);
+}

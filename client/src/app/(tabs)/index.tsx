@@ -1,0 +1,10 @@
+import type { ReactNode } from 'react';
+
+import { PlaceScreen } from '../../features/place/place-screen';
+import { lazy, usePreload } from '../../lazy';
+
+const parts = { Chart: lazy('HourlyChart') };
+
+export default function PlaceRoute(): ReactNode {
+  return <PlaceScreen parts={parts} onSettled={usePreload()} />;
+}

@@ -1,0 +1,119 @@
+import { assess } from '@windchill/core/exposure';
+import { readQuantity, SPEED, TEMPERATURE, type Typed } from '@windchill/core/quantity';
+import { fromKmh, type TempUnit, type WindUnit } from '@windchill/core/units';
+import { MIN_WIND_KMH } from '@windchill/core/wind-chill';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useStore } from '../../state/store-context';
+import { calculatorText } from '../../text/calculator';
+import { commonText } from '../../text/common';
+import { guidanceText } from '../../text/guidance';
+import { weatherText } from '../../text/weather';
+import { HeroCard } from '../../ui/hero-card';
+import { Card, Columns, Row } from '../../ui/layout';
+import { NumberField } from '../../ui/number-field';
+import { useFormat, useText } from '../../ui/preferences';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { useTextScale } from '../../ui/text-scale';
+import { radius, space } from '../../ui/tokens';
+import { UnitChoices } from '../../ui/unit-choices';
+import { ChillTable } from './chill-table';
+import { OnTheMove } from './on-the-move';
+
+export function CalculatorScreen(): ReactNode {
+  const store = useStore();
+  const format = useFormat();
+  const text = useText(calculatorText);
+  const words = useText(weatherText);
+  const { general } = useText(guidanceText);
+  const scale = useTextScale();
+  const { tempUnit, windUnit } = format;
+  const [temp, setTemp] = useState<Typed<TempUnit>>({ text: '', unit: tempUnit });
+  const [wind, setWind] = useState<Typed<WindUnit>>({ text: '', unit: windUnit });
+
+  const air = readQuantity(TEMPERATURE, temp);
+  const speed = readQuantity(SPEED, wind);
+  const exposure = air.kind === 'value' && speed.kind === 'value' ? assess(air.metric, speed.metric) : null;
+  // Rounded up, so that typing the stated limit gives a wind chill.
+  const leastWind = `${format.number(Math.ceil(fromKmh(MIN_WIND_KMH, windUnit) * 10) / 10, 1)} ${format.windSymbol}`;
+
+  return (
+    <Screen columns title={useText(commonText).calculator}>
+      <Columns
+        first={
+          <>
+            <View style={styles.result}>
+              {exposure ? (
+                <HeroCard
+                  compact
+                  exposure={exposure}
+                  remark={exposure.kind === 'tooCalm' ? words.needsWind(leastWind) : undefined}
+                />
+              ) : (
+                <Card style={styles.prompt}>
+                  <Text size={14} weight="semibold">
+                    {words.windChill}
+                  </Text>
+                  <Text size="large" tone="muted">
+                    {text.prompt}
+                  </Text>
+                </Card>
+              )}
+            </View>
+            <Card>
+              <Row wrap gap="m" style={styles.fields}>
+                <View style={[styles.field, { flexBasis: 152 * scale }]}>
+                  <NumberField
+                    label={text.temperature}
+                    quantity={TEMPERATURE}
+                    unit={tempUnit}
+                    symbol={format.tempSymbol}
+                    value={temp}
+                    onChange={setTemp}
+                  />
+                </View>
+                <View style={[styles.field, { flexBasis: 128 * scale }]}>
+                  <NumberField
+                    label={text.windSpeed}
+                    quantity={SPEED}
+                    unit={windUnit}
+                    symbol={format.windSymbol}
+                    value={wind}
+                    onChange={setWind}
+                  />
+                </View>
+              </Row>
+              <UnitChoices compact onChange={store.changeSettings} />
+            </Card>
+            <OnTheMove exposure={exposure} />
+          </>
+        }
+        second={
+          <>
+            <ChillTable
+              chosen={exposure}
+              onChoose={(degrees, windSpeed) => {
+                setTemp({ text: format.number(degrees), unit: tempUnit });
+                setWind({ text: format.number(windSpeed), unit: windUnit });
+              }}
+            />
+            <Text size="fine" tone="muted" style={styles.note}>
+              {general}
+            </Text>
+          </>
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  // As tall as a result, so that the fields stay put while someone types.
+  result: { minHeight: 195, gap: space.m },
+  prompt: { flexGrow: 1, borderRadius: radius.hero, paddingHorizontal: space.xl },
+  fields: { alignItems: 'flex-start', rowGap: space.m },
+  field: { flexGrow: 1, flexShrink: 1 },
+  note: { paddingHorizontal: 6 },
+});

@@ -1,0 +1,101 @@
+import type { Exposure } from '@windchill/core/exposure';
+import { ACTIVITIES, ACTIVITY_SPEEDS_KMH, withHeadwind } from '@windchill/core/own-speed';
+import { readQuantity, SPEED, type Typed } from '@windchill/core/quantity';
+import type { WindUnit } from '@windchill/core/units';
+import Bike from 'lucide-react-native/icons/bike';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { calculatorText } from '../../text/calculator';
+import { dotted, listed } from '../../text/format';
+import { guidanceText } from '../../text/guidance';
+import { spokenExposure, valueName, weatherText } from '../../text/weather';
+import { Choice } from '../../ui/choice';
+import { Icon } from '../../ui/icon';
+import { Fill } from '../../ui/layout';
+import { ListCard, ListRow } from '../../ui/list';
+import { NumberField } from '../../ui/number-field';
+import { Pill } from '../../ui/pill';
+import { useFormat, useText } from '../../ui/preferences';
+import { Statement } from '../../ui/statement';
+import { Text } from '../../ui/text';
+import { space } from '../../ui/tokens';
+
+function Estimate({ standard, ownSpeedKmh }: { standard: Exposure; ownSpeedKmh: number }): ReactNode {
+  const format = useFormat();
+  const text = useText(calculatorText);
+  const words = useText(weatherText);
+  const guidance = useText(guidanceText);
+  const moving = withHeadwind(standard, ownSpeedKmh);
+  const title = text.estimate(format.speed(ownSpeedKmh));
+  const freezeTime = moving.category && guidance.freezeTime[moving.category];
+  return (
+    <Statement live says={listed(title, spokenExposure(moving, format))} style={styles.estimate}>
+      <Fill>
+        <Text weight="semibold">{title}</Text>
+        <Text size="secondary">
+          {dotted(
+            moving.category ? words.risk[moving.category] : valueName(moving, format),
+            freezeTime && guidance.skinFreezes(freezeTime),
+          )}
+        </Text>
+        <Text size="secondary" tone="muted">
+          {text.standard(`${valueName(standard, format).toLowerCase()} ${format.temp(standard.valueC)}`)}
+        </Text>
+      </Fill>
+      <Pill large exposure={moving} />
+    </Statement>
+  );
+}
+
+export function OnTheMove({ exposure }: { exposure: Exposure | null }): ReactNode {
+  const format = useFormat();
+  const text = useText(calculatorText);
+  const [open, setOpen] = useState(false);
+  const [typed, setTyped] = useState<Typed<WindUnit>>({ text: '', unit: format.windUnit });
+  const own = readQuantity(SPEED, typed);
+  const ownSpeedKmh = own.kind === 'value' ? own.metric : 0;
+  return (
+    <ListCard>
+      <ListRow
+        icon={Bike}
+        title={text.onTheMove}
+        aria-expanded={open}
+        onPress={() => setOpen(!open)}
+        after={<Icon of={open ? ChevronDown : ChevronRight} tone="muted" />}
+      />
+      {open && (
+        <View style={styles.body}>
+          <Choice
+            label={text.activityLabel}
+            options={ACTIVITIES}
+            value={ACTIVITIES.find((activity) => ACTIVITY_SPEEDS_KMH[activity] === ownSpeedKmh)}
+            nameOf={(activity) => text.activity[activity]}
+            onChange={(activity) =>
+              setTyped({ text: String(ACTIVITY_SPEEDS_KMH[activity] || ''), unit: 'kmh' })
+            }
+          />
+          <NumberField
+            label={text.ownSpeed}
+            quantity={SPEED}
+            unit={format.windUnit}
+            symbol={format.windSymbol}
+            value={typed}
+            onChange={setTyped}
+          />
+          {exposure && ownSpeedKmh > 0 && <Estimate standard={exposure} ownSpeedKmh={ownSpeedKmh} />}
+          <Text size="fine" tone="muted">
+            {text.estimateNote}
+          </Text>
+        </View>
+      )}
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { padding: space.l, paddingTop: 0, gap: space.m },
+  estimate: { flexDirection: 'row', alignItems: 'center', gap: space.m },
+});

@@ -1,0 +1,38 @@
+import type { Outlook } from '@windchill/core/outlook';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { placeText } from '../../text/place';
+import { Card } from '../../ui/layout';
+import { useText } from '../../ui/preferences';
+import { Text } from '../../ui/text';
+import { space } from '../../ui/tokens';
+import { DayRow } from './day-row';
+
+export function DayList({ outlook: { days, now } }: { outlook: Outlook }): ReactNode {
+  const text = useText(placeText);
+  if (days.length === 0) return null;
+  const lowC = Math.min(...days.map(({ tempMinC }) => tempMinC));
+  const highC = Math.max(...days.map(({ tempMaxC }) => tempMaxC));
+  return (
+    <Card
+      title={text.outlook}
+      aside={
+        <Text size="secondary" tone="muted">
+          {text.lowest}
+        </Text>
+      }
+    >
+      <View style={{ marginBottom: -space.s }}>
+        {days.map((day) => (
+          <DayRow key={day.date} day={day} now={now} lowC={lowC} highC={highC} />
+        ))}
+      </View>
+      {days.some(({ estimated }) => estimated) && (
+        <Text size="fine" tone="muted">
+          {text.estNote}
+        </Text>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,84 @@
+import type { Forecast } from '@windchill/core/forecast';
+import type { Present } from '@windchill/core/present';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { commonText } from '../../text/common';
+import { placeText } from '../../text/place';
+import { IconButton } from '../../ui/button';
+import { Credit } from '../../ui/credit';
+import { Fill, Row } from '../../ui/layout';
+import { useFormat, useText } from '../../ui/preferences';
+import { Text } from '../../ui/text';
+import { space } from '../../ui/tokens';
+
+const FOOT_M = 0.3048;
+
+interface ProvenanceProps {
+  forecast: Forecast;
+  present: Present;
+  refreshing: boolean;
+  onRefresh: () => void;
+}
+
+/** How old the data is and whose, right under the number. */
+export function Provenance({ forecast, present, refreshing, onRefresh }: ProvenanceProps): ReactNode {
+  const text = useText(placeText);
+  return (
+    <Row style={styles.provenance}>
+      <Fill>
+        <Credit attribution={forecast.attribution} present={present} />
+      </Fill>
+      <IconButton
+        label={text.refresh}
+        icon={refreshing ? Ellipsis : RefreshCw}
+        tone="muted"
+        onPress={onRefresh}
+        style={styles.bare}
+      />
+    </Row>
+  );
+}
+
+export function Disclaimer({
+  forecast: { elevationM },
+  alertStatus,
+}: {
+  forecast: Forecast;
+  alertStatus?: string;
+}): ReactNode {
+  const format = useFormat();
+  const text = useText(placeText);
+  const { disclaimer } = useText(commonText);
+  const height = (metres: number): string =>
+    format.tempUnit === 'F' ? `${format.number(metres / FOOT_M)} ${text.feet}` : `${format.number(metres)} m`;
+  const lines = [alertStatus, elevationM !== undefined && text.elevation(height(elevationM)), disclaimer];
+  return (
+    <View style={styles.print}>
+      {lines.map(
+        (line) =>
+          line && (
+            <Text key={line} size="fine" tone="muted">
+              {line}
+            </Text>
+          ),
+      )}
+    </View>
+  );
+}
+
+export function GuidanceNote(): ReactNode {
+  return (
+    <Text size="fine" tone="muted" style={styles.print}>
+      {useText(placeText).notAnAlert}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  provenance: { paddingLeft: 6, marginVertical: -space.s },
+  bare: { backgroundColor: 'transparent' },
+  print: { paddingHorizontal: 6, gap: space.s },
+});

@@ -1,0 +1,92 @@
+import type { Hour } from '@windchill/core/hours';
+import type { Outlook } from '@windchill/core/outlook';
+import type { Present } from '@windchill/core/present';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { commonText } from '../../text/common';
+import { listed } from '../../text/format';
+import { placeText } from '../../text/place';
+import { forecastLabel, weatherText } from '../../text/weather';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { HeroCard } from '../../ui/hero-card';
+import { Card } from '../../ui/layout';
+import { goTo } from '../../ui/navigation';
+import { useFormat, useText } from '../../ui/preferences';
+import { Statement } from '../../ui/statement';
+import { Text } from '../../ui/text';
+import { space } from '../../ui/tokens';
+
+export function StaleBanner({ present, offline }: { present: Present; offline: boolean }): ReactNode {
+  const text = useText(placeText);
+  const { fromFuture } = useText(weatherText);
+  const time = useFormat().moment(present.asOf, present.now);
+  return (
+    <>
+      {offline && <Banner stale icon={WifiOff} message={text.offline(time)} />}
+      {(present.fromFuture || (present.stale && !offline)) && (
+        <Banner stale icon={ClockAlert} message={present.fromFuture ? fromFuture : text.outdated(time)} />
+      )}
+    </>
+  );
+}
+
+function Conditions({ hour, ink }: { hour: Hour; ink: string }): ReactNode {
+  const format = useFormat();
+  const text = useText(weatherText);
+  const gusts = hour.gustKmh !== undefined && format.speed(hour.gustKmh);
+  const facts = [
+    hour.kind === 'windChill' && {
+      name: text.air,
+      shown: format.temp(hour.tempC),
+      spoken: format.spokenTemp(hour.tempC),
+    },
+    { name: text.wind, shown: format.wind(hour), spoken: format.spokenWind(hour) },
+    gusts !== false && { name: text.gusts, shown: gusts, spoken: gusts },
+  ].filter((fact) => fact !== false);
+  return (
+    <Statement says={listed(...facts.map(({ name, spoken }) => `${name} ${spoken}`))} style={styles.facts}>
+      {facts.map(({ name, shown }) => (
+        <View key={name} style={styles.fact}>
+          <Text size="fine" color={ink}>
+            {name}
+          </Text>
+          <Text size="heading" weight="semibold" color={ink}>
+            {shown}
+          </Text>
+        </View>
+      ))}
+    </Statement>
+  );
+}
+
+export function Headline({ outlook }: { outlook: Outlook }): ReactNode {
+  const format = useFormat();
+  const text = useText(weatherText);
+  const { runOutBody } = useText(placeText);
+  const { calculator } = useText(commonText);
+  const hour = outlook.headline?.hour;
+  if (hour) {
+    return (
+      <HeroCard
+        exposure={hour}
+        qualifier={forecastLabel(outlook, format)}
+        footer={(ink) => <Conditions hour={hour} ink={ink} />}
+      />
+    );
+  }
+  return (
+    <Card title={outlook.days.length > 0 ? text.noForecastThisHour : text.runOut}>
+      <Text tone="muted">{runOutBody}</Text>
+      <Button kind="secondary" label={calculator} onPress={() => goTo('/calculator')} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.m, rowGap: space.s, maxWidth: 360 },
+  fact: { flexGrow: 1, maxWidth: '100%' },
+});

@@ -1,0 +1,111 @@
+import { outlookOf } from '@windchill/core/outlook';
+import type { Place } from '@windchill/core/place';
+import { router, useIsFocused } from 'expo-router';
+import Search from 'lucide-react-native/icons/search';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { Platform, RefreshControl } from 'react-native';
+
+import { useNow } from '../../state/use-now';
+import { useAlerts, useForecast } from '../../state/use-weather';
+import { commonText } from '../../text/common';
+import { dotted } from '../../text/format';
+import { placeText } from '../../text/place';
+import { IconButton } from '../../ui/button';
+import { Columns } from '../../ui/layout';
+import { useColors, useFormat, useText } from '../../ui/preferences';
+import { Screen } from '../../ui/screen';
+import { useToast } from '../../ui/toast';
+import { AlertCards, alertStatus } from './alerts';
+import { DayList } from './day-list';
+import { Disclaimer, GuidanceNote, Provenance } from './fine-print';
+import { Headline, StaleBanner } from './headline';
+import { HoursCard } from './hours-card';
+import type { PlaceParts } from './parts';
+import { Skeleton, Unavailable } from './placeholders';
+import { SaveStar } from './save-star';
+
+interface PlaceWeatherProps {
+  place: Place;
+  parts: PlaceParts;
+  onSettled: () => void;
+}
+
+export function PlaceWeather({ place, parts, onSettled }: PlaceWeatherProps): ReactNode {
+  const colors = useColors();
+  const format = useFormat();
+  const text = useText(placeText);
+  const common = useText(commonText);
+  const toast = useToast();
+  const focused = useIsFocused();
+  const nowMs = useNow();
+  const weather = useForecast(place);
+  const alerts = useAlerts(place, format.language);
+  const [pulled, setPulled] = useState(false);
+
+  const { forecast, fetching, trouble } = weather;
+  const outlook = forecast && outlookOf(forecast, nowMs);
+  const now = outlook?.now;
+  const loading = !forecast && (fetching || !trouble);
+
+  useEffect(() => {
+    if (!loading) onSettled();
+  }, [loading, onSettled]);
+
+  const failedBehindCache = forecast !== undefined && trouble === 'failed';
+  const reportFailure = useEffectEvent(() => focused && toast({ message: text.refreshFailed }));
+  useEffect(() => {
+    if (failedBehindCache) reportFailure();
+  }, [failedBehindCache]);
+
+  async function refresh(): Promise<void> {
+    setPulled(true);
+    alerts.refresh();
+    const outcome = await weather.refresh();
+    setPulled(false);
+    if (forecast && outcome !== 'fetched')
+      toast({ message: outcome === 'reused' ? text.reused : text.refreshFailed });
+  }
+  const onRefresh = (): void => void refresh();
+
+  return (
+    <Screen
+      columns
+      title={place.name}
+      subtitle={dotted(format.area(place), now && format.zoned(format.weekdayTime(now), now))}
+      actions={
+        <>
+          <IconButton label={common.search} icon={Search} onPress={() => router.navigate('/search')} />
+          <SaveStar place={{ ...place, timezone: forecast?.timezone ?? place.timezone }} />
+        </>
+      }
+      refreshControl={
+        Platform.OS === 'web' ? undefined : (
+          <RefreshControl refreshing={pulled} onRefresh={onRefresh} tintColor={colors.muted} />
+        )
+      }
+    >
+      {outlook && <StaleBanner present={outlook} offline={trouble === 'offline'} />}
+      <AlertCards report={alerts.report} nowMs={nowMs} now={now} />
+      {loading && <Skeleton />}
+      {!loading && !forecast && <Unavailable offline={trouble === 'offline'} onRetry={onRefresh} />}
+      {outlook && (
+        <Columns
+          first={
+            <>
+              <Headline outlook={outlook} />
+              <Provenance forecast={forecast} present={outlook} refreshing={fetching} onRefresh={onRefresh} />
+              <HoursCard outlook={outlook} Chart={parts.Chart} />
+              <GuidanceNote />
+            </>
+          }
+          second={
+            <>
+              <DayList outlook={outlook} />
+              <Disclaimer forecast={forecast} alertStatus={alertStatus(alerts, outlook.now, format)} />
+            </>
+          }
+        />
+      )}
+    </Screen>
+  );
+}

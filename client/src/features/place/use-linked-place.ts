@@ -1,0 +1,45 @@
+import type { Place } from '@windchill/core/place';
+import { type PlaceLink, readPlaceLink } from '@windchill/core/place-link';
+import { isAt, viewedPlace } from '@windchill/core/user-data';
+import { useNavigation, useRoute } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+
+import { useStore } from '../../state/store-context';
+import { useUserData } from '../../state/use-user-data';
+import { useFormat } from '../../ui/preferences';
+
+interface LinkedPlace {
+  link: PlaceLink;
+  /** The link's place, or else the last viewed one. */
+  place: Place | null;
+  dropLink(): void;
+}
+
+/** A link's place becomes the last viewed one, and the link is then spent, so that it cannot undo a later choice. */
+export function useLinkedPlace(): LinkedPlace {
+  const { places } = useStore();
+  const { namePoint } = useFormat();
+  const navigation = useNavigation<{ setParams(params: object): void }>();
+  const viewed = useUserData(viewedPlace);
+  const saved = useUserData((data) => data.saved);
+  // useLocalSearchParams would decode a second time, and spoil a name with a percent sign.
+  const link = readPlaceLink(useRoute().params ?? {});
+
+  const target = link.kind === 'point' ? link : null;
+  const known = target && [...saved, viewed].find((place) => place && isAt(place, target.point));
+  const named = known ?? (target?.name ? { ...target.point, name: target.name } : null);
+  const dropLink = (): void => navigation.setParams({ lat: undefined, lon: undefined, name: undefined });
+
+  const follow = useEffectEvent(() => {
+    if (!target) return undefined;
+    if (named) places.view(named);
+    else places.viewPoint(target.point, namePoint);
+    // Navigators store their first state after their screens' effects, which would bring the link back.
+    const timer = setTimeout(dropLink);
+    return () => clearTimeout(timer);
+  });
+  const targetId = JSON.stringify(target);
+  useEffect(() => follow(), [targetId]);
+
+  return { link, dropLink, place: target ? (named ?? namePoint(target.point, null)) : viewed };
+}

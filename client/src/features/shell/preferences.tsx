@@ -1,0 +1,42 @@
+import { languageOf } from '@windchill/core/settings';
+import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
+import { type ReactNode, useLayoutEffect, useMemo } from 'react';
+import { useColorScheme } from 'react-native';
+
+import { useStore } from '../../state/store-context';
+import { useStorageStatus, useUserData } from '../../state/use-user-data';
+import { createFormat } from '../../text/format';
+import { FormatContext, SchemeContext } from '../../ui/preferences';
+import { dressSystem } from '../../ui/system-look';
+import { palettes } from '../../ui/tokens';
+
+function Loaded({ children }: { children: ReactNode }): ReactNode {
+  const { appearance, tempUnit, windUnit, clock, language: choice } = useUserData(({ settings }) => settings);
+  const language = languageOf(choice, useStore().ports.device.locale());
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = appearance === 'system' ? systemScheme : appearance;
+  const format = useMemo(
+    () => createFormat({ tempUnit, windUnit, clock }, language),
+    [tempUnit, windUnit, clock, language],
+  );
+
+  useLayoutEffect(() => dressSystem({ appearance, scheme, language }), [appearance, scheme, language]);
+
+  const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  return (
+    <SchemeContext value={scheme}>
+      <FormatContext value={format}>
+        <ThemeProvider
+          value={{ ...base, colors: { ...base.colors, background: palettes[scheme].background } }}
+        >
+          {children}
+        </ThemeProvider>
+      </FormatContext>
+    </SchemeContext>
+  );
+}
+
+/** Draws nothing until the settings are known, so that no wrong theme or unit ever shows. */
+export function Preferences({ children }: { children: ReactNode }): ReactNode {
+  return useStorageStatus() && <Loaded>{children}</Loaded>;
+}

@@ -1,0 +1,48 @@
+import { type ErrorBoundaryProps, Stack } from 'expo-router';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
+
+import { commonText } from '../../text/common';
+import { shellText } from '../../text/shell';
+import { Button } from '../../ui/button';
+import { MessageScreen } from '../../ui/empty-state';
+import { useText } from '../../ui/preferences';
+import { ToastProvider } from '../../ui/toast';
+import { Preferences } from './preferences';
+import { StorageGate } from './storage-gate';
+
+export function RootLayout(): ReactNode {
+  return (
+    <Preferences>
+      <ToastProvider>
+        <StorageGate>
+          <Stack screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="(tabs)" />
+          </Stack>
+        </StorageGate>
+      </ToastProvider>
+    </Preferences>
+  );
+}
+
+function Crash({ retry }: ErrorBoundaryProps): ReactNode {
+  const text = useText(commonText);
+  return (
+    <MessageScreen icon={TriangleAlert} {...useText(shellText).crashed}>
+      <Button label={text.retry} onPress={() => void retry()} />
+      {Platform.OS === 'web' && (
+        <Button kind="raised" label={text.goToStart} onPress={() => location.assign('/')} />
+      )}
+    </MessageScreen>
+  );
+}
+
+/** Drawn in place of the root layout, so it brings its own theme and language. */
+export function CrashScreen(props: ErrorBoundaryProps): ReactNode {
+  return (
+    <Preferences>
+      <Crash {...props} />
+    </Preferences>
+  );
+}

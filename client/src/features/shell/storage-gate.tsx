@@ -1,0 +1,37 @@
+import AppWindow from 'lucide-react-native/icons/app-window';
+import Database from 'lucide-react-native/icons/database';
+import { type ReactNode, useEffect } from 'react';
+
+import { useStore } from '../../state/store-context';
+import { useStorageStatus } from '../../state/use-user-data';
+import { commonText } from '../../text/common';
+import { shellText } from '../../text/shell';
+import { Button } from '../../ui/button';
+import { MessageScreen } from '../../ui/empty-state';
+import { useText } from '../../ui/preferences';
+import { useToast } from '../../ui/toast';
+
+/** Says when stored data is out of reach or a write fails, so that neither can pass for having none. */
+export function StorageGate({ children }: { children: ReactNode }): ReactNode {
+  const { user, client } = useStore();
+  const status = useStorageStatus();
+  const text = useText(shellText);
+  const message = useText(commonText).saveOutcome.notStored;
+  const toast = useToast();
+
+  useEffect(() => user.onWriteFailure(() => toast({ message })), [user, toast, message]);
+
+  if (status !== 'elsewhere' && status !== 'unreadable') return children;
+  const { title, body, retry } = text[status];
+  return (
+    <MessageScreen icon={status === 'elsewhere' ? AppWindow : Database} title={title} body={body}>
+      <Button
+        label={retry}
+        onPress={() =>
+          void client.refetchQueries({ queryKey: user.query.queryKey }, { cancelRefetch: false })
+        }
+      />
+      {status === 'unreadable' && <Button kind="raised" label={text.goOnWithout} onPress={user.detach} />}
+    </MessageScreen>
+  );
+}

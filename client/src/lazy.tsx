@@ -1,0 +1,37 @@
+import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
+import type { ComponentProps, ComponentType, ReactNode } from 'react';
+
+import type * as Deferred from './deferred';
+import { NotLoaded } from './features/shell/not-loaded';
+
+// A query, not React.lazy: that keeps a failure for good, and holds even loaded code back for 300 ms.
+const chunk = queryOptions({
+  queryKey: ['deferred'],
+  queryFn: () => import('./deferred'),
+  staleTime: Infinity,
+  structuralSharing: false,
+  refetchOnReconnect: true,
+});
+
+type PropsOf<Name extends keyof typeof Deferred> = ComponentProps<(typeof Deferred)[Name]> & object;
+
+/** A component of the lazy chunk, by its exported name. A name that ends in "Screen" loads as a whole screen. */
+export function lazy<Name extends keyof typeof Deferred>(name: Name): ComponentType<PropsOf<Name>> {
+  return function Lazy(props): ReactNode {
+    return <Loader name={name} props={props} />;
+  };
+}
+
+function Loader({ name, props }: { name: keyof typeof Deferred; props: object }): ReactNode {
+  const { data, isError, refetch } = useQuery(chunk);
+  if (!data)
+    return <NotLoaded screen={name.endsWith('Screen')} failed={isError} onRetry={() => void refetch()} />;
+  const Component = data[name] as ComponentType;
+  return <Component {...props} />;
+}
+
+/** Gives the function that fetches the chunk ahead of need. */
+export function usePreload(): () => void {
+  const client = useQueryClient();
+  return () => void client.prefetchQuery(chunk);
+}

@@ -1,0 +1,76 @@
+import type { AlertReport } from '@windchill/core/alerts';
+import type { CacheEntry } from '@windchill/core/eviction';
+import type { Forecast } from '@windchill/core/forecast';
+import type { Coordinates, NearbyTown, Town } from '@windchill/core/place';
+import type { DeviceLocale, Language } from '@windchill/core/settings';
+import type { UserData } from '@windchill/core/user-data';
+
+/** No connection was made. Any other rejection means that something answered badly, or too late. */
+export class UnreachableError extends Error {}
+
+export interface WeatherSource {
+  /** `background` says that nobody is using the app: one provider's terms forbid such requests. */
+  getForecast(lat: number, lon: number, options?: { background?: boolean }): Promise<Forecast>;
+}
+
+export interface AlertSource {
+  getAlerts(lat: number, lon: number, language: Language): Promise<AlertReport>;
+}
+
+export type ProgressListener = (fraction: number) => void;
+
+export interface PlaceSearch {
+  /** Makes the data ready, which a browser must download once. The other methods wait for the same. */
+  prepare(onProgress?: ProgressListener): Promise<void>;
+  search(text: string, language: Language): Promise<Town[]>;
+  nearest(point: Coordinates, language: Language): Promise<NearbyTown | null>;
+}
+
+export type LocationRefusal = 'denied' | 'off';
+
+export interface Locator {
+  /** Asks for permission if need be. The person may take any time to answer. */
+  requestAccess(): Promise<'granted' | LocationRefusal>;
+  /** May never settle. */
+  getPosition(): Promise<Coordinates>;
+}
+
+export interface CachedAnswer extends CacheEntry {
+  body: string;
+}
+
+export interface AnswerCache {
+  getItem(key: string): Promise<CachedAnswer | undefined>;
+  setItem(key: string, answer: CachedAnswer): Promise<void>;
+  removeItem(key: string): Promise<void>;
+  list(): Promise<(CacheEntry & { key: string })[]>;
+}
+
+/** Another browser tab holds the stored data. Reading again takes it over. */
+export class OpenElsewhereError extends Error {}
+
+export interface Storage {
+  /** What has been stored so far. Rejects, and changes nothing, where that cannot be read. */
+  read(): Promise<Partial<UserData>>;
+  /** All of it or none. */
+  write(change: Partial<UserData>, options?: { clearCache?: boolean }): Promise<void>;
+  cache: AnswerCache;
+}
+
+type Watch = (listener: (value: boolean) => void) => () => void;
+
+export interface Device {
+  locale(): DeviceLocale;
+  watchOnline: Watch;
+  watchForeground: Watch;
+}
+
+export interface Ports {
+  weather: WeatherSource;
+  alerts: AlertSource;
+  places: PlaceSearch;
+  storage: Storage;
+  locator: Locator;
+  device: Device;
+  newId(): string;
+}

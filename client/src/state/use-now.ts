@@ -1,0 +1,24 @@
+import { focusManager } from '@tanstack/react-query';
+import { MINUTE_MS } from '@windchill/core/local-time';
+import { useSyncExternalStore } from 'react';
+
+// Short, because timers stand still while a device sleeps. Only a new minute draws anything.
+const CHECK_EVERY_MS = 5_000;
+
+function subscribe(check: () => void): () => void {
+  const timer = setInterval(check, CHECK_EVERY_MS);
+  const unsubscribe = focusManager.subscribe(check);
+  return () => {
+    clearInterval(timer);
+    unsubscribe();
+  };
+}
+
+function thisMinuteMs(): number {
+  return Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS;
+}
+
+/** The present, to the minute. It moves while a screen stays open. */
+export function useNow(): number {
+  return useSyncExternalStore(subscribe, thisMinuteMs);
+}

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Card } from './layout';
+import { useColors } from './preferences';
+import { Text } from './text';
+import { space } from './tokens';
+
+interface DialogProps {
+  title: string;
+  /** Called for Escape, Android's back button and a tap outside. */
+  onClose: () => void;
+  /** Holds typed text, so a stray tap outside does not close it. */
+  form?: boolean;
+  children: ReactNode;
+}
+
+/** Shown while mounted. `Modal` moves focus in, keeps it there, and returns it afterwards. */
+export function Dialog({ title, onClose, form, children }: DialogProps): ReactNode {
+  const colors = useColors();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { backgroundColor: colors.scrim }]}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            styles.center,
+            { paddingTop: top + space.l, paddingBottom: bottom + space.l },
+          ]}
+        >
+          <View
+            style={StyleSheet.absoluteFill}
+            onStartShouldSetResponder={() => !form}
+            onResponderRelease={onClose}
+          />
+          <Card style={styles.dialog} onAccessibilityEscape={onClose}>
+            <Text heading={2} size="heading" weight="bold">
+              {title}
+            </Text>
+            {children}
+          </Card>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1 },
+  center: { flexGrow: 1, justifyContent: 'center', alignItems: 'center', paddingHorizontal: space.l },
+  dialog: { width: '100%', maxWidth: 420, padding: space.xl },
+});

@@ -1,0 +1,34 @@
+import { Link } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Text, type TextProps } from './text';
+
+interface ExternalLinkProps extends Pick<TextProps, 'size' | 'tone'> {
+  text: string;
+  url: string;
+}
+
+/** Opens a web page. Spread a provider's attribution into it to give the credit that its licence demands. */
+export function ExternalLink({ text, url, size = 'fine', tone = 'muted' }: ExternalLinkProps): ReactNode {
+  return (
+    <Link href={url} target="_blank" rel="noreferrer" style={styles.target}>
+      <Text size={size} tone={tone} style={styles.text}>
+        {text}
+      </Text>
+    </Link>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The padding makes a line of fine print 44 points tall to a thumb, and the margin takes the room back.
+  target: {
+    paddingVertical: 14,
+    marginVertical: -14,
+    flexShrink: 1,
+    maxWidth: '100%',
+    lineHeight: 16,
+    zIndex: 1,
+  },
+  text: { textDecorationLine: 'underline' },
+});

@@ -1,0 +1,14 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect } from 'react';
+
+import { commonText } from '../text/common';
+import { dotted } from '../text/format';
+import { useText } from './preferences';
+
+export function usePageTitle(title: string): void {
+  const focused = useIsFocused();
+  const { appName } = useText(commonText);
+  useEffect(() => {
+    if (focused) document.title = dotted(title, appName);
+  }, [focused, title, appName]);
+}

@@ -1,0 +1,30 @@
+import { commonText } from '../text/common';
+import { lightTap } from './haptics';
+import { useText } from './preferences';
+import { useToast } from './toast';
+
+type Outcome = Promise<keyof typeof commonText.en.saveOutcome>;
+
+interface SaveToasts {
+  saved(outcome: Outcome): void;
+  removed(name: string, undo: () => Outcome): void;
+}
+
+/** Says what became of saving or removing a place, alike on every screen. */
+export function useSaveToasts(): SaveToasts {
+  const text = useText(commonText);
+  const toast = useToast();
+
+  function saved(outcome: Outcome): void {
+    lightTap();
+    void outcome.then((result) => toast({ message: text.saveOutcome[result] }));
+  }
+
+  return {
+    saved,
+    removed(name, undo) {
+      lightTap();
+      toast({ message: text.removed(name), action: { label: text.undo, onPress: () => saved(undo()) } });
+    },
+  };
+}

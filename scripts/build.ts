@@ -1,0 +1,42 @@
+import { execFileSync } from 'node:child_process';
+import { rm } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import { build } from 'esbuild';
+
+import { CLIENT, EXPO_CLI, EXPO_ENV, ROOT } from './expo';
+import { precompress } from './precompress';
+
+const dist = join(ROOT, 'dist');
+const web = join(dist, 'web');
+
+await rm(dist, { recursive: true, force: true });
+
+console.log('Building the web app (a few minutes the first time)');
+execFileSync(process.execPath, [EXPO_CLI, 'export', '--platform', 'web', '--output-dir', web], {
+  cwd: CLIENT,
+  env: { ...process.env, ...EXPO_ENV },
+  stdio: 'inherit',
+});
+
+console.log('Compressing it');
+await precompress(web);
+
+console.log('Building the server');
+await build({
+  entryPoints: [join(ROOT, 'server/src/main.ts')],
+  outfile: join(dist, 'server.mjs'),
+  bundle: true,
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+  banner: {
+    js: "import { createRequire } from 'node:module'; const require = createRequire(import.meta.url);",
+  },
+  // The content security policy must name the tile host that the web app was built with.
+  define: {
+    'process.env.EXPO_PUBLIC_TILES_URL': JSON.stringify(process.env.EXPO_PUBLIC_TILES_URL) ?? 'undefined',
+  },
+});
+
+console.log('Built dist/. Run it with: npm start');
