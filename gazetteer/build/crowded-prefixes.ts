@@ -8,6 +8,13 @@ export interface Term {
   placePoints: number;
 }
 
+interface CrowdedPrefix {
+  prefix: string;
+  nextLetters: string[];
+  /** The few terms that can reach the results of a search for this prefix. */
+  best: Term[];
+}
+
 /** The most terms that a search for one prefix has to rank. */
 const CROWD = 200;
 
@@ -21,13 +28,23 @@ function bestOf(terms: Term[]): Term[] {
   return [...best.values()];
 }
 
-/** Each prefix that too many terms share, with the few of them that can reach the results. */
-export function findCrowdedPrefixes(terms: Term[], length = 1): { prefix: string; best: Term[] }[] {
-  const longEnough = terms.filter(({ key }) => key.length >= length);
-  return [...groupBy(longEnough, ({ key }) => key.slice(0, length))]
-    .filter(([prefix, crowd]) => crowd.length > CROWD && !/\p{Surrogate}/u.test(prefix))
-    .flatMap(([prefix, crowd]) => [
-      { prefix, best: bestOf(crowd) },
-      ...findCrowdedPrefixes(crowd, length + 1),
-    ]);
+function letterAt(key: string, index: number): string {
+  const codePoint = key.codePointAt(index);
+  return codePoint === undefined ? '' : String.fromCodePoint(codePoint);
+}
+
+/** The given prefix of these terms and every longer one, as long as too many terms share it. */
+export function findCrowdedPrefixes(terms: Term[], prefix = ''): CrowdedPrefix[] {
+  if (terms.length <= CROWD) return [];
+  const branches = [...groupBy(terms, ({ key }) => letterAt(key, prefix.length))]
+    // Thousands of Chinese characters start a few terms each: too many to try for a mistyped first letter.
+    .filter(([letter, branch]) => letter !== '' && (prefix !== '' || branch.length > CROWD));
+  return [
+    {
+      prefix,
+      nextLetters: branches.map(([letter]) => letter).sort(),
+      best: prefix === '' ? [] : bestOf(terms),
+    },
+    ...branches.flatMap(([letter, branch]) => findCrowdedPrefixes(branch, prefix + letter)),
+  ];
 }

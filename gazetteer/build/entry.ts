@@ -16,5 +16,5 @@ export interface Entry extends Coordinates {
   municipality?: string;
   timezone?: string;
   population: number;
-  role: 'capital' | 'town' | 'neighbourhood' | 'unknown';
+  role: 'capital' | 'town' | 'neighbourhood' | 'landmark' | 'unknown';
 }

@@ -1,6 +1,6 @@
 import { distanceKm } from '@windchill/core/place';
 
-import { foldWords, spellOut } from '../src/fold';
+import { nameKey } from '../src/fold';
 import type { Entry } from './entry';
 import { groupBy } from './group-by';
 import { LANDMARKS } from './landmarks';
@@ -19,10 +19,6 @@ const OUTPOST_NAMESAKE_KM = 150;
 const OUTPOST_ALONE_KM = 15;
 const SAME_REGION_KM = 100;
 const SAME_ZONE_KM = 500;
-
-function nameKey(name: string): string {
-  return spellOut(foldWords(name));
-}
 
 function isKnownAs(entry: Entry, key: string): boolean {
   return [entry.name, ...entry.aliases, ...entry.translations].some((name) => nameKey(name) === key);

@@ -33,4 +33,5 @@ CREATE TABLE terms (
   PRIMARY KEY (term, place, kind)
 ) WITHOUT ROWID;
 
-CREATE TABLE crowded (prefix TEXT PRIMARY KEY) WITHOUT ROWID;
+-- next_letters is a JSON array.
+CREATE TABLE crowded (prefix TEXT PRIMARY KEY, next_letters TEXT NOT NULL) WITHOUT ROWID;

@@ -13,7 +13,12 @@ const RECENT_POPULATION = 1000;
 
 const ROLES: Record<string, Entry['role']> = { PPLC: 'capital', PPLX: 'neighbourhood' };
 
-const OUTPOST_ALIASES: Record<string, string[]> = { Resolute: ['Resolute Bay'], Vostok: ['Vostok Station'] };
+const OUTPOST_ALIASES: Record<string, string[]> = {
+  'Hall Beach': ['Sanirajak'],
+  Holman: ['Ulukhaktok'],
+  Resolute: ['Resolute Bay'],
+  Vostok: ['Vostok Station'],
+};
 
 /** GeoNames of March 2023, with population, zone and other names. */
 export function readDetailed(): Entry[] {

@@ -9,7 +9,7 @@ import { findCities } from './neighbourhoods';
 import { pointsOf } from './place-points';
 import { readRegionNames } from './sources';
 import { indexSurroundings } from './surroundings';
-import { termsOf } from './terms';
+import { listTownKeys, termsOf } from './terms';
 
 type Row = (string | number | undefined)[];
 
@@ -25,7 +25,7 @@ function searchTables(terms: Term[]): Tables {
         best.map(({ placeId, kind }) => [prefix, placeId, kind.id + CUT_SHORT]),
       ),
     ],
-    crowded: crowded.map(({ prefix }) => [prefix]),
+    crowded: crowded.map(({ prefix, nextLetters }) => [prefix, JSON.stringify(nextLetters)]),
   };
 }
 
@@ -35,6 +35,7 @@ export function tabulate(unordered: Entry[]): Tables {
   const idPairs = (pairs: Map<Entry, Entry>): Row[] =>
     [...pairs].map((pair) => pair.map((entry) => ids.get(entry)));
   const regionNames = readRegionNames();
+  const townKeys = listTownKeys(entries);
   const surroundings = indexSurroundings(entries);
   // The areas of most places get the ids that fit in a byte.
   const areas = listAreas(entries, regionNames).sort((a, b) => b.entries.length - a.entries.length);
@@ -72,7 +73,7 @@ export function tabulate(unordered: Entry[]): Tables {
     ]),
     ...searchTables(
       places.flatMap(({ entry, placeId, placePoints }) =>
-        [...termsOf(entry)].map(([key, kind]) => ({ key, kind, placeId, placePoints })),
+        [...termsOf(entry, townKeys)].map(([key, kind]) => ({ key, kind, placeId, placePoints })),
       ),
     ),
   };

@@ -1,7 +1,7 @@
-import { foldWords, spellOut } from '../src/fold';
+import { foldWords, nameKey, spellOut } from '../src/fold';
 import { TERM_KINDS, type TermKind } from '../src/ranking';
 import type { Entry } from './entry';
-import { keptTranslations } from './translations';
+import { keptTranslations, TOWN_POPULATION } from './translations';
 
 const MIN_LATER_WORD_LETTERS = 3;
 const LINKING_WORDS = new Set(
@@ -18,8 +18,15 @@ function laterWords(words: string[]): string[][] {
   );
 }
 
+/** The keys of the larger towns' own names. */
+export function listTownKeys(entries: Entry[]): Set<string> {
+  return new Set(
+    entries.filter(({ population }) => population >= TOWN_POPULATION).map(({ name }) => nameKey(name)),
+  );
+}
+
 /** Every key under which an entry is found, with the best kind of match that the key gives. */
-export function termsOf(entry: Entry): Map<string, TermKind> {
+export function termsOf(entry: Entry, townKeys: Set<string>): Map<string, TermKind> {
   const terms = new Map<string, TermKind>();
   const add = (words: string[], kind: TermKind): void => {
     for (const key of [spellOut(words), words.join('')]) if (key && !terms.has(key)) terms.set(key, kind);
@@ -27,12 +34,18 @@ export function termsOf(entry: Entry): Map<string, TermKind> {
 
   const name = foldWords(entry.name);
   const shortName = OPTIONAL_ENDINGS.has(name.at(-1) ?? '') ? name.slice(0, -1) : name;
+  // Harare was once Salisbury, but the towns that bear the name today have the better claim.
+  const kindOfOtherName = (key: string): TermKind =>
+    townKeys.has(key) && !spellOut(name).includes(key) ? TERM_KINDS.loose : TERM_KINDS.otherName;
+
   add(name, TERM_KINDS.name);
+  if (/['’]/.test(entry.name)) add(foldWords(entry.name.replace(/['’]/g, ' ')), TERM_KINDS.name);
   add(shortName, TERM_KINDS.otherName);
   for (const other of new Set([...entry.aliases, ...keptTranslations(entry)])) {
-    if (other !== entry.name)
-      add(foldWords(other), /^[A-Z]{1,4}$/.test(other) ? TERM_KINDS.code : TERM_KINDS.otherName);
+    if (other === entry.name) continue;
+    const words = foldWords(other);
+    add(words, /^[A-Z]{1,4}$/.test(other) ? TERM_KINDS.code : kindOfOtherName(spellOut(words)));
   }
-  for (const words of [name, shortName].flatMap(laterWords)) add(words, TERM_KINDS.laterWords);
+  for (const words of [name, shortName].flatMap(laterWords)) add(words, TERM_KINDS.loose);
   return terms;
 }

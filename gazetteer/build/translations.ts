@@ -1,7 +1,7 @@
 import type { Entry } from './entry';
 
 const CITY_POPULATION = 250_000;
-const TOWN_POPULATION = 15_000;
+export const TOWN_POPULATION = 15_000;
 const COLD_LATITUDE = 60;
 const NOT_LATIN = /(?!\p{Script=Latin})\p{L}/u;
 

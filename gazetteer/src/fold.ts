@@ -64,3 +64,7 @@ export function spellOut(words: string[]): string {
     )
     .join('');
 }
+
+export function nameKey(name: string): string {
+  return spellOut(foldWords(name));
+}

@@ -1,11 +1,10 @@
-import { type Coordinates, distanceKm } from '@windchill/core/place';
+import type { Coordinates } from '@windchill/core/place';
 
 /** Coordinates are stored as whole numbers, to about 11 m. */
 export const UNITS_PER_DEGREE = 10_000;
 
 const CELL_DEG = 0.5;
 const COLUMNS = 360 / CELL_DEG;
-const KM_PER_DEGREE = distanceKm({ lat: 0, lon: 0 }, { lat: 1, lon: 0 });
 
 type CellRun = [first: number, last: number];
 
@@ -40,8 +39,7 @@ function columnsAround({ lat, lon }: Coordinates, radiusDeg: number): CellRun[] 
 }
 
 /** Runs of cells that together cover a circle. */
-export function cellsAround(centre: Coordinates, radiusKm: number): CellRun[] {
-  const radiusDeg = radiusKm / KM_PER_DEGREE;
+export function cellsAround(centre: Coordinates, radiusDeg: number): CellRun[] {
   const columns = columnsAround(centre, radiusDeg);
   const runs: CellRun[] = [];
   for (let row = rowOf(centre.lat - radiusDeg); row <= rowOf(centre.lat + radiusDeg); row++) {

@@ -8,8 +8,9 @@ export function populationPoints(population: number): number {
 /** Points for matching the whole of a term, or only its start. The file stores the `id`. */
 export const TERM_KINDS = {
   name: { id: 0, whole: 200, start: 0 },
-  otherName: { id: 1, whole: 70, start: -150 },
-  laterWords: { id: 2, whole: 20, start: -100 },
+  otherName: { id: 1, whole: 100, start: -150 },
+  /** A name's later words, or another name that is also a town's own. */
+  loose: { id: 2, whole: 20, start: -100 },
   /** "NYC" or an airport's code, which must not beat the names that start with the same letters. */
   code: { id: 3, whole: -50, start: -300 },
 } as const;
@@ -24,5 +25,9 @@ export const PENALTIES = {
   startOfArea: 250,
   /** "lake lo" is Lake Louise before it is Lake Charles, Louisiana. */
   startOfNameBeforeArea: 150,
+  /** Keys have no spaces, but "red d" is Red Deer before it is Redding. */
+  ignoredSpace: 100,
   typo: 300,
+  /** Among so many translations, one is often a letter away by chance. */
+  typoInOtherName: 100,
 } as const;

@@ -3,8 +3,10 @@ import { typoPatterns } from './typos';
 
 /** One way to understand a search: a name, and perhaps the region or country that follows it. */
 export interface Reading {
-  /** A term must start with one of these. */
+  /** Keys that a term may match. Each may hold one `?`, for any letter. */
   patterns: string[];
+  /** Whether a term need only start with a pattern. */
+  isUnfinished?: boolean;
   /** Text that the area's keys must hold. Each of those keys has a space on both sides. */
   area?: string;
 }
@@ -16,6 +18,7 @@ interface Split {
 
 const MIN_TYPO_LETTERS = 4;
 const MAX_TYPO_LETTERS = 40;
+const MAX_NEAR_MISS_LETTERS = 9;
 const MIN_AREA_TYPO_LETTERS = 5;
 const MAX_MISTYPED_WORDS_BEFORE_AREA = 4;
 
@@ -51,21 +54,29 @@ function mistypedArea({ name, area }: Split): Reading[] {
 
 export function readAsTyped(words: string[]): Reading[] {
   return [
-    { patterns: unfinishedKeys(words) },
-    ...splits(words).map(({ name, area }) => ({ patterns: [spellOut(name)], area: ` ${area}` })),
+    { patterns: unfinishedKeys(words), isUnfinished: true },
+    ...splits(words).map(({ name, area }) => ({
+      patterns: [spellOut(name)],
+      isUnfinished: true,
+      area: ` ${area}`,
+    })),
   ];
 }
 
-export function readAsMistypedName(words: string[]): Reading[] {
-  const patterns = mistypedName(words);
-  return patterns.length > 0 ? [{ patterns }] : [];
+/** For a search that found something. Only a short typo is likely to spell another name by chance. */
+export function readAsNearMiss(words: string[]): Reading[] {
+  return [{ patterns: words.join('').length <= MAX_NEAR_MISS_LETTERS ? mistypedName(words) : [] }];
 }
 
-export function readAsMistypedWithArea(words: string[]): Reading[] {
-  return splits(words)
-    .slice(0, MAX_MISTYPED_WORDS_BEFORE_AREA)
-    .flatMap((split) => [
-      { patterns: mistypedName(split.name), area: ` ${split.area}` },
-      ...mistypedArea(split),
-    ]);
+/** For a search that found nothing. */
+export function readAsMistyped(words: string[]): Reading[] {
+  return [
+    { patterns: mistypedName(words), isUnfinished: words.join('').length > MIN_TYPO_LETTERS },
+    ...splits(words)
+      .slice(0, MAX_MISTYPED_WORDS_BEFORE_AREA)
+      .flatMap((split) => [
+        { patterns: mistypedName(split.name), area: ` ${split.area}` },
+        ...mistypedArea(split),
+      ]),
+  ];
 }

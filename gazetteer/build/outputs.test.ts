@@ -1,0 +1,88 @@
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { describe, expect, onTestFinished, test } from 'vitest';
+
+import { readTown, townColumns } from '../src/town-row';
+import { fileBytes, query } from '../test/open-gazetteer';
+import { groupBy } from './group-by';
+import type { MapLabel } from './map-labels';
+import { writeOutputs } from './outputs';
+
+const labelBytes = readFileSync(new URL('../generated/towns.json', import.meta.url));
+
+describe('the database', async () => {
+  const rows = await query(
+    `SELECT ${townColumns('en')} FROM places AS town JOIN areas ON areas.id = area`,
+    [],
+  );
+  const towns = rows.map(readTown);
+
+  test('holds at least 200,000 places in at most 18 MB', () => {
+    expect(towns.length).toBeGreaterThanOrEqual(200_000);
+    expect(fileBytes.length).toBeLessThanOrEqual(18_000_000);
+  });
+
+  test('gives every place a name and a country that is more than a code', () => {
+    expect(towns.filter(({ name, country, countryCode }) => !name || country === countryCode)).toEqual([]);
+  });
+
+  test('gives a different nearby town to each row that shares name, region and country, and none to others', () => {
+    const groups = [
+      ...groupBy(towns, ({ name, region, country }) => `${name}|${region}|${country}`).values(),
+    ];
+    const wrong = groups.filter((group) => {
+      const signposts = new Set(group.flatMap(({ near }) => near ?? []));
+      return signposts.size !== (group.length > 1 ? group.length : 0) || signposts.has(group[0].name);
+    });
+    expect(wrong).toEqual([]);
+  });
+});
+
+describe('the map labels', () => {
+  const labels: MapLabel[] = JSON.parse(labelBytes.toString());
+
+  test('are 1,500 in at most 60 kB, in order of zoom', () => {
+    expect(labels).toHaveLength(1500);
+    expect(labelBytes.length).toBeLessThanOrEqual(60_000);
+    expect(labels).toEqual(labels.toSorted((a, b) => a[3] - b[3]));
+  });
+
+  test('name the sparse cold regions as well as the great cities', () => {
+    expect(labels.map(([name]) => name)).toEqual(
+      expect.arrayContaining([
+        'Tokyo',
+        'London',
+        'Winnipeg',
+        'Yellowknife',
+        'Iqaluit',
+        'Nuuk',
+        'McMurdo Station',
+      ]),
+    );
+  });
+
+  test('never overlap once both are shown', () => {
+    const mercator = (lat: number): number =>
+      Math.log(Math.tan(Math.PI / 4 + (lat * Math.PI) / 360)) / (2 * Math.PI);
+    const overlapping = labels.filter(([, lat, lon, zoom], index) =>
+      labels
+        .slice(0, index)
+        .some(
+          ([, otherLat, otherLon]) =>
+            (Math.abs(lon - otherLon) / 360) * 512 * 2 ** zoom < 89.99 &&
+            Math.abs(mercator(lat) - mercator(otherLat)) * 512 * 2 ** zoom < 27.99,
+        ),
+    );
+    expect(overlapping).toEqual([]);
+  });
+});
+
+test('building again gives the same bytes', { timeout: 300_000 }, () => {
+  const folder = mkdtempSync(join(tmpdir(), 'gazetteer-'));
+  onTestFinished(() => rmSync(folder, { recursive: true }));
+  writeOutputs(join(folder, 'database'), join(folder, 'labels'));
+  expect(readFileSync(join(folder, 'database')).equals(fileBytes)).toBe(true);
+  expect(readFileSync(join(folder, 'labels')).equals(labelBytes)).toBe(true);
+});
