@@ -1,4 +1,4 @@
-import { stampIn } from '@windchill/server/zones';
+import { stamperFor } from '@windchill/server/zones';
 import { expect, test } from 'vitest';
 
 import { createSampleAlerts } from './sample-alerts';
@@ -7,7 +7,7 @@ const agency = createSampleAlerts(() => Date.parse('2027-01-14T12:20Z'));
 
 function alertsAt(lat: number, lon: number, lang: 'en' | 'fr') {
   return agency.fetchAlerts(
-    { point: { lat, lon }, lang, stamp: (ms) => stampIn('UTC', ms) },
+    { point: { lat, lon }, lang, stamp: stamperFor('UTC') },
     new AbortController().signal,
   );
 }

@@ -5,7 +5,7 @@ import type { Clock } from '@windchill/server/clock';
 import { cutForecast } from '@windchill/server/weather/cut-forecast';
 import type { WeatherProvider } from '@windchill/server/weather/provider';
 import { checkSeries, type Series } from '@windchill/server/weather/series';
-import { stampIn, zoneAt } from '@windchill/server/zones';
+import { stamperFor, zoneAt } from '@windchill/server/zones';
 
 import { sampleClimate } from './sample-climate';
 
@@ -16,7 +16,7 @@ const PAST_HOURS = 25;
 function sampleSeries(point: Coordinates, nowMs: number): Series {
   const timezone = zoneAt(point);
   const weatherAt = sampleClimate(point);
-  const { offsetMin } = parseStamp(stampIn(timezone, nowMs));
+  const { offsetMin } = parseStamp(stamperFor(timezone)(nowMs));
   const thisHourMs = nowMs - ((nowMs + offsetMin * MINUTE_MS) % HOUR_MS);
   return checkSeries({
     timezone,

@@ -13,9 +13,10 @@ export function zoneAt({ lat, lon }: Coordinates): string {
   return tzLookup(lat, lon);
 }
 
-export function stampIn(timezone: string, ms: number): string {
+/** Writes instants on a zone's clock. */
+export function stamperFor(timezone: string): (ms: number) => string {
   const zone = moment.tz.zone(timezone);
   if (!zone) throw new RangeError('Unknown time zone');
   // A zone's utcOffset counts minutes west of Greenwich.
-  return formatStamp({ ms, offsetMin: -zone.utcOffset(ms) });
+  return (ms) => formatStamp({ ms, offsetMin: -zone.utcOffset(ms) });
 }

@@ -8,7 +8,7 @@ import { createStore, type Kept, type StoreParts } from '../cache/store';
 import type { Client } from '../http/rate-limit';
 import { explainFailures, UpstreamFailure } from '../upstream/failure';
 import type { Guarded } from '../upstream/guard';
-import { stampIn, zoneAt } from '../zones';
+import { stamperFor, zoneAt } from '../zones';
 import type { AlertAgency, AlertRequest, Language, Reach } from './agency';
 
 type ReportSource = (point: Coordinates, lang: Language, client: Client) => Promise<Kept<AlertReport>>;
@@ -49,8 +49,7 @@ export function createReportSource(
   const share = singleFlight<Kept<AlertReport>>();
 
   return async (point, lang, client) => {
-    const timezone = zoneAt(point);
-    const stamp = (ms: number): string => stampIn(timezone, ms);
+    const stamp = stamperFor(zoneAt(point));
     const candidates = agencies
       .map((agency) => ({ ...agency, reach: agency.service.reach(point) }))
       .filter(({ reach }) => reach !== 'outside');

@@ -2,6 +2,7 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import { LRUCache } from 'lru-cache';
 import type * as v from 'valibot';
 
+import type { Encoding } from '../cache/encoding';
 import type { StoreParts } from '../cache/store';
 import { acceptedEncoding, type Answer, prepareAnswer, sendAnswer } from './answer';
 import { parseQuery } from './query';
@@ -23,38 +24,52 @@ interface CachedRoute<Query, Data> {
 
 const ANSWER_OVERHEAD_BYTES = 600;
 
+function createAnswerCache(maxBytes: number): LRUCache<string, Answer> {
+  return new LRUCache({
+    maxSize: maxBytes,
+    sizeCalculation: ({ body }, key) => body.length + key.length + ANSWER_OVERHEAD_BYTES,
+  });
+}
+
+function validAt(answer: Answer | undefined, nowMs: number): Answer | undefined {
+  return answer && answer.validUntilMs > nowMs ? answer : undefined;
+}
+
 /** A handler that keeps finished answers, so that a hit is a lookup and a write, with no promise. */
 export function cachedHandler<Query, Data>(
   { now, clientOf }: RelayParts,
   route: CachedRoute<Query, Data>,
 ): (request: FastifyRequest, reply: FastifyReply) => Promise<FastifyReply> | void {
-  const answers = new LRUCache<string, Answer>({
-    maxSize: route.maxBytes,
-    sizeCalculation: ({ body }) => body.length + ANSWER_OVERHEAD_BYTES,
-  });
+  const byQuery = createAnswerCache(route.maxBytes);
+  // A request that repeats an earlier one to the letter needs no validation or negotiation either.
+  const byWording = createAnswerCache(route.maxBytes / 4);
 
-  function sendKept(key: string, reply: FastifyReply): boolean {
-    const answer = answers.get(key);
-    const nowMs = now();
-    if (!answer || answer.validUntilMs <= nowMs) return false;
-    sendAnswer(reply, answer, nowMs);
-    return true;
+  async function answerFor(query: Query, encoding: Encoding, client: Client): Promise<Answer> {
+    const key = `${route.keyOf(query)} ${encoding}`;
+    const kept = validAt(byQuery.get(key), now());
+    if (kept) return kept;
+
+    const data = await route.load(query, client);
+    // Of the requests that waited for one load, the first prepares the answer for all.
+    const prepared = validAt(byQuery.get(key), now());
+    if (prepared) return prepared;
+
+    const { document, validUntilMs } = route.present(data, query, now());
+    const answer = prepareAnswer(document, encoding, validUntilMs);
+    byQuery.set(key, answer);
+    return answer;
   }
 
   return (request, reply) => {
-    const query = parseQuery(route.querySchema, request.query);
-    const encoding = acceptedEncoding(request);
-    const key = `${route.keyOf(query)} ${encoding}`;
-    if (sendKept(key, reply)) return;
+    const wording = `${request.url} ${request.headers['accept-encoding']}`;
+    const arrivedMs = now();
+    const repeated = validAt(byWording.get(wording), arrivedMs);
+    if (repeated) return sendAnswer(reply, repeated, arrivedMs);
 
-    return route.load(query, clientOf(request)).then((data) => {
-      // Of the requests that waited for one load, the first prepares the answer for all.
-      if (sendKept(key, reply)) return reply;
-      const nowMs = now();
-      const { document, validUntilMs } = route.present(data, query, nowMs);
-      const answer = prepareAnswer(document, encoding, validUntilMs);
-      answers.set(key, answer);
-      sendAnswer(reply, answer, nowMs);
+    const query = parseQuery(route.querySchema, request.query);
+    return answerFor(query, acceptedEncoding(request), clientOf(request)).then((answer) => {
+      byWording.set(wording, answer);
+      sendAnswer(reply, answer, now());
       return reply;
     });
   };

@@ -1,8 +1,7 @@
-import { type DayPoint, type Forecast, ForecastSchema, type HourPoint } from '@windchill/core/forecast';
+import { type DayPoint, type Forecast, type HourPoint } from '@windchill/core/forecast';
 import { addDays } from '@windchill/core/local-time';
-import * as v from 'valibot';
 
-import { stampIn } from '../zones';
+import { stamperFor } from '../zones';
 import { hoursFrom, type Sample, type Series } from './series';
 
 /** Fewer would let an afternoon pass for a whole day, night included. */
@@ -21,11 +20,12 @@ function dateOf(stamp: string): string {
 /** The forecast from the hour that holds `nowMs` to the end of `days` days on the place's own calendar. */
 export function cutForecast(series: Series, nowMs: number, days: number): Forecast {
   const { timezone, elevationM, attribution } = series;
+  const stamp = stamperFor(timezone);
   function toPoint({ ms, tempC, windKmh, gustKmh, windDirDeg }: Sample): HourPoint {
-    return { time: stampIn(timezone, ms), tempC, windKmh, gustKmh, windDirDeg };
+    return { time: stamp(ms), tempC, windKmh, gustKmh, windDirDeg };
   }
 
-  const today = dateOf(stampIn(timezone, nowMs));
+  const today = dateOf(stamp(nowMs));
   const byDate = new Map<string, HourPoint[]>(
     Array.from({ length: days }, (_, day) => [addDays(today, day), []]),
   );
@@ -33,9 +33,9 @@ export function cutForecast(series: Series, nowMs: number, days: number): Foreca
   for (const point of [...hours, ...series.sparse.map(toPoint)]) byDate.get(dateOf(point.time))?.push(point);
   const coming = hours.slice(hours.length - hoursFrom(series.hours, nowMs).length);
 
-  return v.parse(ForecastSchema, {
+  return {
     timezone,
-    asOf: stampIn(timezone, series.asOfMs),
+    asOf: stamp(series.asOfMs),
     elevationM,
     current: toPoint(series.current),
     hourly: coming.filter(({ time }) => byDate.has(dateOf(time))),
@@ -43,5 +43,5 @@ export function cutForecast(series: Series, nowMs: number, days: number): Foreca
       .filter(([date, points]) => points.length >= (date === today ? 1 : MIN_SAMPLES_OF_FUTURE_DAY))
       .map(([date, points]) => summarise(date, points)),
     attribution,
-  } satisfies Forecast);
+  };
 }
