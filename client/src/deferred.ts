@@ -1,4 +1,11 @@
 // The one lazy chunk. Metro loads up front whatever two chunks share, so a chunk per screen would save little.
 export { CalculatorScreen } from './features/calculator/calculator-screen';
+export { MapScreen } from './features/map/map-screen';
+export { DayScreen } from './features/plan/day-screen';
+export { PlanScreen } from './features/plan/plan-screen';
+export { SavedScreen } from './features/saved/saved-screen';
 export { SearchScreen } from './features/search/search-screen';
+export { SettingsPageScreen } from './features/settings/page-screen';
+export { SettingsScreen } from './features/settings/settings-screen';
+export { WidgetScreen } from './features/widget/widget-screen';
 export { HourlyChart } from './ui/chart/hourly-chart';

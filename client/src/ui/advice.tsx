@@ -8,11 +8,11 @@ import Shield from 'lucide-react-native/icons/shield';
 import Shirt from 'lucide-react-native/icons/shirt';
 import type { ReactNode } from 'react';
 
-import { type AdviceTopic, guidanceText } from '../text/guidance';
 import { Icon } from './icon';
 import { Row } from './layout';
 import { useText } from './preferences';
 import { Text } from './text';
+import { type AdviceTopic, guidanceText } from '../text/guidance';
 
 const icons: Record<AdviceTopic, LucideIcon> = {
   dress: Shirt,

@@ -3,12 +3,12 @@ import type { Hour } from '@windchill/core/hours';
 import type { LocalTime } from '@windchill/core/local-time';
 import type { ReactNode } from 'react';
 
-import { dotted, listed } from '../text/format';
-import { placeText } from '../text/place';
-import { weatherText } from '../text/weather';
 import { Chip } from './pill';
 import { useFormat, useText } from './preferences';
 import { Statement } from './statement';
+import { dotted, listed } from '../text/format';
+import { placeText } from '../text/place';
+import { weatherText } from '../text/weather';
 
 interface ColdestChipsProps {
   coldest: Coldest<Hour>;

@@ -9,9 +9,6 @@ import { MAX_TEMP_C } from '@windchill/core/wind-chill';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { dotted, listed } from '../text/format';
-import { guidanceText } from '../text/guidance';
-import { valueName, weatherText } from '../text/weather';
 import { Advice } from './advice';
 import { Card } from './layout';
 import { useFormat, useScheme, useText } from './preferences';
@@ -19,6 +16,9 @@ import { RiskBar } from './risk-bar';
 import { Statement } from './statement';
 import { Text } from './text';
 import { fontSize, radius, space, swatchOf } from './tokens';
+import { dotted, listed } from '../text/format';
+import { guidanceText } from '../text/guidance';
+import { valueName, weatherText } from '../text/weather';
 
 interface HeroCardProps {
   exposure: Exposure & { gustKmh?: number };

@@ -2,9 +2,9 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import type { ReactNode } from 'react';
 
-import { commonText } from '../text/common';
 import { Banner } from './banner';
 import { useText } from './preferences';
+import { commonText } from '../text/common';
 
 interface LocationNoticeProps {
   status: 'idle' | keyof typeof commonText.en.location;

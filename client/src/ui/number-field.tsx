@@ -3,12 +3,12 @@ import { convertTyped, limitsIn, type Quantity, readQuantity, type Typed } from 
 import { type ReactNode, useRef } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 
-import { commonText } from '../text/common';
 import { useColors, useFormat, useText } from './preferences';
 import { Text } from './text';
 import { TextField } from './text-field';
 import { space, TARGET } from './tokens';
 import { Touchable } from './touchable';
+import { commonText } from '../text/common';
 
 interface NumberFieldProps<Unit> {
   label: string;

@@ -1,9 +1,9 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 
+import { useText } from './preferences';
 import { commonText } from '../text/common';
 import { dotted } from '../text/format';
-import { useText } from './preferences';
 
 export function usePageTitle(title: string): void {
   const focused = useIsFocused();

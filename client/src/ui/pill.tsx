@@ -2,10 +2,10 @@ import type { CategoryKey, Exposure } from '@windchill/core/exposure';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { weatherText } from '../text/weather';
 import { useFormat, useScheme, useText } from './preferences';
 import { Text } from './text';
 import { radius, space, swatchOf } from './tokens';
+import { weatherText } from '../text/weather';
 
 /** An exposure's number on its category's colour. One that is the air temperature says so. */
 export function Pill({ exposure, large }: { exposure: Exposure; large?: boolean }): ReactNode {

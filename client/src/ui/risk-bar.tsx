@@ -4,15 +4,15 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { listed } from '../text/format';
-import { guidanceText } from '../text/guidance';
-import { weatherText } from '../text/weather';
 import { Icon } from './icon';
 import { Row } from './layout';
 import { useText } from './preferences';
 import { Text } from './text';
 import { radius, space, TARGET } from './tokens';
 import { Touchable } from './touchable';
+import { listed } from '../text/format';
+import { guidanceText } from '../text/guidance';
+import { weatherText } from '../text/weather';
 
 interface RiskBarProps {
   category: CategoryKey;

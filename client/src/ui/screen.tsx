@@ -10,7 +10,6 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { commonText } from '../text/common';
 import { IconButton } from './button';
 import { Row, useWide } from './layout';
 import { goBack } from './navigation';
@@ -19,6 +18,7 @@ import { useColors, useText } from './preferences';
 import { Text } from './text';
 import { useTextScale } from './text-scale';
 import { PAGE_WIDTH, space } from './tokens';
+import { commonText } from '../text/common';
 
 /** The ground of a screen: its colour, clear of the status bar, notches and keyboard. */
 export function Frame({ children }: { children?: ReactNode }): ReactNode {

@@ -2,11 +2,11 @@ import { TEMP_UNITS, type Units, WIND_UNITS } from '@windchill/core/units';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { commonText } from '../text/common';
-import { formatWords } from '../text/format-words';
 import { Choice } from './choice';
 import { useFormat, useText } from './preferences';
 import { space } from './tokens';
+import { commonText } from '../text/common';
+import { formatWords } from '../text/format-words';
 
 interface UnitChoicesProps {
   /** On one line, with the labels only spoken. */

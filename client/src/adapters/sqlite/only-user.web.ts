@@ -1,5 +1,5 @@
-import { OpenElsewhereError } from '../../ports';
 import type { Queue } from './storage';
+import { OpenElsewhereError } from '../../ports';
 
 const NAME = 'stored-data';
 const HANDED_OVER = 'handed-over';

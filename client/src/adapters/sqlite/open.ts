@@ -8,10 +8,10 @@ import {
 } from 'expo-sqlite';
 import pLimit from 'p-limit';
 
-import type { ProgressListener } from '../../ports';
 import { withLocalAsset } from './local-asset';
 import { openAsOnlyUser } from './only-user';
 import type { Queue, Sql } from './storage';
+import type { ProgressListener } from '../../ports';
 
 const USER_FILE = 'wind-chill.db';
 const PLACES_FILE = 'places.db';

@@ -5,6 +5,8 @@ import { MIN_WIND_KMH } from '@windchill/core/wind-chill';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ChillTable } from './chill-table';
+import { OnTheMove } from './on-the-move';
 import { useStore } from '../../state/store-context';
 import { calculatorText } from '../../text/calculator';
 import { commonText } from '../../text/common';
@@ -19,8 +21,6 @@ import { Text } from '../../ui/text';
 import { useTextScale } from '../../ui/text-scale';
 import { radius, space } from '../../ui/tokens';
 import { UnitChoices } from '../../ui/unit-choices';
-import { ChillTable } from './chill-table';
-import { OnTheMove } from './on-the-move';
 
 export function CalculatorScreen(): ReactNode {
   const store = useStore();

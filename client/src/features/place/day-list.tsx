@@ -2,12 +2,12 @@ import type { Outlook } from '@windchill/core/outlook';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { DayRow } from './day-row';
 import { placeText } from '../../text/place';
 import { Card } from '../../ui/layout';
 import { useText } from '../../ui/preferences';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/tokens';
-import { DayRow } from './day-row';
 
 export function DayList({ outlook: { days, now } }: { outlook: Outlook }): ReactNode {
   const text = useText(placeText);

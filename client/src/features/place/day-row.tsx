@@ -69,7 +69,7 @@ export function DayRow({ day, now, lowC, highC }: DayRowProps): ReactNode {
       style={[styles.day, { borderColor: colors.line }]}
     >
       <Row wrap gap="xs" style={styles.cells}>
-        <View style={{ minWidth: 58 * scale }}>
+        <View style={{ minWidth: 60 * scale }}>
           <Text size={14} weight="semibold">
             {format.day(date, now)}
           </Text>
@@ -77,7 +77,7 @@ export function DayRow({ day, now, lowC, highC }: DayRowProps): ReactNode {
             {format.wind({ windKmh: day.windMaxKmh })}
           </Text>
         </View>
-        <Row gap="xs" style={[styles.air, { flexBasis: 80 * scale }]}>
+        <Row gap="xs" style={[styles.air, { flexBasis: 70 * scale }]}>
           <Text size={14} tone="muted" style={[styles.end, { minWidth: 34 * scale }]}>
             {format.temp(day.tempMinC)}
           </Text>
@@ -86,7 +86,7 @@ export function DayRow({ day, now, lowC, highC }: DayRowProps): ReactNode {
             {format.temp(day.tempMaxC)}
           </Text>
         </Row>
-        <Row style={[styles.result, { minWidth: 112 * scale }]}>
+        <Row style={[styles.result, { minWidth: 116 * scale }]}>
           <View style={styles.labels}>
             <Text size="fine" tone="muted">
               {category ? words.category[category] : !lowest && text.noWindChillDay}

@@ -2,6 +2,7 @@ import type { Outlook } from '@windchill/core/outlook';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import type { PlaceParts } from './parts';
 import { placeText } from '../../text/place';
 import { Legend } from '../../ui/chart/legend';
 import { CHART_HEIGHT } from '../../ui/chart/size';
@@ -9,7 +10,6 @@ import { ColdestChips } from '../../ui/coldest-chips';
 import { Card } from '../../ui/layout';
 import { useText } from '../../ui/preferences';
 import { Text } from '../../ui/text';
-import type { PlaceParts } from './parts';
 
 export function HoursCard({ outlook, Chart }: { outlook: Outlook; Chart: PlaceParts['Chart'] }): ReactNode {
   const text = useText(placeText);

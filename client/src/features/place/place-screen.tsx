@@ -2,15 +2,15 @@ import { placeKey } from '@windchill/core/place';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { type ReactNode, useEffect } from 'react';
 
+import { FirstLaunch } from './first-launch';
+import type { PlaceParts } from './parts';
+import { PlaceWeather } from './place-weather';
+import { useLinkedPlace } from './use-linked-place';
 import { commonText } from '../../text/common';
 import { placeText } from '../../text/place';
 import { Button } from '../../ui/button';
 import { MessageScreen } from '../../ui/empty-state';
 import { useText } from '../../ui/preferences';
-import { FirstLaunch } from './first-launch';
-import type { PlaceParts } from './parts';
-import { PlaceWeather } from './place-weather';
-import { useLinkedPlace } from './use-linked-place';
 
 interface PlaceScreenProps {
   parts: PlaceParts;

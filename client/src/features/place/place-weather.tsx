@@ -5,6 +5,14 @@ import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { Platform, RefreshControl } from 'react-native';
 
+import { AlertCards, alertStatus } from './alerts';
+import { DayList } from './day-list';
+import { Disclaimer, GuidanceNote, Provenance } from './fine-print';
+import { Headline, StaleBanner } from './headline';
+import { HoursCard } from './hours-card';
+import type { PlaceParts } from './parts';
+import { Skeleton, Unavailable } from './placeholders';
+import { SaveStar } from './save-star';
 import { useNow } from '../../state/use-now';
 import { useAlerts, useForecast } from '../../state/use-weather';
 import { commonText } from '../../text/common';
@@ -15,14 +23,6 @@ import { Columns } from '../../ui/layout';
 import { useColors, useFormat, useText } from '../../ui/preferences';
 import { Screen } from '../../ui/screen';
 import { useToast } from '../../ui/toast';
-import { AlertCards, alertStatus } from './alerts';
-import { DayList } from './day-list';
-import { Disclaimer, GuidanceNote, Provenance } from './fine-print';
-import { Headline, StaleBanner } from './headline';
-import { HoursCard } from './hours-card';
-import type { PlaceParts } from './parts';
-import { Skeleton, Unavailable } from './placeholders';
-import { SaveStar } from './save-star';
 
 interface PlaceWeatherProps {
   place: Place;

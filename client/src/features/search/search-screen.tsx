@@ -6,6 +6,7 @@ import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 
+import { Results } from './results';
 import { useStore } from '../../state/store-context';
 import { useLocate } from '../../state/use-locate';
 import { usePlaceSearch } from '../../state/use-place-search';
@@ -23,7 +24,6 @@ import { Screen } from '../../ui/screen';
 import { Statement } from '../../ui/statement';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
-import { Results } from './results';
 
 const DEBOUNCE_MS = 300;
 const MIN_CHARACTERS = 2;

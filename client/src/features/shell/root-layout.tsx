@@ -3,14 +3,14 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 
+import { Preferences } from './preferences';
+import { StorageGate } from './storage-gate';
 import { commonText } from '../../text/common';
 import { shellText } from '../../text/shell';
 import { Button } from '../../ui/button';
 import { MessageScreen } from '../../ui/empty-state';
 import { useText } from '../../ui/preferences';
 import { ToastProvider } from '../../ui/toast';
-import { Preferences } from './preferences';
-import { StorageGate } from './storage-gate';
 
 export function RootLayout(): ReactNode {
   return (

@@ -1,0 +1,57 @@
+import { createRequire } from 'node:module';
+
+const require = createRequire(import.meta.url);
+
+// The device's zone in every screen test: UTC−5 all year, like the sample place.
+process.env.TZ = 'Etc/GMT+5';
+
+const SHIPPED_AS_MODULES = [
+  '@?react-native',
+  '@?expo',
+  'standard-navigation',
+  '@gorhom',
+  '@maplibre',
+  'lucide-react-native',
+  'd3-',
+  'internmap',
+  'p-limit',
+  'yocto-queue',
+];
+
+function project(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const babel = [
+    'babel-jest',
+    {
+      configFile: require.resolve('./client/babel.config.js'),
+      plugins: ['@babel/plugin-transform-dynamic-import'],
+      caller: { name: 'metro', bundler: 'metro', platform },
+    },
+  ];
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    testMatch: ['<rootDir>/test/{screens,client}/**/*.test.{ts,tsx}'],
+    testPathIgnorePatterns: [`\\.${platform === 'ios' ? 'android' : 'ios'}\\.test\\.`],
+    modulePathIgnorePatterns: ['<rootDir>/dist'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFilesAfterEnv: ['<rootDir>/test/screens/setup.ts'],
+    transform: {
+      '\\.[jt]sx?$': babel,
+      '\\.mjs$': babel,
+      '\\.db$': Object.values(preset.transform).at(-1),
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${SHIPPED_AS_MODULES.join('|')}))`,
+      ...preset.transformIgnorePatterns.slice(1),
+    ],
+  };
+}
+
+export default {
+  verbose: true,
+  // The first test of a file also pays for transforming the app.
+  testTimeout: 180_000,
+  maxWorkers: 2,
+  projects: ['ios', 'android'].map(project),
+};

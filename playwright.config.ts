@@ -1,0 +1,15 @@
+import { defineConfig } from '@playwright/test';
+
+import { launchOptions, phone } from './test/browser/chromium';
+
+export default defineConfig({
+  testDir: 'test/browser',
+  reporter: 'list',
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 30_000 },
+  // Tests of offline life allow the service worker themselves.
+  use: { ...phone, launchOptions, serviceWorkers: 'block', actionTimeout: 30_000 },
+});

@@ -1,0 +1,57 @@
+import { test as base, expect, type Page } from '@playwright/test';
+import type { Alert } from '@windchill/core/alerts';
+import type { Place } from '@windchill/core/place';
+
+import { makeForecast, NOW_MS, type Scene } from '../forecasts';
+import { startProduction } from './production';
+
+export { expect };
+
+/** Runs against the production build, and fails on any uncaught error or breach of its security policy. */
+export const test = base.extend<object, { origin: string }>({
+  origin: [
+    async ({ browserName: _ }, provide) => {
+      const { origin, stop } = await startProduction();
+      await provide(origin);
+      await stop();
+    },
+    { scope: 'worker' },
+  ],
+  baseURL: ({ origin }, provide) => provide(origin),
+  context: async ({ context }, provide) => {
+    const faults: string[] = [];
+    context.on('weberror', (fault) => faults.push(String(fault.error().stack)));
+    context.on('console', (line) => /Content Security Policy/.test(line.text()) && faults.push(line.text()));
+    await provide(context);
+    expect(faults).toEqual([]);
+  },
+});
+
+/** Starts the page's clock at `NOW_MS`, and answers for the backend with this weather and these alerts. */
+export async function stage(page: Page, scene: Scene = {}, alerts: Alert[] = []) {
+  const context = page.context();
+  const forecast = makeForecast(scene);
+  await context.clock.install({ time: NOW_MS });
+  await context.route('**/weather?*', (route) => route.fulfill({ json: forecast }));
+  await context.route('**/alerts?*', (route) =>
+    route.fulfill({ json: { covered: true, checkedAt: forecast.asOf, alerts } }),
+  );
+}
+
+/** Cuts the network, staged answers included. */
+export async function goOffline(page: Page) {
+  await page.context().unrouteAll();
+  await page.context().setOffline(true);
+}
+
+export const headline = (page: Page) => page.getByTestId('headline').filter({ visible: true });
+export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+export const shown = (page: Page, text: string | RegExp) =>
+  page.getByText(text, { exact: true }).filter({ visible: true }).first();
+export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
+
+export async function openPlace(page: Page, { lat, lon, name }: Place) {
+  await page.goto(`/?lat=${lat}&lon=${lon}&name=${encodeURIComponent(name)}`);
+  await expect(headline(page)).toBeVisible();
+  await expect(page.getByRole('slider')).toBeVisible();
+}

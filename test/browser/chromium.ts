@@ -1,0 +1,24 @@
+import which from 'which';
+
+/** The system's Chromium, unable to reach anything but loopback. */
+export const launchOptions = {
+  executablePath:
+    process.env.CHROMIUM_PATH ??
+    ['chromium-browser', 'google-chrome'].reduce(
+      (found, name) => found ?? which.sync(name, { nothrow: true }),
+      which.sync('chromium', { nothrow: true }),
+    ) ??
+    missing(),
+  // The map needs WebGL, which a machine without a graphics card gets from SwiftShader.
+  args: [
+    '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+    '--enable-unsafe-swiftshader',
+  ],
+};
+
+function missing(): never {
+  throw new Error('Chromium was not found. Put it on PATH, or set CHROMIUM_PATH.');
+}
+
+/** A phone-sized window in Canada, at UTC−5 like the sample place. */
+export const phone = { viewport: { width: 390, height: 844 }, locale: 'en-CA', timezoneId: 'Etc/GMT+5' };

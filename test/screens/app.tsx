@@ -1,0 +1,56 @@
+import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
+import type { Place } from '@windchill/core/place';
+import type { UserData } from '@windchill/core/user-data';
+import { renderRouter } from 'expo-router/testing-library';
+
+import type { Ports } from '../../client/src/ports';
+import { createStore } from '../../client/src/state/store';
+import { StoreProvider } from '../../client/src/state/store-context';
+import { NOW_MS } from '../forecasts';
+import { createStandIns, type World } from '../stand-ins/ports';
+
+/** Lets this much time pass on the fake clock, with everything that it sets off. */
+export async function pass(ms = 0) {
+  await act(() => jest.advanceTimersByTimeAsync(ms));
+  // React draws between acts, and each drawing can start another query.
+  for (let turn = 0; turn < 8; turn++) await act(() => jest.advanceTimersByTimeAsync(1));
+}
+
+export interface Start extends World {
+  url?: string;
+  nowMs?: number;
+  /** Written to the disk before the app starts. */
+  stored?: Partial<UserData>;
+  /** Ports to use in place of the stand-ins. */
+  ports?: Partial<Ports>;
+}
+
+/** Starts the whole app, with its real routes, store and SQL. A second call is a restart. */
+export async function startApp({ url = '/', nowMs = NOW_MS, stored, ports, ...world }: Start = {}) {
+  cleanup();
+  jest.useFakeTimers({ now: nowMs });
+  const standIns = createStandIns(world);
+  if (stored) await standIns.ports.storage.write(stored);
+  const store = createStore({ ...standIns.ports, ...ports });
+  const { getPathname } = renderRouter('client/src/app', {
+    initialUrl: url,
+    wrapper: ({ children }) => <StoreProvider store={store}>{children}</StoreProvider>,
+  });
+  await pass();
+  return { ...standIns, store, pathname: getPathname };
+}
+
+export async function press(name: string | RegExp, role = 'button') {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await pass();
+}
+
+export async function type(label: string, text: string) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await pass();
+}
+
+/** The places as stored rows, each with its name as its id. */
+export function savedPlaces(...places: Place[]) {
+  return places.map((place) => ({ ...place, id: place.name, createdAt: new Date(NOW_MS).toISOString() }));
+}

@@ -1,0 +1,93 @@
+import { randomUUID } from 'node:crypto';
+
+import { formatStamp } from '@windchill/core/local-time';
+import { distanceKm, NEAR_TOWN_KM } from '@windchill/core/place';
+import type { DeviceLocale } from '@windchill/core/settings';
+
+import { createStorage } from '../../client/src/adapters/sqlite/storage';
+import {
+  type AlertSource,
+  type Locator,
+  type PlaceSearch,
+  UnreachableError,
+  type WeatherSource,
+} from '../../client/src/ports';
+import { IQALUIT, makeForecast, type Scene, WINNIPEG, YELLOWKNIFE } from '../forecasts';
+import { createDisk, type Disk } from './sqlite';
+
+const TOWNS = [WINNIPEG, YELLOWKNIFE, IQALUIT];
+
+function signal(value: boolean) {
+  const listeners = new Set<(value: boolean) => void>();
+  return {
+    get: () => value,
+    set(next: boolean) {
+      value = next;
+      listeners.forEach((listener) => listener(next));
+    },
+    watch(listener: (value: boolean) => void) {
+      listeners.add(listener);
+      listener(value);
+      return () => void listeners.delete(listener);
+    },
+  };
+}
+
+function spied<Port extends object>(port: Port) {
+  return Object.fromEntries(
+    Object.entries(port).map(([name, method]) => [name, jest.fn(method)]),
+  ) as unknown as jest.Mocked<Port>;
+}
+
+export interface World {
+  disk?: Disk;
+  online?: boolean;
+  locale?: DeviceLocale;
+  /** The weather of every place. */
+  scene?: Scene;
+}
+
+/** Everything outside the process. Each method of the weather, alerts, places and locator is a Jest mock. */
+export function createStandIns({
+  disk = createDisk(),
+  online: startsOnline = true,
+  locale,
+  scene,
+}: World = {}) {
+  const online = signal(startsOnline);
+  const foreground = signal(true);
+  async function reached<Answer>(answer: Answer) {
+    if (!online.get()) throw new UnreachableError();
+    return answer;
+  }
+
+  const ports = {
+    weather: spied<WeatherSource>({
+      getForecast: () => reached(makeForecast({ asOfMs: Date.now(), ...scene })),
+    }),
+    alerts: spied<AlertSource>({
+      getAlerts: () =>
+        reached({ covered: true, checkedAt: formatStamp({ ms: Date.now(), offsetMin: -300 }), alerts: [] }),
+    }),
+    places: spied<PlaceSearch>({
+      prepare: async () => undefined,
+      search: async (text) => TOWNS.filter(({ name }) => name.toLowerCase().startsWith(text.toLowerCase())),
+      nearest: async (point) =>
+        TOWNS.map((town) => ({ ...town, distanceKm: distanceKm(town, point) })).find(
+          (town) => town.distanceKm <= NEAR_TOWN_KM,
+        ) ?? null,
+    }),
+    locator: spied<Locator>({
+      requestAccess: async () => 'granted',
+      getPosition: async () => ({ lat: 49.8951, lon: -97.1384 }),
+    }),
+    storage: createStorage(async () => disk.sql),
+    device: {
+      locale: () => locale ?? { regionCode: 'CA', languageCodes: ['en'] },
+      watchOnline: online.watch,
+      watchForeground: foreground.watch,
+    },
+    newId: randomUUID,
+  };
+  return { ports, disk, online, foreground };
+}
