@@ -1,9 +1,9 @@
-import { foldKey, foldWords } from '../src/fold';
 import { COUNTRY_OTHER_NAMES, FRENCH_REGION_NAMES, REGION_SHORT_FORMS } from './area-names';
 import type { Entry } from './entry';
 import { groupBy } from './group-by';
 import { readLongCountryCodes } from './sources';
 import { mainLocale } from './translations';
+import { foldKey, foldWords } from '../src/fold';
 
 /** What the places of one region and time zone share. */
 export interface Area {

@@ -1,5 +1,5 @@
-import { MAX_RESULTS, type TermKind } from '../src/ranking';
 import { groupBy } from './group-by';
+import { MAX_RESULTS, type TermKind } from '../src/ranking';
 
 export interface Term {
   key: string;

@@ -1,8 +1,8 @@
 import { round } from '@windchill/core/units';
 
-import { cellOf } from '../src/grid';
 import type { Entry } from './entry';
 import { groupBy } from './group-by';
+import { cellOf } from '../src/grid';
 
 export type MapLabel = [name: string, lat: number, lon: number, minZoom: number];
 

@@ -1,11 +1,11 @@
 import { distanceKm } from '@windchill/core/place';
 
-import { nameKey } from '../src/fold';
 import type { Entry } from './entry';
 import { groupBy } from './group-by';
 import { LANDMARKS } from './landmarks';
 import { readDetailed, readOutposts, readRecent, readRegionNames } from './sources';
 import { indexSurroundings } from './surroundings';
+import { nameKey } from '../src/fold';
 
 /** Rows of one name and region this close together are one place. */
 const DUPLICATE_KM = 2;

@@ -4,11 +4,11 @@ import { join } from 'node:path';
 
 import { describe, expect, onTestFinished, test } from 'vitest';
 
-import { readTown, townColumns } from '../src/town-row';
-import { fileBytes, query } from '../test/open-gazetteer';
 import { groupBy } from './group-by';
 import type { MapLabel } from './map-labels';
 import { writeOutputs } from './outputs';
+import { readTown, townColumns } from '../src/town-row';
+import { fileBytes, query } from '../test/open-gazetteer';
 
 const labelBytes = readFileSync(new URL('../generated/towns.json', import.meta.url));
 

@@ -1,6 +1,6 @@
-import { populationPoints } from '../src/ranking';
 import type { Entry } from './entry';
 import type { Surroundings } from './surroundings';
+import { populationPoints } from '../src/ranking';
 
 const REMOTE_LATITUDE = 50;
 const REMOTE_KM = 100;

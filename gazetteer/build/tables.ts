@@ -1,5 +1,3 @@
-import { cellOf, UNITS_PER_DEGREE } from '../src/grid';
-import { CUT_SHORT } from '../src/ranking';
 import { listAreas } from './areas';
 import { findCrowdedPrefixes, type Term } from './crowded-prefixes';
 import type { Entry } from './entry';
@@ -10,6 +8,8 @@ import { pointsOf } from './place-points';
 import { readRegionNames } from './sources';
 import { indexSurroundings } from './surroundings';
 import { listTownKeys, termsOf } from './terms';
+import { cellOf, UNITS_PER_DEGREE } from '../src/grid';
+import { CUT_SHORT } from '../src/ranking';
 
 type Row = (string | number | undefined)[];
 

@@ -1,7 +1,7 @@
-import { foldWords, nameKey, spellOut } from '../src/fold';
-import { TERM_KINDS, type TermKind } from '../src/ranking';
 import type { Entry } from './entry';
 import { keptTranslations, TOWN_POPULATION } from './translations';
+import { foldWords, nameKey, spellOut } from '../src/fold';
+import { TERM_KINDS, type TermKind } from '../src/ranking';
 
 const MIN_LATER_WORD_LETTERS = 3;
 const LINKING_WORDS = new Set(

@@ -65,6 +65,11 @@ export function spellOut(words: string[]): string {
     .join('');
 }
 
+/** The same for words that another will follow. */
+export function spellOutStart(words: string[]): string {
+  return spellOut([...words, '']);
+}
+
 export function nameKey(name: string): string {
   return spellOut(foldWords(name));
 }

@@ -2,8 +2,8 @@ import { type Coordinates, distanceKm, IN_TOWN_KM, NEAR_TOWN_KM } from '@windchi
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { gazetteer, query } from '../test/open-gazetteer';
 import { UNITS_PER_DEGREE } from './grid';
+import { gazetteer, query } from '../test/open-gazetteer';
 
 const places = (await query('SELECT lat, lon FROM places', [])).map(([lat, lon]) => ({
   lat: Number(lat) / UNITS_PER_DEGREE,

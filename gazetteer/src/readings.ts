@@ -1,4 +1,4 @@
-import { spellOut } from './fold';
+import { spellOut, spellOutStart } from './fold';
 import { typoPatterns } from './typos';
 
 /** One way to understand a search: a name, and perhaps the region or country that follows it. */
@@ -34,7 +34,7 @@ function unfinishedKeys(words: string[]): string[] {
   const last = words.slice(-1).join('');
   // Alone, "ste" and "mont" are far more often the start of a longer word.
   if (words.length === 1 && last.length > 2) return [last];
-  return [spellOut(words), spellOut([...words.slice(0, -1), '']) + last];
+  return [spellOut(words), spellOutStart(words.slice(0, -1)) + last];
 }
 
 function mistypedName(words: string[]): string[] {

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, test, vi } from 'vitest';
 
-import { gazetteer, query } from '../test/open-gazetteer';
 import { createGazetteer } from './gazetteer';
+import { gazetteer, query } from '../test/open-gazetteer';
 
 async function labels(text: string): Promise<string[]> {
   return (await gazetteer.search(text, 'en')).map(({ name, region }) => `${name}, ${region}`);

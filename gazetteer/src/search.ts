@@ -1,7 +1,7 @@
 import type { Town } from '@windchill/core/place';
 import type { Language } from '@windchill/core/settings';
 
-import { foldWords, spellOut } from './fold';
+import { foldWords, spellOutStart } from './fold';
 import { findMatches, type Match } from './matches';
 import type { Query } from './query';
 import { MAX_RESULTS, PENALTIES, populationPoints } from './ranking';
@@ -14,8 +14,8 @@ const CONVINCING_POINTS = populationPoints(500_000);
 /** How far behind the best match as typed a correction may be and still be worth a row. */
 const CORRECTION_SLACK = 50;
 
-function firstWord([word = '']: string[]): string {
-  return spellOut([word, '']);
+function firstWord(words: string[]): string {
+  return spellOutStart(words.slice(0, 1));
 }
 
 function mindingSpace(match: Match, words: string[]): Match {
