@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 
+import { listRecordings, readRecording } from './recordings';
 import { MINNEAPOLIS, startServer } from '../server/live-server';
 import { json } from '../server/loopback';
-import { listRecordings, readRecording } from './recordings';
 
 interface Body {
   features: { id: string; properties: Record<string, string | null> }[];
@@ -48,7 +48,7 @@ test.each(NWS)('%s for %s at %s gives the alerts %j unaltered', async (file, que
   expect(report.covered).toBe(true);
   expect(report.alerts).toEqual(
     rows
-      .map((row) => features[row]!.properties)
+      .flatMap((row) => features[row]?.properties ?? [])
       .map((message) => ({
         id: message.id,
         event: message.event,
@@ -82,11 +82,11 @@ test.each(ECCC)(
           id,
           event,
           text,
-          new Date(endsAt!).toISOString(),
+          endsAt && new Date(endsAt).toISOString(),
         ]),
       ).toEqual(
         rows
-          .map((row) => features[row]!)
+          .flatMap((row) => features[row] ?? [])
           .map(({ id, properties }) => [
             id,
             properties[`alert_name_${lang}`],

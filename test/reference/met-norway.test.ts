@@ -2,9 +2,9 @@ import { addDays, HOUR_MS, MINUTE_MS } from '@windchill/core/local-time';
 import { outlookOf } from '@windchill/core/outlook';
 import { describe, expect, test } from 'vitest';
 
+import { listRecordings, readRecording } from './recordings';
 import { startServer, WITH_MET_NORWAY } from '../server/live-server';
 import { json, text } from '../server/loopback';
-import { listRecordings, readRecording } from './recordings';
 
 interface Details {
   air_temperature: number;
@@ -36,12 +36,13 @@ async function replay(file: string) {
     ms: Date.parse(time),
     ...data.instant.details,
   }));
+  const firstMs = Math.min(...rows.map(({ ms }) => ms));
   const [lon, lat, elevationM] = body.geometry.coordinates;
 
-  const server = await startServer(WITH_MET_NORWAY, { nowMs: rows[0]!.ms + 45 * MINUTE_MS });
+  const server = await startServer(WITH_MET_NORWAY, { nowMs: firstMs + 45 * MINUTE_MS });
   server.openMeteo.respond = text('', 403);
   server.metNorway.respond = json(body, 200, Object.fromEntries(validators));
-  return { server, rows, elevationM, ask: () => server.forecast(`lat=${lat}&lon=${lon}`) };
+  return { server, rows, firstMs, elevationM, ask: () => server.forecast(`lat=${lat}&lon=${lon}`) };
 }
 
 function kmh(speed: number) {
@@ -54,9 +55,9 @@ test('every MET Norway recording is replayed', () => {
 
 describe.each(Object.entries(ZONES))('%s', (file, timeZone) => {
   test('gives the hourly stretch as hours, and invents none after it', async () => {
-    const { rows, elevationM, ask } = await replay(file);
+    const { rows, firstMs, elevationM, ask } = await replay(file);
     const forecast = await ask();
-    const stretch = rows.filter(({ ms }, row) => ms === rows[0]!.ms + row * HOUR_MS);
+    const stretch = rows.filter(({ ms }, row) => ms === firstMs + row * HOUR_MS);
     expect(forecast).toMatchObject({ timezone: timeZone, elevationM, current: forecast.hourly[0] });
     expect(forecast.hourly.map((hour) => ({ ...hour, time: Date.parse(hour.time) }))).toEqual(
       stretch.map((row) => ({

@@ -1,9 +1,9 @@
 import { HOUR_MS } from '@windchill/core/local-time';
 import { describe, expect, test } from 'vitest';
 
+import { listRecordings, openMeteoRecording, readRecording } from './recordings';
 import { startServer } from '../server/live-server';
 import { json } from '../server/loopback';
-import { listRecordings, openMeteoRecording, readRecording } from './recordings';
 
 const ERROR = 'error-400-latitude.json';
 const FAHRENHEIT = 'toronto-2026-03-dst-spring-fahrenheit.json';
@@ -89,7 +89,7 @@ describe.each(FORECASTS)('%s', (file, firstHour, lastHour, days) => {
             tempC: near(celsius(current.temperature_2m)),
             windKmh: near(kmh(current.wind_speed_10m)),
           }
-        : forecast.hourly[0]!,
+        : { ...forecast.hourly[0], time: firstHour },
     );
   });
 });

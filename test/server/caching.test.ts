@@ -5,10 +5,10 @@ import { createStore } from '@windchill/server/cache/store';
 import * as v from 'valibot';
 import { expect, test } from 'vitest';
 
-import { sampleClimate } from '../../dev/sample-climate';
 import { startServer, times, WINNIPEG } from './live-server';
 import { json } from './loopback';
 import { openMeteoBody } from './provider-bodies';
+import { sampleClimate } from '../../dev/sample-climate';
 
 const PATH = `/weather?${WINNIPEG}`;
 

@@ -49,7 +49,9 @@ test('five failures in a row rest a provider for 15 s at a time, until a trial c
   await times(5, () => run(fail('malformed')));
   await vi.advanceTimersByTimeAsync(14_999);
   expect(await run(succeed)).toMatchObject({ kind: 'resting' });
+  expect(health().state).toBe('resting');
   await vi.advanceTimersByTimeAsync(1);
+  expect(health().state).toBe('failing');
   expect(await run(fail('malformed'))).toMatchObject({ kind: 'malformed' });
   expect(await run(succeed)).toMatchObject({ kind: 'resting' });
   await vi.advanceTimersByTimeAsync(15_000);

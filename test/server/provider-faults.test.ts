@@ -34,7 +34,13 @@ const FAULTS: [string, Responder][] = [
   ],
   [
     'a repeated hour',
-    json({ ...GOOD, hourly: { ...GOOD.hourly, time: GOOD.hourly.time.with(99, GOOD.hourly.time[98]!) } }),
+    json({
+      ...GOOD,
+      hourly: {
+        ...GOOD.hourly,
+        time: GOOD.hourly.time.map((timeS, row) => (row === 99 ? timeS - 3600 : timeS)),
+      },
+    }),
   ],
   ["last month's forecast", json(openMeteoBody({ nowMs: NOW_MS - 30 * DAY_MS }))],
   ['nothing for the present', json(openMeteoBody({ nowMs: NOW_MS + 3 * DAY_MS }))],

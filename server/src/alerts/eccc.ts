@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 
-import { bodyOf, get, InstantSchema } from '../upstream/request';
 import { type AlertAgency, isColdEvent } from './agency';
 import { countryReach } from './country-reach';
+import { bodyOf, get, InstantSchema } from '../upstream/request';
 
 const CREDITS = {
   en: {

@@ -3,11 +3,11 @@ import { coarsen, placeKey } from '@windchill/core/place';
 import type { FastifyInstance } from 'fastify';
 import * as v from 'valibot';
 
+import { type AlertAgency, LANGUAGES } from './agency';
+import { createReportSource } from './report-source';
 import { cachedHandler, type RelayParts } from '../http/cached-handler';
 import { POINT_PARAMETERS } from '../http/query';
 import type { Guarded } from '../upstream/guard';
-import { type AlertAgency, LANGUAGES } from './agency';
-import { createReportSource } from './report-source';
 
 export const AlertsQuerySchema = v.object({
   ...POINT_PARAMETERS,

@@ -1,12 +1,12 @@
-import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyRequest, RouteHandlerMethod } from 'fastify';
 import { LRUCache } from 'lru-cache';
 import type * as v from 'valibot';
 
-import type { Encoding } from '../cache/encoding';
-import type { StoreParts } from '../cache/store';
 import { acceptedEncoding, type Answer, prepareAnswer, sendAnswer } from './answer';
 import { parseQuery } from './query';
 import type { Client } from './rate-limit';
+import type { Encoding } from '../cache/encoding';
+import type { StoreParts } from '../cache/store';
 
 /** What a route that relays a provider needs from the app. */
 export interface RelayParts extends StoreParts {
@@ -39,7 +39,7 @@ function validAt(answer: Answer | undefined, nowMs: number): Answer | undefined 
 export function cachedHandler<Query, Data>(
   { now, clientOf }: RelayParts,
   route: CachedRoute<Query, Data>,
-): (request: FastifyRequest, reply: FastifyReply) => Promise<FastifyReply> | void {
+): RouteHandlerMethod {
   const byQuery = createAnswerCache(route.maxBytes);
   // A request that repeats an earlier one to the letter needs no validation or negotiation either.
   const byWording = createAnswerCache(route.maxBytes / 4);

@@ -82,8 +82,18 @@ export function guard<Service extends Upstream>(service: Service, log: Logger): 
     breaker: new ConsecutiveBreaker(FAILURES_BEFORE_REST),
     halfOpenAfter: REST_MS,
   });
-  breaker.onBreak(() => log.warn({ provider: name }, 'Resting a provider'));
+  let restBeganMs = 0;
+  breaker.onBreak(() => {
+    restBeganMs = Date.now();
+    log.warn({ provider: name }, 'Resting a provider');
+  });
   breaker.onReset(() => log.info({ provider: name }, 'Calling a provider again'));
+
+  /** A breaker stays open after its rest until the next call, which for a second provider may be days away. */
+  function isResting(): boolean {
+    if (breaker.state === CircuitState.Open) return Date.now() - restBeganMs < REST_MS;
+    return breaker.state === CircuitState.Isolated;
+  }
 
   function noteFailure(error: unknown): void {
     const { kind, httpStatus, restMs } = toFailure(error);
@@ -127,7 +137,7 @@ export function guard<Service extends Upstream>(service: Service, log: Logger): 
         }),
     health: () => ({
       name,
-      state: breaker.state !== CircuitState.Closed ? 'resting' : lastFailure ? 'failing' : 'ready',
+      state: isResting() ? 'resting' : lastFailure ? 'failing' : 'ready',
       ...counts,
       inFlight: limits.inFlight - queue.executionSlots,
       queued: limits.queued - queue.queueSlots,

@@ -2,8 +2,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { bulkhead } from 'cockatiel';
 
-import type { SharedCache } from '../cache/shared-cache';
 import { UpstreamFailure } from './failure';
+import type { SharedCache } from '../cache/shared-cache';
 
 /** Lets this server's own claim lapse before it tries again. */
 const CLAIM_LAPSE_MS = 2;

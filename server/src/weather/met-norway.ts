@@ -2,12 +2,12 @@ import { HOUR_MS } from '@windchill/core/local-time';
 import { placeKey } from '@windchill/core/place';
 import * as v from 'valibot';
 
-import { createStore, type StoreParts } from '../cache/store';
-import { createPace } from '../upstream/pace';
-import { get } from '../upstream/request';
 import { readMetNorwaySeries } from './met-norway-series';
 import type { WeatherProvider } from './provider';
 import { checkSeries, SeriesSchema } from './series';
+import { createStore, type StoreParts } from '../cache/store';
+import { createPace } from '../upstream/pace';
+import { get } from '../upstream/request';
 
 interface MetNorwaySettings extends StoreParts {
   origin: string;

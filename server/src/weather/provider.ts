@@ -1,7 +1,7 @@
 import type { Coordinates } from '@windchill/core/place';
 
-import type { Upstream } from '../upstream/guard';
 import type { Series } from './series';
+import type { Upstream } from '../upstream/guard';
 
 export interface WeatherProvider extends Upstream {
   /** Whether its terms allow a call for an app that nobody is using. */

@@ -4,13 +4,13 @@ import { coarsen, placeKey } from '@windchill/core/place';
 import type { FastifyInstance } from 'fastify';
 import * as v from 'valibot';
 
-import { cachedHandler, type RelayParts } from '../http/cached-handler';
-import { POINT_PARAMETERS } from '../http/query';
-import type { Guarded } from '../upstream/guard';
 import { cutForecast } from './cut-forecast';
 import type { WeatherProvider } from './provider';
 import { hoursFrom } from './series';
 import { createSeriesSource } from './series-source';
+import { cachedHandler, type RelayParts } from '../http/cached-handler';
+import { POINT_PARAMETERS } from '../http/query';
+import type { Guarded } from '../upstream/guard';
 
 const DAYS_MESSAGE = `must be a whole number from 1 to ${FORECAST_DAYS}`;
 const SWITCH_MESSAGE = 'must be true or false';

@@ -1,13 +1,13 @@
 import { HOUR_MS, MINUTE_MS } from '@windchill/core/local-time';
 import { type Coordinates, placeKey } from '@windchill/core/place';
 
+import type { WeatherProvider } from './provider';
+import { type Series, SeriesSchema } from './series';
 import { singleFlight } from '../cache/single-flight';
 import { createStore, type Kept, type StoreParts } from '../cache/store';
 import type { Client } from '../http/rate-limit';
 import { explainFailures, UpstreamFailure } from '../upstream/failure';
 import type { Guarded } from '../upstream/guard';
-import type { WeatherProvider } from './provider';
-import { type Series, SeriesSchema } from './series';
 
 type SeriesSource = (point: Coordinates, background: boolean, client: Client) => Promise<Kept<Series>>;
 
