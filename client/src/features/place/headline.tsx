@@ -1,8 +1,5 @@
 import type { Hour } from '@windchill/core/hours';
 import type { Outlook } from '@windchill/core/outlook';
-import type { Present } from '@windchill/core/present';
-import ClockAlert from 'lucide-react-native/icons/clock-alert';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,7 +7,6 @@ import { commonText } from '../../text/common';
 import { listed } from '../../text/format';
 import { placeText } from '../../text/place';
 import { forecastLabel, weatherText } from '../../text/weather';
-import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { HeroCard } from '../../ui/hero-card';
 import { Card } from '../../ui/layout';
@@ -19,20 +15,6 @@ import { useFormat, useText } from '../../ui/preferences';
 import { Statement } from '../../ui/statement';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/tokens';
-
-export function StaleBanner({ present, offline }: { present: Present; offline: boolean }): ReactNode {
-  const text = useText(placeText);
-  const { fromFuture } = useText(weatherText);
-  const time = useFormat().moment(present.asOf, present.now);
-  return (
-    <>
-      {offline && <Banner stale icon={WifiOff} message={text.offline(time)} />}
-      {(present.fromFuture || (present.stale && !offline)) && (
-        <Banner stale icon={ClockAlert} message={present.fromFuture ? fromFuture : text.outdated(time)} />
-      )}
-    </>
-  );
-}
 
 function Conditions({ hour, ink }: { hour: Hour; ink: string }): ReactNode {
   const format = useFormat();

@@ -8,10 +8,10 @@ import { Platform, RefreshControl } from 'react-native';
 import { AlertCards, alertStatus } from './alerts';
 import { DayList } from './day-list';
 import { Disclaimer, GuidanceNote, Provenance } from './fine-print';
-import { Headline, StaleBanner } from './headline';
+import { Headline } from './headline';
 import { HoursCard } from './hours-card';
 import type { PlaceParts } from './parts';
-import { Skeleton, Unavailable } from './placeholders';
+import { Skeleton } from './placeholders';
 import { SaveStar } from './save-star';
 import { useNow } from '../../state/use-now';
 import { useAlerts, useForecast } from '../../state/use-weather';
@@ -22,7 +22,9 @@ import { IconButton } from '../../ui/button';
 import { Columns } from '../../ui/layout';
 import { useColors, useFormat, useText } from '../../ui/preferences';
 import { Screen } from '../../ui/screen';
+import { StaleBanner } from '../../ui/stale-banner';
 import { useToast } from '../../ui/toast';
+import { Unavailable } from '../../ui/unavailable';
 
 interface PlaceWeatherProps {
   place: Place;

@@ -1,17 +1,9 @@
-import { router } from 'expo-router';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { type DimensionValue, View } from 'react-native';
 
 import { commonText } from '../../text/common';
-import { placeText } from '../../text/place';
-import { weatherText } from '../../text/weather';
-import { Button } from '../../ui/button';
 import { CHART_HEIGHT } from '../../ui/chart/size';
-import { EmptyState } from '../../ui/empty-state';
 import { Card, Columns } from '../../ui/layout';
-import { goTo } from '../../ui/navigation';
 import { useColors, useText } from '../../ui/preferences';
 import { radius } from '../../ui/tokens';
 
@@ -49,21 +41,5 @@ export function Skeleton(): ReactNode {
         ])}
       />
     </View>
-  );
-}
-
-export function Unavailable({ offline, onRetry }: { offline: boolean; onRetry: () => void }): ReactNode {
-  const text = useText(placeText);
-  const common = useText(commonText);
-  return (
-    <EmptyState
-      icon={offline ? WifiOff : CloudOff}
-      title={useText(weatherText).unavailable}
-      body={offline ? text.offlineBody : text.failedBody}
-    >
-      <Button label={common.retry} onPress={onRetry} />
-      <Button kind="raised" label={common.search} onPress={() => router.navigate('/search')} />
-      <Button kind="raised" label={common.calculator} onPress={() => goTo('/calculator')} />
-    </EmptyState>
   );
 }
