@@ -29,6 +29,8 @@ export interface PlaceStore {
   /** Null also where the gazetteer cannot be had: coordinates then serve as the name. */
   nearestTown(point: Coordinates): Promise<NearbyTown | null>;
   save(place: Place): Promise<SaveOutcome>;
+  /** Saves a point at once, and names it like `viewPoint`. */
+  savePoint(point: Coordinates, namer: PointNamer): Promise<SaveOutcome>;
   /** Gives the function that undoes it. */
   remove(id: string): () => Promise<SaveOutcome>;
   rename(id: string, name: string): Promise<boolean>;
@@ -57,30 +59,32 @@ export function createPlaceStore(client: QueryClient, ports: Ports, user: UserSt
     return saveRefusal(data().saved, point) ?? ((await user.change(change())) ? 'saved' : 'notStored');
   }
 
+  function save({ name, region, country, lat, lon, timezone }: Place): Promise<SaveOutcome> {
+    const createdAt = new Date().toISOString();
+    return add({ lat, lon }, () => ({
+      saved: [...data().saved, { id: ports.newId(), name, region, country, lat, lon, timezone, createdAt }],
+    }));
+  }
+
+  /** Gives the point under its coordinates, and renames it wherever it stands when the gazetteer has answered. */
+  function namedLater(point: Coordinates, namer: PointNamer): Place {
+    const bare = namer(point, null);
+    void nearestTown(point).then((town) => {
+      const { saved, lastViewed } = data();
+      const named = <T extends Place>(place: T): T =>
+        isAt(place, bare) && place.name === bare.name ? { ...place, ...namer(point, town) } : place;
+      if (town) void user.change({ saved: saved.map(named), lastViewed: lastViewed && named(lastViewed) });
+    });
+    return bare;
+  }
+
   return {
     view,
-    viewPoint(point, namer) {
-      const bare = namer(point, null);
-      view(bare);
-      void nearestTown(point).then((town) => {
-        const { saved, lastViewed } = data();
-        const named = <T extends Place>(place: T): T =>
-          isAt(place, bare) && place.name === bare.name ? { ...place, ...namer(point, town) } : place;
-        if (town) void user.change({ saved: saved.map(named), lastViewed: lastViewed && named(lastViewed) });
-      });
-    },
+    viewPoint: (point, namer) => view(namedLater(point, namer)),
     viewCount: () => viewCount,
     nearestTown,
-    save: ({ name, region, country, lat, lon, timezone }) =>
-      add({ lat, lon }, () => {
-        const createdAt = new Date().toISOString();
-        return {
-          saved: [
-            ...data().saved,
-            { id: ports.newId(), name, region, country, lat, lon, timezone, createdAt },
-          ],
-        };
-      }),
+    save,
+    savePoint: (point, namer) => save(namedLater(point, namer)),
     remove(id) {
       const before = data();
       const place = before.saved.find((each) => each.id === id);
