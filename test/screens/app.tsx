@@ -1,4 +1,4 @@
-import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
+import { act, cleanupAsync, fireEvent, screen } from '@testing-library/react-native';
 import type { Place } from '@windchill/core/place';
 import type { UserData } from '@windchill/core/user-data';
 import { renderRouter } from 'expo-router/testing-library';
@@ -9,8 +9,9 @@ import { StoreProvider } from '../../client/src/state/store-context';
 import { NOW_MS } from '../forecasts';
 import { createStandIns, type World } from '../stand-ins/ports';
 
-/** Lets this much time pass on the fake clock, with everything that it sets off. */
-export async function pass(ms = 0) {
+/** Lets this much time pass on the fake clock after an event, with everything that they set off. */
+export async function pass(ms = 0, event?: () => unknown) {
+  act(() => void event?.());
   await act(() => jest.advanceTimersByTimeAsync(ms));
   // React draws between acts, and each drawing can start another query.
   for (let turn = 0; turn < 8; turn++) await act(() => jest.advanceTimersByTimeAsync(1));
@@ -27,7 +28,7 @@ export interface Start extends World {
 
 /** Starts the whole app, with its real routes, store and SQL. A second call is a restart. */
 export async function startApp({ url = '/', nowMs = NOW_MS, stored, ports, ...world }: Start = {}) {
-  cleanup();
+  await cleanupAsync();
   jest.useFakeTimers({ now: nowMs });
   const standIns = createStandIns(world);
   if (stored) await standIns.ports.storage.write(stored);

@@ -18,6 +18,7 @@ export const shellText = catalogue({
       title: 'Something went wrong',
       body: 'This screen could not be drawn. Your places are still stored.',
     },
+    clearAndRetry: 'Clear forecasts and retry',
     notLoaded: 'This part of the app could not be loaded. Check your connection.',
   },
   fr: {
@@ -37,6 +38,7 @@ export const shellText = catalogue({
       title: 'Une erreur est survenue',
       body: 'Cet écran n’a pas pu s’afficher. Vos lieux sont toujours enregistrés.',
     },
+    clearAndRetry: 'Effacer les prévisions et réessayer',
     notLoaded: 'Cette partie de l’application n’a pas pu être chargée. Vérifiez votre connexion.',
   },
 });

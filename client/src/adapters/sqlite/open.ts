@@ -46,15 +46,15 @@ export async function openGazetteer(onProgress: ProgressListener): Promise<Sql> 
   const edition = hash ?? uri;
 
   const kept = await open(PLACES_FILE);
-  const mark = await kept.getFirstAsync('SELECT 1 FROM copied WHERE edition = ?', edition).catch(() => null);
-  if (mark) return sqlOf(kept);
+  const mark = await sqlOf(kept)('SELECT 1 FROM copied WHERE edition = ?', [edition]).catch(() => []);
+  if (mark.length > 0) return sqlOf(kept);
 
   await kept.closeAsync();
   await withLocalAsset(placesAsset, onProgress, async (assetId) => {
     await deleteDatabaseAsync(PLACES_FILE);
     await importDatabaseFromAssetAsync(PLACES_FILE, { assetId, forceOverwrite: true });
   });
-  const copy = await open(PLACES_FILE);
-  await copy.runAsync('CREATE TABLE copied AS SELECT ? AS edition', edition);
-  return sqlOf(copy);
+  const copy = sqlOf(await open(PLACES_FILE));
+  await copy('CREATE TABLE copied AS SELECT ? AS edition', [edition]);
+  return copy;
 }

@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 
 import { Preferences } from './preferences';
 import { StorageGate } from './storage-gate';
+import { useStore } from '../../state/store-context';
 import { commonText } from '../../text/common';
 import { shellText } from '../../text/shell';
 import { Button } from '../../ui/button';
@@ -27,10 +28,13 @@ export function RootLayout(): ReactNode {
 }
 
 function Crash({ retry }: ErrorBoundaryProps): ReactNode {
+  const { clearCache } = useStore();
   const text = useText(commonText);
+  const { crashed, clearAndRetry } = useText(shellText);
   return (
-    <MessageScreen icon={TriangleAlert} {...useText(shellText).crashed}>
+    <MessageScreen icon={TriangleAlert} {...crashed}>
       <Button label={text.retry} onPress={() => void retry()} />
+      <Button kind="raised" label={clearAndRetry} onPress={() => void clearCache().then(retry)} />
       {Platform.OS === 'web' && (
         <Button kind="raised" label={text.goToStart} onPress={() => location.assign('/')} />
       )}

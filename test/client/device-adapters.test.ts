@@ -1,0 +1,92 @@
+import { getLocales } from 'expo-localization';
+import * as Location from 'expo-location';
+import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
+import { importDatabaseFromAssetAsync, openDatabaseAsync } from 'expo-sqlite';
+
+import { device } from '../../client/src/adapters/device';
+import { locator } from '../../client/src/adapters/locator';
+import { openGazetteer, openUserDatabase } from '../../client/src/adapters/sqlite/open';
+import { createStorage } from '../../client/src/adapters/sqlite/storage';
+import { WINNIPEG } from '../forecasts';
+import { createDisk, type Disk } from '../stand-ins/sqlite';
+
+jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
+jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn(), getNetworkStateAsync: jest.fn() }));
+jest.mock('expo-location', () => ({
+  Accuracy: { Balanced: 3 },
+  hasServicesEnabledAsync: jest.fn(),
+  requestForegroundPermissionsAsync: jest.fn(),
+  getCurrentPositionAsync: async () => ({ coords: { latitude: 49.9, longitude: -97.1 } }),
+}));
+jest.mock('expo-sqlite', () => ({
+  openDatabaseAsync: jest.fn(),
+  deleteDatabaseAsync: jest.fn(),
+  importDatabaseFromAssetAsync: jest.fn(),
+}));
+
+const mocked = (call: unknown) => call as jest.Mock;
+
+/** The part of expo-sqlite's asynchronous database that the app uses, over real SQLite. */
+const nativeDatabase = ({ sql }: Disk) => ({
+  closeAsync: async () => undefined,
+  prepareAsync: async (text: string) => ({
+    finalizeAsync: async () => undefined,
+    async executeForRawResultAsync(params: string[]) {
+      const rows = await sql(text, params);
+      return { getAllAsync: async () => rows };
+    },
+  }),
+});
+
+test.each([
+  [true, true, 'granted'],
+  [true, false, 'denied'],
+  [false, true, 'off'],
+])('location switched on: %s, and allowed: %s, is "%s"', async (enabled, granted, access) => {
+  mocked(Location.hasServicesEnabledAsync).mockResolvedValue(enabled);
+  mocked(Location.requestForegroundPermissionsAsync).mockResolvedValue({ granted });
+  await expect(locator.requestAccess()).resolves.toBe(access);
+});
+
+test('a fix gives its coordinates', async () => {
+  await expect(locator.getPosition()).resolves.toEqual({ lat: 49.9, lon: -97.1 });
+});
+
+test('the device gives its first region and all its languages', () => {
+  mocked(getLocales).mockReturnValue([
+    { regionCode: 'CA', languageCode: 'iu' },
+    { regionCode: 'FR', languageCode: 'fr' },
+  ]);
+  expect(device.locale()).toEqual({ regionCode: 'CA', languageCodes: ['iu', 'fr'] });
+});
+
+test('the device reports starting offline, and then reconnecting', async () => {
+  mocked(getNetworkStateAsync).mockResolvedValue({ isConnected: false });
+  const listener = jest.fn();
+  device.watchOnline(listener);
+  await Promise.resolve();
+  mocked(addNetworkStateListener).mock.lastCall[0]({ isConnected: true });
+  expect(listener.mock.calls).toEqual([[false], [true]]);
+});
+
+test('stored data goes through expo-sqlite’s statements and back', async () => {
+  mocked(openDatabaseAsync).mockResolvedValue(nativeDatabase(createDisk()));
+  await createStorage(openUserDatabase).write({ lastViewed: WINNIPEG });
+  await expect(createStorage(openUserDatabase).read()).resolves.toMatchObject({
+    lastViewed: { name: 'Winnipeg' },
+  });
+});
+
+test('the gazetteer is copied once, and again for another edition', async () => {
+  let file = createDisk();
+  mocked(openDatabaseAsync).mockImplementation(async () => nativeDatabase(file));
+  mocked(importDatabaseFromAssetAsync).mockImplementation(
+    async () => (file = createDisk('create table places (name)')),
+  );
+  const sql = await openGazetteer(jest.fn());
+  await openGazetteer(jest.fn());
+  expect(importDatabaseFromAssetAsync).toHaveBeenCalledTimes(1);
+  await sql("update copied set edition = 'older'", []);
+  await openGazetteer(jest.fn());
+  expect(importDatabaseFromAssetAsync).toHaveBeenCalledTimes(2);
+});

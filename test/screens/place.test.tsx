@@ -1,0 +1,259 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { DAY_MS, HOUR_MS } from '@windchill/core/local-time';
+import { defaultSettings } from '@windchill/core/settings';
+
+import { makeAlert, makeForecast, NOW_MS, type Scene, WINNIPEG } from '../forecasts';
+import { pass, press, type Start, startApp, type } from './app';
+
+const headline = () => screen.queryByTestId('headline');
+const hero = () => within(screen.getByTestId('hero'));
+const openPlace = (scene: Scene = {}, start: Start = {}) =>
+  startApp({ stored: { lastViewed: WINNIPEG }, scene, ...start });
+const shows = (...texts: (string | RegExp)[]) =>
+  texts.forEach((text) => expect(screen.getAllByText(text)[0]).toBeVisible());
+const coldAtSix: Scene = { readingAt: (time) => /08T0[69]/.test(time) && { tempC: -27 } };
+
+describe('finding a place', () => {
+  test('acceptance check 1, empty first launch: "Choose a place", with no location prompt', async () => {
+    const { ports } = await startApp();
+    shows('Choose a place');
+    for (const name of ['Search', 'Map', 'Use my location'])
+      expect(screen.getByRole('button', { name })).toBeVisible();
+    expect(ports.locator.requestAccess).not.toHaveBeenCalled();
+    expect(ports.weather.getForecast).not.toHaveBeenCalled();
+  });
+
+  test('units start from the region, and the first screen’s switch survives a restart', async () => {
+    const locale = { regionCode: 'US', languageCodes: ['en'] };
+    const { disk } = await startApp({ locale });
+    expect(screen.getByRole('radio', { name: '°F' })).toBeChecked();
+    await press('°C', 'radio');
+    await openPlace({}, { disk, locale });
+    shows('−33°', 'NW 19 mph');
+  });
+
+  test('search waits for 2 characters and 300 ms, and its choice is the last viewed place after a restart', async () => {
+    const { ports, disk } = await startApp();
+    await press('Search');
+    await type('Search places', 'w');
+    await pass(400);
+    await type('Search places', 'wi');
+    await pass(250);
+    expect(ports.places.search).not.toHaveBeenCalled();
+    await pass(50);
+    shows('Manitoba, Canada');
+    await press('Winnipeg');
+    expect(headline()).toHaveTextContent('−33°');
+    await startApp({ disk });
+    expect(screen.getByRole('heading', { name: 'Winnipeg' })).toBeVisible();
+  });
+
+  test('search says when nothing is found, offline too', async () => {
+    await startApp({ url: '/search', online: false });
+    await type('Search places', 'zzz');
+    await pass(300);
+    shows('No places found');
+    await type('Search places', '95.1, 200.5');
+    shows('These coordinates are out of range');
+  });
+
+  test.each([
+    ['50.06, -122.96', [50.06, -122.96], '50.06°N 122.96°W'],
+    ['49.9°N 97.14°W', [49.9, -97.14], 'Winnipeg'],
+    [`49°57'0"N 97°9'0"W`, [49.95, -97.15], 'Near Winnipeg'],
+  ])('field case: the coordinates %s open exactly that point', async (typed, [lat, lon], name) => {
+    const { ports } = await startApp({ url: '/search' });
+    await type('Search places', typed);
+    await press('Open this exact point');
+    expect(screen.getByRole('heading', { name })).toBeVisible();
+    expect(ports.weather.getForecast.mock.lastCall?.slice(0, 2)).toEqual([lat, lon]);
+  });
+
+  test('"Use my location" opens the fix under its town’s name, or says why it cannot', async () => {
+    const { ports } = await startApp();
+    ports.locator.requestAccess.mockResolvedValueOnce('denied').mockResolvedValueOnce('off');
+    ports.locator.getPosition.mockReturnValueOnce(new Promise(jest.fn()));
+    await press('Use my location');
+    shows('Location off – enable in system settings');
+    await press('Retry');
+    shows(/switched off/);
+    await press('Retry');
+    await pass(9_900);
+    expect(screen.queryByText('Retry')).toBeNull();
+    await pass(100);
+    await press('Retry');
+    expect(screen.getByRole('heading', { name: 'Winnipeg' })).toBeVisible();
+  });
+
+  test('a late fix does not replace a place chosen meanwhile', async () => {
+    const { ports } = await startApp();
+    ports.locator.getPosition.mockImplementation(
+      () => new Promise((resolve) => setTimeout(resolve, 8_000, WINNIPEG)),
+    );
+    await press('Use my location');
+    await press('Search');
+    await type('Search places', 'iqa');
+    await pass(300);
+    await press('Iqaluit');
+    await pass(15_000);
+    expect(screen.getByRole('heading', { name: 'Iqaluit' })).toBeVisible();
+  });
+
+  test.each([
+    ['coordinates out of range', '/?lat=91&lon=0', /latitude from −90 to 90/],
+    ['half the coordinates', '/?lat=50', /latitude from −90 to 90/],
+    ['a 10,000-character name', `/?lat=1&lon=2&name=${'x'.repeat(10_000)}`, /longer than 60 characters/],
+    ['an unknown route', '/nowhere', 'Page not found'],
+  ])('a link with %s ends on a screen with a way forward', async (_, url, message) => {
+    await openPlace({}, { url });
+    shows(message);
+    await press('Go to the start');
+    expect(screen.getByRole('heading', { name: 'Winnipeg' })).toBeVisible();
+  });
+});
+
+describe('the forecast', () => {
+  test('Place shows the wind chill, its risk, the air, the wind, the age, the credit and the disclaimer', async () => {
+    await openPlace({ asOfMs: NOW_MS - 4 * 60_000 });
+    expect(headline()).toHaveTextContent('−33°');
+    shows(
+      'Manitoba, Canada · Thu 18:04',
+      '13° colder than the air',
+      'High risk',
+      'Skin can freeze in 10–30 min',
+    );
+    shows('−20°', 'NW 30 km/h', '46 km/h', 'Updated 4 min ago', /worked out by this app.*Not medical advice/);
+    expect(screen.getByRole('link', { name: 'Weather data by Open-Meteo.com' })).toBeVisible();
+    await press(/What to do/);
+    shows(/Cover bare skin/, /^General guidance. It varies/);
+  });
+
+  test('acceptance check 6, coldest hour: the chip names the earliest minimum, in the place’s time', async () => {
+    await openPlace({ offsetAt: () => -540, ...coldAtSix });
+    shows('Coldest: Fri 06:00, −42°', 'Manitoba, Canada · Thu 14:04 (UTC−9)');
+  });
+
+  test('times can be 12-hour, and everything French', async () => {
+    const locale = { regionCode: 'CA', languageCodes: ['iu', 'fr'] };
+    await openPlace(coldAtSix, { locale });
+    shows('Risque élevé', 'NO 30 km/h', 'Plus froid : ven. 06 h 00, −42°');
+    await openPlace(coldAtSix, {
+      stored: { lastViewed: WINNIPEG, settings: { ...defaultSettings(locale), clock: '12h' } },
+    });
+    shows('Coldest: Fri 6:00 AM, −42°', /Thu 6:04 PM$/);
+  });
+
+  test('field case: a day is one spoken statement with its value and risk', async () => {
+    await openPlace();
+    expect(screen.getByLabelText(/^Tuesday 12 January, wind chill minus 33, high risk/)).toBeVisible();
+    expect(screen.getAllByLabelText(/, air from /)).toHaveLength(10);
+  });
+
+  test('too warm is a plain card with the air temperature and the reason', async () => {
+    await openPlace({ readingAt: () => ({ tempC: 15, windKmh: 20 }) });
+    expect(headline()).toHaveTextContent('15°');
+    shows('Wind chill not applicable: too warm', 'Not applicable: above 10 °C', 'No wind chill expected');
+    expect(hero().queryByText(/risk/)).toBeNull();
+  });
+
+  test('too calm keeps a category, labels the air, and warns of gusts', async () => {
+    await openPlace({ readingAt: (_, index) => index === 0 && { tempC: -45, windKmh: 4.7, gustKmh: 20 } });
+    expect(hero().getByText('Air temperature')).toBeVisible();
+    shows(
+      'Wind chill not applicable: too calm',
+      'Severe risk',
+      'NW under 5 km/h',
+      'It will feel colder in the gusts.',
+    );
+    shows('Coldest: 19:00, −33°', 'Light wind 18:00: air −45° · Severe risk', 'In light wind: air −45°');
+  });
+
+  test('field case: a calm or missing hour is a gap in the line, and the chart reads each hour out', async () => {
+    await openPlace({
+      readingAt: (_, index) => (index === 10 ? null : index === 1 && { tempC: -10, windKmh: 0 }),
+    });
+    fireEvent(screen.getByTestId('plot'), 'layout', { nativeEvent: { layout: { width: 300 } } });
+    const inked = screen
+      .getAllByTestId(/^(air|windChill)-/, { includeHiddenElements: true })
+      .map(({ props }) => props.testID);
+    expect(new Set(inked)).toEqual(
+      new Set(['air-0-9', 'air-11-23', 'windChill-0-0', 'windChill-2-9', 'windChill-11-23']),
+    );
+    const chart = screen.getByLabelText(/^Hourly chart from 18:00 to Fri 17:00, Wind chill between minus 33/);
+    fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+    expect(chart).toHaveAccessibilityValue({
+      text: '19:00, air temperature minus 10, light wind, moderate risk',
+    });
+  });
+
+  test('days beyond the hours are marked "est.", and the forecast’s elevation is shown', async () => {
+    const forecast = makeForecast();
+    const getForecast = async () => ({ ...forecast, elevationM: 2182, hourly: forecast.hourly.slice(0, 54) });
+    await openPlace({}, { ports: { weather: { getForecast } } });
+    expect(screen.getAllByText('est.')).toHaveLength(7);
+    shows('Forecast for an elevation of 2182 m.');
+  });
+
+  test('"now" moves while the screen stays open', async () => {
+    const lateMs = NOW_MS + 5 * HOUR_MS;
+    const { online } = await openPlace(
+      { readingAt: (_, index) => index === 1 && { tempC: -28 } },
+      { nowMs: lateMs },
+    );
+    await pass(0, () => online.set(false));
+    await pass(HOUR_MS);
+    expect(headline()).toHaveTextContent('−43°');
+    shows('Wind chill · forecast for 00:00', 'Updated 1 h ago');
+    expect(screen.getAllByLabelText(/, air from /)).toHaveLength(9);
+  });
+
+  test('a forecast that has run out shows no number, and never "No wind chill expected"', async () => {
+    const { disk } = await openPlace();
+    await startApp({ disk, online: false, nowMs: NOW_MS + 11 * DAY_MS });
+    shows('This forecast has run out', 'Offline – data from Thu 7 Jan 18:04');
+    expect(screen.queryByText(/\d°|No wind chill/)).toBeNull();
+  });
+});
+
+describe('official alerts', () => {
+  const reporting = (report: object): Start => ({
+    ports: {
+      alerts: {
+        getAlerts: async () => ({ covered: true, checkedAt: makeForecast().asOf, alerts: [], ...report }),
+      },
+    },
+  });
+
+  test('an alert shows its issuer, times and unaltered text, from the cache too, until its event ends', async () => {
+    const { disk } = await openPlace({}, reporting({ alerts: [makeAlert()] }));
+    await startApp({ disk, online: false, nowMs: NOW_MS + 17 * HOUR_MS });
+    await press('Extreme Cold Warning');
+    shows('Environment and Climate Change Canada', 'Until 12:00 · Checked Thu 18:04', 'Issued Thu 15:30');
+    expect(screen.getByText(makeAlert().text).props.children).toBe(makeAlert().text);
+    await pass(HOUR_MS);
+    expect(screen.queryByText(/Extreme Cold Warning|No official alerts/)).toBeNull();
+  });
+
+  test.each([
+    ['an agency has none', reporting({}), 'No official alerts when checked at 18:04.'],
+    [
+      'no agency covers the place',
+      reporting({ covered: false }),
+      /^This app has no source of official alerts/,
+    ],
+    [
+      'the check fails',
+      { ports: { alerts: { getAlerts: () => Promise.reject(new Error('502')) } } },
+      /could not be checked/,
+    ],
+    [
+      'the check hangs',
+      { ports: { alerts: { getAlerts: () => new Promise<never>(jest.fn()) } } },
+      /^Checking official alerts/,
+    ],
+  ])('the forecast shows, and says what is known of alerts, when %s', async (situation, start, status) => {
+    await openPlace({}, start);
+    shows('−33°', status);
+    expect(screen.queryByText(/^No official alerts/) !== null).toBe(situation === 'an agency has none');
+  });
+});
