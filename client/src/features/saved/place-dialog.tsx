@@ -1,0 +1,32 @@
+import type { SavedPlace } from '@windchill/core/place';
+import { type ReactNode, useState } from 'react';
+
+import { PlaceMenu } from './place-menu';
+import { RenameForm } from './rename-form';
+import { savedText } from '../../text/saved';
+import { Dialog } from '../../ui/dialog';
+import { useText } from '../../ui/preferences';
+
+export type DialogStep = 'menu' | 'rename';
+
+export interface PlaceDialogProps {
+  place: SavedPlace;
+  firstStep: DialogStep;
+  onClose: () => void;
+  onDelete: () => void;
+}
+
+/** One dialog for both steps, because iOS will not present a modal while it dismisses another. */
+export function PlaceDialog({ place, firstStep, onClose, onDelete }: PlaceDialogProps): ReactNode {
+  const text = useText(savedText);
+  const [renaming, setRenaming] = useState(firstStep === 'rename');
+  return (
+    <Dialog title={renaming ? text.rename : place.name} form={renaming} onClose={onClose}>
+      {renaming ? (
+        <RenameForm place={place} onClose={onClose} />
+      ) : (
+        <PlaceMenu place={place} onRename={() => setRenaming(true)} onDelete={onDelete} onClose={onClose} />
+      )}
+    </Dialog>
+  );
+}

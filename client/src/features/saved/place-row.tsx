@@ -1,0 +1,125 @@
+import type { SavedPlace } from '@windchill/core/place';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import { type ReactNode, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { PlaceSummary } from './place-summary';
+import type { RowActions } from './use-row-actions';
+import { commonText } from '../../text/common';
+import { savedText } from '../../text/saved';
+import { Icon } from '../../ui/icon';
+import { useColors, useText } from '../../ui/preferences';
+import { Text } from '../../ui/text';
+import { radius, space, TARGET } from '../../ui/tokens';
+import { Touchable } from '../../ui/touchable';
+
+const SWIPE_TO_DELETE = 110;
+
+interface PlaceRowProps {
+  place: SavedPlace;
+  /** It is being dragged. */
+  held: boolean;
+  onGrab: () => void;
+  actions: RowActions;
+}
+
+function DeleteGround(): ReactNode {
+  return (
+    <View aria-hidden style={[styles.ground, { backgroundColor: useColors().danger }]}>
+      <Text weight="semibold" tone="onAccent">
+        {useText(commonText).delete}
+      </Text>
+    </View>
+  );
+}
+
+/** The handle drags, a swipe deletes, a long press renames and a tap opens. */
+export function PlaceRow({ place, held, onGrab, actions }: PlaceRowProps): ReactNode {
+  const colors = useColors();
+  const text = useText(savedText);
+  const swipeable = useRef<SwipeableMethods>(null);
+  // A swipe with a mouse ends in a click on whatever it began on.
+  const swiped = useRef(false);
+
+  function unlessSwiped(action: () => void): void {
+    if (!swiped.current) action();
+    swiped.current = false;
+  }
+
+  function swipeAway(): void {
+    actions.remove(place);
+    // The row stays if the deletion cannot be stored.
+    swipeable.current?.close();
+  }
+
+  return (
+    <Swipeable
+      ref={swipeable}
+      enabled={!held}
+      rightThreshold={SWIPE_TO_DELETE}
+      renderRightActions={() => <DeleteGround />}
+      onSwipeableOpenStartDrag={() => {
+        swiped.current = true;
+      }}
+      onSwipeableWillOpen={swipeAway}
+      containerStyle={[styles.slot, held && styles.lifted]}
+    >
+      <View
+        testID="saved-row"
+        onStartShouldSetResponderCapture={() => {
+          swiped.current = false;
+          return false;
+        }}
+        style={[
+          styles.card,
+          { backgroundColor: colors.card, borderColor: held ? colors.accent : colors.card },
+        ]}
+      >
+        <View
+          testID="drag-handle"
+          onStartShouldSetResponder={() => true}
+          onResponderGrant={onGrab}
+          style={styles.handle}
+        >
+          <Icon of={GripVertical} size={18} tone="muted" />
+        </View>
+        <PlaceSummary
+          place={place}
+          onPress={() => unlessSwiped(() => actions.open(place))}
+          onLongPress={() => actions.edit(place, 'rename')}
+        />
+        <Touchable
+          ref={(view) => actions.setAnchor(place.id, view)}
+          aria-label={text.options(place.name)}
+          aria-haspopup="dialog"
+          onPress={() => unlessSwiped(() => actions.edit(place, 'menu'))}
+          style={styles.menu}
+        >
+          <Icon of={EllipsisVertical} tone="muted" />
+        </Touchable>
+      </View>
+    </Swipeable>
+  );
+}
+
+const side = { width: TARGET, alignItems: 'center', justifyContent: 'center' } as const;
+/** Keeps a browser from scrolling when a finger pulls the handle. */
+const grip: object = { touchAction: 'none' };
+
+const styles = StyleSheet.create({
+  slot: { marginBottom: space.m, borderRadius: radius.card },
+  lifted: { boxShadow: '0 6px 18px rgba(0, 0, 0, 0.2)' },
+  card: { flexDirection: 'row', borderRadius: radius.card, borderWidth: 1 },
+  // Both reach a little over the summary, which leaves it more room than two whole targets would.
+  handle: { ...side, ...grip, paddingRight: 10, marginRight: -10, zIndex: 1, cursor: 'pointer' },
+  menu: { ...side, paddingLeft: 10, marginLeft: -10, borderRadius: radius.card },
+  ground: {
+    flex: 1,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingHorizontal: space.xl,
+    borderRadius: radius.card,
+  },
+});

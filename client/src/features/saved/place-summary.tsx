@@ -1,0 +1,90 @@
+import type { SavedPlace } from '@windchill/core/place';
+import { forecastEndMs, presentOf } from '@windchill/core/present';
+import { MAX_TEMP_C } from '@windchill/core/wind-chill';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useNow } from '../../state/use-now';
+import { useFetchFailed } from '../../state/use-saved-forecasts';
+import { useCachedForecast } from '../../state/use-weather';
+import { commonText } from '../../text/common';
+import { dotted, listed } from '../../text/format';
+import { savedText } from '../../text/saved';
+import { forecastLabel, spokenExposure, updatedLine, weatherText } from '../../text/weather';
+import { Pill } from '../../ui/pill';
+import { useFormat, useText } from '../../ui/preferences';
+import { Text } from '../../ui/text';
+import { useTextScale } from '../../ui/text-scale';
+import { radius, space } from '../../ui/tokens';
+import { Touchable } from '../../ui/touchable';
+
+interface PlaceSummaryProps {
+  place: SavedPlace;
+  onPress: () => void;
+  onLongPress: () => void;
+}
+
+/** A place's number for this minute, with what it is and how old. Where there is none, it says why. */
+export function PlaceSummary({ place, ...presses }: PlaceSummaryProps): ReactNode {
+  const format = useFormat();
+  const words = useText(weatherText);
+  const { noForecast } = useText(savedText);
+  const { loading } = useText(commonText);
+  const scale = useTextScale();
+  const nowMs = useNow();
+  const forecast = useCachedForecast(place);
+  const failed = useFetchFailed(place);
+
+  const present = forecast && presentOf(forecast, nowMs);
+  const hour = present?.headline?.hour;
+  const qualifier = present && forecastLabel(present, format);
+  const provenance = present
+    ? [format.zoned(format.time(present.now), present.now), updatedLine(present, format)]
+    : [format.area(place)];
+
+  function whyNoWindChill(): string | undefined {
+    if (!forecast) return failed ? noForecast : loading;
+    if (!hour) return nowMs < forecastEndMs(forecast) ? words.noForecastThisHour : words.runOut;
+    if (hour.kind === 'tooWarm') return words.above(format.tempWithUnit(MAX_TEMP_C));
+    return hour.kind === 'tooCalm' ? words.tooCalm : undefined;
+  }
+  const reason = whyNoWindChill();
+  const verdict = dotted(hour?.category && words.risk[hour.category], reason) || words.windChill;
+
+  return (
+    <Touchable
+      {...presses}
+      aria-label={listed(place.name, hour && spokenExposure(hour, format), reason, qualifier, ...provenance)}
+      style={styles.summary}
+    >
+      <View style={[styles.lines, { flexBasis: 120 * scale }]}>
+        <Text testID="saved-name" size="heading" weight="semibold">
+          {place.name}
+        </Text>
+        <Text size="secondary">{dotted(verdict, qualifier)}</Text>
+        <Text size="fine" tone={present?.stale ? 'stale' : 'muted'}>
+          {dotted(...provenance)}
+        </Text>
+      </View>
+      {hour && <Pill large exposure={hour} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    flex: 1,
+    minHeight: 80,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    gap: 6,
+    paddingVertical: space.m,
+    // Room for the focus ring.
+    paddingHorizontal: 6,
+    marginHorizontal: -6,
+    borderRadius: radius.control,
+  },
+  lines: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,40 @@
+import { reachOf } from '@windchill/core/reach';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import type { ReactNode } from 'react';
+
+import { useNow } from '../../state/use-now';
+import type { SavedForecasts } from '../../state/use-saved-forecasts';
+import { commonText } from '../../text/common';
+import { savedText } from '../../text/saved';
+import { Banner } from '../../ui/banner';
+import { useFormat, useText } from '../../ui/preferences';
+
+interface ReachBannerProps extends Pick<SavedForecasts, 'forecasts' | 'failed'> {
+  onClose: () => void;
+}
+
+/** The outcome of "Refresh all". It is read from the cache, so it stays true as places come and go. */
+export function ReachBanner({ forecasts, failed, onClose }: ReachBannerProps): ReactNode {
+  const format = useFormat();
+  const text = useText(savedText);
+  const { close } = useText(commonText);
+  const nowMs = useNow();
+
+  const { until, lacking } = reachOf(forecasts, nowMs);
+  const end = until && format.zoned(format.moment(until, { ...until, ms: nowMs }), until);
+  const sentences = [
+    failed > 0 && text.failed(failed),
+    lacking > 0 && text.lacking(lacking),
+    end && (lacking > 0 ? text.othersReach(end) : text.reach(end)),
+  ];
+  const short = failed + lacking > 0;
+  return (
+    <Banner
+      stale={short}
+      icon={short ? ClockAlert : CalendarCheck}
+      message={sentences.filter(Boolean).join(' ')}
+      action={{ label: close, onPress: onClose }}
+    />
+  );
+}

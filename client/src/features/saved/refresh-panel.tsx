@@ -1,0 +1,91 @@
+import { creditsOf } from '@windchill/core/credits';
+import { useIsFocused } from 'expo-router';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ReachBanner } from './reach-banner';
+import { useSavedForecasts } from '../../state/use-saved-forecasts';
+import { useSavedRefresh } from '../../state/use-saved-refresh';
+import { savedText } from '../../text/saved';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { Card, Row, useWide } from '../../ui/layout';
+import { ExternalLink } from '../../ui/link';
+import { useColors, useText } from '../../ui/preferences';
+import { Text } from '../../ui/text';
+import { useTextScale } from '../../ui/text-scale';
+import { useToast } from '../../ui/toast';
+import { space } from '../../ui/tokens';
+
+/** Keeps the rows fresh and says how that went. It stays in view, so the providers' credit is beside every row. */
+export function RefreshPanel(): ReactNode {
+  const colors = useColors();
+  const text = useText(savedText);
+  const toast = useToast();
+  const wide = useWide();
+  const scale = useTextScale();
+  const inSight = useIsFocused();
+  const { status, refreshAll, dismiss } = useSavedRefresh(inSight);
+  const { forecasts, failed, offline } = useSavedForecasts();
+
+  const failing = failed > 0 && !offline;
+  const reportFailure = useEffectEvent(
+    () => inSight && status === 'idle' && toast({ message: text.someFailed }),
+  );
+  useEffect(() => {
+    if (failing) reportFailure();
+  }, [failing]);
+
+  const button = (
+    <Button
+      kind={wide ? 'secondary' : 'plain'}
+      icon={RefreshCw}
+      label={status === 'refreshing' ? text.refreshing : text.refreshAll}
+      onPress={refreshAll}
+    />
+  );
+
+  return (
+    <View style={wide ? styles.aside : [styles.foot, { borderColor: colors.line }]}>
+      {wide && (
+        <Card title={text.trip}>
+          <Text tone="muted">{text.tripBody}</Text>
+          {button}
+        </Card>
+      )}
+      {(offline || status === 'done') && (
+        <View style={styles.banners}>
+          {offline && <Banner stale icon={WifiOff} message={text.offline} />}
+          {status === 'done' && <ReachBanner forecasts={forecasts} failed={failed} onClose={dismiss} />}
+        </View>
+      )}
+      <Row wrap style={styles.line}>
+        <View style={[styles.credits, { flexBasis: 110 * scale }]}>
+          {creditsOf(forecasts).map((credit) => (
+            <ExternalLink key={credit.text} {...credit} />
+          ))}
+        </View>
+        {!wide && button}
+      </Row>
+    </View>
+  );
+}
+
+const BELOW_HEADER = 80;
+
+const styles = StyleSheet.create({
+  foot: { paddingHorizontal: space.l, borderTopWidth: 1 },
+  aside: { width: '40%', paddingTop: BELOW_HEADER, paddingRight: space.l },
+  banners: { gap: space.s, paddingTop: space.m },
+  line: { rowGap: 0 },
+  credits: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'flex-start',
+    gap: space.m,
+    paddingLeft: 6,
+    paddingVertical: space.m,
+  },
+});

@@ -1,0 +1,35 @@
+import { useQueries, useQuery } from '@tanstack/react-query';
+import type { Forecast } from '@windchill/core/forecast';
+import type { Coordinates } from '@windchill/core/place';
+
+import { UnreachableError } from '../ports';
+import { useStore } from './store-context';
+import { useOnline } from './use-online';
+import { useUserData } from './use-user-data';
+
+export interface SavedForecasts {
+  /** One for each saved place, as far as it has been read from storage or fetched. */
+  forecasts: (Forecast | undefined)[];
+  /** How many places' last fetch failed. */
+  failed: number;
+  offline: boolean;
+}
+
+/** Follows the saved places' forecasts, and never fetches. */
+export function useSavedForecasts(): SavedForecasts {
+  const { weather } = useStore();
+  const saved = useUserData((data) => data.saved);
+  const online = useOnline();
+  const results = useQueries({
+    queries: saved.map((place) => ({ ...weather.forecastQuery(place), enabled: false })),
+  });
+  return {
+    forecasts: results.map(({ data }) => data),
+    failed: results.filter(({ error }) => error).length,
+    offline: !online || results.some(({ error }) => error instanceof UnreachableError),
+  };
+}
+
+export function useFetchFailed(point: Coordinates): boolean {
+  return useQuery({ ...useStore().weather.forecastQuery(point), enabled: false }).isError;
+}
