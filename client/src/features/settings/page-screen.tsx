@@ -1,7 +1,36 @@
+import { useLocalSearchParams } from 'expo-router';
+import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactNode } from 'react';
 
-import { Frame } from '../../ui/screen';
+import { PAGES } from './pages';
+import { commonText } from '../../text/common';
+import { settingsText } from '../../text/settings';
+import { shellText } from '../../text/shell';
+import { Button } from '../../ui/button';
+import { MessageScreen } from '../../ui/empty-state';
+import { goTo } from '../../ui/navigation';
+import { usePageTitle } from '../../ui/page-title';
+import { useText } from '../../ui/preferences';
+import { Screen } from '../../ui/screen';
+
+function UnknownPage(): ReactNode {
+  const { notFound } = useText(shellText);
+  usePageTitle(notFound.title);
+  return (
+    <MessageScreen icon={Unlink} {...notFound}>
+      <Button label={useText(commonText).settings} onPress={() => goTo('/settings')} />
+    </MessageScreen>
+  );
+}
 
 export function SettingsPageScreen(): ReactNode {
-  return <Frame />;
+  const { pages } = useText(settingsText);
+  const params = useLocalSearchParams();
+  const page = PAGES.find(({ name }) => name === params.page);
+  if (!page) return <UnknownPage />;
+  return (
+    <Screen back columns title={pages[page.name]}>
+      <page.Body />
+    </Screen>
+  );
 }

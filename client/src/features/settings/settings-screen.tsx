@@ -1,7 +1,46 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Frame } from '../../ui/screen';
+import { DisplayCard } from './display-card';
+import { PageRows, WidgetRow } from './link-rows';
+import { StoredData } from './stored-data';
+import { useStore } from '../../state/store-context';
+import { commonText } from '../../text/common';
+import { settingsText } from '../../text/settings';
+import { Card, Columns } from '../../ui/layout';
+import { useText } from '../../ui/preferences';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { UnitChoices } from '../../ui/unit-choices';
 
 export function SettingsScreen(): ReactNode {
-  return <Frame />;
+  const { changeSettings } = useStore();
+  const text = useText(settingsText);
+  const common = useText(commonText);
+  return (
+    <Screen columns title={common.settings}>
+      <Columns
+        first={
+          <>
+            <Card title={text.units}>
+              <UnitChoices onChange={changeSettings} />
+            </Card>
+            <DisplayCard />
+          </>
+        }
+        second={
+          <>
+            <WidgetRow />
+            <PageRows />
+            <StoredData />
+            <Text size="fine" tone="muted" style={styles.note}>
+              {common.disclaimer}
+            </Text>
+          </>
+        }
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ note: { paddingHorizontal: 6 } });

@@ -1,0 +1,89 @@
+import { assess } from '@windchill/core/exposure';
+import { fromKmh } from '@windchill/core/units';
+import { MAX_TEMP_C, MIN_WIND_KMH } from '@windchill/core/wind-chill';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Section } from './section';
+import { commonText } from '../../text/common';
+import { dotted, listed } from '../../text/format';
+import { methodText } from '../../text/settings-method';
+import { spokenExposure, valueName, weatherText } from '../../text/weather';
+import { Columns } from '../../ui/layout';
+import { Pill } from '../../ui/pill';
+import { useColors, useFormat, useText } from '../../ui/preferences';
+import { Statement } from '../../ui/statement';
+import { Text } from '../../ui/text';
+import { useTextScale } from '../../ui/text-scale';
+import { radius, space } from '../../ui/tokens';
+
+/** Worked out by the function behind every screen. */
+function Example({ tempC, windKmh }: { tempC: number; windKmh: number }): ReactNode {
+  const colors = useColors();
+  const format = useFormat();
+  const { example } = useText(methodText);
+  const { risk } = useText(weatherText);
+  const scale = useTextScale();
+  const exposure = assess(tempC, windKmh);
+  const wind = format.wind(exposure);
+  return (
+    <Statement
+      says={listed(example(format.spokenTemp(tempC), wind), spokenExposure(exposure, format))}
+      style={[styles.inset, styles.example, { backgroundColor: colors.background }]}
+    >
+      <View style={[styles.lines, { flexBasis: 130 * scale }]}>
+        <Text weight="semibold">{example(format.tempWithUnit(tempC), wind)}</Text>
+        <Text size="secondary" tone="muted">
+          {dotted(valueName(exposure, format), exposure.category && risk[exposure.category])}
+        </Text>
+      </View>
+      <Pill large exposure={exposure} />
+    </Statement>
+  );
+}
+
+export function MethodPage(): ReactNode {
+  const colors = useColors();
+  const format = useFormat();
+  const text = useText(methodText);
+  const { disclaimer } = useText(commonText);
+  // Rounded up, so that the stated limit is inside the standard.
+  const leastWind = `${format.number(Math.ceil(fromKmh(MIN_WIND_KMH, format.windUnit) * 10) / 10, 1)} ${format.windSymbol}`;
+  return (
+    <Columns
+      first={
+        <>
+          <Section {...text.derived}>
+            <Example tempC={-20} windKmh={30} />
+          </Section>
+          <Section {...text.formula}>
+            <Statement
+              says={text.spokenEquation}
+              style={[styles.inset, { backgroundColor: colors.background }]}
+            >
+              <Text size={16} weight="semibold">
+                {text.equation}
+              </Text>
+            </Statement>
+          </Section>
+          <Section {...text.limits(format.tempWithUnit(MAX_TEMP_C), leastWind)} />
+        </>
+      }
+      second={
+        <>
+          <Section {...text.calm(format.tempWithUnit(0))}>
+            <Example tempC={-45} windKmh={3} />
+          </Section>
+          <Section {...text.age} />
+          <Section title={text.leftOut.title} paragraphs={[...text.leftOut.paragraphs, disclaimer]} />
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  inset: { padding: space.m, borderRadius: radius.control },
+  example: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.s },
+  lines: { flexGrow: 1, flexShrink: 1 },
+});
