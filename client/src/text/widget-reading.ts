@@ -1,0 +1,124 @@
+import { gustsFeelColder } from '@windchill/core/exposure';
+import type { Forecast } from '@windchill/core/forecast';
+import { type Hour, type Slot, slotsFrom } from '@windchill/core/hours';
+import { HOUR_MS } from '@windchill/core/local-time';
+import type { Place } from '@windchill/core/place';
+import type { Headline, Present } from '@windchill/core/present';
+import { shownTemp } from '@windchill/core/units';
+import { widgetLink } from '@windchill/core/widget-link';
+import type { WidgetHour, WidgetReading } from '@windchill/core/widget-snapshot';
+import { MAX_TEMP_C } from '@windchill/core/wind-chill';
+
+import { dotted, type Format, listed } from './format';
+import { spokenExposure, valueName, weatherText } from './weather';
+import { widgetText } from './widget';
+
+const NEXT_HOURS = 6;
+/** The dots span at least this many degrees, so that a change of one does not look like a plunge. */
+const LEAST_SPAN = 5;
+
+function nextHours(slots: Slot[], format: Format): WidgetHour[] {
+  const shown = ({ valueC }: Hour): number => shownTemp(valueC, format.tempUnit);
+  const values = slots.flatMap(({ hour }) => (hour ? shown(hour) : []));
+  const [low, high] = [Math.min(...values), Math.max(...values)];
+  return slots.map(({ at, hour }) => {
+    const time = format.time(at).replace(/[:\s]00/, '');
+    if (!hour) return { time, number: '–', note: '' };
+    return {
+      time,
+      number: format.temp(hour.valueC),
+      note: hour.kind === 'windChill' ? '' : weatherText[format.language].air.toLowerCase(),
+      drop: 0.5 + ((high + low) / 2 - shown(hour)) / Math.max(LEAST_SPAN, high - low),
+    };
+  });
+}
+
+function conditions(hour: Hour, format: Format): { lines: string[]; spoken: string } {
+  const text = widgetText[format.language];
+  const weather = weatherText[format.language];
+  const wind = format.wind({ windKmh: hour.windKmh });
+  const spokenWind = `${weather.wind} ${format.spokenWind(hour)}`;
+  if (hour.kind === 'windChill') {
+    return {
+      lines: [dotted(`${weather.air} ${format.temp(hour.tempC)}`, wind)],
+      spoken: listed(`${weather.air} ${format.spokenTemp(hour.tempC)}`, spokenWind),
+    };
+  }
+  const reason = hour.kind === 'tooCalm' ? text.tooCalm : text.tooWarm(format.tempWithUnit(MAX_TEMP_C));
+  const gusts = gustsFeelColder(hour) && `${weather.gusts} ${format.speed(hour.gustKmh ?? 0)}`;
+  return {
+    lines: [reason, gusts ? dotted(wind, gusts) : `${weather.wind} ${wind}`],
+    spoken: listed(weather[hour.kind], spokenWind, gusts, gusts && weather.gustsFeelColder),
+  };
+}
+
+/** The age is a lower bound, which stays true however long the widget goes undrawn. */
+function staleness(
+  { stale, fromFuture, ageMs }: Present,
+  format: Format,
+): { line: string; spoken: string } | null {
+  const text = widgetText[format.language];
+  if (!stale) return null;
+  if (fromFuture) return { line: text.checkClock, spoken: weatherText[format.language].fromFuture };
+  const hours = Math.floor(ageMs / HOUR_MS);
+  return {
+    line: hours < 48 ? text.hoursOld(hours) : text.daysOld(Math.floor(hours / 24)),
+    spoken: text.spokenAge(format.duration(hours * HOUR_MS)),
+  };
+}
+
+/**
+ * A phone may show a snapshot long after its time: Android keeps a picture, and the iOS gallery shows the first
+ * entry. So its times carry their weekday even today, and nothing in it depends on when it is read.
+ */
+export function widgetReading(
+  place: Place,
+  forecast: Forecast,
+  present: Present & { headline: Headline },
+  format: Format,
+): WidgetReading {
+  const text = widgetText[format.language];
+  const weather = weatherText[format.language];
+  const { hour, source } = present.headline;
+  const isChill = hour.kind === 'windChill';
+  const category = hour.category ? weather.category[hour.category] : '';
+  const forecastFor = source === 'forecast' ? [text.forecastFor(format.weekdayTime(hour.at))] : [];
+  const asOf = format.zoned(format.weekdayTime(present.asOf), present.asOf);
+  const air = conditions(hour, format);
+  const age = staleness(present, format);
+  const slots = slotsFrom(forecast, present.now.ms + HOUR_MS, NEXT_HOURS);
+  const spoken = listed(
+    place.name,
+    `${valueName(hour, format)} ${format.spokenTempWithUnit(hour.valueC)}`,
+    hour.category && weather.risk[hour.category],
+    ...forecastFor,
+    air.spoken,
+    text.updated(asOf),
+    age?.spoken,
+    forecast.attribution.text,
+  );
+  const spokenHours = slots.map(({ at, hour: next }) =>
+    listed(format.time(at), next ? spokenExposure(next, format) : weather.noForecastThisHour),
+  );
+
+  return {
+    kind: 'reading',
+    place: place.name,
+    link: widgetLink(place),
+    category: hour.category,
+    number: format.temp(hour.valueC),
+    unit: format.tempUnit,
+    label: dotted(isChill ? text.windChill : text.air, category),
+    details: [...air.lines, ...forecastFor],
+    updated: age ? dotted(age.line, asOf) : text.updated(asOf),
+    stale: present.stale,
+    credit: forecast.attribution.text,
+    hours: nextHours(slots, format),
+    brief: {
+      name: isChill ? text.chill : weather.air,
+      category,
+      caveat: age?.line ?? (source === 'forecast' ? text.forecast : ''),
+    },
+    spoken: { small: spoken, medium: [spoken, ...spokenHours].join('. ') },
+  };
+}
