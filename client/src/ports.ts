@@ -4,6 +4,7 @@ import type { Forecast } from '@windchill/core/forecast';
 import type { Coordinates, NearbyTown, Town } from '@windchill/core/place';
 import type { DeviceLocale, Language } from '@windchill/core/settings';
 import type { UserData } from '@windchill/core/user-data';
+import type { WidgetTimeline } from '@windchill/core/widget-snapshot';
 
 /** No connection was made. Any other rejection means that something answered badly, or too late. */
 export class UnreachableError extends Error {}
@@ -63,6 +64,13 @@ export interface Device {
   locale(): DeviceLocale;
   watchOnline: Watch;
   watchForeground: Watch;
+}
+
+/** A phone's home screen. A browser has none. */
+export interface WidgetHost {
+  /** Whether the system moves on through a timeline by itself. Otherwise it keeps showing the first entry. */
+  playsTimeline: boolean;
+  show(timeline: WidgetTimeline): Promise<void>;
 }
 
 export interface Ports {

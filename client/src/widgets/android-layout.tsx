@@ -1,0 +1,187 @@
+// The library calls these components as plain functions, where the React Compiler's hooks would throw.
+'use no memo';
+
+import type {
+  WidgetHour,
+  WidgetNotice,
+  WidgetReading,
+  WidgetSnapshot,
+} from '@windchill/core/widget-snapshot';
+import type { JSX } from 'react';
+import { FlexWidget, TextWidget, type TextWidgetStyle } from 'react-native-android-widget';
+
+import { type WidgetColors, widgetColors } from './colors';
+import { commonText } from '../text/common';
+import { dotted } from '../text/format';
+import { radius, type Scheme } from '../ui/tokens';
+
+/** Launchers' grids differ and widgets can be resized, so the room decides the layout. */
+const MEDIUM_FROM_DP = 250;
+const FULL = 'match_parent';
+
+interface Look {
+  colors: WidgetColors;
+  scale: number;
+  medium: boolean;
+}
+
+interface LineProps {
+  text: string;
+  size: number;
+  look: Look;
+  style?: TextWidgetStyle;
+}
+
+/** Shrinks to fit, which needs a box of a fixed size. */
+function Line({ text, size, look: { colors, scale }, style }: LineProps): JSX.Element {
+  const fontSize = size * scale;
+  return (
+    <TextWidget
+      text={text}
+      maxLines={1}
+      allowFontScaling={false}
+      style={{
+        width: FULL,
+        height: Math.ceil(fontSize * 1.35),
+        color: colors.text,
+        fontSize,
+        adjustsFontSizeToFit: true,
+        ...style,
+      }}
+    />
+  );
+}
+
+/** Keeps its size, and takes the room that it needs. */
+function Words({
+  text,
+  size,
+  look: { colors, scale },
+  style,
+  lines = 1,
+}: LineProps & { lines?: number }): JSX.Element {
+  return (
+    <TextWidget
+      text={text}
+      maxLines={lines}
+      truncate="END"
+      allowFontScaling={false}
+      style={{ color: colors.text, fontSize: size * scale, fontWeight: '600', ...style }}
+    />
+  );
+}
+
+function Head({ reading, look }: { reading: WidgetReading; look: Look }): JSX.Element {
+  const tallest = look.medium || reading.details.length < 3 ? 40 : 28;
+  // A digit is under 0.6 em wide, and the narrowest widget leaves the number 92 dp.
+  const size = Math.min(tallest, 92 / (0.6 * reading.number.length));
+  return (
+    <FlexWidget style={{ width: look.medium ? Math.round(104 * look.scale) : FULL }}>
+      <Words text={reading.place} size={13} look={look} />
+      <FlexWidget style={{ flexDirection: 'row' }}>
+        <Words text={reading.number} size={size} look={look} />
+        <Words text={reading.unit} size={14} look={look} style={{ fontWeight: '400' }} />
+      </FlexWidget>
+      <Line text={reading.label} size={12} look={look} style={{ fontWeight: '600' }} />
+    </FlexWidget>
+  );
+}
+
+function HourColumn({ hour, look }: { hour: WidgetHour; look: Look }): JSX.Element {
+  const dot = hour.drop === undefined ? 0 : 7;
+  return (
+    <FlexWidget style={{ width: 0, flex: 1, alignItems: 'center', paddingHorizontal: 1 }}>
+      <Line text={hour.time} size={11} look={look} style={{ textAlign: 'center' }} />
+      <FlexWidget
+        style={{
+          width: dot,
+          height: dot,
+          borderRadius: dot / 2,
+          marginTop: Math.round((6 + 36 * (hour.drop ?? 0.5)) * look.scale),
+          marginBottom: 2,
+          backgroundColor: look.colors.text,
+        }}
+      />
+      <Line text={hour.number} size={12} look={look} style={{ textAlign: 'center', fontWeight: '600' }} />
+      {hour.note !== '' && <Line text={hour.note} size={10} look={look} style={{ textAlign: 'center' }} />}
+    </FlexWidget>
+  );
+}
+
+function Reading({ reading, look }: { reading: WidgetReading; look: Look }): JSX.Element {
+  const { colors, medium } = look;
+  const share = medium ? { width: 0, flex: 1 } : ({ width: FULL } as const);
+  const amber = { backgroundColor: colors.staleBackground, borderRadius: 7, paddingHorizontal: 4 };
+  return (
+    <FlexWidget style={{ width: FULL, height: FULL }}>
+      <FlexWidget style={{ width: FULL, height: 0, flex: 1, flexDirection: 'row' }}>
+        <Head reading={reading} look={look} />
+        {medium && reading.hours.map((hour, index) => <HourColumn key={index} hour={hour} look={look} />)}
+      </FlexWidget>
+      {(medium ? [dotted(...reading.details)] : reading.details).map((detail) => (
+        <Line key={detail} text={detail} size={11} look={look} />
+      ))}
+      <FlexWidget style={{ width: FULL, flexDirection: medium ? 'row' : 'column', alignItems: 'center' }}>
+        <FlexWidget style={{ ...share, ...(reading.stale && amber) }}>
+          <Line
+            text={reading.updated}
+            size={10}
+            look={look}
+            style={reading.stale ? { color: colors.stale, fontWeight: '600' } : {}}
+          />
+        </FlexWidget>
+        <FlexWidget style={share}>
+          <Line text={reading.credit} size={9} look={look} style={{ textAlign: medium ? 'right' : 'left' }} />
+        </FlexWidget>
+      </FlexWidget>
+    </FlexWidget>
+  );
+}
+
+function Notice({ notice, look }: { notice: WidgetNotice; look: Look }): JSX.Element {
+  return (
+    <FlexWidget style={{ width: FULL, height: FULL, justifyContent: 'space-between' }}>
+      <Words
+        text={notice.place || commonText.en.appName}
+        size={13}
+        lines={2}
+        look={look}
+        style={{ color: look.colors.accent }}
+      />
+      <Words text={notice.message} size={13} lines={5} look={look} />
+    </FlexWidget>
+  );
+}
+
+export function androidLayout(
+  snapshot: WidgetSnapshot,
+  { width, height }: { width: number; height: number },
+  scheme: Scheme,
+): JSX.Element {
+  const medium = width >= MEDIUM_FROM_DP;
+  const colors = widgetColors(snapshot.category, scheme);
+  // Sizes are given for 130 or 290 dp by 170.
+  const look = { colors, medium, scale: Math.min(width / (medium ? 290 : 130), height / 170, 1.4) };
+  return (
+    <FlexWidget
+      clickAction="OPEN_URI"
+      clickActionData={{ uri: snapshot.link }}
+      accessibilityLabel={snapshot.spoken[medium ? 'medium' : 'small']}
+      style={{
+        width: FULL,
+        height: FULL,
+        padding: Math.floor(12 * look.scale),
+        borderRadius: radius.card,
+        borderWidth: 1,
+        borderColor: colors.outline,
+        backgroundColor: colors.fill,
+      }}
+    >
+      {snapshot.kind === 'reading' ? (
+        <Reading reading={snapshot} look={look} />
+      ) : (
+        <Notice notice={snapshot} look={look} />
+      )}
+    </FlexWidget>
+  );
+}

@@ -1,0 +1,70 @@
+import { languageOf } from '@windchill/core/settings';
+import { widgetPlace } from '@windchill/core/user-data';
+import pLimit from 'p-limit';
+
+import type { WidgetHost } from '../ports';
+import { ANSWERS } from '../state/answer-cache';
+import type { Store } from '../state/store';
+import { createFormat } from '../text/format';
+import { type WidgetSubject, widgetTimeline } from '../text/widget-timeline';
+
+export interface WidgetSync {
+  /** Draws from the cache, then fetches the widget's place. Resolves, once all is stored, to whether it worked. */
+  refreshInBackground(): Promise<boolean>;
+}
+
+/** The one writer of the widgets' timeline. It follows the store, so that no screen has to remember to. */
+export function syncWidgets({ client, ports, user, weather }: Store, host: WidgetHost): WidgetSync {
+  // In turn, so that a slow read of one place cannot finish after, and draw over, a later choice.
+  const inTurn = pLimit(1);
+  let shown: { choices: string; forecast: WidgetSubject['forecast'] } | undefined;
+
+  async function write({ always }: { always: boolean }): Promise<void> {
+    const { status, data } = await user.load();
+    const unreadable = status !== 'ready';
+    // A timeline that plays on stays right and ends by itself. A picture has to be taken down.
+    if (unreadable && host.playsTimeline) return;
+
+    const place = unreadable ? null : widgetPlace(data);
+    const forecast = place ? await weather.cachedForecast(place) : undefined;
+    const choices = JSON.stringify([unreadable, place, data.settings]);
+    if (!always && shown?.choices === choices && shown.forecast === forecast) return;
+
+    const format = createFormat(data.settings, languageOf(data.settings.language, ports.device.locale()));
+    await host.show(widgetTimeline({ place, forecast, unreadable }, format, Date.now()));
+    shown = { choices, forecast };
+  }
+
+  const succeeds = (work: Promise<unknown>): Promise<boolean> =>
+    work.then(
+      () => true,
+      () => false,
+    );
+  const draw = (options = { always: false }): Promise<boolean> => succeeds(inTurn(write, options));
+
+  async function refresh(options: { background: boolean }): Promise<boolean> {
+    // A process that only runs tasks has no "Try again" button.
+    if (options.background && (await user.load()).status === 'unreadable') {
+      await client.refetchQueries({ queryKey: user.query.queryKey }, { cancelRefetch: false });
+    }
+    await draw({ always: true });
+    const { status, data } = user.current();
+    if (status !== 'ready') return false;
+
+    const place = widgetPlace(data);
+    const fetched = !place || (await succeeds(weather.freshForecast(place, options)));
+    const drawn = await draw();
+    // Storage works in order, so this waits for the forecast's write. The system may end the process right after.
+    const stored = await succeeds(ports.storage.cache.list());
+    return fetched && drawn && stored;
+  }
+
+  client.getQueryCache().subscribe(({ type, query: { queryKey } }) => {
+    const followed = queryKey[0] === ANSWERS || queryKey[0] === user.query.queryKey[0];
+    if (followed && (type === 'updated' || type === 'removed')) void draw();
+  });
+  // Time has passed since the last visit, and the device's language or zone may have changed.
+  ports.device.watchForeground((inFront) => inFront && void refresh({ background: false }));
+
+  return { refreshInBackground: () => refresh({ background: true }) };
+}
