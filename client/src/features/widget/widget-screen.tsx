@@ -1,7 +1,21 @@
+import { widgetPlace } from '@windchill/core/user-data';
 import type { ReactNode } from 'react';
 
-import { Frame } from '../../ui/screen';
+import { HowToAdd } from './how-to-add';
+import { PlacePreview, Preview } from './preview';
+import { SourceChoice } from './source-choice';
+import { useUserData } from '../../state/use-user-data';
+import { widgetSetupText } from '../../text/widget-setup';
+import { useText } from '../../ui/preferences';
+import { Screen } from '../../ui/screen';
 
 export function WidgetScreen(): ReactNode {
-  return <Frame />;
+  const place = useUserData(widgetPlace);
+  return (
+    <Screen back title={useText(widgetSetupText).title}>
+      {place ? <PlacePreview place={place} /> : <Preview place={null} />}
+      <SourceChoice />
+      <HowToAdd />
+    </Screen>
+  );
 }
