@@ -48,6 +48,25 @@ const ICONS: [file: string, size: number, look: Look][] = [
   ['public/apple-touch-icon.png', 180, square],
 ];
 
+/** Android's widget picker shows these. They hold no words to translate, and no number to mistake for today's. */
+function drawWidget(width: number, hours: number): string {
+  const bar = (x: number, y: number, length: number, opacity = 0.5): string =>
+    `<rect x="${x}" y="${y}" width="${length}" height="8" rx="4" opacity="${opacity}"/>`;
+  const columns = Array.from({ length: hours }, (_, index) => {
+    const [x, y] = [152 + 32 * index, 50 + 8 * index];
+    return `${bar(x - 7, 18, 14)}<circle cx="${x}" cy="${y}" r="4"/>${bar(x - 11, y + 12, 22, 1)}`;
+  });
+  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${width} 160" fill="#FFF">
+<rect width="${width}" height="160" rx="20" fill="#2563D0"/><svg x="7" y="22" width="96" height="96">${draw({})}</svg>
+${bar(16, 18, 64, 1)}${bar(16, 118, 96)}${bar(16, 134, 72)}${columns.join('')}</svg>`;
+}
+
+await sharp(Buffer.from(drawWidget(160, 0)))
+  .resize({ height: 480 })
+  .toFile(join(CLIENT, 'assets/widget-small.png'));
+await sharp(Buffer.from(drawWidget(340, 6)))
+  .resize({ height: 480 })
+  .toFile(join(CLIENT, 'assets/widget-medium.png'));
 await writeFile(join(CLIENT, 'public/icon.svg'), draw({ ...tile, scale: 1.1 }));
 for (const [file, size, look] of ICONS) {
   await sharp(Buffer.from(draw(look)))
