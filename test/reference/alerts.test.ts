@@ -48,8 +48,8 @@ test.each(NWS)('%s for %s at %s gives the alerts %j unaltered', async (file, que
   expect(report.covered).toBe(true);
   expect(report.alerts).toEqual(
     rows
-      .flatMap((row) => features[row]?.properties ?? [])
-      .map((message) => ({
+      .flatMap((row) => features[row] ?? [])
+      .map(({ properties: message }) => ({
         id: message.id,
         event: message.event,
         issuer: message.senderName,
