@@ -1,10 +1,43 @@
+import { readPlaceLink } from '@windchill/core/place-link';
 import { enableScreens } from 'react-native-screens';
 
+import { installServiceWorker, takeWaitingRelease } from './src/adapters/service-worker.web';
+import { whenChunkLoaded } from './src/lazy';
 import type { Store } from './src/state/store';
+import { isFirstVisit } from './src/ui/system-look.web';
+
+/** Someone who saves a place or installs the app will expect search to work offline. */
+function keepSearchReady({ client, user, ports }: Store): void {
+  let installed = matchMedia('(display-mode: standalone)').matches;
+  function prepare(): void {
+    // A failure needs no message here: Search reports it, and offers a retry.
+    if (installed || user.current().data.saved.length > 0) ports.places.prepare().catch(() => undefined);
+  }
+  addEventListener('appinstalled', () => {
+    installed = true;
+    prepare();
+  });
+  addEventListener('online', prepare);
+  client.getQueryCache().subscribe(({ type, query }) => {
+    if (type === 'updated' && query.queryKey[0] === user.query.queryKey[0]) prepare();
+  });
+  prepare();
+}
 
 /** The part of the composition root that only browsers have. */
 export function startPlatform(store: Store): void {
   // Without this, tabs that are out of sight stay in reach of the keyboard.
   enableScreens();
-  void store.user.load();
+
+  // With nothing cached yet, a link's forecast need not wait for the database to open.
+  const link = readPlaceLink(Object.fromEntries(new URLSearchParams(location.search)));
+  if (link.kind === 'point' && isFirstVisit())
+    void store.client.prefetchQuery(store.weather.forecastQuery(link.point));
+
+  void store.user.load().then(({ status }) => (status === 'elsewhere' ? undefined : takeWaitingRelease()));
+  // The rest waits until the first screen has all that it needs.
+  void whenChunkLoaded(store.client).then(() => {
+    installServiceWorker();
+    keepSearchReady(store);
+  });
 }

@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { build } from 'esbuild';
 
 import { CLIENT, EXPO_CLI, EXPO_ENV, ROOT } from './expo';
+import { finishWeb } from './finish-web';
 import { precompress } from './precompress';
 
 const dist = join(ROOT, 'dist');
@@ -18,6 +19,8 @@ execFileSync(process.execPath, [EXPO_CLI, 'export', '--platform', 'web', '--outp
   env: { ...process.env, ...EXPO_ENV },
   stdio: 'inherit',
 });
+
+await finishWeb(web);
 
 console.log('Compressing it');
 await precompress(web);

@@ -9,6 +9,9 @@
       content="How cold it feels anywhere on Earth, how dangerous that is, and when to go out."
     />
     <meta name="theme-color" content="" />
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="icon" href="/icon.svg" type="image/svg+xml" />
+    <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
     <style>
       html {
         color-scheme: light dark;

@@ -1,4 +1,10 @@
-import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  type QueryClient,
+  QueryObserver,
+  queryOptions,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import type { ComponentProps, ComponentType, ReactNode } from 'react';
 
 import type * as Deferred from './deferred';
@@ -34,4 +40,13 @@ function Loader({ name, props }: { name: keyof typeof Deferred; props: object })
 export function usePreload(): () => void {
   const client = useQueryClient();
   return () => void client.prefetchQuery(chunk);
+}
+
+/** Waits for the chunk without asking for it. */
+export function whenChunkLoaded(client: QueryClient): Promise<void> {
+  return new Promise((resolve) => {
+    new QueryObserver(client, { ...chunk, enabled: false }).subscribe(
+      ({ isSuccess }) => isSuccess && resolve(),
+    );
+  });
 }

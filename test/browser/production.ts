@@ -12,9 +12,9 @@ const steadyCold: Responder = (response, call) =>
   );
 
 /** The production build, as `npm start` runs it, with its providers on loopback. */
-export async function startProduction(dist = 'dist') {
+export async function startProduction({ dist = 'dist', port: wanted = 0 } = {}) {
   const providers = await startLoopback(steadyCold);
-  const port = await getPort();
+  const port = wanted || (await getPort());
   const server = startChild(process.execPath, [`${dist}/server.mjs`], {
     ...allProvidersAt(providers.origin),
     PORT: String(port),

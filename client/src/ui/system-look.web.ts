@@ -15,3 +15,12 @@ export function dressSystem({ appearance, scheme, language }: SystemLook): void 
     // Storage is blocked, which the app reports when it opens the database.
   }
 }
+
+/** Whether the app has never been drawn in this browser. */
+export function isFirstVisit(): boolean {
+  try {
+    return localStorage.getItem('appearance') === null;
+  } catch {
+    return true;
+  }
+}

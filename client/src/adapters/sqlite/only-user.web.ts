@@ -9,7 +9,7 @@ const WAIT_MS = 8_000;
 const ASK_EVERY_MS = 250;
 
 const untilUnload = new Promise<never>(() => undefined);
-let holding = false;
+let tried = false;
 
 /** SQLite's worker holds its files for as long as the page lives, so only a reload lets go or tries again. */
 function reloadWith(key: string, value: string): Promise<never> {
@@ -37,7 +37,6 @@ async function takeOver(queue: Queue): Promise<void> {
       })
       .catch(() => reject(new OpenElsewhereError()));
   }).finally(() => clearInterval(asking));
-  holding = true;
   tabs.onmessage = async () => {
     const { pending } = await navigator.locks.query();
     if (pending?.some(({ name }) => name === NAME)) await queue(() => reloadWith(HANDED_OVER, 'yes'));
@@ -46,8 +45,11 @@ async function takeOver(queue: Queue): Promise<void> {
 
 /** One tab at a time can open a database. The newest takes over, and the one before it steps aside. */
 export async function openAsOnlyUser<T>(open: () => Promise<T>, queue: Queue): Promise<T> {
+  // A fresh page also picks up any release that the other tab has moved to.
+  if (tried) return reloadWith(RELOADS, '0');
+  tried = true;
   if (takeNote(HANDED_OVER)) throw new OpenElsewhereError();
-  if (!holding) await takeOver(queue);
+  await takeOver(queue);
   const reloads = Number(takeNote(RELOADS));
   try {
     return await open();

@@ -1,0 +1,56 @@
+import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import { build } from 'esbuild';
+import { generateSW } from 'workbox-build';
+
+import { CLIENT } from './expo';
+
+/** Adds the theme script, and has SQLite load beside the app's code instead of after it. */
+async function completeHead(web: string): Promise<void> {
+  await build({
+    entryPoints: [join(CLIENT, 'first-paint.ts')],
+    outdir: join(web, 'assets'),
+    entryNames: '[name]-[hash]',
+    minify: true,
+  });
+  const files = await readdir(web, { recursive: true });
+  function urlOf(pattern: RegExp): string {
+    const file = files.find((name) => pattern.test(name));
+    if (!file) throw new Error(`The export has no file like ${pattern}`);
+    return `/${file.replaceAll('\\', '/')}`;
+  }
+  const tags = [
+    `<script src="${urlOf(/first-paint-\w+\.js$/)}"></script>`,
+    ...[/worker-\w+\.js$/, /\.wasm$/].map((pattern) => `<link rel="prefetch" href="${urlOf(pattern)}" />`),
+  ];
+  const page = join(web, 'index.html');
+  await writeFile(page, (await readFile(page, 'utf8')).replace('</head>', `${tags.join('')}</head>`));
+}
+
+/** The worker holds the app's files only. It has no rule for the API, so it can never serve old weather. */
+async function writeServiceWorker(web: string): Promise<void> {
+  const { warnings } = await generateSW({
+    swDest: join(web, 'sw.js'),
+    globDirectory: web,
+    globPatterns: ['**'],
+    // The gazetteer is kept by SQLite, and only for those who need it.
+    globIgnores: ['**/*.db'],
+    dontCacheBustURLsMatching: /^(?:_expo|assets)\//,
+    maximumFileSizeToCacheInBytes: 4_000_000,
+    navigateFallback: '/index.html',
+    navigateFallbackDenylist: [/^\/(?:weather|alerts|health|openapi\.json)/],
+    clientsClaim: true,
+    cleanupOutdatedCaches: true,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+  });
+  if (warnings.length > 0) throw new Error(warnings.join('\n'));
+}
+
+/** Makes Expo's export an app that starts fast and works offline. */
+export async function finishWeb(web: string): Promise<void> {
+  await rm(join(web, 'metadata.json'));
+  await completeHead(web);
+  await writeServiceWorker(web);
+}

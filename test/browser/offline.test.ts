@@ -1,0 +1,133 @@
+import { cp, mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import type { Page } from '@playwright/test';
+
+import { WINNIPEG } from '../forecasts';
+import { button, expect, headline, openPlace, openTab, shown, test } from './app';
+import { startProduction } from './production';
+
+// Each test has a server of its own, so that it can take it away or give it a new release.
+const withOwnServer = test.extend<{ server: { dist: string; origin: string; stop: () => Promise<unknown> } }>(
+  {
+    server: async ({ browserName: _ }, provide) => {
+      const dist = await mkdtemp(join(tmpdir(), 'wind-chill-'));
+      await cp('dist', dist, { recursive: true, filter: (file) => !/\.(?:br|gz)$/.test(file) });
+      const server = { dist, ...(await startProduction({ dist })) };
+      await provide(server);
+      await server.stop();
+      await rm(dist, { recursive: true });
+    },
+    baseURL: ({ server }, provide) => provide(server.origin),
+    serviceWorkers: 'allow',
+  },
+);
+
+async function visitOnce(page: Page) {
+  await openPlace(page, WINNIPEG);
+  await expect.poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state)).toBe('activated');
+}
+
+/** Gives every script a new name, as a new release does, and removes the old ones. */
+async function release(web: string) {
+  const renamed = (text: string) => text.replace(/\b(index|deferred)-(?=[0-9a-f]{32}\.js)/g, '$1-next');
+  for (const file of await readdir(web, { recursive: true })) {
+    if (!/\.(?:js|html)$/.test(file)) continue;
+    const text = await readFile(join(web, file), 'utf8');
+    await rm(join(web, file));
+    await writeFile(
+      join(web, renamed(file)),
+      renamed(text).replace(/(url:"index\.html",revision:")/, '$1next'),
+    );
+  }
+}
+
+withOwnServer(
+  'acceptance check 8, offline with cache: after one visit, every screen opens with no network',
+  async ({ page, context, server }) => {
+    const gazetteer = page.waitForEvent('requestfinished', (request) => request.url().startsWith('blob:'));
+    await visitOnce(page);
+    await button(page, 'Save place').click();
+    await gazetteer;
+    await server.stop();
+    await context.setOffline(true);
+    await button(page, 'Search').click();
+    await page.getByLabel('Search places').fill('iqaluit');
+    await expect(button(page, /^Iqaluit/)).toBeVisible();
+
+    await page.goto('/');
+    await expect(headline(page)).toHaveText('−33°');
+    await expect(shown(page, /^Offline – data from (\w+ )?\d\d:\d\d$/)).toBeVisible();
+    await expect(page.getByRole('slider')).toBeVisible();
+
+    await openTab(page, 'Calculator');
+    await button(page, /^Air minus 30 at 40 km\/h/).click();
+    await expect(headline(page)).toHaveText('−48°');
+
+    await openTab(page, 'Map');
+    await expect(shown(page, 'Minneapolis')).toBeVisible();
+
+    await page.goto('/search');
+    await page.getByLabel('Search places').fill('yellowknife');
+    await button(page, /^Yellowknife/).click();
+    await expect(shown(page, /^There is no connection/)).toBeVisible();
+  },
+);
+
+withOwnServer(
+  'the app is installable, and its worker keeps no answer of the API',
+  async ({ page, context }) => {
+    await visitOnce(page);
+    await openPlace(page, { lat: 60, lon: 10, name: 'Hut' });
+    const { installabilityErrors } = await (
+      await context.newCDPSession(page)
+    ).send('Page.getInstallabilityErrors');
+    expect(installabilityErrors.filter(({ errorId }) => errorId !== 'in-incognito')).toEqual([]);
+
+    const kept = await page.evaluate(async () => {
+      const requests = await Promise.all(
+        (await caches.keys()).map(async (name) => (await caches.open(name)).keys()),
+      );
+      return requests.flat().map(({ url }) => new URL(url).pathname);
+    });
+    const { icons } = await (await page.request.get('/manifest.webmanifest')).json();
+    expect(kept).toEqual(
+      expect.arrayContaining(['/index.html', ...icons.map(({ src }: { src: string }) => src)]),
+    );
+    expect(kept.filter((path) => /^\/(?:weather|alerts)|\.db$/.test(path))).toEqual([]);
+
+    const gazetteer = page.waitForRequest('**/*.db');
+    await page.evaluate(() => dispatchEvent(new Event('appinstalled')));
+    await gazetteer;
+  },
+);
+
+withOwnServer(
+  'a new release takes over at the next start, with stored data intact and no broken chunk',
+  async ({ page, server }) => {
+    await visitOnce(page);
+    await openTab(page, 'Calculator');
+    await page.getByRole('radio', { name: '°F' }).click();
+    await server.stop();
+    await release(join(server.dist, 'web'));
+    Object.assign(
+      server,
+      await startProduction({ dist: server.dist, port: Number(new URL(server.origin).port) }),
+    );
+    const nextRelease = page.locator('script[src*="index-next"]');
+
+    await page.goto('/');
+    await expect
+      .poll(() => page.evaluate(async () => (await navigator.serviceWorker.ready).waiting?.state))
+      .toBe('installed');
+    await expect(page.getByRole('slider')).toBeVisible();
+    await expect(nextRelease).toHaveCount(0);
+
+    await page.goto('/');
+    await expect(nextRelease).toHaveCount(1);
+    await expect(page.getByRole('heading', { name: 'Winnipeg' })).toBeVisible();
+    await expect(headline(page)).toHaveText('−27°');
+    await expect(page.getByRole('slider')).toBeVisible();
+  },
+);
