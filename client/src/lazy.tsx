@@ -21,17 +21,33 @@ const chunk = queryOptions({
 
 type PropsOf<Name extends keyof typeof Deferred> = ComponentProps<(typeof Deferred)[Name]> & object;
 
-/** A component of the lazy chunk, by its exported name. A name that ends in "Screen" loads as a whole screen. */
-export function lazy<Name extends keyof typeof Deferred>(name: Name): ComponentType<PropsOf<Name>> {
+/**
+ * A component of the lazy chunk, by its exported name. A name that ends in "Screen" loads as a whole screen.
+ * A `quiet` one leaves it to its neighbours to say that the chunk failed.
+ */
+export function lazy<Name extends keyof typeof Deferred>(
+  name: Name,
+  { quiet = false } = {},
+): ComponentType<PropsOf<Name>> {
   return function Lazy(props): ReactNode {
-    return <Loader name={name} props={props} />;
+    return <Loader name={name} quiet={quiet} props={props} />;
   };
 }
 
-function Loader({ name, props }: { name: keyof typeof Deferred; props: object }): ReactNode {
+function Loader({
+  name,
+  quiet,
+  props,
+}: {
+  name: keyof typeof Deferred;
+  quiet: boolean;
+  props: object;
+}): ReactNode {
   const { data, isError, refetch } = useQuery(chunk);
   if (!data)
-    return <NotLoaded screen={name.endsWith('Screen')} failed={isError} onRetry={() => void refetch()} />;
+    return (
+      <NotLoaded screen={name.endsWith('Screen')} failed={isError && !quiet} onRetry={() => void refetch()} />
+    );
   const Component = data[name] as ComponentType;
   return <Component {...props} />;
 }
