@@ -3,6 +3,7 @@ export { CalculatorScreen } from './features/calculator/calculator-screen';
 export { MapScreen } from './features/map/map-screen';
 export { DayScreen } from './features/plan/day-screen';
 export { PlanScreen } from './features/plan/plan-screen';
+export { ShareReading } from './features/plan/share-button';
 export { SavedScreen } from './features/saved/saved-screen';
 export { SearchScreen } from './features/search/search-screen';
 export { SettingsPageScreen } from './features/settings/page-screen';

@@ -1,15 +1,16 @@
 import { type Coordinates, isSamePlace, MAX_SAVED_PLACES, type Place, type SavedPlace } from './place';
+import { MILDEST_HOUR, type PlanChoices } from './plan/choices';
 import type { Settings } from './settings';
 
 /** Everything a person has chosen. Unlike a forecast, none of it can be fetched again. */
-export interface UserData {
+export interface UserData extends PlanChoices {
   settings: Settings;
   saved: SavedPlace[];
   lastViewed: Place | null;
 }
 
 export function emptyUserData(settings: Settings): UserData {
-  return { settings, saved: [], lastViewed: null };
+  return { settings, saved: [], lastViewed: null, limit: null, routines: [], windowSearch: MILDEST_HOUR };
 }
 
 export function isAt(place: Coordinates, point: Coordinates): boolean {

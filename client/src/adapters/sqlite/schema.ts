@@ -32,6 +32,12 @@ export const settings = sqliteTable('settings', {
   widgetSource: text('widget_source', { mode: 'json' }).notNull(),
 });
 
+/** The limit, the routines and the window search, each whole in one row. */
+export const planChoices = sqliteTable('plan_choices', {
+  name: text('name').primaryKey(),
+  value: text('value', { mode: 'json' }),
+});
+
 /** Forecasts and alert reports. */
 export const cachedAnswers = sqliteTable('cached_answers', {
   key: text('key').primaryKey(),

@@ -1,3 +1,4 @@
+import { PlanChoicesSchema } from '@windchill/core/plan/choices';
 import { SettingsSchema } from '@windchill/core/settings';
 import type { UserData } from '@windchill/core/user-data';
 import type { BaseSQLiteDatabase, SQLiteInsertValue, SQLiteTable } from 'drizzle-orm/sqlite-core';
@@ -23,26 +24,31 @@ const PlaceRow = v.object({
 const SavedRows = v.array(v.object({ ...PlaceRow.entries, id: v.string(), createdAt: v.string() }));
 
 export async function readUserData(db: Database): Promise<Partial<UserData>> {
-  const [saved, [lastViewed], [settings]] = await Promise.all([
+  const [saved, [lastViewed], [settings], choices] = await Promise.all([
     db.select().from(tables.savedPlaces).orderBy(tables.savedPlaces.sortIndex),
     db.select().from(tables.lastViewed),
     db.select().from(tables.settings),
+    db.select().from(tables.planChoices),
   ]);
   return {
     saved: v.parse(SavedRows, saved),
     ...(lastViewed && { lastViewed: v.parse(PlaceRow, lastViewed) }),
     ...(settings && { settings: v.parse(SettingsSchema, settings) }),
+    ...v.parse(
+      v.partial(PlanChoicesSchema),
+      Object.fromEntries(choices.map(({ name, value }) => [name, value])),
+    ),
   };
 }
 
-/** Replaces each table that the change names. The caller holds the transaction. */
+/** Replaces each part that the change names. The caller holds the transaction. */
 export async function writeUserData(db: Database, change: Partial<UserData>): Promise<void> {
   async function replace<T extends SQLiteTable>(table: T, rows: SQLiteInsertValue<T>[]): Promise<void> {
     await db.delete(table);
     if (rows.length > 0) await db.insert(table).values(rows);
   }
 
-  const { saved, lastViewed, settings } = change;
+  const { saved, lastViewed, settings, ...choices } = change;
   if (saved) {
     await replace(
       tables.savedPlaces,
@@ -56,4 +62,10 @@ export async function writeUserData(db: Database, change: Partial<UserData>): Pr
     );
   }
   if (settings) await replace(tables.settings, [settings]);
+  for (const [name, value] of Object.entries(choices)) {
+    await db
+      .insert(tables.planChoices)
+      .values({ name, value })
+      .onConflictDoUpdate({ target: tables.planChoices.name, set: { value } });
+  }
 }

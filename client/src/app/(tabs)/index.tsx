@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { PlaceScreen } from '../../features/place/place-screen';
 import { lazy, usePreload } from '../../lazy';
 
-const parts = { Chart: lazy('HourlyChart') };
+const parts = { Chart: lazy('HourlyChart'), Share: lazy('ShareReading', { quiet: true }) };
 
 export default function PlaceRoute(): ReactNode {
   return <PlaceScreen parts={parts} onSettled={usePreload()} />;

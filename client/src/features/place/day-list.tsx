@@ -1,19 +1,28 @@
 import type { Outlook } from '@windchill/core/outlook';
+import type { Verdict } from '@windchill/core/plan/limit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { DayRow } from './day-row';
 import { placeText } from '../../text/place';
 import { Card } from '../../ui/layout';
+import { LimitKey } from '../../ui/limit-mark';
 import { useText } from '../../ui/preferences';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/tokens';
 
-export function DayList({ outlook: { days, now } }: { outlook: Outlook }): ReactNode {
+interface DayListProps {
+  outlook: Outlook;
+  /** Given where there is a limit. */
+  verdictByDate?: Map<string, Verdict>;
+}
+
+export function DayList({ outlook: { days, now }, verdictByDate }: DayListProps): ReactNode {
   const text = useText(placeText);
   if (days.length === 0) return null;
   const lowC = Math.min(...days.map(({ tempMinC }) => tempMinC));
   const highC = Math.max(...days.map(({ tempMaxC }) => tempMaxC));
+  const verdicts = days.map(({ date }) => verdictByDate?.get(date));
   return (
     <Card
       title={text.outlook}
@@ -24,10 +33,11 @@ export function DayList({ outlook: { days, now } }: { outlook: Outlook }): React
       }
     >
       <View style={{ marginBottom: -space.s }}>
-        {days.map((day) => (
-          <DayRow key={day.date} day={day} now={now} lowC={lowC} highC={highC} />
+        {days.map((day, index) => (
+          <DayRow key={day.date} day={day} now={now} lowC={lowC} highC={highC} verdict={verdicts[index]} />
         ))}
       </View>
+      <LimitKey verdicts={verdicts} />
       {days.some(({ estimated }) => estimated) && (
         <Text size="fine" tone="muted">
           {text.estNote}

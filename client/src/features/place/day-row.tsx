@@ -1,13 +1,16 @@
 import type { LocalTime } from '@windchill/core/local-time';
 import type { Day } from '@windchill/core/outlook';
+import type { Verdict } from '@windchill/core/plan/limit';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { dotted, listed } from '../../text/format';
 import { placeText } from '../../text/place';
+import { briefText } from '../../text/plan-brief';
 import { weatherText } from '../../text/weather';
 import { Row } from '../../ui/layout';
+import { LimitMark } from '../../ui/limit-mark';
 import { Pill } from '../../ui/pill';
 import { useColors, useFormat, useText } from '../../ui/preferences';
 import { Text } from '../../ui/text';
@@ -21,6 +24,7 @@ interface DayRowProps {
   /** The ends of the scale that all days share. */
   lowC: number;
   highC: number;
+  verdict?: Verdict;
 }
 
 const BAR_FROM_WIDTH = 350;
@@ -38,11 +42,12 @@ function RangeBar({ day, lowC, highC }: Omit<DayRowProps, 'now'>): ReactNode {
   );
 }
 
-export function DayRow({ day, now, lowC, highC }: DayRowProps): ReactNode {
+export function DayRow({ day, now, lowC, highC, verdict }: DayRowProps): ReactNode {
   const colors = useColors();
   const format = useFormat();
   const text = useText(placeText);
   const words = useText(weatherText);
+  const verdicts = useText(briefText).verdict;
   const scale = useTextScale();
   const roomy = useWindowDimensions().width >= BAR_FROM_WIDTH;
 
@@ -60,6 +65,7 @@ export function DayRow({ day, now, lowC, highC }: DayRowProps): ReactNode {
     ).toLowerCase(),
     text.airRange(format.spokenTemp(day.tempMinC), format.spokenTemp(day.tempMaxC)),
     text.windUpTo(format.wind({ windKmh: day.windMaxKmh })),
+    verdict && verdicts[verdict].toLowerCase(),
   );
 
   return (
@@ -98,6 +104,7 @@ export function DayRow({ day, now, lowC, highC }: DayRowProps): ReactNode {
             )}
           </View>
           {lowest && <Pill exposure={{ ...lowest, category }} />}
+          <LimitMark verdict={verdict} style={styles.mark} />
         </Row>
       </Row>
       {note !== '' && (
@@ -118,5 +125,6 @@ const styles = StyleSheet.create({
   start: { flexShrink: 0, paddingLeft: 2 },
   end: { flexShrink: 0, textAlign: 'right', paddingRight: 2 },
   result: { justifyContent: 'flex-end', columnGap: 5, maxWidth: '100%' },
+  mark: { position: 'absolute', right: 6, bottom: -7, width: 40 },
   labels: { alignItems: 'flex-end', flexShrink: 1 },
 });

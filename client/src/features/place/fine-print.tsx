@@ -12,7 +12,7 @@ import { Credit } from '../../ui/credit';
 import { Fill, Row } from '../../ui/layout';
 import { useFormat, useText } from '../../ui/preferences';
 import { Text } from '../../ui/text';
-import { space } from '../../ui/tokens';
+import { space, TARGET } from '../../ui/tokens';
 
 const FOOT_M = 0.3048;
 
@@ -21,16 +21,19 @@ interface ProvenanceProps {
   present: Present;
   refreshing: boolean;
   onRefresh: () => void;
+  /** A button that loads later. Its room is kept. */
+  share: ReactNode;
 }
 
 /** How old the data is and whose, right under the number. */
-export function Provenance({ forecast, present, refreshing, onRefresh }: ProvenanceProps): ReactNode {
+export function Provenance({ forecast, present, refreshing, onRefresh, share }: ProvenanceProps): ReactNode {
   const text = useText(placeText);
   return (
     <Row style={styles.provenance}>
       <Fill>
         <Credit attribution={forecast.attribution} present={present} />
       </Fill>
+      <View style={styles.share}>{share}</View>
       <IconButton
         label={text.refresh}
         icon={refreshing ? Ellipsis : RefreshCw}
@@ -78,7 +81,8 @@ export function GuidanceNote(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  provenance: { paddingLeft: 6, marginVertical: -space.s },
+  provenance: { paddingLeft: 6, columnGap: 0, marginVertical: -space.s },
+  share: { width: TARGET },
   bare: { backgroundColor: 'transparent' },
   print: { paddingHorizontal: 6, gap: space.s },
 });

@@ -1,5 +1,6 @@
 import { outlookOf } from '@windchill/core/outlook';
 import type { Place } from '@windchill/core/place';
+import { limitOutlookOf } from '@windchill/core/plan/limit';
 import { router, useIsFocused } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
@@ -9,16 +10,19 @@ import { AlertCards, alertStatus } from './alerts';
 import { DayList } from './day-list';
 import { Disclaimer, GuidanceNote, Provenance } from './fine-print';
 import { Headline } from './headline';
-import { HoursCard } from './hours-card';
 import type { PlaceParts } from './parts';
 import { Skeleton } from './placeholders';
+import { PlanCard } from './plan-card';
 import { SaveStar } from './save-star';
+import { useLimit } from '../../state/use-limit';
 import { useNow } from '../../state/use-now';
 import { useAlerts, useForecast } from '../../state/use-weather';
 import { commonText } from '../../text/common';
 import { dotted } from '../../text/format';
 import { placeText } from '../../text/place';
+import { limitAnswer } from '../../text/plan-brief';
 import { IconButton } from '../../ui/button';
+import { HoursCard } from '../../ui/hours-card';
 import { Columns } from '../../ui/layout';
 import { useColors, useFormat, useText } from '../../ui/preferences';
 import { Screen } from '../../ui/screen';
@@ -42,10 +46,12 @@ export function PlaceWeather({ place, parts, onSettled }: PlaceWeatherProps): Re
   const nowMs = useNow();
   const weather = useForecast(place);
   const alerts = useAlerts(place, format.language);
+  const limit = useLimit();
   const [pulled, setPulled] = useState(false);
 
   const { forecast, fetching, trouble } = weather;
   const outlook = forecast && outlookOf(forecast, nowMs);
+  const limitOutlook = limit && outlook && limitOutlookOf(forecast, outlook, limit);
   const now = outlook?.now;
   const loading = !forecast && (fetching || !trouble);
 
@@ -95,14 +101,30 @@ export function PlaceWeather({ place, parts, onSettled }: PlaceWeatherProps): Re
           first={
             <>
               <Headline outlook={outlook} />
-              <Provenance forecast={forecast} present={outlook} refreshing={fetching} onRefresh={onRefresh} />
-              <HoursCard outlook={outlook} Chart={parts.Chart} />
+              <Provenance
+                forecast={forecast}
+                present={outlook}
+                refreshing={fetching}
+                onRefresh={onRefresh}
+                share={<parts.Share place={place} forecast={forecast} present={outlook} />}
+              />
+              <HoursCard
+                title={text.next24}
+                slots={outlook.next24}
+                now={outlook.now}
+                limit={limit}
+                Chart={parts.Chart}
+              />
+              <PlanCard
+                outlook={outlook}
+                limit={limitOutlook && limitAnswer(limit, limitOutlook, outlook.now, format)}
+              />
               <GuidanceNote />
             </>
           }
           second={
             <>
-              <DayList outlook={outlook} />
+              <DayList outlook={outlook} verdictByDate={limitOutlook?.days} />
               <Disclaimer forecast={forecast} alertStatus={alertStatus(alerts, outlook.now, format)} />
             </>
           }

@@ -1,7 +1,82 @@
+import { localDate } from '@windchill/core/local-time';
+import { daysOf } from '@windchill/core/plan/plan';
+import { sunOn } from '@windchill/core/plan/sun';
+import { timelineOf } from '@windchill/core/plan/timeline';
+import { router, useLocalSearchParams } from 'expo-router';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import type { ReactNode } from 'react';
 
-import { Frame } from '../../ui/screen';
+import { DaySteps } from './day/day-steps';
+import { HourList } from './day/hour-list';
+import { NoHoursCard } from './day/no-hours-card';
+import { SunLine } from './day/sun-line';
+import { ForecastGate, type Weather } from './forecast-gate';
+import { ForecastScreen } from './forecast-screen';
+import { useLimit } from '../../state/use-limit';
+import { planText } from '../../text/plan';
+import { Button } from '../../ui/button';
+import { HourlyChart } from '../../ui/chart/hourly-chart';
+import { EmptyState } from '../../ui/empty-state';
+import { HoursCard } from '../../ui/hours-card';
+import { Columns } from '../../ui/layout';
+import { useFormat, useText } from '../../ui/preferences';
+import { Screen } from '../../ui/screen';
+
+function showDay(date: string): void {
+  router.setParams({ date });
+}
+
+function Day({ weather, date }: { weather: Weather; date: string }): ReactNode {
+  const format = useFormat();
+  const text = useText(planText);
+  const limit = useLimit();
+  const { place, forecast } = weather;
+  const { now } = weather.present;
+  const days = daysOf(timelineOf(forecast, place, now.ms), localDate(now));
+  const index = days.findIndex((day) => day.date === date);
+  const slots = days[index]?.slots;
+
+  if (!slots) {
+    return (
+      <Screen back title={text.hourList} subtitle={place.name}>
+        <EmptyState icon={CalendarOff} title={text.noSuchDay} body={text.noSuchDayBody}>
+          <Button label={text.seeToday} onPress={() => showDay(localDate(now))} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  const sun = <SunLine sun={sunOn(date, place, forecast)} />;
+  return (
+    <ForecastScreen weather={weather} title={format.longDay(date, now)}>
+      <DaySteps before={days[index - 1]?.date} after={days[index + 1]?.date} now={now} onStep={showDay} />
+      {slots.some(({ hour }) => hour) ? (
+        <Columns
+          first={
+            <HoursCard
+              key={date}
+              title={date === localDate(now) ? text.restOfToday : text.wholeDay}
+              Chart={HourlyChart}
+              slots={slots}
+              now={now}
+              limit={limit}
+            >
+              {sun}
+            </HoursCard>
+          }
+          second={<HourList slots={slots} limit={limit} />}
+        />
+      ) : (
+        <NoHoursCard forecast={forecast} date={date} now={now}>
+          {sun}
+        </NoHoursCard>
+      )}
+    </ForecastScreen>
+  );
+}
 
 export function DayScreen(): ReactNode {
-  return <Frame />;
+  const { date } = useLocalSearchParams<{ date: string }>();
+  const { hourList } = useText(planText);
+  return <ForecastGate title={hourList}>{(weather) => <Day weather={weather} date={date} />}</ForecastGate>;
 }

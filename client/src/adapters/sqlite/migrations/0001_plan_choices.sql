@@ -1,0 +1,4 @@
+CREATE TABLE `plan_choices` (
+	`name` text PRIMARY KEY NOT NULL,
+	`value` text
+);

@@ -1,0 +1,77 @@
+import type { Outlook } from '@windchill/core/outlook';
+import { MILDEST_HOUR } from '@windchill/core/plan/choices';
+import { mildestOf } from '@windchill/core/plan/mildest-hour';
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Footprints from 'lucide-react-native/icons/footprints';
+import ThermometerSnowflake from 'lucide-react-native/icons/thermometer-snowflake';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { dotted, type Format } from '../../text/format';
+import { placeText } from '../../text/place';
+import { aloud, type Answer, briefText, exposureLine } from '../../text/plan-brief';
+import { Icon } from '../../ui/icon';
+import { Fill, Row } from '../../ui/layout';
+import { useColors, useFormat, useText } from '../../ui/preferences';
+import { Text } from '../../ui/text';
+import { radius, space } from '../../ui/tokens';
+import { Touchable } from '../../ui/touchable';
+
+function mildestAnswer({ next24, now }: Outlook, format: Format): Answer {
+  const text = briefText[format.language];
+  const { hour, complete, nothingCold } = mildestOf(next24);
+  if (nothingCold) {
+    const span = [MILDEST_HOUR.startMin, MILDEST_HOUR.endMin].map(format.timeOfDay).join('–');
+    return {
+      title: `${complete ? text.nothingCold : text.nothingColdKnown} ${span}`,
+      detail: placeText[format.language].next24,
+    };
+  }
+  return {
+    title: text.mildest(hour ? format.moment(hour.at, now) : text.unknown),
+    detail: dotted(hour && exposureLine(hour, format), !complete && text.verdict.unknown),
+  };
+}
+
+/** The mildest hour, and when the limit is next reached. It always leads to the plan. */
+export function PlanCard({ outlook, limit }: { outlook: Outlook; limit?: Answer | null }): ReactNode {
+  const format = useFormat();
+  const text = useText(briefText);
+  const colors = useColors();
+  const mildest = mildestAnswer(outlook, format);
+  const answers = limit ? [mildest, limit] : [mildest];
+  return (
+    <Touchable
+      aria-label={aloud(format, ...answers.flatMap(({ title, detail }) => [title, detail]), text.title)}
+      onPress={() => router.navigate('/plan')}
+      style={[styles.card, { backgroundColor: colors.card }]}
+    >
+      <Fill style={styles.answers}>
+        {answers.map(({ title, detail }, index) => (
+          <Row key={index} gap="m">
+            <Icon of={index === 0 ? Footprints : ThermometerSnowflake} tone="accent" />
+            <Fill>
+              <Text weight="semibold">{title}</Text>
+              <Text size="secondary" tone="muted">
+                {detail}
+              </Text>
+            </Fill>
+          </Row>
+        ))}
+      </Fill>
+      <Icon of={ChevronRight} tone="muted" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
+    padding: space.l,
+    borderRadius: radius.card,
+  },
+  answers: { gap: space.m },
+});

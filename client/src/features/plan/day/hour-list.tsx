@@ -1,0 +1,50 @@
+import type { Slot } from '@windchill/core/hours';
+import { type ShownLimit, verdictOf } from '@windchill/core/plan/limit';
+import { clocksChangeIn } from '@windchill/core/plan/timeline';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { HourRow } from './hour-row';
+import { dotted } from '../../../text/format';
+import { planText } from '../../../text/plan';
+import { briefText, limitName } from '../../../text/plan-brief';
+import { weatherText } from '../../../text/weather';
+import { Card } from '../../../ui/layout';
+import { useFormat, useText } from '../../../ui/preferences';
+import { Text } from '../../../ui/text';
+import { space } from '../../../ui/tokens';
+
+export function HourList({ slots, limit }: { slots: readonly Slot[]; limit: ShownLimit | null }): ReactNode {
+  const format = useFormat();
+  const text = useText(planText);
+  const brief = useText(briefText);
+  const { windChill } = useText(weatherText);
+  const clocksChange = clocksChangeIn(slots);
+  const note = dotted(limit && brief.limit(limitName(limit, format)), clocksChange && text.clocksChange);
+  return (
+    <Card
+      title={text.hourList}
+      aside={
+        <Text size="secondary" tone="muted">
+          {windChill}
+        </Text>
+      }
+    >
+      {note !== '' && (
+        <Text size="secondary" tone="muted">
+          {note}
+        </Text>
+      )}
+      <View role="list" style={{ marginBottom: -space.s }}>
+        {slots.map((slot) => (
+          <HourRow
+            key={slot.at.ms}
+            slot={slot}
+            verdict={verdictOf([slot], limit)}
+            withOffset={clocksChange}
+          />
+        ))}
+      </View>
+    </Card>
+  );
+}

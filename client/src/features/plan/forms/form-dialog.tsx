@@ -1,0 +1,79 @@
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { type ReactNode, useState } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+
+import type { Form } from './use-form';
+import { commonText } from '../../../text/common';
+import { formText } from '../../../text/plan-forms';
+import { Button } from '../../../ui/button';
+import { Dialog } from '../../../ui/dialog';
+import { Row } from '../../../ui/layout';
+import { useText } from '../../../ui/preferences';
+import { Statement } from '../../../ui/statement';
+import { Text } from '../../../ui/text';
+import { space } from '../../../ui/tokens';
+
+export function FormError({ message }: { message: string }): ReactNode {
+  return (
+    <Statement says={message} live>
+      <Text size="secondary" tone="danger">
+        {message}
+      </Text>
+    </Statement>
+  );
+}
+
+interface FormDialogProps {
+  title: string;
+  form: Pick<Form<unknown>, 'dirty' | 'notStored'>;
+  onSave: () => void;
+  onClose: () => void;
+  removal?: { label: string; onPress: () => void };
+  children: ReactNode;
+}
+
+/** Asks before it drops changes, also when a browser's back button would take the screen away. */
+export function FormDialog({ title, form, onSave, onClose, removal, children }: FormDialogProps): ReactNode {
+  const text = useText(formText);
+  const common = useText(commonText);
+  const [asking, setAsking] = useState(false);
+
+  function leave(): void {
+    if (!form.dirty) return onClose();
+    Keyboard.dismiss();
+    setAsking(true);
+  }
+  usePreventRemove(form.dirty, leave);
+
+  const keep = (): void => setAsking(false);
+  return (
+    <Dialog form title={asking ? text.discardQuestion : title} onClose={asking ? keep : leave}>
+      {!asking && children}
+      {!asking && form.notStored && <FormError message={common.saveOutcome.notStored} />}
+      <Row wrap style={styles.buttons}>
+        <Button
+          kind="secondary"
+          label={asking ? text.keepEditing : common.cancel}
+          onPress={asking ? keep : leave}
+          style={styles.button}
+        />
+        <Button
+          kind={asking ? 'danger' : 'primary'}
+          label={asking ? text.discard : common.save}
+          onPress={asking ? onClose : onSave}
+          style={styles.button}
+        />
+      </Row>
+      {asking ? (
+        <Statement says={text.discardQuestion} live />
+      ) : (
+        removal && <Button kind="plain" {...removal} />
+      )}
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { marginTop: space.xs, rowGap: space.s },
+  button: { flexGrow: 1, minWidth: '40%' },
+});

@@ -1,0 +1,78 @@
+import type { DailySpan } from '@windchill/core/plan/choices';
+import { readDailySpan, readTimeOfDay } from '@windchill/core/plan/time-text';
+import type { ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+
+import type { Format } from '../../../text/format';
+import { spanLine } from '../../../text/plan-answers';
+import { formText } from '../../../text/plan-forms';
+import { Row } from '../../../ui/layout';
+import { useFormat, useText } from '../../../ui/preferences';
+import { Text } from '../../../ui/text';
+import { TextField } from '../../../ui/text-field';
+import { useTextScale } from '../../../ui/text-scale';
+import { space } from '../../../ui/tokens';
+
+interface TypedSpan {
+  from: string;
+  to: string;
+}
+
+export function typedSpan({ startMin, endMin }: DailySpan, { timeOfDay }: Format): TypedSpan {
+  return { from: timeOfDay(startMin), to: endMin === startMin ? '' : timeOfDay(endMin) };
+}
+
+interface SpanFieldsProps {
+  form: { draft: TypedSpan; tried: boolean; edit(change: Partial<TypedSpan>): void };
+  endOptional?: boolean;
+  /** What is wrong with an end that reads well as a time. */
+  endError?: string;
+  onSubmit: () => void;
+}
+
+/** Two times of day, and under them how they were understood. */
+export function SpanFields({ form, endOptional, endError, onSubmit }: SpanFieldsProps): ReactNode {
+  const format = useFormat();
+  const text = useText(formText);
+  const scale = useTextScale();
+  const { from, to } = form.draft;
+  const span = readDailySpan(from, to);
+  const badEnd = readTimeOfDay(to) === null && !(endOptional && to.trim() === '');
+  const fields = [
+    { name: 'from', label: text.from, error: readTimeOfDay(from) === null ? text.badTime : undefined },
+    { name: 'to', label: endOptional ? text.toOptional : text.to, error: badEnd ? text.badTime : endError },
+  ] as const;
+  return (
+    <>
+      <Row wrap gap="m" style={styles.fields}>
+        {fields.map(({ name, label, error }) => (
+          <View key={name} style={[styles.field, { flexBasis: 112 * scale }]}>
+            <TextField
+              label={label}
+              value={form.draft[name]}
+              onChangeText={(typed) => form.edit({ [name]: typed })}
+              error={form.tried ? error : undefined}
+              // Number pads lack the colon, "h" and "pm". Only iOS has a keyboard that opens on its digits.
+              keyboardType={Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'default'}
+              autoCapitalize="none"
+              autoComplete="off"
+              autoCorrect={false}
+              enterKeyHint="done"
+              onSubmitEditing={name === 'to' ? onSubmit : undefined}
+            />
+          </View>
+        ))}
+      </Row>
+      {span && (
+        <Text size="secondary" tone="muted">
+          {spanLine(span, format)}
+        </Text>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { alignItems: 'flex-start', rowGap: space.m },
+  field: { flexGrow: 1, flexShrink: 1 },
+});

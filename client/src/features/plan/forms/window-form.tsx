@@ -1,0 +1,64 @@
+import { ALLOWED_HOURS } from '@windchill/core/plan/choices';
+import { readDailySpan } from '@windchill/core/plan/time-text';
+import { HORIZONS_HOURS, WINDOW_LENGTHS_HOURS } from '@windchill/core/plan/windows';
+import type { ReactNode } from 'react';
+
+import { FormDialog } from './form-dialog';
+import { SpanFields, typedSpan } from './span-fields';
+import { useForm } from './use-form';
+import { useUserData } from '../../../state/use-user-data';
+import { planText } from '../../../text/plan';
+import { horizonName } from '../../../text/plan-answers';
+import { formText } from '../../../text/plan-forms';
+import { Choice } from '../../../ui/choice';
+import { useFormat, useText } from '../../../ui/preferences';
+
+export function WindowForm({ onClose }: { onClose: () => void }): ReactNode {
+  const format = useFormat();
+  const text = useText(formText);
+  const plan = useText(planText);
+  const stored = useUserData((data) => data.windowSearch);
+  const form = useForm({ ...stored, ...typedSpan(stored, format) }, onClose);
+
+  const { from, to, ...search } = form.draft;
+  const span = readDailySpan(from, to);
+  const fits = span !== null && span.endMin - span.startMin >= search.lengthHours * 60;
+
+  function save(): void {
+    const valid = fits || search.allowed !== 'span';
+    void form.submit(valid ? { windowSearch: { ...search, ...(fits && span) } } : null);
+  }
+
+  return (
+    <FormDialog title={plan.bestWindow} form={form} onSave={save} onClose={onClose}>
+      <Choice
+        label={text.length}
+        options={WINDOW_LENGTHS_HOURS}
+        value={search.lengthHours}
+        nameOf={plan.hours}
+        onChange={(lengthHours) => form.edit({ lengthHours })}
+      />
+      <Choice
+        label={text.ahead}
+        options={HORIZONS_HOURS}
+        value={search.aheadHours}
+        nameOf={(hours) => horizonName(hours, format)}
+        onChange={(aheadHours) => form.edit({ aheadHours })}
+      />
+      <Choice
+        label={text.allowedHours}
+        options={ALLOWED_HOURS}
+        value={search.allowed}
+        nameOf={(allowed) => plan.allowed[allowed]}
+        onChange={(allowed) => form.edit({ allowed })}
+      />
+      {search.allowed === 'span' && (
+        <SpanFields
+          form={form}
+          endError={span && !fits ? text.tooShort(plan.hours(search.lengthHours)) : undefined}
+          onSubmit={save}
+        />
+      )}
+    </FormDialog>
+  );
+}

@@ -1,0 +1,72 @@
+import { CATEGORIES } from '@windchill/core/exposure';
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import Svg, { Path, type PathProps } from 'react-native-svg';
+
+import type { Cell } from './cells';
+import { caret, cross } from './shapes';
+import { planText } from '../../../text/plan';
+import { weatherText } from '../../../text/weather';
+import { Row } from '../../../ui/layout';
+import { LimitKey } from '../../../ui/limit-mark';
+import { useColors, useScheme, useText } from '../../../ui/preferences';
+import { Text } from '../../../ui/text';
+import { space, swatchOf } from '../../../ui/tokens';
+
+const SAMPLE = { x: 0, y: 0, width: 10, height: 12 };
+
+function entry(label: string, sample: ReactNode): ReactNode {
+  return (
+    <View key={label} style={styles.entry}>
+      {sample}
+      <Text size="fine" tone="muted">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+function block(look: ViewStyle): ReactNode {
+  return <View style={[styles.block, look]} />;
+}
+
+function glyph(path: PathProps): ReactNode {
+  return (
+    <Svg width={SAMPLE.width} height={SAMPLE.height}>
+      <Path {...path} />
+    </Svg>
+  );
+}
+
+/** Names every colour and mark that the picture holds. */
+export function GridLegend({ cells, anyPast }: { cells: readonly Cell[]; anyPast: boolean }): ReactNode {
+  const colors = useColors();
+  const scheme = useScheme();
+  const text = useText(planText);
+  const names = useText(weatherText).category;
+  const drawn = new Set(cells.map(({ slot }) => slot.hour?.category));
+  return (
+    <View aria-hidden testID="grid-legend" style={styles.legend}>
+      <Row wrap gap="m">
+        {[null, ...CATEGORIES].map((category) => {
+          const { fill, outline } = swatchOf(category, scheme);
+          const sample = block({ backgroundColor: fill, borderColor: outline, borderWidth: 1 });
+          return drawn.has(category) && entry(category ? names[category] : text.noRisk, sample);
+        })}
+      </Row>
+      <Row wrap gap="m">
+        {entry(text.light.day, block({ backgroundColor: colors.muted, width: 7, height: 16 }))}
+        {entry(text.light.night, block({ backgroundColor: colors.muted, width: 7, height: 8 }))}
+        {entry(text.now, glyph({ d: caret({ ...SAMPLE, y: SAMPLE.height }), fill: colors.text }))}
+        {anyPast && <LimitKey verdicts={['past']} />}
+        {drawn.has(undefined) && entry(text.unknown, glyph({ d: cross(SAMPLE), stroke: colors.muted }))}
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: { gap: space.s },
+  entry: { flexDirection: 'row', alignItems: 'center', gap: 5, maxWidth: '100%' },
+  block: { width: 12, height: 12, borderRadius: 2 },
+});

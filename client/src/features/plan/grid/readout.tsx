@@ -1,0 +1,68 @@
+import { type ShownLimit, verdictOf } from '@windchill/core/plan/limit';
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Cell } from './cells';
+import { planText } from '../../../text/plan';
+import { aloud, type Answer } from '../../../text/plan-brief';
+import { Icon } from '../../../ui/icon';
+import { Fill } from '../../../ui/layout';
+import { useColors, useFormat, useText } from '../../../ui/preferences';
+import { Text } from '../../../ui/text';
+import { useTextScale } from '../../../ui/text-scale';
+import { radius, space } from '../../../ui/tokens';
+import { Touchable } from '../../../ui/touchable';
+import { MarkedPill } from '../marked-pill';
+
+/** From this text size the words need the pill's room. */
+const CROWDED_SCALE = 1.5;
+
+export function Readout({
+  cell,
+  answer,
+  limit,
+}: {
+  cell: Cell;
+  answer: Answer;
+  limit: ShownLimit | null;
+}): ReactNode {
+  const colors = useColors();
+  const format = useFormat();
+  const { hourList } = useText(planText);
+  const scale = useTextScale();
+  // It never shrinks, or the picture under it would jump to and fro as its lines wrap.
+  const [minHeight, setMinHeight] = useState(72);
+  return (
+    <Touchable
+      testID="grid-readout"
+      aria-label={aloud(format, answer.title, answer.detail, hourList)}
+      onPress={() => router.navigate(`/day/${cell.date}`)}
+      onLayout={({ nativeEvent }) => setMinHeight(Math.max(minHeight, Math.floor(nativeEvent.layout.height)))}
+      style={[styles.readout, { minHeight, backgroundColor: colors.background }]}
+    >
+      {scale < CROWDED_SCALE && (
+        <MarkedPill exposure={cell.slot.hour} verdict={verdictOf([cell.slot], limit)} />
+      )}
+      <Fill>
+        <Text weight="semibold">{answer.title}</Text>
+        <Text size="secondary" tone="muted">
+          {answer.detail}
+        </Text>
+      </Fill>
+      <Icon of={ChevronRight} tone="muted" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  readout: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    padding: space.s,
+    paddingLeft: space.m,
+    borderRadius: radius.control,
+  },
+});

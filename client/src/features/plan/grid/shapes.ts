@@ -1,0 +1,44 @@
+import type { Light } from '@windchill/core/plan/timeline';
+
+import { type Cell, COLUMNS } from './cells';
+
+export const ROW_HEIGHT = 32;
+/** Room above the first row for the mark of now. */
+export const HEADROOM = 6;
+/** Height tells night from day, so that the colours stay those of the categories. */
+export const CELL_HEIGHTS: Record<Light, number> = { day: 21, sunrise: 16, sunset: 16, night: 12 };
+const BASELINE = 24;
+const GAP = 1;
+
+export interface Box {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+}
+
+export function boxOf({ slot, row, left, width }: Cell, gridWidth: number): Box {
+  const edge = (columns: number): number => Math.round((columns * gridWidth) / COLUMNS);
+  const height = CELL_HEIGHTS[slot.light];
+  const y = HEADROOM + row * ROW_HEIGHT + BASELINE - height;
+  return { x: edge(left), y, width: edge(left + width) - edge(left) - GAP, height };
+}
+
+/** Inset by half of the stroke that every cell has. */
+export function outline({ x, y, width, height }: Box): string {
+  return `M${x + 0.5} ${y + 0.5}h${width - 1}v${height - 1}h${1 - width}z`;
+}
+
+export function cross({ x, y, width, height }: Box): string {
+  const size = Math.min(6, width - 1);
+  return `M${x + (width - size) / 2} ${y + height - 3}l${size} ${-size}m${-size} 0l${size} ${size}`;
+}
+
+/** Spans the gap, so that neighbours join into one bar. */
+export function underline({ x, y, width, height }: Box): string {
+  return `M${x} ${y + height + 1}h${width + GAP}v3h${-width - GAP}z`;
+}
+
+export function caret({ x, y, width }: Box): string {
+  return `M${x + width / 2} ${y - 3}l-4 -6h8z`;
+}

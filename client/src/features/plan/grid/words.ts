@@ -1,0 +1,40 @@
+import { worstOf } from '@windchill/core/exposure';
+import { verdictOf } from '@windchill/core/plan/limit';
+import type { Plan } from '@windchill/core/plan/plan';
+import { clocksChangeIn } from '@windchill/core/plan/timeline';
+
+import type { Cell } from './cells';
+import { dotted, type Format } from '../../../text/format';
+import { placeText } from '../../../text/place';
+import { planText } from '../../../text/plan';
+import { dayLines } from '../../../text/plan-answers';
+import { aloud, type Answer, briefText, exposureLine } from '../../../text/plan-brief';
+import { weatherText } from '../../../text/weather';
+
+export function cellAnswer({ slot, date, row }: Cell, { days, limit, now }: Plan, format: Format): Answer {
+  const { at, hour, light } = slot;
+  const offset = clocksChangeIn(days[row]?.slots ?? []) ? ` (${format.offset(at)})` : '';
+  return {
+    title: dotted(
+      `${format.day(date, now)}, ${format.time(at)}${offset}`,
+      planText[format.language].light[light],
+    ),
+    detail: dotted(
+      hour ? exposureLine(hour, format) : weatherText[format.language].noForecastThisHour,
+      verdictOf([slot], limit) === 'past' && briefText[format.language].verdict.past,
+    ),
+  };
+}
+
+/** The picture in words: its coldest hour, the days that stay short of the limit, and what is unknown. */
+export function gridSummary({ days, limit, now }: Plan, format: Format): string {
+  const worst = worstOf(days.flatMap(({ slots }) => slots.flatMap(({ hour }) => hour ?? [])));
+  const [notPast, unknown] = dayLines(days, now, format);
+  return aloud(
+    format,
+    planText[format.language].gridName,
+    worst && placeText[format.language].coldest(format.moment(worst.at, now), exposureLine(worst, format)),
+    limit && notPast,
+    unknown,
+  );
+}

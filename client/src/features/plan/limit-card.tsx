@@ -1,0 +1,34 @@
+import type { Plan } from '@windchill/core/plan/plan';
+import type { ReactNode } from 'react';
+
+import { AnswerRow } from './answer-row';
+import { CardAction } from './card-action';
+import { DayLines } from './day-lines';
+import { planText } from '../../text/plan';
+import { limitAnswer } from '../../text/plan-brief';
+import { Card } from '../../ui/layout';
+import { useFormat, useText } from '../../ui/preferences';
+import { Text } from '../../ui/text';
+
+export function LimitCard({ plan, onEdit }: { plan: Plan; onEdit: () => void }): ReactNode {
+  const format = useFormat();
+  const text = useText(planText);
+  const { limit, limitOutlook, days, now } = plan;
+  const action = limit
+    ? { label: text.change, name: text.changeLimit }
+    : { label: text.set, name: text.setLimit };
+  return (
+    <Card title={text.myLimit} aside={<CardAction {...action} onPress={onEdit} />}>
+      {limit && limitOutlook ? (
+        <>
+          <AnswerRow answer={limitAnswer(limit, limitOutlook, now, format)} />
+          <DayLines days={days} now={now} />
+        </>
+      ) : (
+        <Text size={14} tone="muted">
+          {text.noLimit}
+        </Text>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,37 @@
+import type { Plan } from '@windchill/core/plan/plan';
+import { MAX_ROUTINES } from '@windchill/core/plan/routines';
+import type { ReactNode } from 'react';
+
+import { CardAction } from './card-action';
+import { RoutineSchedule } from './routine-schedule';
+import { useStore } from '../../state/store-context';
+import { planText } from '../../text/plan';
+import { Card } from '../../ui/layout';
+import { LimitKey } from '../../ui/limit-mark';
+import { useText } from '../../ui/preferences';
+import { Text } from '../../ui/text';
+import { useToast } from '../../ui/toast';
+
+export function RoutinesCard({ plan, onEdit }: { plan: Plan; onEdit: (id: string) => void }): ReactNode {
+  const { ports } = useStore();
+  const text = useText(planText);
+  const toast = useToast();
+  const { schedules, limit, now } = plan;
+  const add = (): void =>
+    schedules.length < MAX_ROUTINES ? onEdit(ports.newId()) : toast({ message: text.hoursFull });
+  return (
+    <Card title={text.myHours} aside={<CardAction label={text.add} name={text.addHours} onPress={add} />}>
+      {schedules.length === 0 && (
+        <Text size={14} tone="muted">
+          {text.noHours}
+        </Text>
+      )}
+      {schedules.map((schedule) => (
+        <RoutineSchedule key={schedule.routine.id} {...schedule} limit={limit} now={now} onEdit={onEdit} />
+      ))}
+      <LimitKey
+        verdicts={schedules.flatMap(({ occurrences }) => occurrences.map(({ verdict }) => verdict))}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,54 @@
+import { coldestOf } from '@windchill/core/exposure';
+import type { Hour, Slot } from '@windchill/core/hours';
+import type { LocalTime } from '@windchill/core/local-time';
+import { isPast, type ShownLimit, verdictOf } from '@windchill/core/plan/limit';
+import type { ComponentType, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { HourlyChartProps } from './chart/hourly-chart';
+import { Legend } from './chart/legend';
+import { CHART_HEIGHT } from './chart/size';
+import { ColdestChips } from './coldest-chips';
+import { Card } from './layout';
+import { useText } from './preferences';
+import { Text } from './text';
+import { placeText } from '../text/place';
+import { briefText } from '../text/plan-brief';
+
+interface HoursCardProps {
+  title: string;
+  slots: readonly Slot[];
+  now: LocalTime;
+  limit: ShownLimit | null;
+  /** Handed in, because Place draws the card before the chart's code has loaded. */
+  Chart: ComponentType<HourlyChartProps>;
+  children?: ReactNode;
+}
+
+/** The chart of some hours, with the coldest named. It is nothing where none of them is known. */
+export function HoursCard({ title, slots, now, limit, Chart, children }: HoursCardProps): ReactNode {
+  const { hoursMissing } = useText(placeText);
+  const label = useText(briefText).verdict.past;
+  const known = slots.flatMap(({ hour }) => hour ?? []);
+  if (known.length === 0) return null;
+  const coldest = coldestOf(known);
+  const complete = known.length === slots.length;
+  const mark =
+    limit && verdictOf(slots, limit) === 'past'
+      ? { label, holdsFor: (hour: Hour) => isPast(limit, hour) }
+      : undefined;
+  return (
+    <Card title={title} aside={<ColdestChips coldest={coldest} now={now} complete={complete} />}>
+      <View style={{ height: CHART_HEIGHT }}>
+        <Chart slots={slots} now={now} coldest={coldest.windChill ?? coldest.calm} mark={mark} />
+      </View>
+      <Legend markLabel={mark?.label} />
+      {!complete && (
+        <Text size="fine" tone="muted">
+          {hoursMissing}
+        </Text>
+      )}
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,15 @@
+import { type LocalTime, MINUTE_MS } from '../local-time';
+import type { DailySpan } from './choices';
+
+export const DAY_MIN = 24 * 60;
+
+/** Minutes since 1970 on the place's clock, which skip or repeat an hour when that changes. */
+export function wallMinutes({ ms, offsetMin }: LocalTime): number {
+  return ms / MINUTE_MS + offsetMin;
+}
+
+/** Whether all 60 minutes from `at` lie in the span. */
+export function holdsHour({ startMin, endMin }: DailySpan, at: LocalTime): boolean {
+  const lengthMin = endMin - startMin;
+  return lengthMin >= DAY_MIN || ((wallMinutes(at) - startMin) % DAY_MIN) + 60 <= lengthMin;
+}

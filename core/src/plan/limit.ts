@@ -1,0 +1,78 @@
+import type { Exposure } from '../exposure';
+import type { Forecast } from '../forecast';
+import { type Slot, slotsFrom } from '../hours';
+import { HOUR_MS, localDate, type LocalTime } from '../local-time';
+import { forecastEndMs, type Present } from '../present';
+import { shownTemp, type TempUnit } from '../units';
+import type { Limit } from './choices';
+
+/** A limit with the unit that it is displayed in, since it is compared as displayed. */
+export interface ShownLimit extends Limit {
+  unit: TempUnit;
+}
+
+/** At or past it. Calm air has no wind chill, and counts by its exposure. */
+export function isPast({ measure, valueC, unit }: ShownLimit, { tempC, rankC }: Exposure): boolean {
+  return shownTemp(measure === 'air' ? tempC : rankC, unit) <= shownTemp(valueC, unit);
+}
+
+export type Verdict = 'past' | 'unknown' | 'notPast';
+
+/** One known hour is enough to be past the limit. Not to be, every hour must be known. */
+export function verdictOf(slots: readonly Slot[], limit: ShownLimit | null): Verdict {
+  if (limit && slots.some(({ hour }) => hour && isPast(limit, hour))) return 'past';
+  return slots.length > 0 && slots.every(({ hour }) => hour) ? 'notPast' : 'unknown';
+}
+
+/** Unbroken hours past the limit. */
+export interface Spell {
+  from: LocalTime;
+  to: LocalTime;
+  /** The hour after it is unknown, so it may last longer. */
+  openEnded: boolean;
+  /** It holds a calm hour that the air temperature alone would not put past the limit. */
+  byLightWind: boolean;
+}
+
+export interface LimitOutlook {
+  next: Spell | null;
+  /** Every hour before that spell is known, or without one, every hour of the forecast. */
+  complete: boolean;
+  /** Each coming date of the forecast. */
+  days: Map<string, Verdict>;
+}
+
+/** A slot belongs to the date that it starts on. */
+export function slotsByDate<T extends Slot>(slots: readonly T[]): Map<string, T[]> {
+  const days = new Map<string, T[]>();
+  for (const slot of slots) {
+    const date = slot.hour?.date ?? localDate(slot.at);
+    if (!days.get(date)?.push(slot)) days.set(date, [slot]);
+  }
+  return days;
+}
+
+function nextSpell(slots: readonly Slot[], limit: ShownLimit): Omit<LimitOutlook, 'days'> {
+  let next: Spell | null = null;
+  let complete = slots.length > 0;
+  for (const { at, hour } of slots) {
+    if (hour && isPast(limit, hour)) {
+      next ??= { from: at, to: at, openEnded: true, byLightWind: false };
+      next.to = { ...at, ms: at.ms + HOUR_MS };
+      next.byLightWind ||= !isPast(limit, { ...hour, rankC: hour.valueC });
+    } else if (next) return { next: { ...next, to: at, openEnded: !hour }, complete };
+    else if (!hour) complete = false;
+  }
+  return { next, complete };
+}
+
+export function limitOutlookOf(forecast: Forecast, present: Present, limit: ShownLimit): LimitOutlook {
+  const nowMs = present.now.ms;
+  const slots = slotsFrom(forecast, nowMs, Math.ceil((forecastEndMs(forecast) - nowMs) / HOUR_MS));
+  // The current reading can be colder than this hour's forecast, and is the number that people see.
+  const reading = present.headline?.hour;
+  if (slots[0] && reading && isPast(limit, reading))
+    slots[0].hour = { ...reading, date: localDate(slots[0].at) };
+  const days = [...slotsByDate(slots)].map(([date, hours]) => [date, verdictOf(hours, limit)] as const);
+  return { ...nextSpell(slots, limit), days: new Map(days) };
+}

@@ -1,0 +1,37 @@
+import { type Forecast, FORECAST_DAYS } from '../forecast';
+import { type Slot, slotsFrom } from '../hours';
+import { HOUR_MS, type LocalTime } from '../local-time';
+import type { Coordinates } from '../place';
+import { isSunUp } from './sun';
+
+/** `day` and `night` last the whole hour. */
+export type Light = 'day' | 'night' | 'sunrise' | 'sunset';
+
+export interface PlanSlot extends Slot {
+  /** On the next hour's clock, which may have changed. */
+  end: LocalTime;
+  light: Light;
+}
+
+/** Ten days, a shift that starts on the last of them, and a clock change. */
+const TIMELINE_HOURS = (FORECAST_DAYS + 1) * 24 + 2;
+
+function lightOf(upAtStart: boolean, upAtEnd: boolean): Light {
+  if (upAtStart) return upAtEnd ? 'day' : 'sunset';
+  return upAtEnd ? 'sunrise' : 'night';
+}
+
+/** Every real hour that a plan can touch, known or not, from the one under way. */
+export function timelineOf(forecast: Forecast, point: Coordinates, nowMs: number): PlanSlot[] {
+  let upAtEnd: boolean | undefined;
+  return slotsFrom(forecast, nowMs, TIMELINE_HOURS).map(({ at, hour }, index, slots) => {
+    const end = slots[index + 1]?.at ?? { ...at, ms: at.ms + HOUR_MS };
+    const upAtStart = upAtEnd ?? isSunUp(point, at.ms);
+    upAtEnd = isSunUp(point, end.ms);
+    return { at, hour, end, light: lightOf(upAtStart, upAtEnd) };
+  });
+}
+
+export function clocksChangeIn(slots: readonly Slot[]): boolean {
+  return slots[0]?.at.offsetMin !== slots.at(-1)?.at.offsetMin;
+}
