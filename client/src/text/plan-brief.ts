@@ -19,7 +19,7 @@ export const briefText = catalogue({
     verdict: { past: 'Past your limit', unknown: 'Some hours unknown', notPast: 'Not past your limit' },
     limit: (value: string) => `Limit: ${value}`,
     notInForecast: 'Limit not reached in this forecast',
-    notInKnownHours: 'Limit not reached in the known hours',
+    notBefore: (time: string) => `Limit not reached before ${time}`,
     mayLast: 'may last longer',
     earlierUnknown: 'some earlier hours unknown',
   },
@@ -36,7 +36,7 @@ export const briefText = catalogue({
     },
     limit: (value) => `Limite\u00a0: ${value}`,
     notInForecast: 'Limite non atteinte dans cette prévision',
-    notInKnownHours: 'Limite non atteinte aux heures connues',
+    notBefore: (time) => `Limite non atteinte avant ${time}`,
     mayLast: 'peut durer plus longtemps',
     earlierUnknown: 'certaines heures inconnues avant',
   },
@@ -83,19 +83,27 @@ export function limitName({ measure, valueC }: Limit, format: Format): string {
 
 export function limitAnswer(
   limit: Limit,
-  { next, complete }: LimitOutlook,
+  { next, firstUnknown }: LimitOutlook,
   now: LocalTime,
   format: Format,
 ): Answer {
   const text = briefText[format.language];
-  const notReached = complete ? text.notInForecast : text.notInKnownHours;
+  const name = text.limit(limitName(limit, format));
+  if (!next) {
+    if (!firstUnknown) return { title: text.notInForecast, detail: name };
+    if (firstUnknown.ms <= now.ms) return { title: text.verdict.unknown, detail: name };
+    return {
+      title: text.notBefore(format.moment(firstUnknown, now)),
+      detail: dotted(name, text.verdict.unknown),
+    };
+  }
   return {
-    title: next ? `${text.verdict.past} ${timeRange(next, now, format)}` : notReached,
+    title: `${text.verdict.past} ${timeRange(next, now, format)}`,
     detail: dotted(
-      text.limit(limitName(limit, format)),
-      next?.byLightWind && weatherText[format.language].lightWind,
-      next?.openEnded && text.mayLast,
-      !complete && (next ? text.earlierUnknown : text.verdict.unknown),
+      name,
+      next.byLightWind && weatherText[format.language].lightWind,
+      next.openEnded && text.mayLast,
+      firstUnknown && text.earlierUnknown,
     ),
   };
 }

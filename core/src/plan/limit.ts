@@ -36,8 +36,8 @@ export interface Spell {
 
 export interface LimitOutlook {
   next: Spell | null;
-  /** Every hour before that spell is known, or without one, every hour of the forecast. */
-  complete: boolean;
+  /** The first missing hour before that spell, or without one, in the whole forecast. */
+  firstUnknown: LocalTime | null;
   /** Each coming date of the forecast. */
   days: Map<string, Verdict>;
 }
@@ -52,27 +52,32 @@ export function slotsByDate<T extends Slot>(slots: readonly T[]): Map<string, T[
   return days;
 }
 
-function nextSpell(slots: readonly Slot[], limit: ShownLimit): Omit<LimitOutlook, 'days'> {
+function nextSpell(slots: readonly Slot[], now: LocalTime, limit: ShownLimit): Omit<LimitOutlook, 'days'> {
   let next: Spell | null = null;
-  let complete = slots.length > 0;
+  let firstUnknown = slots.length > 0 ? null : now;
   for (const { at, hour } of slots) {
     if (hour && isPast(limit, hour)) {
       next ??= { from: at, to: at, openEnded: true, byLightWind: false };
       next.to = { ...at, ms: at.ms + HOUR_MS };
       next.byLightWind ||= !isPast(limit, { ...hour, rankC: hour.valueC });
-    } else if (next) return { next: { ...next, to: at, openEnded: !hour }, complete };
-    else if (!hour) complete = false;
+    } else if (next) return { next: { ...next, to: at, openEnded: !hour }, firstUnknown };
+    else if (!hour) firstUnknown ??= at;
   }
-  return { next, complete };
+  return { next, firstUnknown };
 }
 
-export function limitOutlookOf(forecast: Forecast, present: Present, limit: ShownLimit): LimitOutlook {
-  const nowMs = present.now.ms;
-  const slots = slotsFrom(forecast, nowMs, Math.ceil((forecastEndMs(forecast) - nowMs) / HOUR_MS));
+export function limitOutlookOf(
+  forecast: Forecast,
+  { now, headline }: Present,
+  limit: ShownLimit,
+): LimitOutlook {
+  const endMs = forecastEndMs(forecast);
+  const enough = slotsFrom(forecast, now.ms, Math.ceil((endMs - now.ms) / HOUR_MS) + 1);
+  const slots = enough.filter(({ at }) => at.ms < endMs);
   // The current reading can be colder than this hour's forecast, and is the number that people see.
-  const reading = present.headline?.hour;
+  const reading = headline?.hour;
   if (slots[0] && reading && isPast(limit, reading))
     slots[0].hour = { ...reading, date: localDate(slots[0].at) };
   const days = [...slotsByDate(slots)].map(([date, hours]) => [date, verdictOf(hours, limit)] as const);
-  return { ...nextSpell(slots, limit), days: new Map(days) };
+  return { ...nextSpell(slots, now, limit), days: new Map(days) };
 }
