@@ -1,11 +1,13 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import type { ListMeasures } from './list-measures';
 
 const UNSEEN_PX = 0.1;
+const SETTLED_MS = 300;
 
 export function useListMeasures(): ListMeasures {
-  const [{ nudged }, setContent] = useState({ height: 0, nudged: false });
+  const [nudged, setNudged] = useState(false);
+  const last = useRef<{ height: number; timer?: ReturnType<typeof setTimeout> }>({ height: 0 });
   return {
     style: {
       // react-native-web's measureLayout subtracts the scroll of a positioned ancestor, which a phone's does not.
@@ -14,7 +16,10 @@ export function useListMeasures(): ListMeasures {
       // A row reports a new size but not a new position, so when one grows, all are resized to make them report.
       paddingRight: nudged ? UNSEEN_PX : 0,
     },
-    onContentSizeChange: (_width, height) =>
-      setContent((last) => (last.height === height ? last : { height, nudged: !last.nudged })),
+    onContentSizeChange(_width, height) {
+      if (height === last.current.height) return;
+      clearTimeout(last.current.timer);
+      last.current = { height, timer: setTimeout(() => setNudged((was) => !was), SETTLED_MS) };
+    },
   };
 }

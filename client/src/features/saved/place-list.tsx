@@ -12,6 +12,8 @@ import { useUserData } from '../../state/use-user-data';
 import { lightTap } from '../../ui/haptics';
 import { space } from '../../ui/tokens';
 
+/** As many as fill a phone's screen. */
+export const FIRST_ROWS = 8;
 /** The list's pan gesture covers all of it, and would contest every scroll unless out of reach until a row is held. */
 const ACTIVATION_DISTANCE = { holding: 1, otherwise: 100_000 };
 
@@ -54,7 +56,7 @@ export function PlaceList({ Header, actions }: { Header: ComponentType; actions:
         activationDistance={ACTIVATION_DISTANCE[holding ? 'holding' : 'otherwise']}
         onDragBegin={pickUp}
         onDragEnd={drop}
-        initialNumToRender={8}
+        initialNumToRender={FIRST_ROWS}
         maxToRenderPerBatch={2}
         windowSize={2}
         containerStyle={styles.list}

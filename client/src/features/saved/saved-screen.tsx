@@ -1,13 +1,14 @@
 import { router } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useDeferredValue, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { NoPlaces } from './no-places';
 import { PlaceDialog } from './place-dialog';
-import { PlaceList } from './place-list';
+import { FIRST_ROWS, PlaceList } from './place-list';
 import { RefreshPanel } from './refresh-panel';
 import { useRowActions } from './use-row-actions';
+import { useStore } from '../../state/store-context';
 import { useUserData } from '../../state/use-user-data';
 import { commonText } from '../../text/common';
 import { IconButton } from '../../ui/button';
@@ -26,18 +27,28 @@ function SavedHeader(): ReactNode {
   );
 }
 
+/** The tab answers with its header at once. The rows are then drawn in slices, while their forecasts are read. */
+function useRowsReady(): boolean {
+  const { user, weather } = useStore();
+  useEffect(() => {
+    for (const place of user.current().data.saved.slice(0, FIRST_ROWS)) void weather.cachedForecast(place);
+  }, [user, weather]);
+  return useDeferredValue(true, false);
+}
+
 export function SavedScreen(): ReactNode {
   const wide = useWide();
   const empty = useUserData(({ saved }) => saved.length === 0);
+  const rowsReady = useRowsReady();
   const page = useRef<View>(null);
   const { actions, dialog } = useRowActions(page);
   return (
     <Frame>
       <View ref={page} tabIndex={-1} style={[styles.page, wide && styles.columns]}>
-        {empty ? (
+        {empty || !rowsReady ? (
           <Page columns>
             <SavedHeader />
-            <NoPlaces />
+            {empty && <NoPlaces />}
           </Page>
         ) : (
           <>
