@@ -35,6 +35,13 @@ function project(platform) {
     testPathIgnorePatterns: [`\\.${platform === 'ios' ? 'android' : 'ios'}\\.test\\.`],
     modulePathIgnorePatterns: ['<rootDir>/dist'],
     resolver: 'react-native-worklets/jest/resolver.js',
+    // Their sources, as Metro takes for a phone: the worklets in their CommonJS builds are broken.
+    moduleNameMapper: {
+      '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src',
+      '^react-native-gesture-handler/(ReanimatedSwipeable)$':
+        'react-native-gesture-handler/src/components/$1',
+      '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+    },
     setupFilesAfterEnv: ['<rootDir>/test/screens/setup.ts'],
     transform: {
       '\\.[jt]sx?$': babel,

@@ -3,3 +3,9 @@ import 'expo-router/testing-library';
 // The router's helpers replace Reanimated with a stub, under which the chart and the sheet draw nothing.
 jest.dontMock('react-native-reanimated');
 jest.requireActual('react-native-reanimated').setUpTests();
+
+// jest-expo's mock of the native module has only the functions of iOS.
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  performAndroidHapticsAsync: jest.fn(),
+}));
