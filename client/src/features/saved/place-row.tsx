@@ -2,7 +2,7 @@ import type { SavedPlace } from '@windchill/core/place';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { type ReactNode, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type GestureResponderEvent, Platform, StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { PlaceSummary } from './place-summary';
@@ -40,12 +40,23 @@ export function PlaceRow({ place, held, onGrab, actions }: PlaceRowProps): React
   const colors = useColors();
   const text = useText(savedText);
   const swipeable = useRef<SwipeableMethods>(null);
-  // A swipe with a mouse ends in a click on whatever it began on.
-  const swiped = useRef(false);
+  const gesture = useRef<'swipe' | 'longPress' | null>(null);
 
+  /** A swipe with a mouse ends in a click on whatever it began on. */
   function unlessSwiped(action: () => void): void {
-    if (!swiped.current) action();
-    swiped.current = false;
+    if (gesture.current !== 'swipe') action();
+    gesture.current = null;
+  }
+
+  /** A browser clicks whatever lies under a lifted finger, which after a long press is the dialog. */
+  function endTouch(event: GestureResponderEvent): void {
+    if (gesture.current && event.cancelable) event.preventDefault();
+    gesture.current = null;
+  }
+
+  function rename(): void {
+    gesture.current = 'longPress';
+    actions.edit(place, 'rename');
   }
 
   function swipeAway(): void {
@@ -61,7 +72,7 @@ export function PlaceRow({ place, held, onGrab, actions }: PlaceRowProps): React
       rightThreshold={SWIPE_TO_DELETE}
       renderRightActions={() => <DeleteGround />}
       onSwipeableOpenStartDrag={() => {
-        swiped.current = true;
+        gesture.current = 'swipe';
       }}
       onSwipeableWillOpen={swipeAway}
       containerStyle={[styles.slot, held && styles.lifted]}
@@ -69,9 +80,10 @@ export function PlaceRow({ place, held, onGrab, actions }: PlaceRowProps): React
       <View
         testID="saved-row"
         onStartShouldSetResponderCapture={() => {
-          swiped.current = false;
+          gesture.current = null;
           return false;
         }}
+        onTouchEnd={endTouch}
         style={[
           styles.card,
           { backgroundColor: colors.card, borderColor: held ? colors.accent : colors.card },
@@ -88,7 +100,7 @@ export function PlaceRow({ place, held, onGrab, actions }: PlaceRowProps): React
         <PlaceSummary
           place={place}
           onPress={() => unlessSwiped(() => actions.open(place))}
-          onLongPress={() => actions.edit(place, 'rename')}
+          onLongPress={rename}
         />
         <Touchable
           ref={(view) => actions.setAnchor(place.id, view)}
@@ -106,14 +118,14 @@ export function PlaceRow({ place, held, onGrab, actions }: PlaceRowProps): React
 
 const side = { width: TARGET, alignItems: 'center', justifyContent: 'center' } as const;
 /** Keeps a browser from scrolling when a finger pulls the handle. */
-const grip: object = { touchAction: 'none' };
+const grip = Platform.select<object>({ web: { touchAction: 'none', cursor: 'grab' } });
 
 const styles = StyleSheet.create({
   slot: { marginBottom: space.m, borderRadius: radius.card },
   lifted: { boxShadow: '0 6px 18px rgba(0, 0, 0, 0.2)' },
   card: { flexDirection: 'row', borderRadius: radius.card, borderWidth: 1 },
   // Both reach a little over the summary, which leaves it more room than two whole targets would.
-  handle: { ...side, ...grip, paddingRight: 10, marginRight: -10, zIndex: 1, cursor: 'pointer' },
+  handle: { ...side, ...grip, paddingRight: 10, marginRight: -10, zIndex: 1 },
   menu: { ...side, paddingLeft: 10, marginLeft: -10, borderRadius: radius.card },
   ground: {
     flex: 1,

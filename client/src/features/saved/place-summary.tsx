@@ -2,7 +2,7 @@ import type { SavedPlace } from '@windchill/core/place';
 import { forecastEndMs, presentOf } from '@windchill/core/present';
 import { MAX_TEMP_C } from '@windchill/core/wind-chill';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { useNow } from '../../state/use-now';
 import { useFetchFailed } from '../../state/use-saved-forecasts';
@@ -13,6 +13,7 @@ import { savedText } from '../../text/saved';
 import { forecastLabel, spokenExposure, updatedLine, weatherText } from '../../text/weather';
 import { Pill } from '../../ui/pill';
 import { useFormat, useText } from '../../ui/preferences';
+import { Statement } from '../../ui/statement';
 import { Text } from '../../ui/text';
 import { useTextScale } from '../../ui/text-scale';
 import { radius, space } from '../../ui/tokens';
@@ -51,12 +52,10 @@ export function PlaceSummary({ place, ...presses }: PlaceSummaryProps): ReactNod
   const reason = whyNoWindChill();
   const verdict = dotted(hour?.category && words.risk[hour.category], reason) || words.windChill;
 
-  return (
-    <Touchable
-      {...presses}
-      aria-label={listed(place.name, hour && spokenExposure(hour, format), reason, qualifier, ...provenance)}
-      style={styles.summary}
-    >
+  const spoken = listed(place.name, hour && spokenExposure(hour, format), reason, qualifier, ...provenance);
+
+  const shown = (
+    <>
       <View style={[styles.lines, { flexBasis: 120 * scale }]}>
         <Text testID="saved-name" size="heading" weight="semibold">
           {place.name}
@@ -67,13 +66,26 @@ export function PlaceSummary({ place, ...presses }: PlaceSummaryProps): ReactNod
         </Text>
       </View>
       {hour && <Pill large exposure={hour} />}
+    </>
+  );
+  // In a browser a label must repeat the visible text, which "minus 33" does not.
+  return Platform.OS === 'web' ? (
+    <Touchable {...presses} style={styles.target}>
+      <Statement says={spoken} style={styles.summary}>
+        {shown}
+      </Statement>
+    </Touchable>
+  ) : (
+    <Touchable {...presses} aria-label={spoken} style={[styles.target, styles.summary]}>
+      {shown}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
+  // The padding is room for the focus ring.
+  target: { flex: 1, paddingHorizontal: 6, marginHorizontal: -6, borderRadius: radius.control },
   summary: {
-    flex: 1,
     minHeight: 80,
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -81,10 +93,6 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     gap: 6,
     paddingVertical: space.m,
-    // Room for the focus ring.
-    paddingHorizontal: 6,
-    marginHorizontal: -6,
-    borderRadius: radius.control,
   },
   lines: { flexGrow: 1, flexShrink: 1 },
 });
