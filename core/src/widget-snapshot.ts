@@ -38,9 +38,11 @@ export interface WidgetReading extends Face {
   /** "Wind chill · High" */
   label: string;
   /** The air and the wind, or why there is no wind chill; then the hour that a forecast is for. */
-  details: string[];
+  details: Record<WidgetSize, string[]>;
+  /** "9+ h old", to be shown in amber. Empty unless the data is stale. */
+  age: string;
+  /** "Updated Thu 18:04", or beside an age just the time. */
   updated: string;
-  stale: boolean;
   credit: string;
   hours: WidgetHour[];
   /** For a lock screen: "Chill" or "Air", the category, and why the number is not a current reading. */

@@ -22,7 +22,11 @@ function nextHours(slots: Slot[], format: Format): WidgetHour[] {
   const values = slots.flatMap(({ hour }) => (hour ? shown(hour) : []));
   const [low, high] = [Math.min(...values), Math.max(...values)];
   return slots.map(({ at, hour }) => {
-    const time = format.time(at).replace(/[:\s]00/, '');
+    // "19", "7 PM" or "19h": a column is 30 points wide.
+    const time = format
+      .time(at)
+      .replace(/[:\s]00/, '')
+      .replace(/\sh\s?/, 'h');
     if (!hour) return { time, number: '–', note: '' };
     return {
       time,
@@ -44,11 +48,20 @@ function conditions(hour: Hour, format: Format): { lines: string[]; spoken: stri
       spoken: listed(`${weather.air} ${format.spokenTemp(hour.tempC)}`, spokenWind),
     };
   }
-  const reason = hour.kind === 'tooCalm' ? text.tooCalm : text.tooWarm(format.tempWithUnit(MAX_TEMP_C));
+  const limit = hour.kind === 'tooWarm' && format.tempWithUnit(MAX_TEMP_C);
   const gusts = gustsFeelColder(hour) && `${weather.gusts} ${format.speed(hour.gustKmh ?? 0)}`;
   return {
-    lines: [reason, gusts ? dotted(wind, gusts) : `${weather.wind} ${wind}`],
-    spoken: listed(weather[hour.kind], spokenWind, gusts, gusts && weather.gustsFeelColder),
+    lines: [
+      limit ? text.tooWarm(limit) : text.tooCalm,
+      gusts ? dotted(wind, gusts) : `${weather.wind} ${wind}`,
+    ],
+    spoken: listed(
+      weather[hour.kind],
+      limit && weather.above(limit),
+      spokenWind,
+      gusts,
+      gusts && weather.gustsFeelColder,
+    ),
   };
 }
 
@@ -85,6 +98,7 @@ export function widgetReading(
   const forecastFor = source === 'forecast' ? [text.forecastFor(format.weekdayTime(hour.at))] : [];
   const asOf = format.zoned(format.weekdayTime(present.asOf), present.asOf);
   const air = conditions(hour, format);
+  const details = [...air.lines, ...forecastFor];
   const age = staleness(present, format);
   const slots = slotsFrom(forecast, present.now.ms + HOUR_MS, NEXT_HOURS);
   const spoken = listed(
@@ -108,10 +122,10 @@ export function widgetReading(
     category: hour.category,
     number: format.temp(hour.valueC),
     unit: format.tempUnit,
-    label: dotted(isChill ? text.windChill : text.air, category),
-    details: [...air.lines, ...forecastFor],
-    updated: age ? dotted(age.line, asOf) : text.updated(asOf),
-    stale: present.stale,
+    label: category ? dotted(isChill ? text.windChill : text.air, category) : valueName(hour, format),
+    details: { small: details, medium: [dotted(...details.slice(0, 2)), ...details.slice(2)] },
+    age: age?.line ?? '',
+    updated: age ? asOf : text.updated(asOf),
     credit: forecast.attribution.text,
     hours: nextHours(slots, format),
     brief: {

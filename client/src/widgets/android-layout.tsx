@@ -5,6 +5,7 @@ import type {
   WidgetHour,
   WidgetNotice,
   WidgetReading,
+  WidgetSize,
   WidgetSnapshot,
 } from '@windchill/core/widget-snapshot';
 import type { JSX } from 'react';
@@ -12,17 +13,19 @@ import { FlexWidget, TextWidget, type TextWidgetStyle } from 'react-native-andro
 
 import { type WidgetColors, widgetColors } from './colors';
 import { commonText } from '../text/common';
-import { dotted } from '../text/format';
 import { radius, type Scheme } from '../ui/tokens';
 
 /** Launchers' grids differ and widgets can be resized, so the room decides the layout. */
 const MEDIUM_FROM_DP = 250;
+/** The room that the sizes below are given for. They scale with it. */
+const DRAWN_FOR_DP = { small: 130, medium: 290, height: 170 };
 const FULL = 'match_parent';
+const SHARE = { width: 0, flex: 1 };
 
 interface Look {
   colors: WidgetColors;
   scale: number;
-  medium: boolean;
+  size: WidgetSize;
 }
 
 interface LineProps {
@@ -72,14 +75,14 @@ function Words({
 }
 
 function Head({ reading, look }: { reading: WidgetReading; look: Look }): JSX.Element {
-  const tallest = look.medium || reading.details.length < 3 ? 40 : 28;
-  // A digit is under 0.6 em wide, and the narrowest widget leaves the number 92 dp.
-  const size = Math.min(tallest, 92 / (0.6 * reading.number.length));
+  const size = reading.details[look.size].length < 3 ? 40 : 28;
+  // A digit is about 0.54 em wide, and the narrowest widget leaves the number 92 dp.
+  const width = Math.min(92, 0.54 * size * reading.number.length) * look.scale;
   return (
-    <FlexWidget style={{ width: look.medium ? Math.round(104 * look.scale) : FULL }}>
+    <FlexWidget style={{ width: look.size === 'medium' ? 108 * look.scale : FULL }}>
       <Words text={reading.place} size={13} look={look} />
       <FlexWidget style={{ flexDirection: 'row' }}>
-        <Words text={reading.number} size={size} look={look} />
+        <Line text={reading.number} size={size} look={look} style={{ width, fontWeight: '600' }} />
         <Words text={reading.unit} size={14} look={look} style={{ fontWeight: '400' }} />
       </FlexWidget>
       <Line text={reading.label} size={12} look={look} style={{ fontWeight: '600' }} />
@@ -90,7 +93,7 @@ function Head({ reading, look }: { reading: WidgetReading; look: Look }): JSX.El
 function HourColumn({ hour, look }: { hour: WidgetHour; look: Look }): JSX.Element {
   const dot = hour.drop === undefined ? 0 : 7;
   return (
-    <FlexWidget style={{ width: 0, flex: 1, alignItems: 'center', paddingHorizontal: 1 }}>
+    <FlexWidget style={{ ...SHARE, alignItems: 'center', paddingHorizontal: 1 }}>
       <Line text={hour.time} size={11} look={look} style={{ textAlign: 'center' }} />
       <FlexWidget
         style={{
@@ -109,31 +112,32 @@ function HourColumn({ hour, look }: { hour: WidgetHour; look: Look }): JSX.Eleme
 }
 
 function Reading({ reading, look }: { reading: WidgetReading; look: Look }): JSX.Element {
-  const { colors, medium } = look;
-  const share = medium ? { width: 0, flex: 1 } : ({ width: FULL } as const);
-  const amber = { backgroundColor: colors.staleBackground, borderRadius: 7, paddingHorizontal: 4 };
+  const { stale, staleBackground } = look.colors;
+  const medium = look.size === 'medium';
+  const amber = {
+    color: stale,
+    backgroundColor: staleBackground,
+    borderRadius: 7,
+    paddingHorizontal: 4,
+    marginRight: 4,
+  };
   return (
     <FlexWidget style={{ width: FULL, height: FULL }}>
       <FlexWidget style={{ width: FULL, height: 0, flex: 1, flexDirection: 'row' }}>
         <Head reading={reading} look={look} />
         {medium && reading.hours.map((hour, index) => <HourColumn key={index} hour={hour} look={look} />)}
       </FlexWidget>
-      {(medium ? [dotted(...reading.details)] : reading.details).map((detail) => (
+      {reading.details[look.size].map((detail) => (
         <Line key={detail} text={detail} size={11} look={look} />
       ))}
-      <FlexWidget style={{ width: FULL, flexDirection: medium ? 'row' : 'column', alignItems: 'center' }}>
-        <FlexWidget style={{ ...share, ...(reading.stale && amber) }}>
-          <Line
-            text={reading.updated}
-            size={10}
-            look={look}
-            style={reading.stale ? { color: colors.stale, fontWeight: '600' } : {}}
-          />
-        </FlexWidget>
-        <FlexWidget style={share}>
-          <Line text={reading.credit} size={9} look={look} style={{ textAlign: medium ? 'right' : 'left' }} />
-        </FlexWidget>
+      <FlexWidget style={{ width: FULL, flexDirection: 'row', alignItems: 'center' }}>
+        {reading.age !== '' && <Words text={reading.age} size={10} look={look} style={amber} />}
+        <Line text={reading.updated} size={10} look={look} style={SHARE} />
+        {medium && (
+          <Line text={reading.credit} size={9} look={look} style={{ ...SHARE, textAlign: 'right' }} />
+        )}
       </FlexWidget>
+      {!medium && <Line text={reading.credit} size={9} look={look} />}
     </FlexWidget>
   );
 }
@@ -158,15 +162,18 @@ export function androidLayout(
   { width, height }: { width: number; height: number },
   scheme: Scheme,
 ): JSX.Element {
-  const medium = width >= MEDIUM_FROM_DP;
+  const size = width >= MEDIUM_FROM_DP ? 'medium' : 'small';
   const colors = widgetColors(snapshot.category, scheme);
-  // Sizes are given for 130 or 290 dp by 170.
-  const look = { colors, medium, scale: Math.min(width / (medium ? 290 : 130), height / 170, 1.4) };
+  const look: Look = {
+    colors,
+    size,
+    scale: Math.min(width / DRAWN_FOR_DP[size], height / DRAWN_FOR_DP.height, 1.4),
+  };
   return (
     <FlexWidget
       clickAction="OPEN_URI"
       clickActionData={{ uri: snapshot.link }}
-      accessibilityLabel={snapshot.spoken[medium ? 'medium' : 'small']}
+      accessibilityLabel={snapshot.spoken[size]}
       style={{
         width: FULL,
         height: FULL,

@@ -52,6 +52,7 @@ export function iosLayout(props: IosWidgetProps, environment: Environment): JSX.
   'widget';
   const family = environment.widgetFamily;
   const medium = family === 'systemMedium';
+  const form = medium ? 'medium' : 'small';
   const onHomeScreen = medium || family === 'systemSmall';
   const palette = environment.colorScheme === 'dark' ? props.dark : props.light;
   // Tinted home screens, StandBy and the lock screen take the fill away, so ink chosen for it would not show.
@@ -75,32 +76,33 @@ export function iosLayout(props: IosWidgetProps, environment: Environment): JSX.
     <VStack alignment="leading" spacing={0}>
       {name(face.place)}
       <HStack alignment="firstTextBaseline" spacing={0}>
-        {line(face.number, medium || face.details.length < 3 ? 40 : 30, 'semibold')}
+        {line(face.number, face.details[form].length < 3 ? 40 : 30, 'semibold')}
         {line(face.unit, 14, 'regular')}
       </HStack>
       {line(face.label, 12, 'semibold')}
     </VStack>
   );
 
-  const updated = (face: Reading): JSX.Element =>
-    face.stale && colors ? (
-      <HStack
-        modifiers={[
-          padding({ horizontal: 4 }),
-          foregroundStyle(colors.stale),
-          background(colors.staleBackground, shapes.capsule()),
-        ]}
-      >
-        {line(face.updated, 10, 'semibold')}
-      </HStack>
-    ) : (
-      line(face.updated, 10, face.stale ? 'semibold' : 'regular')
-    );
+  const amber = colors
+    ? [
+        padding({ horizontal: 4 }),
+        foregroundStyle(colors.stale),
+        background(colors.staleBackground, shapes.capsule()),
+      ]
+    : [];
+  const updated = (face: Reading, caveat: string): JSX.Element => (
+    <HStack spacing={4}>
+      {caveat !== '' && (
+        <HStack modifiers={amber.concat(layoutPriority(1))}>{line(caveat, 10, 'semibold')}</HStack>
+      )}
+      {line(face.updated, 10, 'regular')}
+    </HStack>
+  );
 
   const hourColumn = (hour: WidgetHour): JSX.Element => (
     <VStack spacing={0} modifiers={[frame({ maxWidth: Infinity })]}>
       {line(hour.time, 11, 'regular')}
-      <VStack spacing={3} modifiers={[padding({ top: 6 + 36 * (hour.drop ?? 0.5) })]}>
+      <VStack spacing={3} modifiers={[padding({ top: 6 + 28 * (hour.drop ?? 0.5) })]}>
         {hour.drop !== undefined && <Circle modifiers={[frame({ width: 7, height: 7 })]} />}
         {line(hour.number, 12, 'semibold')}
         {hour.note !== '' && line(hour.note, 10, 'regular')}
@@ -134,14 +136,12 @@ export function iosLayout(props: IosWidgetProps, environment: Environment): JSX.
             {name(face.place)}
           </HStack>
           {line(face.label, 12, 'semibold')}
-          <HStack spacing={4}>
-            {!face.stale && brief.caveat !== '' && line(brief.caveat, 10, 'semibold')}
-            {updated(face)}
-          </HStack>
+          {updated(face, brief.caveat)}
           {line(face.credit, 9, 'regular')}
         </VStack>
       );
     }
+    const details = face.details[form].map((detail) => line(detail, 11, 'regular'));
     if (medium) {
       return (
         <VStack alignment="leading" spacing={1} modifiers={[fillSpace]}>
@@ -150,9 +150,9 @@ export function iosLayout(props: IosWidgetProps, environment: Environment): JSX.
             {face.hours.map(hourColumn)}
           </HStack>
           <Spacer minLength={0} />
-          <HStack spacing={10}>{face.details.map((detail) => line(detail, 11, 'regular'))}</HStack>
+          {details}
           <HStack spacing={0}>
-            {updated(face)}
+            {updated(face, face.age)}
             <Spacer minLength={6} />
             {line(face.credit, 9, 'regular')}
           </HStack>
@@ -164,8 +164,8 @@ export function iosLayout(props: IosWidgetProps, environment: Environment): JSX.
         {head(face)}
         <Spacer minLength={0} />
         <VStack alignment="leading" spacing={0} modifiers={[layoutPriority(1)]}>
-          {face.details.map((detail) => line(detail, 11, 'regular'))}
-          {updated(face)}
+          {details}
+          {updated(face, face.age)}
           {line(face.credit, 9, 'regular')}
         </VStack>
       </VStack>
@@ -199,7 +199,7 @@ export function iosLayout(props: IosWidgetProps, environment: Environment): JSX.
   if (shown) {
     modifiers.push(
       accessibilityElement('ignore'),
-      accessibilityLabel(shown.spoken[medium ? 'medium' : 'small']),
+      accessibilityLabel(shown.spoken[form]),
       widgetURL(shown.link),
     );
   }

@@ -1,17 +1,16 @@
-import type { WidgetHour, WidgetReading } from '@windchill/core/widget-snapshot';
+import type { WidgetHour, WidgetReading, WidgetSize } from '@windchill/core/widget-snapshot';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { dotted } from '../../text/format';
-import { Fill } from '../../ui/layout';
+import { Fill, Row } from '../../ui/layout';
 import { useColors } from '../../ui/preferences';
 import { Text } from '../../ui/text';
 import { radius, space } from '../../ui/tokens';
 
 /** A generous mean width of a character, because browsers cannot shrink text to fit. */
-const CHARACTER_EM = { regular: 0.55, semibold: 0.6 };
-const HEAD_SHARE = 0.38;
-const UNIT_ROOM = 12;
+const CHARACTER_EM = { regular: 0.55, semibold: 0.62 };
+const HEAD_SHARE = 0.4;
+const UNIT_ROOM = 16;
 
 interface LineProps {
   text: string;
@@ -24,7 +23,15 @@ interface LineProps {
 function Line({ text, size, room, ink, weight = 'regular' }: LineProps): ReactNode {
   const fitting = Math.min(size, room / (text.length * CHARACTER_EM[weight]));
   return (
-    <Text size={fitting} weight={weight} color={ink} numberOfLines={1} maxFontSizeMultiplier={1}>
+    <Text
+      size={fitting}
+      weight={weight}
+      color={ink}
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      maxFontSizeMultiplier={1}
+      style={[styles.line, size > 20 && styles.tight]}
+    >
       {text}
     </Text>
   );
@@ -49,16 +56,19 @@ function HourColumn({ hour, ...fit }: { hour: WidgetHour; room: number; ink: str
 
 interface TileReadingProps {
   reading: WidgetReading;
-  medium: boolean;
+  size: WidgetSize;
   room: number;
   ink: string;
 }
 
-export function TileReading({ reading, medium, room, ink }: TileReadingProps): ReactNode {
+export function TileReading({ reading, size, room, ink }: TileReadingProps): ReactNode {
   const colors = useColors();
-  const { details, hours, stale } = reading;
+  const { age, updated, credit, hours } = reading;
+  const details = reading.details[size];
+  const medium = size === 'medium';
   const head = { ink, room: medium ? room * HEAD_SHARE : room };
-  const footRoom = medium ? room / 2 - space.xs : room;
+  const besideAge = room - (age ? age.length * 5 + space.m : 0);
+  const updatedRoom = medium ? (besideAge * updated.length) / (updated + credit).length : besideAge;
   return (
     <>
       <Fill style={styles.top}>
@@ -69,7 +79,7 @@ export function TileReading({ reading, medium, room, ink }: TileReadingProps): R
           <View style={styles.number}>
             <Line
               text={reading.number}
-              size={medium || details.length < 3 ? 44 : 26}
+              size={details.length < 3 ? 44 : 26}
               weight="semibold"
               ink={ink}
               room={head.room - UNIT_ROOM}
@@ -83,30 +93,27 @@ export function TileReading({ reading, medium, room, ink }: TileReadingProps): R
             <HourColumn key={index} hour={hour} ink={ink} room={(room - head.room) / hours.length - 2} />
           ))}
       </Fill>
-      {(medium ? [dotted(...details)] : details).map((detail) => (
+      {details.map((detail) => (
         <Line key={detail} text={detail} size={11} room={room} ink={ink} />
       ))}
       <View style={medium ? styles.wideFoot : styles.foot}>
-        {stale ? (
-          <View style={[styles.stale, { backgroundColor: colors.staleBackground }]}>
-            <Line
-              text={reading.updated}
-              size={10}
-              weight="semibold"
-              room={footRoom - space.s}
-              ink={colors.stale}
-            />
-          </View>
-        ) : (
-          <Line text={reading.updated} size={10} room={footRoom} ink={ink} />
-        )}
-        <Line text={reading.credit} size={9} room={footRoom} ink={ink} />
+        <Row gap="xs">
+          {age !== '' && (
+            <View style={[styles.stale, { backgroundColor: colors.staleBackground }]}>
+              <Line text={age} size={10} weight="semibold" room={room} ink={colors.stale} />
+            </View>
+          )}
+          <Line text={updated} size={10} room={updatedRoom} ink={ink} />
+        </Row>
+        <Line text={credit} size={9} room={medium ? besideAge - updatedRoom : room} ink={ink} />
       </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  line: { fontVariant: ['proportional-nums'], flexShrink: 0 },
+  tight: { letterSpacing: -1 },
   top: { flexDirection: 'row' },
   number: { flexDirection: 'row', alignItems: 'baseline' },
   hour: { alignItems: 'center' },

@@ -40,15 +40,18 @@ interface TileProps {
 /** A picture of a widget. Like the real one, it keeps its size whatever the size of text. */
 export function Tile({ size, width, snapshot }: TileProps): ReactNode {
   const { fill, text: ink, outline } = swatchOf(snapshot.category, useScheme());
-  const medium = size === 'medium';
   return (
     <View
       testID={`${size}-widget`}
-      style={[styles.tile, medium && styles.growing, { width, backgroundColor: fill, borderColor: outline }]}
+      style={[
+        styles.tile,
+        size === 'medium' && styles.growing,
+        { width, backgroundColor: fill, borderColor: outline },
+      ]}
     >
       <Statement says={listed(useText(widgetSetupText)[size], snapshot.spoken[size])} style={styles.growing}>
         {snapshot.kind === 'reading' ? (
-          <TileReading reading={snapshot} medium={medium} room={width - 2 * INSET} ink={ink} />
+          <TileReading reading={snapshot} size={size} room={width - 2 * INSET} ink={ink} />
         ) : (
           <TileNotice notice={snapshot} />
         )}
