@@ -1,0 +1,40 @@
+import { Linking } from 'react-native';
+
+import { look, runBackgroundTask, system } from './widget-home.android';
+import { launch } from './widget-phone';
+import { redirectSystemPath } from '../../client/src/app/+native-intent';
+
+test('a newly added widget is drawn, though nothing else has changed', async () => {
+  await launch();
+  system.drawn = {};
+  await runBackgroundTask('WIDGET_ADDED');
+  expect(look('small').texts).toContain('−33°');
+});
+
+test('a widget gains the hours when it is widened, and loses them when it is narrowed', async () => {
+  await launch();
+  const [small, medium] = [look('small').texts, look('medium').texts];
+  system.sizes = {
+    WindChillSmall: system.sizes.WindChillMedium,
+    WindChillMedium: system.sizes.WindChillSmall,
+  };
+  await runBackgroundTask('WIDGET_RESIZED');
+  expect(medium.length - small.length).toBe(12);
+  expect([look('small').texts, look('medium').texts]).toEqual([medium, small]);
+});
+
+test('removing a widget fetches nothing', async () => {
+  const { ports } = await launch({ inBackground: true });
+  await runBackgroundTask('WIDGET_DELETED');
+  expect(ports.weather.getForecast).not.toHaveBeenCalled();
+});
+
+test('a tap still opens its place when a slow cold start makes the router give up on the link', async () => {
+  const started = { path: 'windchill:///', initial: true };
+  jest
+    .spyOn(Linking, 'getInitialURL')
+    .mockResolvedValueOnce('windchill:///?lat=1&lon=2')
+    .mockResolvedValueOnce(null);
+  expect(await redirectSystemPath(started)).toBe('/?lat=1&lon=2');
+  expect(await redirectSystemPath(started)).toBe('/');
+});
