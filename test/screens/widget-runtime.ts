@@ -60,4 +60,3 @@ export function render(layout: string, props: object, widgetFamily: string, envi
     fill: (root.containerBackground?.style as { color: string }).color,
   };
 }
-

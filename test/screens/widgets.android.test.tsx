@@ -1,7 +1,7 @@
 import { Linking } from 'react-native';
 
 import { look, runBackgroundTask, system } from './widget-home.android';
-import { launch } from './widget-phone';
+import { launch, settle } from './widget-phone';
 import { redirectSystemPath } from '../../client/src/app/+native-intent';
 
 test('a newly added widget is drawn, though nothing else has changed', async () => {
@@ -21,6 +21,14 @@ test('a widget gains the hours when it is widened, and loses them when it is nar
   await runBackgroundTask('WIDGET_RESIZED');
   expect(medium.length - small.length).toBe(12);
   expect([look('small').texts, look('medium').texts]).toEqual([medium, small]);
+});
+
+test('leaving the app redraws the picture for the hour that it now is', async () => {
+  const { foreground } = await launch();
+  jest.setSystemTime(Date.parse('2027-01-07T19:00:00-05:00'));
+  foreground.set(false);
+  await settle();
+  expect(look('small').texts).toContain('Forecast for Thu 19:00');
 });
 
 test('removing a widget fetches nothing', async () => {

@@ -63,8 +63,12 @@ export function syncWidgets({ client, ports, user, weather }: Store, host: Widge
     const followed = queryKey[0] === ANSWERS || queryKey[0] === user.query.queryKey[0];
     if (followed && (type === 'updated' || type === 'removed')) void draw();
   });
-  // Time has passed since the last visit, and the device's language or zone may have changed.
-  ports.device.watchForeground((inFront) => inFront && void refresh({ background: false }));
+  ports.device.watchForeground((inFront) => {
+    // Time has passed since the last visit, and the device's language or zone may have changed.
+    if (inFront) void refresh({ background: false });
+    // The hour may have turned during this one, and a picture must not then disagree with the app.
+    else if (!host.playsTimeline) void draw({ always: true });
+  });
 
   return { refreshInBackground: () => refresh({ background: true }) };
 }
