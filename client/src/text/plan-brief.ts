@@ -51,7 +51,8 @@ export interface Answer {
 /** Lines written for the eye, as one statement for the ear. Screen readers skip a minus sign. */
 export function aloud({ language }: Format, ...parts: Parameters<typeof listed>): string {
   return listed(...parts)
-    .replaceAll('\u2212', `${formatWords[language].minus} `)
+    .replace(/ ?\u2212/g, ` ${formatWords[language].minus} `)
+    .replace(/°(?![CF])/g, '')
     .replaceAll(' · ', ', ');
 }
 

@@ -45,7 +45,6 @@ export function Picker({ cells, chosen, onChoose, width, summary, says }: Picker
     .onUpdate(({ x, y, translationY }) => choose(x, y - translationY));
   const tap = Gesture.Tap()
     .runOnJS(true)
-    .withTestId('grid-tap')
     .onStart(({ x, y }) => choose(x, y));
   const keys = Platform.OS === 'web' && {
     onKeyDown(event: { key: string; preventDefault(): void }): void {

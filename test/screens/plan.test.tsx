@@ -1,0 +1,321 @@
+import { readFileSync } from 'node:fs';
+
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { DAY_MS, HOUR_MS } from '@windchill/core/local-time';
+import { MILDEST_HOUR } from '@windchill/core/plan/choices';
+import { Share } from 'react-native';
+
+import { AUTUMN, SPRING } from '../clock-changes';
+import { COLD_WEEK } from '../cold-week';
+import { makeForecast, NOW_MS, type Scene, WINNIPEG } from '../forecasts';
+import { pass, press, type Start, startApp, type } from './app';
+import { createDisk } from '../stand-ins/sqlite';
+
+const limit = { measure: 'windChill', valueC: -27 } as const;
+const school = { id: 'school', name: 'School run', weekdays: [1, 2, 3, 4, 5], startMin: 465, endMin: 495 };
+
+const open = (url: string, { stored, ...start }: Start = {}) =>
+  startApp({ url, scene: COLD_WEEK, ...start, stored: { lastViewed: WINNIPEG, ...stored } });
+const without = (part: string): Scene => ({
+  readingAt: (time) => (time.includes(part) ? null : COLD_WEEK.readingAt(time)),
+});
+const sees = (text: string | RegExp) => expect(screen.getByText(text)).toBeVisible();
+const hears = (statement: string | RegExp) => expect(screen.getByLabelText(statement)).toBeVisible();
+const grid = () => screen.getByTestId('plan-grid');
+const drawn = (layer: string) =>
+  screen.queryByTestId(`grid-${layer}`, { includeHiddenElements: true })?.props.d.match(/M/g).length ?? 0;
+
+async function move(...actions: string[]) {
+  for (const actionName of actions) fireEvent(grid(), 'accessibilityAction', { nativeEvent: { actionName } });
+  await pass();
+  return grid().props['aria-valuetext'];
+}
+
+async function addHours(name: string, from: string, to: string) {
+  await press('Add hours');
+  await type('Name', name);
+  await type('From', from);
+  await type('To (optional)', to);
+}
+
+async function shared(button: string) {
+  const sheet = jest.spyOn(Share, 'share').mockResolvedValueOnce({ action: 'sharedAction' });
+  await press(button);
+  return sheet.mock.lastCall?.[0].message;
+}
+
+describe('on Place', () => {
+  test('the mildest hour leads to the plan, and the limit is told and marked on the chart and the days', async () => {
+    const { pathname } = await open('/', { stored: { limit } });
+    sees('Mildest hour: Fri 14:00');
+    sees('Past your limit Fri 03:00–10:00');
+    sees('Limit: wind chill −27 °C');
+    hears(/^Friday 8 January.*, past your limit$/);
+    hears(/^Saturday 9 January.*, not past your limit$/);
+    expect(within(screen.getByLabelText(/^Friday 8/)).getByTestId('mark-past')).toBeVisible();
+    fireEvent(screen.getByTestId('plot'), 'layout', { nativeEvent: { layout: { width: 300 } } });
+    await pass();
+    expect(screen.getAllByTestId('marked-hours', { includeHiddenElements: true })).toHaveLength(1);
+    await press(/^Mildest hour: Fri 14:00, Wind chill minus 9, Low risk/);
+    expect(pathname()).toBe('/plan');
+  });
+
+  test('a limit is called unreached only as far as the hours are known', async () => {
+    await open('/', { scene: without('09T06'), stored: { limit: { ...limit, valueC: -50 } } });
+    sees('Limit not reached before Sat 06:00');
+    hears(/^Saturday 9 January.*, some hours unknown$/);
+  });
+
+  test('light wind is named where it puts an hour past the limit', async () => {
+    await open('/', { scene: { readingAt: () => ({ tempC: -24, windKmh: 4 }) }, stored: { limit } });
+    sees('Air temperature −24° · light wind · High risk');
+    sees('Limit: wind chill −27 °C · light wind · may last longer');
+  });
+
+  test('where nothing is cold, Place and the plan say so and offer no window', async () => {
+    await open('/', { scene: { readingAt: () => ({ tempC: 22 }) } });
+    await press(/^Nothing cold 06:00–21:00/);
+    sees('Nothing cold');
+    expect(screen.queryByTestId('window')).toBeNull();
+  });
+});
+
+describe('my limit and my hours', () => {
+  test('the first stored format opens whole, then keeps a limit in °F and hours across a restart', async () => {
+    const disk = createDisk(readFileSync('test/client/stored-format-1.sql', 'utf8'));
+    const before = (await startApp({ url: '/plan', disk, online: false })).store.user.current().data;
+    expect(before.saved.map(({ name }) => name)).toEqual(['Winnipeg', 'The cabin', 'Tromsø']);
+    await press('Set my limit');
+    await type('Limit', '-16');
+    await press('Save');
+    await addHours('Night shift', '5.30 pm', '0600');
+    await press('Save');
+
+    const { store } = await startApp({ url: '/plan', disk, online: false });
+    sees(/^Limit: wind chill −16 °F/);
+    sees('5:30 PM–6:00 AM next day · Mon–Fri');
+    hears('Night shift, Today: past your limit, Wind chill minus 27, High risk, Some hours unknown');
+    expect({ ...store.user.current().data, limit: null, routines: [] }).toEqual(before);
+  });
+
+  test('a preset names its source until it is edited, and work asks for the employer’s own', async () => {
+    await open('/plan');
+    await press('Set my limit');
+    await press('Children', 'radio');
+    sees(/^Canadian Paediatric Society.* −27 °C/);
+    await type('Limit', '-30');
+    expect(screen.queryByText(/Paediatric/)).toBeNull();
+    await press('Ski racing', 'radio');
+    await press('Work', 'radio');
+    await press('Save');
+    sees(/employer’s own/);
+    sees(/^Enter a number/);
+    await press('Ski racing', 'radio');
+    await press('Save');
+    sees('Limit: air temperature −20 °C');
+  });
+
+  test('removing the limit and deleting hours can both be undone', async () => {
+    const routines = [school, { ...school, id: 'walk', name: 'Walk' }];
+    const { ports } = await open('/plan', { stored: { limit, routines } });
+    await press('Change my limit');
+    await press('Remove limit');
+    expect(await ports.storage.read()).toMatchObject({ limit: null });
+    await press('Undo');
+    await press('Edit School run');
+    await press('Delete');
+    expect(screen.queryByText('School run')).toBeNull();
+    await press('Undo');
+    expect(await ports.storage.read()).toMatchObject({ limit, routines });
+  });
+
+  test('each coming day has its worst exposure, and one with a missing hour is unknown', async () => {
+    await open('/plan', { scene: without('11T08'), stored: { limit, routines: [school] } });
+    hears('School run, Tomorrow: past your limit, Wind chill minus 33, High risk');
+    hears(/^School run, Monday 11 January: some hours unknown/);
+    sees('Not past your limit: Tue 12, Wed 13, Thu 14, Fri 15\nSome hours unknown: Mon 11');
+  });
+
+  test('errors stand beside their fields, and neither leaving nor a failed write loses what was typed', async () => {
+    const { disk, ports } = await open('/plan');
+    await addHours(' ', '25', '8h15');
+    await press('Save');
+    hears('Name. Enter a name');
+    hears(/^From\. Enter a time/);
+    await type('Name', 'School run');
+    await type('From', '745');
+    await press('Friday', 'checkbox');
+    await press('Cancel');
+    await press('Keep editing');
+    disk.failing = /insert/i;
+    await press('Save');
+    hears('That could not be stored on this device.');
+    disk.failing = null;
+    await press('Save');
+    expect((await ports.storage.read()).routines).toEqual([
+      { ...school, id: expect.any(String), weekdays: [1, 2, 3, 4] },
+    ]);
+  });
+
+  test('a seventh time of day is refused with the reason', async () => {
+    await open('/plan', { stored: { routines: [...'abcdef'].map((id) => ({ ...school, id })) } });
+    await press('Add hours');
+    sees('You can keep up to 6. Delete one first.');
+  });
+});
+
+describe('best window', () => {
+  test('its length must fit the allowed hours, and the search is kept across a restart', async () => {
+    const { disk } = await open('/plan');
+    await press('Change the window');
+    await press('3 h', 'radio');
+    await press('3 days', 'radio');
+    await type('To', '8');
+    await press('Save');
+    hears('To. Allow at least 3 h');
+    await press('Daylight only', 'radio');
+    await press('Save');
+    await open('/plan', { disk, online: false });
+    sees('3 h · Daylight only · within 3 days');
+    hears(/^Best, Fri 10:00–13:00/);
+    hears(/^Third best, Sat 10:00–13:00/);
+  });
+
+  test('daylight only says why it has nothing in the polar night', async () => {
+    const lastViewed = { name: 'Alert', lat: 82.5, lon: -62.3 };
+    await open('/plan', { stored: { lastViewed, windowSearch: { ...MILDEST_HOUR, allowed: 'daylight' } } });
+    sees('No full hour of daylight');
+    await press(/Hour by hour$/);
+    sees('Polar night: the sun does not rise');
+  });
+});
+
+describe('ten days in one picture', () => {
+  test('every coming hour is drawn once, a missing one as unknown, and each can be read out', async () => {
+    await open('/plan', { scene: without('07T19'), stored: { limit } });
+    expect(['low', 'moderate', 'high', 'unknown', 'none', 'past', 'now'].map(drawn)).toEqual([
+      1, 211, 9, 1, 0, 9, 1,
+    ]);
+    hears(/^Ten days by the hour, Coldest: Fri 03:00, Wind chill minus 33.*Some hours unknown: Today$/);
+    expect(await move('increment')).toBe('Today, 19:00, Night, No forecast for this hour');
+    expect(await move(...Array(8).fill('increment'))).toBe(
+      'Fri 8, 03:00, Night, Wind chill minus 33, High risk, Past your limit',
+    );
+    expect(await move('nextDay')).toMatch(/^Sat 9, 03:00/);
+  });
+
+  test.each([
+    [23, SPRING, ['01:00 (UTC minus 6)', '03:00 (UTC minus 5)']],
+    [25, AUTUMN, ['01:00 (UTC minus 5)', '01:00 (UTC minus 6)']],
+  ])('a day of %i hours has that many, told apart by offset', async (count, scene, [first, second]) => {
+    await open('/plan', { scene, nowMs: scene.asOfMs });
+    expect(drawn('high')).toBe(12 + count + 8 * 24);
+    expect(await move(...Array(13).fill('increment'))).toContain(first);
+    expect(await move('increment')).toContain(second);
+    await press(/Hour by hour$/);
+    expect(screen.getAllByTestId('hour')).toHaveLength(count);
+  });
+});
+
+describe('a day, hour by hour', () => {
+  test('each hour has its wind chill, category, air, wind and gusts, and the day its sun', async () => {
+    await open('/', { scene: without('08T12'), stored: { limit } });
+    await press(/^Friday 8 January/);
+    hears(
+      '03:00, wind chill minus 33, high risk, Past your limit, Air minus 20, northwest 30 km/h, Gusts 46 km/h',
+    );
+    hears('12:00, No forecast for this hour');
+    sees('Sunrise 09:25');
+    sees('Sunset 17:46');
+    await press('Previous day, Today');
+    expect(screen.getAllByTestId('hour')).toHaveLength(6);
+    jest.setSystemTime(NOW_MS + HOUR_MS);
+    await pass(5_000);
+    expect(screen.getAllByTestId('hour')).toHaveLength(5);
+  });
+
+  test('a day without hours says so, and gives its estimate as one', async () => {
+    const getForecast = async () => ({ ...makeForecast(without('01-09')), daily: makeForecast().daily });
+    await open('/day/2027-01-09', { ports: { weather: { getForecast } } });
+    sees('No hourly forecast for this day');
+    sees('Wind chill −33° · High risk (est.)');
+  });
+
+  test.each(['2027-01-06', '2027-02-31', 'soon'])('the date %s leads to today', async (date) => {
+    await open(`/day/${date}`);
+    await press('See today');
+    sees('Rest of today');
+  });
+});
+
+describe.each(['/plan', '/day/2027-01-08'])('%s opened directly', (url) => {
+  test('without a place leads to the start', async () => {
+    const { pathname } = await startApp({ url });
+    await press('Go to the start');
+    expect(pathname()).toBe('/');
+  });
+
+  test('offers a retry without a forecast, is plain about old data, and shows no number once it has run out', async () => {
+    const { disk, ports } = await open(url, { online: false });
+    await pass(10_000);
+    ports.weather.getForecast.mockResolvedValue(makeForecast());
+    await press('Retry');
+    sees('Weather data by Open-Meteo.com');
+    await open(url, { disk, online: false, nowMs: NOW_MS + 9 * HOUR_MS });
+    sees('Offline – data from Thu 18:04');
+    sees('Updated 9 h ago');
+    jest.setSystemTime(NOW_MS + 10 * DAY_MS);
+    await pass(5_000);
+    sees('This forecast has run out');
+    expect(screen.queryByText(/\d°/)).toBeNull();
+    await press('Back');
+    expect(screen.getByRole('button', { name: /^Mildest hour: unknown/ })).toBeVisible();
+  });
+});
+
+describe('sharing', () => {
+  const FOOT = [
+    'Time zone: America/Winnipeg (UTC−5)',
+    'Data from Thu 7 Jan 18:04',
+    'Weather data by Open-Meteo.com https://open-meteo.com/',
+    'General guidance, not an official alert.',
+  ].join('\n');
+
+  test('the reading goes with its place, zone, data time and credit, and an old one as a forecast', async () => {
+    const { disk } = await open('/', { scene: {} });
+    expect(await shared('Share this reading')).toBe(
+      `Winnipeg, Manitoba, Canada\n\nWind chill −33 °C · High risk (Thu 7 Jan 18:00)\nAir −20 °C · NW 30 km/h · Gusts 46 km/h\n\n${FOOT}`,
+    );
+    await open('/', { disk, online: false, nowMs: NOW_MS + 9 * HOUR_MS });
+    expect(await shared('Share this reading')).toMatch(
+      /forecast for Fri 8 Jan 03:00.*Not up to date – data from Thu 7 Jan 18:04/s,
+    );
+  });
+
+  test('the plan goes with dates, since it may be read on another day', async () => {
+    await open('/plan', { stored: { limit, routines: [school] } });
+    const message = await shared('Share the plan');
+    expect(message).toContain('Past your limit Fri 8 Jan 03:00–10:00 · Limit: wind chill −27 °C');
+    expect(message).toContain('Friday 8 January: past your limit · Wind chill −33 °C · High risk');
+    expect(message).toContain('1. Fri 8 Jan 14:00–15:00 · Wind chill −9 °C · Low risk');
+    expect(message).toContain(FOOT);
+    expect(message).not.toMatch(/today|tomorrow|safe/i);
+  });
+
+  test('a share sheet that fails is reported', async () => {
+    await open('/plan');
+    jest.spyOn(Share, 'share').mockRejectedValueOnce(new Error('no sheet'));
+    await press('Share the plan');
+    sees('Could not share or copy this');
+  });
+});
+
+test('the plan speaks French, and reads back the times that it wrote', async () => {
+  const locale = { regionCode: 'CA', languageCodes: ['fr'] };
+  await open('/plan', { locale, stored: { limit, routines: [school] } });
+  hears('School run, Demain : limite atteinte, Refroidissement éolien moins 33, Risque élevé');
+  await press('Modifier School run');
+  await press('samedi', 'checkbox');
+  await press('Enregistrer');
+  sees('07 h 45–08 h 15 · lun.–sam.');
+});
