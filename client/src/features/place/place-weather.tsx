@@ -1,9 +1,9 @@
 import { outlookOf } from '@windchill/core/outlook';
 import type { Place } from '@windchill/core/place';
 import { limitOutlookOf } from '@windchill/core/plan/limit';
-import { router, useIsFocused } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { Platform, RefreshControl } from 'react-native';
 
 import { AlertCards, alertStatus } from './alerts';
@@ -42,7 +42,7 @@ export function PlaceWeather({ place, parts, onSettled }: PlaceWeatherProps): Re
   const text = useText(placeText);
   const common = useText(commonText);
   const toast = useToast();
-  const focused = useIsFocused();
+  const navigation = useNavigation();
   const nowMs = useNow();
   const weather = useForecast(place);
   const alerts = useAlerts(place, format.language);
@@ -50,8 +50,8 @@ export function PlaceWeather({ place, parts, onSettled }: PlaceWeatherProps): Re
   const [pulled, setPulled] = useState(false);
 
   const { forecast, fetching, trouble } = weather;
-  const outlook = forecast && outlookOf(forecast, nowMs);
-  const limitOutlook = limit && outlook && limitOutlookOf(forecast, outlook, limit);
+  const outlook = useMemo(() => forecast && outlookOf(forecast, nowMs), [forecast, nowMs]);
+  const limitOutlook = limit && forecast && outlook && limitOutlookOf(forecast, outlook, limit);
   const now = outlook?.now;
   const loading = !forecast && (fetching || !trouble);
 
@@ -60,7 +60,9 @@ export function PlaceWeather({ place, parts, onSettled }: PlaceWeatherProps): Re
   }, [loading, onSettled]);
 
   const failedBehindCache = forecast !== undefined && trouble === 'failed';
-  const reportFailure = useEffectEvent(() => focused && toast({ message: text.refreshFailed }));
+  const reportFailure = useEffectEvent(
+    () => navigation.isFocused() && toast({ message: text.refreshFailed }),
+  );
   useEffect(() => {
     if (failedBehindCache) reportFailure();
   }, [failedBehindCache]);
@@ -96,7 +98,7 @@ export function PlaceWeather({ place, parts, onSettled }: PlaceWeatherProps): Re
       <AlertCards report={alerts.report} nowMs={nowMs} now={now} />
       {loading && <Skeleton />}
       {!loading && !forecast && <Unavailable offline={trouble === 'offline'} onRetry={onRefresh} />}
-      {outlook && (
+      {forecast && outlook && (
         <Columns
           first={
             <>

@@ -1,5 +1,5 @@
 import { planOf } from '@windchill/core/plan/plan';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 
 import { ForecastGate, type Weather } from './forecast-gate';
 import { ForecastScreen } from './forecast-screen';
@@ -15,7 +15,7 @@ import { useLimit } from '../../state/use-limit';
 import { useUserData } from '../../state/use-user-data';
 import { planText } from '../../text/plan';
 import { planBody } from '../../text/plan-message';
-import { Columns } from '../../ui/layout';
+import { Columns, useWide } from '../../ui/layout';
 import { useText } from '../../ui/preferences';
 
 type Editing = { form: 'limit' | 'window' } | { form: 'routine'; id: string };
@@ -25,6 +25,9 @@ function PlanCards({ weather, onEdit }: { weather: Weather; onEdit: (editing: Ed
   const limit = useLimit();
   const routines = useUserData((data) => data.routines);
   const windowSearch = useUserData((data) => data.windowSearch);
+  // Cards that the routines push out of sight wait for the second frame, so that the answers show sooner.
+  const settled = useDeferredValue(true, false);
+  const wide = useWide();
   const { place, forecast, present } = weather;
   const plan = planOf(forecast, place, present.now.ms, { limit, routines, windowSearch });
   return (
@@ -38,10 +41,12 @@ function PlanCards({ weather, onEdit }: { weather: Weather; onEdit: (editing: Ed
           <>
             <LimitCard plan={plan} onEdit={() => onEdit({ form: 'limit' })} />
             <RoutinesCard plan={plan} onEdit={(id) => onEdit({ form: 'routine', id })} />
-            <WindowsCard plan={plan} onEdit={() => onEdit({ form: 'window' })} />
+            {(settled || routines.length < 2) && (
+              <WindowsCard plan={plan} onEdit={() => onEdit({ form: 'window' })} />
+            )}
           </>
         }
-        second={<GridCard plan={plan} />}
+        second={(settled || wide || routines.length === 0) && <GridCard plan={plan} />}
       />
     </ForecastScreen>
   );

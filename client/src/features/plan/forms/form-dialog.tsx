@@ -1,4 +1,3 @@
-import { usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactNode, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
@@ -25,25 +24,23 @@ export function FormError({ message }: { message: string }): ReactNode {
 
 interface FormDialogProps {
   title: string;
-  form: Pick<Form<unknown>, 'dirty' | 'notStored'>;
+  form: Pick<Form<unknown>, 'dirty' | 'notStored' | 'close'>;
   onSave: () => void;
-  onClose: () => void;
   removal?: { label: string; onPress: () => void };
   children: ReactNode;
 }
 
-/** Asks before it drops changes, also when a browser's back button would take the screen away. */
-export function FormDialog({ title, form, onSave, onClose, removal, children }: FormDialogProps): ReactNode {
+/** Asks before it drops changes. */
+export function FormDialog({ title, form, onSave, removal, children }: FormDialogProps): ReactNode {
   const text = useText(formText);
   const common = useText(commonText);
   const [asking, setAsking] = useState(false);
 
   function leave(): void {
-    if (!form.dirty) return onClose();
+    if (!form.dirty) return form.close();
     Keyboard.dismiss();
     setAsking(true);
   }
-  usePreventRemove(form.dirty, leave);
 
   const keep = (): void => setAsking(false);
   return (
@@ -60,7 +57,7 @@ export function FormDialog({ title, form, onSave, onClose, removal, children }: 
         <Button
           kind={asking ? 'danger' : 'primary'}
           label={asking ? text.discard : common.save}
-          onPress={asking ? onClose : onSave}
+          onPress={asking ? form.close : onSave}
           style={styles.button}
         />
       </Row>

@@ -41,7 +41,7 @@ export function LimitForm({ onClose }: { onClose: () => void }): ReactNode {
   const { myLimit } = useText(planText);
   const toast = useToast();
   const [stored] = useState(user.current().data.limit);
-  const form = useForm(draftOf(stored, format), onClose);
+  const form = useForm('limit', draftOf(stored, format), onClose);
 
   const { preset, measure, typed, exactC } = form.draft;
   const read = readQuantity(TEMPERATURE, typed);
@@ -59,7 +59,6 @@ export function LimitForm({ onClose }: { onClose: () => void }): ReactNode {
       title={myLimit}
       form={form}
       onSave={() => void form.submit(limit && { limit })}
-      onClose={onClose}
       removal={stored ? { label: text.removeLimit, onPress: () => void remove() } : undefined}
     >
       <Choice

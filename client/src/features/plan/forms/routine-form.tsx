@@ -29,6 +29,7 @@ export function RoutineForm({ id, onClose }: { id: string; onClose: () => void }
   const routines = (): Routine[] => user.current().data.routines;
   const [stored] = useState(() => routines().find((each) => each.id === id));
   const form = useForm(
+    stored?.id ?? 'new routine',
     stored ? { name: stored.name, weekdays: stored.weekdays, ...typedSpan(stored, format) } : BLANK,
     onClose,
   );
@@ -56,7 +57,6 @@ export function RoutineForm({ id, onClose }: { id: string; onClose: () => void }
       title={stored ? edit(stored.name) : addHours}
       form={form}
       onSave={save}
-      onClose={onClose}
       removal={stored && { label: common.delete, onPress: () => void remove(stored) }}
     >
       <TextField

@@ -10,18 +10,34 @@ export interface Form<Draft> {
   /** Errors show only from the first try to save, since half a time is not yet a wrong one. */
   tried: boolean;
   notStored: boolean;
-  /** Takes null for a draft with errors. The form closes only once the change is stored, and says whether it was. */
+  /** Takes null for a draft with errors. Closes only once the change is stored, and says whether it was. */
   submit(change: Partial<PlanChoices> | null): Promise<boolean>;
+  close(): void;
 }
 
-export function useForm<Draft>(start: Draft, onClose: () => void): Form<Draft> {
-  const { user } = useStore();
+/**
+ * A browser's back button takes the screen away without a question, so until the form is closed
+ * its draft also waits under `name` for the next time that it opens.
+ */
+export function useForm<Draft>(name: string, start: Draft, onClose: () => void): Form<Draft> {
+  const { client, user } = useStore();
+  const queryKey = ['draft', name];
   const [initial] = useState(start);
-  const [draft, setDraft] = useState(start);
+  const [draft, setDraft] = useState(() => client.getQueryData<Draft>(queryKey) ?? start);
   const [outcome, setOutcome] = useState<'untried' | 'tried' | 'notStored'>('untried');
+
+  function close(): void {
+    client.removeQueries({ queryKey });
+    onClose();
+  }
+
   return {
     draft,
-    edit: (change) => setDraft((before) => ({ ...before, ...change })),
+    edit(change) {
+      const edited = { ...draft, ...change };
+      client.setQueryData(queryKey, edited);
+      setDraft(edited);
+    },
     dirty: JSON.stringify(draft) !== JSON.stringify(initial),
     tried: outcome !== 'untried',
     notStored: outcome === 'notStored',
@@ -29,9 +45,10 @@ export function useForm<Draft>(start: Draft, onClose: () => void): Form<Draft> {
       setOutcome('tried');
       if (!change) return false;
       const stored = await user.change(change);
-      if (stored) onClose();
+      if (stored) close();
       else setOutcome('notStored');
       return stored;
     },
+    close,
   };
 }

@@ -18,7 +18,7 @@ export function WindowForm({ onClose }: { onClose: () => void }): ReactNode {
   const text = useText(formText);
   const plan = useText(planText);
   const stored = useUserData((data) => data.windowSearch);
-  const form = useForm({ ...stored, ...typedSpan(stored, format) }, onClose);
+  const form = useForm('window', { ...stored, ...typedSpan(stored, format) }, onClose);
 
   const { from, to, ...search } = form.draft;
   const span = readDailySpan(from, to);
@@ -30,7 +30,7 @@ export function WindowForm({ onClose }: { onClose: () => void }): ReactNode {
   }
 
   return (
-    <FormDialog title={plan.bestWindow} form={form} onSave={save} onClose={onClose}>
+    <FormDialog title={plan.bestWindow} form={form} onSave={save}>
       <Choice
         label={text.length}
         options={WINDOW_LENGTHS_HOURS}
