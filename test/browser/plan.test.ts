@@ -106,13 +106,13 @@ test('at 320 points a tap, a drag or the arrow keys read out a cell of the grid,
   const friday = (hour: number) => ({ position: { x: ((hour + 0.5) * 206) / 24, y: 55 } });
 
   await grid.click(friday(9));
-  await expect(readout).toContainText(/Fri 8, 09:00 · Sunrise.*Wind chill −33° · High risk/);
+  await expect(readout).toContainText(/Fri 8, 09:00.*Wind chill −33° · High risk · Sunrise/);
   await page.mouse.down();
   for (const hour of [11, 13, 14]) await grid.hover(friday(hour));
   await page.mouse.up();
-  await expect(readout).toContainText('Fri 8, 14:00 · Daylight');
+  await expect(readout).toContainText(/Fri 8, 14:00.*Daylight/);
   for (const key of ['ArrowDown', 'End', 'ArrowRight']) await grid.press(key);
-  await expect(grid).toHaveAttribute('aria-valuetext', /^Sun 10, 00:00, Night, Wind chill minus 13/);
+  await expect(grid).toHaveAttribute('aria-valuetext', /^Sun 10, 00:00, Wind chill minus 13/);
   await readout.click();
   await expect(page.getByRole('heading', { name: 'Sunday 10 January' })).toBeVisible();
   await expect(page.getByRole('listitem')).toHaveCount(24);

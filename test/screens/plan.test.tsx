@@ -132,6 +132,7 @@ describe('my limit and my hours', () => {
   test('each coming day has its worst exposure, and one with a missing hour is unknown', async () => {
     await open('/plan', { scene: without('11T08'), stored: { limit, routines: [school] } });
     hears('School run, Tomorrow: past your limit, Wind chill minus 33, High risk');
+    sees('−13° or colder');
     hears(/^School run, Monday 11 January: some hours unknown/);
     sees('Not past your limit: Tue 12, Wed 13, Thu 14, Fri 15\nSome hours unknown: Mon 11');
   });
@@ -197,9 +198,9 @@ describe('ten days in one picture', () => {
       1, 211, 9, 1, 0, 9, 1,
     ]);
     hears(/^Ten days by the hour, Coldest: Fri 03:00, Wind chill minus 33.*Some hours unknown: Today$/);
-    expect(await move('increment')).toBe('Today, 19:00, Night, No forecast for this hour');
+    expect(await move('increment')).toBe('Today, 19:00, No forecast for this hour, Night');
     expect(await move(...Array(8).fill('increment'))).toBe(
-      'Fri 8, 03:00, Night, Wind chill minus 33, High risk, Past your limit',
+      'Fri 8, 03:00, Wind chill minus 33, High risk, Past your limit, Night',
     );
     expect(await move('nextDay')).toMatch(/^Sat 9, 03:00/);
   });

@@ -75,11 +75,16 @@ export function dayLines(
   ];
 }
 
+/** French weekdays have no capital of their own. */
+export function dayTitle(date: string, now: LocalTime, format: Format): string {
+  return format.longDay(date, now).replace(/^./, (first) => first.toUpperCase());
+}
+
 function dayName(date: string, now: LocalTime, format: Format): string {
   const { tomorrow, underWay } = planText[format.language];
   const today = localDate(now);
   if (date < today) return underWay;
-  return date === addDays(today, 1) ? tomorrow : format.longDay(date, now);
+  return date === addDays(today, 1) ? tomorrow : dayTitle(date, now, format);
 }
 
 /** "Tomorrow: past your limit", with its worst hour. */
@@ -101,6 +106,16 @@ export function occurrenceAnswer(
       verdict === 'past' && !complete && verdicts.unknown,
     ),
   };
+}
+
+/** What its number alone leaves out: "light wind", or "−2° or colder" where hours are missing. */
+export function occurrenceCaption({ worst, complete }: Occurrence, format: Format): string {
+  const { air, lightWind } = weatherText[format.language];
+  const value = worst && `${worst.kind === 'windChill' ? '' : `${air} `}${format.temp(worst.valueC)}`;
+  return listed(
+    !complete && value && planText[format.language].orColder(value),
+    worst?.kind === 'tooCalm' && lightWind,
+  );
 }
 
 export function windowAnswer(

@@ -29,6 +29,7 @@ export const planText = catalogue({
     everyDay: 'Every day',
     nextDay: 'next day',
     lowestAir: (temp: string) => `air down to ${temp}`,
+    orColder: (temp: string) => `${temp} or colder`,
     noDay: 'no day',
 
     bestWindow: 'Best window',
@@ -90,6 +91,7 @@ export const planText = catalogue({
     everyDay: 'Tous les jours',
     nextDay: 'le lendemain',
     lowestAir: (temp) => `air jusqu’à ${temp}`,
+    orColder: (temp) => `${temp} ou moins`,
     noDay: 'aucun jour',
 
     bestWindow: 'Meilleur créneau',

@@ -13,10 +13,10 @@ import { Row } from '../../ui/layout';
 import { LimitMark } from '../../ui/limit-mark';
 import { Pill } from '../../ui/pill';
 import { useColors, useFormat, useText } from '../../ui/preferences';
+import { StatementButton } from '../../ui/statement-button';
 import { Text } from '../../ui/text';
 import { useTextScale } from '../../ui/text-scale';
 import { radius, space } from '../../ui/tokens';
-import { Touchable } from '../../ui/touchable';
 
 interface DayRowProps {
   day: Day;
@@ -69,8 +69,8 @@ export function DayRow({ day, now, lowC, highC, verdict }: DayRowProps): ReactNo
   );
 
   return (
-    <Touchable
-      aria-label={spoken}
+    <StatementButton
+      says={spoken}
       onPress={() => router.navigate(`/day/${date}`)}
       style={[styles.day, { borderColor: colors.line }]}
     >
@@ -112,7 +112,7 @@ export function DayRow({ day, now, lowC, highC, verdict }: DayRowProps): ReactNo
           {note}
         </Text>
       )}
-    </Touchable>
+    </StatementButton>
   );
 }
 

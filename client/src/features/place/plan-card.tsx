@@ -14,9 +14,10 @@ import { aloud, type Answer, briefText, exposureLine } from '../../text/plan-bri
 import { Icon } from '../../ui/icon';
 import { Fill, Row } from '../../ui/layout';
 import { useColors, useFormat, useText } from '../../ui/preferences';
+import { StatementButton } from '../../ui/statement-button';
 import { Text } from '../../ui/text';
+import { useTextScale } from '../../ui/text-scale';
 import { radius, space } from '../../ui/tokens';
-import { Touchable } from '../../ui/touchable';
 
 function mildestAnswer({ next24, now }: Outlook, format: Format): Answer {
   const text = briefText[format.language];
@@ -39,18 +40,19 @@ export function PlanCard({ outlook, limit }: { outlook: Outlook; limit?: Answer 
   const format = useFormat();
   const text = useText(briefText);
   const colors = useColors();
+  const roomy = useTextScale() < 1.5;
   const mildest = mildestAnswer(outlook, format);
   const answers = limit ? [mildest, limit] : [mildest];
   return (
-    <Touchable
-      aria-label={aloud(format, ...answers.flatMap(({ title, detail }) => [title, detail]), text.title)}
+    <StatementButton
+      says={aloud(format, ...answers.flatMap(({ title, detail }) => [title, detail]), text.title)}
       onPress={() => router.navigate('/plan')}
       style={[styles.card, { backgroundColor: colors.card }]}
     >
       <Fill style={styles.answers}>
         {answers.map(({ title, detail }, index) => (
           <Row key={index} gap="m">
-            <Icon of={index === 0 ? Footprints : ThermometerSnowflake} tone="accent" />
+            {roomy && <Icon of={index === 0 ? Footprints : ThermometerSnowflake} tone="accent" />}
             <Fill>
               <Text weight="semibold">{title}</Text>
               <Text size="secondary" tone="muted">
@@ -61,7 +63,7 @@ export function PlanCard({ outlook, limit }: { outlook: Outlook; limit?: Answer 
         ))}
       </Fill>
       <Icon of={ChevronRight} tone="muted" />
-    </Touchable>
+    </StatementButton>
   );
 }
 

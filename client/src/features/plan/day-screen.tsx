@@ -14,6 +14,7 @@ import { ForecastGate, type Weather } from './forecast-gate';
 import { ForecastScreen } from './forecast-screen';
 import { useLimit } from '../../state/use-limit';
 import { planText } from '../../text/plan';
+import { dayTitle } from '../../text/plan-answers';
 import { Button } from '../../ui/button';
 import { HourlyChart } from '../../ui/chart/hourly-chart';
 import { EmptyState } from '../../ui/empty-state';
@@ -48,7 +49,7 @@ function Day({ weather, date }: { weather: Weather; date: string }): ReactNode {
 
   const sun = <SunLine sun={sunOn(date, place, forecast)} />;
   return (
-    <ForecastScreen weather={weather} title={format.longDay(date, now)}>
+    <ForecastScreen weather={weather} title={dayTitle(date, now, format)}>
       <DaySteps before={days[index - 1]?.date} after={days[index + 1]?.date} now={now} onStep={showDay} />
       {slots.some(({ hour }) => hour) ? (
         <Columns

@@ -16,9 +16,10 @@ interface MarkedPillProps {
   large?: boolean;
 }
 
+/** A question mark where hours are missing, since the worst of the known ones could pass for a mild day. */
 export function MarkedPill({ exposure, verdict, large }: MarkedPillProps): ReactNode {
   const colors = useColors();
-  return exposure ? (
+  return exposure && verdict !== 'unknown' ? (
     <View>
       <Pill exposure={exposure} large={large} />
       <LimitMark verdict={verdict} />

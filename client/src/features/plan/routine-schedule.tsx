@@ -9,9 +9,8 @@ import { AnswerRow } from './answer-row';
 import { DayLines } from './day-lines';
 import { MarkedPill } from './marked-pill';
 import { planText } from '../../text/plan';
-import { occurrenceAnswer, routineLine } from '../../text/plan-answers';
+import { occurrenceAnswer, occurrenceCaption, routineLine } from '../../text/plan-answers';
 import { aloud } from '../../text/plan-brief';
-import { weatherText } from '../../text/weather';
 import { IconButton } from '../../ui/button';
 import { Fill, Row } from '../../ui/layout';
 import { useColors, useFormat, useText } from '../../ui/preferences';
@@ -37,11 +36,11 @@ export function RoutineSchedule({
   const colors = useColors();
   const format = useFormat();
   const text = useText(planText);
-  const { lightWind } = useText(weatherText);
   const scale = useTextScale();
   const [next, ...later] = occurrences.map((each) => ({
     ...each,
     ...occurrenceAnswer(each, limit, now, format),
+    caption: occurrenceCaption(each, format),
   }));
   return (
     <View style={[styles.schedule, { borderColor: colors.line }]}>
@@ -68,7 +67,7 @@ export function RoutineSchedule({
         </AnswerRow>
       )}
       <View style={styles.days}>
-        {later.map(({ date, title, detail, worst, verdict }) => (
+        {later.map(({ date, title, detail, caption, worst, verdict }) => (
           <Statement
             key={date}
             says={aloud(format, routine.name, title, detail)}
@@ -78,9 +77,9 @@ export function RoutineSchedule({
               {format.day(date, now)}
             </Text>
             <MarkedPill exposure={worst} verdict={verdict} />
-            {worst?.kind === 'tooCalm' && (
-              <Text size={11} tone="muted" center style={styles.calm}>
-                {lightWind}
+            {caption !== '' && (
+              <Text size={11} tone="muted" center style={verdict === 'past' && styles.underMark}>
+                {caption}
               </Text>
             )}
           </Statement>
@@ -96,5 +95,5 @@ const styles = StyleSheet.create({
   edit: { margin: -space.s, backgroundColor: 'transparent' },
   days: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -2, rowGap: space.s },
   day: { width: '20%', gap: 2, paddingHorizontal: 2, paddingBottom: 7 },
-  calm: { marginTop: 6 },
+  underMark: { marginTop: 6 },
 });

@@ -17,6 +17,7 @@ export function RoutinesCard({ plan, onEdit }: { plan: Plan; onEdit: (id: string
   const text = useText(planText);
   const toast = useToast();
   const { schedules, limit, now } = plan;
+  const anyPast = schedules.some(({ occurrences }) => occurrences.some(({ verdict }) => verdict === 'past'));
   const add = (): void =>
     schedules.length < MAX_ROUTINES ? onEdit(ports.newId()) : toast({ message: text.hoursFull });
   return (
@@ -29,9 +30,7 @@ export function RoutinesCard({ plan, onEdit }: { plan: Plan; onEdit: (id: string
       {schedules.map((schedule) => (
         <RoutineSchedule key={schedule.routine.id} {...schedule} limit={limit} now={now} onEdit={onEdit} />
       ))}
-      <LimitKey
-        verdicts={schedules.flatMap(({ occurrences }) => occurrences.map(({ verdict }) => verdict))}
-      />
+      {anyPast && <LimitKey verdicts={['past']} />}
     </Card>
   );
 }

@@ -4,14 +4,14 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Path, type PathProps } from 'react-native-svg';
 
 import type { Cell } from './cells';
-import { caret, cross } from './shapes';
+import { caret, cross, paintOf } from './shapes';
 import { planText } from '../../../text/plan';
 import { weatherText } from '../../../text/weather';
 import { Row } from '../../../ui/layout';
 import { LimitKey } from '../../../ui/limit-mark';
 import { useColors, useScheme, useText } from '../../../ui/preferences';
 import { Text } from '../../../ui/text';
-import { space, swatchOf } from '../../../ui/tokens';
+import { space } from '../../../ui/tokens';
 
 const SAMPLE = { x: 0, y: 0, width: 10, height: 12 };
 
@@ -49,8 +49,8 @@ export function GridLegend({ cells, anyPast }: { cells: readonly Cell[]; anyPast
     <View aria-hidden testID="grid-legend" style={styles.legend}>
       <Row wrap gap="m">
         {[null, ...CATEGORIES].map((category) => {
-          const { fill, outline } = swatchOf(category, scheme);
-          const sample = block({ backgroundColor: fill, borderColor: outline, borderWidth: 1 });
+          const { fill, stroke } = paintOf(category, scheme);
+          const sample = block({ backgroundColor: fill, borderColor: stroke, borderWidth: 1 });
           return drawn.has(category) && entry(category ? names[category] : text.noRisk, sample);
         })}
       </Row>

@@ -24,6 +24,8 @@ const ACTION_MOVES: Record<string, Move> = {
   previousDay: 'ArrowUp',
 };
 const RING = 3;
+/** Inline, to outrank the page's inset focus ring, which would hide the first and last hours. */
+const FOCUS_OUTSIDE = { outlineOffset: 2, boxShadow: 'none' };
 
 /** Lies over the picture, and chooses a cell by finger, pointer, arrow keys or a screen reader's actions. */
 export function Picker({ cells, chosen, onChoose, width, summary, says }: PickerProps): ReactNode {
@@ -88,7 +90,7 @@ export function Picker({ cells, chosen, onChoose, width, summary, says }: Picker
             { name: 'previousDay', label: text.previousDay },
           ]}
           onAccessibilityAction={({ nativeEvent }) => step(ACTION_MOVES[nativeEvent.actionName])}
-          style={StyleSheet.absoluteFill}
+          style={[StyleSheet.absoluteFill, Platform.OS === 'web' && FOCUS_OUTSIDE]}
         />
       </GestureDetector>
     </GestureHandlerRootView>

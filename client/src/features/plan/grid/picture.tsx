@@ -4,9 +4,8 @@ import type { ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
 import type { Cell } from './cells';
-import { type Box, boxOf, caret, cross, outline, underline } from './shapes';
+import { type Box, boxOf, caret, cross, outline, paintOf, underline } from './shapes';
 import { useColors, useScheme } from '../../../ui/preferences';
-import { swatchOf } from '../../../ui/tokens';
 
 interface PictureProps {
   cells: readonly Cell[];
@@ -28,15 +27,11 @@ export function Picture({ cells, limit, width, height }: PictureProps): ReactNod
       '',
     );
   const layers = [
-    ...[null, ...CATEGORIES].map((category) => {
-      const { fill, outline: stroke } = swatchOf(category, scheme);
-      return {
-        name: category ?? 'none',
-        d: draw(outline, ({ hour }) => hour?.category === category),
-        fill,
-        stroke,
-      };
-    }),
+    ...[null, ...CATEGORIES].map((category) => ({
+      name: category ?? 'none',
+      d: draw(outline, ({ hour }) => hour?.category === category),
+      ...paintOf(category, scheme),
+    })),
     { name: 'unknown', d: draw(cross, ({ hour }) => !hour), fill: 'none', stroke: colors.muted },
     {
       name: 'past',

@@ -10,10 +10,10 @@ import { aloud, type Answer } from '../../../text/plan-brief';
 import { Icon } from '../../../ui/icon';
 import { Fill } from '../../../ui/layout';
 import { useColors, useFormat, useText } from '../../../ui/preferences';
+import { StatementButton } from '../../../ui/statement-button';
 import { Text } from '../../../ui/text';
 import { useTextScale } from '../../../ui/text-scale';
 import { radius, space } from '../../../ui/tokens';
-import { Touchable } from '../../../ui/touchable';
 import { MarkedPill } from '../marked-pill';
 
 /** From this text size the words need the pill's room. */
@@ -35,9 +35,9 @@ export function Readout({
   // It never shrinks, or the picture under it would jump to and fro as its lines wrap.
   const [minHeight, setMinHeight] = useState(72);
   return (
-    <Touchable
+    <StatementButton
       testID="grid-readout"
-      aria-label={aloud(format, answer.title, answer.detail, hourList)}
+      says={aloud(format, answer.title, answer.detail, hourList)}
       onPress={() => router.navigate(`/day/${cell.date}`)}
       onLayout={({ nativeEvent }) => setMinHeight(Math.max(minHeight, Math.floor(nativeEvent.layout.height)))}
       style={[styles.readout, { minHeight, backgroundColor: colors.background }]}
@@ -52,7 +52,7 @@ export function Readout({
         </Text>
       </Fill>
       <Icon of={ChevronRight} tone="muted" />
-    </Touchable>
+    </StatementButton>
   );
 }
 

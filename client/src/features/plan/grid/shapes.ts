@@ -1,6 +1,8 @@
+import type { CategoryKey } from '@windchill/core/exposure';
 import type { Light } from '@windchill/core/plan/timeline';
 
 import { type Cell, COLUMNS } from './cells';
+import { palettes, type Scheme, swatchOf } from '../../../ui/tokens';
 
 export const ROW_HEIGHT = 32;
 /** Room above the first row for the mark of now. */
@@ -9,6 +11,12 @@ export const HEADROOM = 6;
 export const CELL_HEIGHTS: Record<Light, number> = { day: 21, sunrise: 16, sunset: 16, night: 12 };
 const BASELINE = 24;
 const GAP = 1;
+
+/** A cell without a category has only its edge, which must be strong enough to show its height. */
+export function paintOf(category: CategoryKey | null, scheme: Scheme): { fill: string; stroke: string } {
+  const swatch = swatchOf(category, scheme);
+  return { fill: swatch.fill, stroke: category ? swatch.outline : `${palettes[scheme].muted}B0` };
+}
 
 export interface Box {
   x: number;

@@ -15,13 +15,11 @@ export function cellAnswer({ slot, date, row }: Cell, { days, limit, now }: Plan
   const { at, hour, light } = slot;
   const offset = clocksChangeIn(days[row]?.slots ?? []) ? ` (${format.offset(at)})` : '';
   return {
-    title: dotted(
-      `${format.day(date, now)}, ${format.time(at)}${offset}`,
-      planText[format.language].light[light],
-    ),
+    title: `${format.day(date, now)}, ${format.time(at)}${offset}`,
     detail: dotted(
       hour ? exposureLine(hour, format) : weatherText[format.language].noForecastThisHour,
       verdictOf([slot], limit) === 'past' && briefText[format.language].verdict.past,
+      planText[format.language].light[light],
     ),
   };
 }
