@@ -9,3 +9,10 @@ declare module '*/migrations/migrations' {
   const migrations: Parameters<typeof import('drizzle-orm/expo-sqlite/migrator').migrate>[1];
   export default migrations;
 }
+
+declare namespace NodeJS {
+  interface Require {
+    /** Has Metro bundle a module as a web worker, and gives its address. */
+    unstable_resolveWorker(path: string): string;
+  }
+}

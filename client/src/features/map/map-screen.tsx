@@ -1,7 +1,98 @@
-import type { ReactNode } from 'react';
+import { type Coordinates, wrapLongitude } from '@windchill/core/place';
+import { isAt } from '@windchill/core/user-data';
+import { useNavigation } from 'expo-router';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { Frame } from '../../ui/screen';
+import { Overlay } from './overlay';
+import { Pin } from './pin';
+import { SavedMarker } from './saved-marker';
+import { PointSheet } from './sheet/point-sheet';
+import type { Mark } from './surface/contract';
+import { Surface } from './surface/surface';
+import { useCamera } from './use-camera';
+import { useLocate } from '../../state/use-locate';
+import { useUserData } from '../../state/use-user-data';
+import { commonText } from '../../text/common';
+import { useWide } from '../../ui/layout';
+import { usePageTitle } from '../../ui/page-title';
+import { useColors, useText } from '../../ui/preferences';
+import { Text } from '../../ui/text';
 
 export function MapScreen(): ReactNode {
-  return <Frame />;
+  const colors = useColors();
+  const { map: title } = useText(commonText);
+  const wide = useWide();
+  const saved = useUserData((data) => data.saved);
+  const camera = useCamera();
+  const [pin, setPin] = useState<Coordinates | null>(null);
+  const [height, setHeight] = useState<number>();
+  const [sheetHeight, setSheetHeight] = useState(0);
+  usePageTitle(title);
+
+  const locating = useLocate((fix) => {
+    camera.show(fix);
+    setPin(fix);
+  });
+
+  function pick({ lat, lon }: Coordinates): void {
+    locating.cancel();
+    setPin({ lat, lon: wrapLongitude(lon) });
+  }
+
+  function close(): void {
+    setPin(null);
+    setSheetHeight(0);
+  }
+
+  const navigation = useNavigation();
+  const onLeave = useEffectEvent(() => {
+    locating.cancel();
+    close();
+  });
+  useEffect(() => navigation.addListener('blur', () => onLeave()), [navigation]);
+
+  const reveal = useEffectEvent(camera.reveal);
+  useEffect(() => {
+    if (pin && height && sheetHeight) reveal(pin, height, sheetHeight);
+  }, [pin, height, sheetHeight]);
+
+  const isPicked = (place: Coordinates): boolean => pin !== null && isAt(place, pin);
+  const marks = saved.map((place): Mark => ({
+    id: place.id,
+    point: place,
+    view: <SavedMarker place={place} picked={isPicked(place)} onPress={() => pick(place)} />,
+  }));
+  const pins = pin && !saved.some(isPicked) ? [{ id: 'pin', point: pin, view: <Pin />, raised: true }] : [];
+
+  return (
+    <GestureHandlerRootView
+      role="main"
+      style={[styles.screen, { backgroundColor: colors.background }]}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height || height)}
+    >
+      <Text heading={1} style={styles.unseen}>
+        {title}
+      </Text>
+      <Surface target={camera.target} marks={[...marks, ...pins]} onSettle={camera.onSettle} onPick={pick}>
+        {(credits) => (
+          <Overlay
+            height={height}
+            coveredHeight={wide ? 0 : sheetHeight}
+            credits={credits}
+            locating={locating}
+            onZoom={camera.zoomBy}
+            onPickCentre={() => pick(camera.centre())}
+          />
+        )}
+      </Surface>
+      {pin && <PointSheet point={pin} mapHeight={height} onHeight={setSheetHeight} onClose={close} />}
+    </GestureHandlerRootView>
+  );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden' },
+  unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden', color: 'transparent' },
+});

@@ -1,0 +1,71 @@
+import type { Place } from '@windchill/core/place';
+import { presentOf } from '@windchill/core/present';
+import Star from 'lucide-react-native/icons/star';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useNow } from '../../state/use-now';
+import { useCachedForecast } from '../../state/use-weather';
+import { listed } from '../../text/format';
+import { mapText } from '../../text/map';
+import { forecastLabel, spokenExposure, updatedLine } from '../../text/weather';
+import { Icon } from '../../ui/icon';
+import { Pill } from '../../ui/pill';
+import { useColors, useFormat, useText } from '../../ui/preferences';
+import { Text } from '../../ui/text';
+import { radius, space, TARGET } from '../../ui/tokens';
+import { Touchable } from '../../ui/touchable';
+
+const RIM = 2;
+
+interface SavedMarkerProps {
+  place: Place;
+  /** Its sheet is open. */
+  picked: boolean;
+  onPress: () => void;
+}
+
+/** A saved place's cached number. One that is not a fresh reading says so, and with none there is a star. */
+export function SavedMarker({ place, picked, onPress }: SavedMarkerProps): ReactNode {
+  const colors = useColors();
+  const format = useFormat();
+  const text = useText(mapText);
+  const nowMs = useNow();
+  const forecast = useCachedForecast(place);
+  const present = forecast && presentOf(forecast, nowMs);
+  const hour = present?.headline?.hour;
+  const qualifier = hour && forecastLabel(present, format);
+  const stale = hour && present.stale;
+  const weather = hour
+    ? listed(spokenExposure(hour, format), qualifier, updatedLine(present, format))
+    : text.noWeather;
+
+  return (
+    <Touchable aria-label={listed(place.name, weather)} onPress={onPress} style={styles.target}>
+      <View style={[styles.ring, picked && { borderColor: colors.text }]}>
+        <View style={[styles.rim, { backgroundColor: stale ? colors.staleBackground : colors.card }]}>
+          {hour ? (
+            <Pill exposure={hour} />
+          ) : (
+            <View style={styles.star}>
+              <Icon of={Star} size={18} tone="accent" filled />
+            </View>
+          )}
+          {(stale || qualifier !== undefined) && (
+            <Text size={11} weight="semibold" tone={stale ? 'stale' : 'muted'} center style={styles.caption}>
+              {stale ? text.old : text.forecast}
+            </Text>
+          )}
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minWidth: TARGET, minHeight: TARGET, alignItems: 'center', justifyContent: 'center' },
+  ring: { borderWidth: RIM, borderColor: 'transparent', borderRadius: radius.pill + 2 * RIM },
+  rim: { padding: RIM, borderRadius: radius.pill + RIM, boxShadow: '0 1px 3px rgba(0, 0, 0, 0.25)' },
+  star: { padding: 6 },
+  caption: { paddingHorizontal: space.xs },
+});

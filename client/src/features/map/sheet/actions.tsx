@@ -1,0 +1,54 @@
+import { saveRefusal } from '@windchill/core/user-data';
+import { type ReactNode, useState } from 'react';
+
+import type { PointName } from './use-point-name';
+import type { SaveOutcome } from '../../../state/place-store';
+import { useStore } from '../../../state/store-context';
+import { useUserData } from '../../../state/use-user-data';
+import { commonText } from '../../../text/common';
+import { mapText } from '../../../text/map';
+import { Button } from '../../../ui/button';
+import { lightTap } from '../../../ui/haptics';
+import { Row } from '../../../ui/layout';
+import { goTo } from '../../../ui/navigation';
+import { useFormat, useText } from '../../../ui/preferences';
+import { Statement } from '../../../ui/statement';
+import { useTextScale } from '../../../ui/text-scale';
+import { useToast } from '../../../ui/toast';
+import { space } from '../../../ui/tokens';
+
+/** Neither button waits for the name: the store adds it when the gazetteer has answered. */
+export function Actions({ place, named }: Pick<PointName, 'place' | 'named'>): ReactNode {
+  const { places } = useStore();
+  const { namePoint } = useFormat();
+  const text = useText(mapText);
+  const common = useText(commonText);
+  const toast = useToast();
+  const duplicate = useUserData((data) => saveRefusal(data.saved, place) === 'duplicate');
+  const [outcome, setOutcome] = useState<SaveOutcome | 'pending'>();
+  const share = { flexGrow: 1, flexBasis: 110 * useTextScale() };
+  // The button itself says that it worked, because a toast would cover both buttons.
+  const done = duplicate && outcome !== 'pending' && common.saveOutcome[outcome ?? 'duplicate'];
+
+  function open(): void {
+    if (named) places.view(place);
+    else places.viewPoint(place, namePoint);
+    goTo('/');
+  }
+
+  async function save(): Promise<void> {
+    lightTap();
+    setOutcome('pending');
+    const result = await (named ? places.save(place) : places.savePoint(place, namePoint));
+    setOutcome(result);
+    if (result === 'full' || result === 'notStored') toast({ message: common.saveOutcome[result] });
+  }
+
+  return (
+    <Row wrap style={{ alignItems: 'stretch', rowGap: space.s }}>
+      <Button label={text.open} onPress={open} style={share} />
+      <Button kind="secondary" label={done || common.save} onPress={() => void save()} style={share} />
+      <Statement live says={(outcome && done) || ''} style={{ position: 'absolute' }} />
+    </Row>
+  );
+}

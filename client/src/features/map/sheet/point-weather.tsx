@@ -1,0 +1,75 @@
+import type { Coordinates } from '@windchill/core/place';
+import { presentOf } from '@windchill/core/present';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { type DimensionValue, StyleSheet, View } from 'react-native';
+
+import { Reading } from './reading';
+import { useNow } from '../../../state/use-now';
+import { useForecast } from '../../../state/use-weather';
+import { commonText } from '../../../text/common';
+import { mapText } from '../../../text/map';
+import { placeText } from '../../../text/place';
+import { weatherText } from '../../../text/weather';
+import { Banner } from '../../../ui/banner';
+import { Credit } from '../../../ui/credit';
+import { Fill, Row } from '../../../ui/layout';
+import { useColors, useFormat, useText } from '../../../ui/preferences';
+import { radius, space } from '../../../ui/tokens';
+
+function Skeleton(): ReactNode {
+  const colors = useColors();
+  const { loading } = useText(commonText);
+  const bar = (width: DimensionValue, height: number): ReactNode => (
+    <View style={{ width, height, borderRadius: radius.control, backgroundColor: colors.line }} />
+  );
+  return (
+    <View accessible role="progressbar" aria-label={loading} style={styles.stack}>
+      <Row>
+        <Fill style={styles.stack}>
+          {bar('35%', 13)}
+          {bar('70%', 16)}
+        </Fill>
+        {bar(72, 52)}
+      </Row>
+      {bar('80%', 16)}
+    </View>
+  );
+}
+
+export function PointWeather({ point }: { point: Coordinates }): ReactNode {
+  const format = useFormat();
+  const { retry } = useText(commonText);
+  const { noConnection } = useText(mapText);
+  const { offline: offlineSince, refreshFailed } = useText(placeText);
+  const { unavailable } = useText(weatherText);
+  const nowMs = useNow();
+  const { forecast, fetching, trouble, refresh } = useForecast(point);
+  if (!forecast && (fetching || !trouble)) return <Skeleton />;
+
+  const present = forecast && presentOf(forecast, nowMs);
+  const messages = present
+    ? { offline: offlineSince(format.moment(present.asOf, present.now)), failed: refreshFailed }
+    : { offline: noConnection, failed: unavailable };
+  return (
+    <View style={styles.stack}>
+      {trouble && (
+        <Banner
+          stale={trouble === 'offline' || present?.stale}
+          icon={trouble === 'offline' ? WifiOff : CloudOff}
+          message={messages[trouble]}
+          action={{ label: retry, onPress: () => void refresh() }}
+        />
+      )}
+      {present && (
+        <>
+          <Reading present={present} />
+          <Credit attribution={forecast.attribution} present={present} />
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ stack: { gap: space.s } });

@@ -1,0 +1,58 @@
+import { gustsFeelColder } from '@windchill/core/exposure';
+import type { Present } from '@windchill/core/present';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { dotted, listed } from '../../../text/format';
+import { forecastLabel, spokenExposure, updatedLine, valueName, weatherText } from '../../../text/weather';
+import { Row } from '../../../ui/layout';
+import { Pill } from '../../../ui/pill';
+import { useFormat, useText } from '../../../ui/preferences';
+import { Statement } from '../../../ui/statement';
+import { Text } from '../../../ui/text';
+import { useTextScale } from '../../../ui/text-scale';
+
+/** The number, what it is, and its risk. */
+export function Reading({ present }: { present: Present }): ReactNode {
+  const format = useFormat();
+  const text = useText(weatherText);
+  const scale = useTextScale();
+  const hour = present.headline?.hour;
+  if (!hour) return <Text weight="semibold">{text.noForecastThisHour}</Text>;
+
+  const { kind, category, tempC } = hour;
+  const qualifier = forecastLabel(present, format);
+  const air = (temp: string): string | false => kind === 'windChill' && `${text.air} ${temp}`;
+  const facts = dotted(category && text.risk[category], air(format.temp(tempC)));
+  const notes = [kind !== 'windChill' && text[kind], gustsFeelColder(hour) && text.gustsFeelColder].filter(
+    (note) => note !== false,
+  );
+  const spoken = listed(
+    spokenExposure(hour, format),
+    qualifier,
+    air(format.spokenTemp(tempC)),
+    ...notes,
+    present.stale && updatedLine(present, format),
+  );
+
+  return (
+    <Statement live says={spoken}>
+      <Row wrap gap="m">
+        <View style={[styles.words, { flexBasis: 120 * scale }]}>
+          <Text size="secondary" tone={present.stale ? 'stale' : 'muted'}>
+            {dotted(valueName(hour, format), qualifier)}
+          </Text>
+          {facts !== '' && <Text weight="semibold">{facts}</Text>}
+          {notes.map((note) => (
+            <Text key={note} size="secondary">
+              {note}
+            </Text>
+          ))}
+        </View>
+        <Pill exposure={hour} large />
+      </Row>
+    </Statement>
+  );
+}
+
+const styles = StyleSheet.create({ words: { flexGrow: 1, flexShrink: 1, gap: 2 } });

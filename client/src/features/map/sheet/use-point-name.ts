@@ -1,0 +1,46 @@
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { type Coordinates, type Place } from '@windchill/core/place';
+import { shownSpeed } from '@windchill/core/units';
+import { isAt } from '@windchill/core/user-data';
+
+import { useStore } from '../../../state/store-context';
+import { useUserData } from '../../../state/use-user-data';
+import { dotted, type Format } from '../../../text/format';
+import { mapText } from '../../../text/map';
+import { useFormat, useText } from '../../../ui/preferences';
+
+export interface PointName {
+  place: Place;
+  /** False while the point goes by its coordinates. */
+  named: boolean;
+  /** "Nunavut, Canada · 3 km away" */
+  whereabouts: string;
+}
+
+/** In miles for those who measure wind in them. Empty where it rounds to nothing. */
+function distance(km: number, { windUnit }: Format): string {
+  const miles = windUnit === 'mph';
+  const size = shownSpeed(km, miles ? 'mph' : 'kmh');
+  return size > 0 ? `${size}\u00a0${miles ? 'mi' : 'km'}` : '';
+}
+
+export function usePointName(point: Coordinates): PointName {
+  const { places } = useStore();
+  const format = useFormat();
+  const text = useText(mapText);
+  const saved = useUserData((data) => data.saved.find((place) => isAt(place, point)));
+  const { data: town, isLoading } = useQuery({
+    queryKey: ['nearest-town', point.lat, point.lon, format.language],
+    queryFn: saved ? skipToken : () => places.nearestTown(point),
+    refetchOnReconnect: true,
+    gcTime: 0,
+  });
+
+  const place = saved ?? format.namePoint(point, town ?? null);
+  const away = town && distance(town.distanceKm, format);
+  return {
+    place,
+    named: Boolean(saved ?? town),
+    whereabouts: isLoading ? text.naming : dotted(format.area(place), away && text.away(away)),
+  };
+}
