@@ -1,4 +1,5 @@
 import 'expo-router/testing-library';
+import '../stand-ins/native-maps';
 
 // The router's helpers replace Reanimated with a stub, under which the chart and the sheet draw nothing.
 jest.dontMock('react-native-reanimated');

@@ -3,11 +3,11 @@ import type { Attribution } from '@windchill/core/forecast';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
+import { useFloating } from './use-floating';
 import { useStore } from '../../state/store-context';
 import { useUserData } from '../../state/use-user-data';
 import { Row } from '../../ui/layout';
 import { ExternalLink } from '../../ui/link';
-import { useColors } from '../../ui/preferences';
 import { radius, space } from '../../ui/tokens';
 
 const APPLE_NOTICE_HEIGHT = 24;
@@ -26,11 +26,11 @@ function useMarkerCredits(): Attribution[] {
 }
 
 export function Credits({ map }: { map: Attribution[] }): ReactNode {
-  const colors = useColors();
+  const floating = useFloating();
   const credits = [...useMarkerCredits(), ...map];
   if (credits.length === 0) return null;
   return (
-    <Row wrap style={[styles.credits, { backgroundColor: colors.card }]}>
+    <Row wrap style={[styles.credits, floating]}>
       {credits.map((credit) => (
         <ExternalLink key={credit.text} {...credit} size={11} />
       ))}

@@ -9,6 +9,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Credits } from './credits';
+import { useFloating } from './use-floating';
 import type { Locating } from '../../state/use-locate';
 import { useOnline } from '../../state/use-online';
 import { commonText } from '../../text/common';
@@ -17,7 +18,7 @@ import { Banner } from '../../ui/banner';
 import { IconButton } from '../../ui/button';
 import { LocationNotice } from '../../ui/location-notice';
 import { goTo } from '../../ui/navigation';
-import { useColors, useText } from '../../ui/preferences';
+import { useText } from '../../ui/preferences';
 import { useTextScale } from '../../ui/text-scale';
 import { radius, space, TARGET } from '../../ui/tokens';
 
@@ -44,7 +45,7 @@ export function Overlay({
   onZoom,
   onPickCentre,
 }: OverlayProps): ReactNode {
-  const colors = useColors();
+  const floating = useFloating();
   const text = useText(mapText);
   const { calculator } = useText(commonText);
   const { top, left, right } = useSafeAreaInsets();
@@ -52,7 +53,8 @@ export function Overlay({
   const low = height - top - coveredHeight < COLUMN_HEIGHT + CREDITS_HEIGHT * useTextScale();
   // A sheet that leaves little room speaks for itself: it has its own credit and offline notice.
   const crowded = low && coveredHeight > 0;
-  const floating = [styles.floating, { backgroundColor: colors.card }];
+  const offline = !online && !crowded;
+  const round = [floating, styles.round];
 
   return (
     <View style={[styles.overlay, { top, left, right, bottom: coveredHeight }]}>
@@ -63,17 +65,24 @@ export function Overlay({
             icon={LocateFixed}
             tone="accent"
             onPress={locating.locate}
-            style={floating}
+            style={round}
           />
-          <View style={[floating, low && styles.row]}>
+          <View style={[round, low && styles.row]}>
             <IconButton label={text.zoomIn} icon={Plus} onPress={() => onZoom(1)} />
             <IconButton label={text.zoomOut} icon={Minus} onPress={() => onZoom(-1)} />
           </View>
-          <IconButton label={text.pickCentre} icon={MapPin} onPress={onPickCentre} style={floating} />
+          <IconButton label={text.pickCentre} icon={MapPin} onPress={onPickCentre} style={round} />
         </View>
-        <ScrollView style={styles.notices} contentContainerStyle={styles.stack} bounces={false}>
+        <ScrollView
+          style={[
+            styles.notices,
+            (offline || locating.status !== 'idle') && { boxShadow: floating.boxShadow },
+          ]}
+          contentContainerStyle={styles.stack}
+          bounces={false}
+        >
           <LocationNotice {...locating} />
-          {!online && !crowded && (
+          {offline && (
             <Banner
               stale
               icon={WifiOff}
@@ -101,7 +110,7 @@ const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row-reverse', alignItems: 'flex-start', justifyContent: 'space-between' },
   buttons: { gap: space.m, pointerEvents: 'box-none' },
   row: { flexDirection: 'row-reverse' },
-  floating: { borderRadius: radius.round, boxShadow: '0 1px 6px rgba(0, 0, 0, 0.2)' },
-  notices: { flexGrow: 0, flexShrink: 1, width: '100%', maxWidth: 480 },
+  round: { borderRadius: radius.round },
+  notices: { flexGrow: 0, flexShrink: 1, width: '100%', maxWidth: 480, borderRadius: radius.control },
   stack: { gap: space.s },
 });

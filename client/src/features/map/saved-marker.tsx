@@ -4,6 +4,7 @@ import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useFloating } from './use-floating';
 import { useNow } from '../../state/use-now';
 import { useCachedForecast } from '../../state/use-weather';
 import { listed } from '../../text/format';
@@ -28,6 +29,7 @@ interface SavedMarkerProps {
 /** A saved place's cached number. One that is not a fresh reading says so, and with none there is a star. */
 export function SavedMarker({ place, picked, onPress }: SavedMarkerProps): ReactNode {
   const colors = useColors();
+  const floating = useFloating();
   const format = useFormat();
   const text = useText(mapText);
   const nowMs = useNow();
@@ -43,7 +45,7 @@ export function SavedMarker({ place, picked, onPress }: SavedMarkerProps): React
   return (
     <Touchable aria-label={listed(place.name, weather)} onPress={onPress} style={styles.target}>
       <View style={[styles.ring, picked && { borderColor: colors.text }]}>
-        <View style={[styles.rim, { backgroundColor: stale ? colors.staleBackground : colors.card }]}>
+        <View style={[styles.rim, floating, stale && { backgroundColor: colors.staleBackground }]}>
           {hour ? (
             <Pill exposure={hour} />
           ) : (
@@ -65,7 +67,7 @@ export function SavedMarker({ place, picked, onPress }: SavedMarkerProps): React
 const styles = StyleSheet.create({
   target: { minWidth: TARGET, minHeight: TARGET, alignItems: 'center', justifyContent: 'center' },
   ring: { borderWidth: RIM, borderColor: 'transparent', borderRadius: radius.pill + 2 * RIM },
-  rim: { padding: RIM, borderRadius: radius.pill + RIM, boxShadow: '0 1px 3px rgba(0, 0, 0, 0.25)' },
+  rim: { padding: RIM, borderRadius: radius.pill + RIM },
   star: { padding: 6 },
   caption: { paddingHorizontal: space.xs },
 });

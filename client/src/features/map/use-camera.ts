@@ -7,7 +7,7 @@ import { type Camera, lifted, pointsAboveCentre, zoomed } from './camera';
 import { useUserData } from '../../state/use-user-data';
 import { space } from '../../ui/tokens';
 
-const PLACE_ZOOM = 4;
+const PLACE_ZOOM = 3;
 const MINUTES_PER_DEGREE = 4;
 
 interface CameraControl {

@@ -1,5 +1,5 @@
 import type { Coordinates } from '@windchill/core/place';
-import { presentOf } from '@windchill/core/present';
+import { forecastEndMs, presentOf } from '@windchill/core/present';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
@@ -7,6 +7,7 @@ import { type DimensionValue, StyleSheet, View } from 'react-native';
 
 import { Reading } from './reading';
 import { useNow } from '../../../state/use-now';
+import { useOnline } from '../../../state/use-online';
 import { useForecast } from '../../../state/use-weather';
 import { commonText } from '../../../text/common';
 import { mapText } from '../../../text/map';
@@ -15,7 +16,9 @@ import { weatherText } from '../../../text/weather';
 import { Banner } from '../../../ui/banner';
 import { Credit } from '../../../ui/credit';
 import { Fill, Row } from '../../../ui/layout';
+import { goTo } from '../../../ui/navigation';
 import { useColors, useFormat, useText } from '../../../ui/preferences';
+import { Text } from '../../../ui/text';
 import { radius, space } from '../../../ui/tokens';
 
 function Skeleton(): ReactNode {
@@ -40,10 +43,11 @@ function Skeleton(): ReactNode {
 
 export function PointWeather({ point }: { point: Coordinates }): ReactNode {
   const format = useFormat();
-  const { retry } = useText(commonText);
+  const { retry, calculator } = useText(commonText);
   const { noConnection } = useText(mapText);
   const { offline: offlineSince, refreshFailed } = useText(placeText);
-  const { unavailable } = useText(weatherText);
+  const { unavailable, noForecastThisHour, runOut } = useText(weatherText);
+  const online = useOnline();
   const nowMs = useNow();
   const { forecast, fetching, trouble, refresh } = useForecast(point);
   if (!forecast && (fetching || !trouble)) return <Skeleton />;
@@ -59,12 +63,20 @@ export function PointWeather({ point }: { point: Coordinates }): ReactNode {
           stale={trouble === 'offline' || present?.stale}
           icon={trouble === 'offline' ? WifiOff : CloudOff}
           message={messages[trouble]}
-          action={{ label: retry, onPress: () => void refresh() }}
+          action={
+            online
+              ? { label: retry, onPress: () => void refresh() }
+              : { label: calculator, onPress: () => goTo('/calculator') }
+          }
         />
       )}
       {present && (
         <>
-          <Reading present={present} />
+          {present.headline ? (
+            <Reading present={present} hour={present.headline.hour} />
+          ) : (
+            <Text weight="semibold">{nowMs < forecastEndMs(forecast) ? noForecastThisHour : runOut}</Text>
+          )}
           <Credit attribution={forecast.attribution} present={present} />
         </>
       )}

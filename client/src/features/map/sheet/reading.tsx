@@ -1,4 +1,5 @@
 import { gustsFeelColder } from '@windchill/core/exposure';
+import type { Hour } from '@windchill/core/hours';
 import type { Present } from '@windchill/core/present';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,12 +14,10 @@ import { Text } from '../../../ui/text';
 import { useTextScale } from '../../../ui/text-scale';
 
 /** The number, what it is, and its risk. */
-export function Reading({ present }: { present: Present }): ReactNode {
+export function Reading({ present, hour }: { present: Present; hour: Hour }): ReactNode {
   const format = useFormat();
   const text = useText(weatherText);
   const scale = useTextScale();
-  const hour = present.headline?.hour;
-  if (!hour) return <Text weight="semibold">{text.noForecastThisHour}</Text>;
 
   const { kind, category, tempC } = hour;
   const qualifier = forecastLabel(present, format);
