@@ -37,6 +37,7 @@ function project(platform) {
     resolver: 'react-native-worklets/jest/resolver.js',
     // Their sources, as Metro takes for a phone: the worklets in their CommonJS builds are broken.
     moduleNameMapper: {
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
       '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src',
       '^react-native-gesture-handler/(ReanimatedSwipeable)$':
         'react-native-gesture-handler/src/components/$1',

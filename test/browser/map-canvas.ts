@@ -1,0 +1,57 @@
+import type { Page } from '@playwright/test';
+
+import { button, expect } from './app';
+
+export const TILE_SERVER = 'https://tiles.openfreemap.org';
+export const TILE_GROUND = { positron: '#F2F3F0', dark: '#0C0C0C' };
+
+/** A vector tile whose layer "water" holds one small square. */
+const TILE = Buffer.from('1a2078020a05776174657212121803220e0900001a800400008004ff03000f288020', 'hex');
+
+/** Stands in for the tile server, with styles in the shape of its own. */
+export async function serveTiles(page: Page) {
+  for (const [name, ground] of Object.entries(TILE_GROUND)) {
+    const style = {
+      version: 8,
+      glyphs: `${TILE_SERVER}/fonts/{fontstack}/{range}.pbf`,
+      sources: { openmaptiles: { type: 'vector', url: `${TILE_SERVER}/planet` } },
+      layers: [
+        { id: 'background', type: 'background', paint: { 'background-color': ground } },
+        { id: 'water', type: 'fill', source: 'openmaptiles', 'source-layer': 'water' },
+      ],
+    };
+    await page.route(`${TILE_SERVER}/styles/${name}`, (route) => route.fulfill({ json: style }));
+  }
+  const tiles = [`${TILE_SERVER}/planet/{z}/{x}/{y}.pbf`];
+  await page.route(`${TILE_SERVER}/planet`, (route) => route.fulfill({ json: { tiles } }));
+  await page.route(`${TILE_SERVER}/**/*.pbf`, (route) => route.fulfill({ body: TILE }));
+}
+
+/** How much of the window has this colour, from 0 to 1. */
+async function shareOf(page: Page, colour: string) {
+  const png = (await page.screenshot()).toString('base64');
+  return page.evaluate(
+    async ({ png, rgb }) => {
+      const image = Object.assign(new Image(), { src: `data:image/png;base64,${png}` });
+      await image.decode();
+      const canvas = new OffscreenCanvas(image.width, image.height).getContext('2d');
+      canvas?.drawImage(image, 0, 0);
+      const pixels = new DataView(
+        canvas?.getImageData(0, 0, image.width, image.height).data.buffer ?? new ArrayBuffer(0),
+      );
+      let count = 0;
+      for (let at = 0; at < pixels.byteLength; at += 4) if (pixels.getUint32(at) >>> 8 === rgb) count++;
+      return count / (image.width * image.height);
+    },
+    { png, rgb: parseInt(colour.slice(1), 16) },
+  );
+}
+
+export function expectPainted(page: Page, colour: string) {
+  return expect.poll(() => shareOf(page, colour), { intervals: [250] }).toBeGreaterThan(0.1);
+}
+
+export async function openMap(page: Page) {
+  await page.goto('/map');
+  await expect(button(page, 'Zoom in')).toBeVisible();
+}

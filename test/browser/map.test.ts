@@ -1,0 +1,173 @@
+import type { Page } from '@playwright/test';
+import axe from 'axe-core';
+
+import { button, expect, goOffline, headline, openPlace, openTab, shown, stage, test } from './app';
+import { expectPainted, openMap, serveTiles, TILE_GROUND, TILE_SERVER } from './map-canvas';
+import { mapColors } from '../../client/src/features/map/surface/style';
+import { WINNIPEG } from '../forecasts';
+
+const { land } = mapColors.light;
+const sheet = (page: Page) => page.getByRole('dialog');
+const title = (page: Page) => sheet(page).getByRole('heading');
+
+async function violations(page: Page) {
+  await page.evaluate(axe.source);
+  return page.evaluate('axe.run().then(({ violations }) => violations)');
+}
+
+test.beforeEach(async ({ page }) => {
+  await stage(page);
+  // Most of these tests need no names, and the gazetteer takes seconds to load.
+  await page.route('**/*.db', (route) => route.abort());
+});
+
+test('acceptance check 5, map tap: the Arctic gives coordinates and a wind chill, and Open shows Place', async ({
+  page,
+}) => {
+  await openMap(page);
+  await page.mouse.click(120, 60);
+  await expect(title(page)).toHaveText(/^8\d\.\d\d°N \d+\.\d\d°W$/);
+  await expect(sheet(page)).toContainText('High risk · Air −20°−33°');
+  const name = await title(page).innerText();
+  await button(page, 'Open').click();
+  await expect(headline(page)).toHaveText('−33°');
+  await expect(page.getByRole('heading', { name, level: 1 })).toBeVisible();
+});
+
+test('acceptance check 9, location denied: the notice shows, and the map still works', async ({
+  page,
+  context,
+}) => {
+  await context.grantPermissions([]);
+  await openMap(page);
+  await button(page, 'My location').click();
+  await expect(shown(page, 'Location off – enable in system settings')).toBeVisible();
+  await page.mouse.click(120, 300);
+  await expect(sheet(page)).toContainText('−33°');
+});
+
+test('the map loads only when opened, at the last viewed place, where a saved point becomes a marker', async ({
+  page,
+}) => {
+  const requests: string[] = [];
+  page.on('request', (request) => requests.push(request.url()));
+  const mapFiles = () => requests.filter((url) => /engine|maplibre|openfreemap/.test(url));
+  await page.unroute('**/*.db');
+  await openPlace(page, WINNIPEG);
+  expect(mapFiles()).toEqual([]);
+  await openTab(page, 'Map');
+  await button(page, 'Pin the centre of the map').click();
+  expect(mapFiles()).not.toEqual([]);
+  await button(page, 'Save').click();
+  await button(page, 'Close').click();
+
+  const marker = button(page, /^Winnipeg, wind chill minus 33, high risk/);
+  expect((await marker.boundingBox())?.height).toBeGreaterThanOrEqual(44);
+  await marker.click({ position: { x: 4, y: 4 } });
+  await expect(title(page)).toHaveText('Winnipeg');
+  await button(page, 'Already saved').click();
+  expect(await violations(page)).toEqual([]);
+});
+
+test('field case: by keyboard, focus moves to the sheet’s title, one statement is spoken, and Escape returns', async ({
+  page,
+}) => {
+  await page.emulateMedia({ colorScheme: 'dark', reducedMotion: 'reduce' });
+  await serveTiles(page);
+  await openMap(page);
+  const map = page.getByRole('region', { name: /^World map/ });
+  await map.press('ArrowLeft');
+  await map.press('Enter');
+  await expect(title(page)).toBeFocused();
+  await expect(title(page)).toHaveText('55.00°N 99.86°W');
+  await expect(sheet(page).getByRole('status').first()).toHaveText(
+    'wind chill minus 33, high risk, Air minus 20',
+  );
+  await expect(button(page, 'Open')).toBeInViewport({ ratio: 1 });
+  expect(await violations(page)).toEqual([]);
+  await page.keyboard.press('Escape');
+  await expect(sheet(page)).toBeHidden();
+  await expect(map).toBeFocused();
+});
+
+test('of quick taps the last wins, and beyond the date line its longitude is wrapped', async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await page.route(/\/weather\?.*lon=-/, () => undefined);
+  await openMap(page);
+  for (const _ of [1, 2]) {
+    await page.mouse.move(20, 400);
+    await page.mouse.down();
+    await page.mouse.move(230, 400, { steps: 3 });
+    await page.mouse.up();
+  }
+  await expect(sheet(page)).toBeHidden();
+  await page.mouse.click(300, 300);
+  await page.mouse.click(90, 300);
+  await expect(title(page)).toHaveText(/ 15\d\.\d\d°E$/);
+  await expect(sheet(page)).toContainText('−33°');
+  await expect(page.getByTestId('pin')).toBeInViewport();
+});
+
+test.describe('by touch', () => {
+  test.use({ hasTouch: true });
+
+  test('a pin under the sheet is brought into view, and dragging the sheet down closes it', async ({
+    page,
+    context,
+  }) => {
+    await openMap(page);
+    await page.touchscreen.tap(100, 700);
+    await expect.poll(async () => (await page.getByTestId('pin').boundingBox())?.y).toBeLessThan(300);
+    await button(page, 'Open').tap({ trial: true });
+    const touch = await context.newCDPSession(page);
+    for (const y of [580, 620, 700, 780]) {
+      const type = y === 580 ? 'touchStart' : 'touchMove';
+      await touch.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x: 250, y }] });
+    }
+    await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    await expect(sheet(page)).toHaveCount(0);
+  });
+});
+
+test('offline, the outline stays and a banner points to the Calculator; tiles come with the network', async ({
+  page,
+  context,
+}) => {
+  await openMap(page);
+  await expectPainted(page, land);
+  await goOffline(page);
+  await expect(shown(page, /^Offline – .*Calculator/)).toBeVisible();
+  await expect(button(page, 'Calculator')).toBeVisible();
+  await serveTiles(page);
+  await context.setOffline(false);
+  await expectPainted(page, TILE_GROUND.positron);
+  await expect(page.getByRole('link', { name: '© OpenStreetMap' })).toBeVisible();
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await expectPainted(page, TILE_GROUND.dark);
+});
+
+for (const [fault, status] of [
+  ['fail', 503],
+  ['hang', null],
+] as const) {
+  test(`the outline returns when tiles ${fault}`, async ({ page }) => {
+    await serveTiles(page);
+    await openMap(page);
+    await expectPainted(page, TILE_GROUND.positron);
+    await page.route(`${TILE_SERVER}/**/*.pbf`, (route) => status && route.fulfill({ status }));
+    await button(page, 'Zoom in').click();
+    await expectPainted(page, land);
+  });
+}
+
+test('a map that could not be loaded offers a retry, and without WebGL it says so and offers Search', async ({
+  page,
+}) => {
+  await page.addInitScript('HTMLCanvasElement.prototype.getContext = () => null');
+  await page.route('**/engine-*.js', (route) => route.abort(), { times: 1 });
+  await page.goto('/map');
+  await button(page, 'Retry').click();
+  await expect(shown(page, 'This browser cannot draw the map')).toBeVisible();
+  await button(page, 'Search').click();
+  await expect(page.getByLabel('Search places')).toBeFocused();
+});
