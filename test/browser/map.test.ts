@@ -3,10 +3,9 @@ import axe from 'axe-core';
 
 import { button, expect, goOffline, headline, openPlace, openTab, shown, stage, test } from './app';
 import { expectPainted, openMap, serveTiles, TILE_GROUND, TILE_SERVER } from './map-canvas';
-import { mapColors } from '../../client/src/features/map/surface/style';
 import { WINNIPEG } from '../forecasts';
 
-const { land } = mapColors.light;
+const OUTLINE_LAND = '#F9FBFD';
 const sheet = (page: Page) => page.getByRole('dialog');
 const title = (page: Page) => sheet(page).getByRole('heading');
 
@@ -134,7 +133,7 @@ test('offline, the outline stays and a banner points to the Calculator; tiles co
   context,
 }) => {
   await openMap(page);
-  await expectPainted(page, land);
+  await expectPainted(page, OUTLINE_LAND);
   await goOffline(page);
   await expect(shown(page, /^Offline – .*Calculator/)).toBeVisible();
   await expect(button(page, 'Calculator')).toBeVisible();
@@ -156,7 +155,7 @@ for (const [fault, status] of [
     await expectPainted(page, TILE_GROUND.positron);
     await page.route(`${TILE_SERVER}/**/*.pbf`, (route) => status && route.fulfill({ status }));
     await button(page, 'Zoom in').click();
-    await expectPainted(page, land);
+    await expectPainted(page, OUTLINE_LAND);
   });
 }
 

@@ -10,6 +10,8 @@ import { nativeMaps } from '../stand-ins/native-maps';
 const SIZE = { x: 0, y: 0, width: 390, height: 780 };
 const ios = Platform.OS === 'ios';
 const animateToRegion = jest.spyOn(MapView.prototype, 'animateToRegion').mockImplementation();
+// The test renderer gives views no handles, by which the libraries address the camera and the sheet.
+jest.spyOn(jest.requireActual('react-native'), 'findNodeHandle', 'get').mockReturnValue(() => 1);
 
 /** Sends the map an event as its native view does. */
 export async function emit(name: string, nativeEvent: object | null = null) {

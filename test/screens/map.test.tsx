@@ -9,12 +9,6 @@ import { dragTo, emit, layOut, moves, startingPoint, tap } from './map-surface';
 import { IQALUIT, makeForecast, WINNIPEG, YELLOWKNIFE } from '../forecasts';
 import { nativeMaps } from '../stand-ins/native-maps';
 
-// The test renderer gives views no handles, and MapLibre addresses its camera by one.
-jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
-  ...jest.requireActual('react-native/Libraries/ReactNative/RendererImplementation'),
-  findNodeHandle: () => 1,
-}));
-
 const ARCTIC = { lat: 80.5, lon: -100.25 };
 const IN_WINNIPEG = { lat: 49.91, lon: -97.147 };
 const SUMMIT = { lat: 63.801, lon: -68.5173 };
