@@ -22,7 +22,9 @@ async function completeHead(web: string): Promise<void> {
   }
   const tags = [
     `<script src="${urlOf(/first-paint-\w+\.js$/)}"></script>`,
-    ...[/worker-\w+\.js$/, /\.wasm$/].map((pattern) => `<link rel="prefetch" href="${urlOf(pattern)}" />`),
+    ...[/[\\/]worker-\w+\.js$/, /\.wasm$/].map(
+      (pattern) => `<link rel="prefetch" href="${urlOf(pattern)}" />`,
+    ),
   ];
   const page = join(web, 'index.html');
   await writeFile(page, (await readFile(page, 'utf8')).replace('</head>', `${tags.join('')}</head>`));
