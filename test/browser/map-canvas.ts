@@ -5,8 +5,8 @@ import { button, expect } from './app';
 export const TILE_SERVER = 'https://tiles.openfreemap.org';
 export const TILE_GROUND = { positron: '#F2F3F0', dark: '#0C0C0C' };
 
-/** A vector tile whose layer "water" holds one small square. */
-const TILE = Buffer.from('1a2078020a05776174657212121803220e0900001a800400008004ff03000f288020', 'hex');
+/** A vector tile whose layer "water" holds a strip along its top. */
+const TILE = Buffer.from('1a2078020a05776174657212121803220e0900001a804000008004ff3f000f288020', 'hex');
 
 /** Stands in for the tile server, with styles in the shape of its own. */
 export async function serveTiles(page: Page) {

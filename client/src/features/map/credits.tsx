@@ -27,26 +27,34 @@ function useMarkerCredits(): Attribution[] {
 
 export function Credits({ map }: { map: Attribution[] }): ReactNode {
   const floating = useFloating();
-  const credits = [...useMarkerCredits(), ...map];
-  if (credits.length === 0) return null;
+  const group = (credits: Attribution[]): ReactNode =>
+    credits.length > 0 && (
+      <Row wrap style={[styles.group, floating]}>
+        {credits.map((credit) => (
+          <ExternalLink key={credit.text} {...credit} size={11} />
+        ))}
+      </Row>
+    );
   return (
-    <Row wrap style={[styles.credits, floating]}>
-      {credits.map((credit) => (
-        <ExternalLink key={credit.text} {...credit} size={11} />
-      ))}
+    <Row wrap style={styles.credits}>
+      {group(useMarkerCredits())}
+      {group(map)}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   credits: {
-    alignSelf: 'flex-end',
+    justifyContent: 'flex-end',
+    marginBottom: Platform.OS === 'ios' ? APPLE_NOTICE_HEIGHT : 0,
+    pointerEvents: 'box-none',
+  },
+  group: {
     justifyContent: 'flex-end',
     maxWidth: '100%',
     rowGap: space.s,
     paddingHorizontal: space.s,
     paddingVertical: 3,
-    marginBottom: Platform.OS === 'ios' ? APPLE_NOTICE_HEIGHT : 0,
     borderRadius: radius.pill,
   },
 });
