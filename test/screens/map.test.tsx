@@ -2,6 +2,7 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import type { Forecast } from '@windchill/core/forecast';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@windchill/core/local-time';
 import type { Coordinates, NearbyTown } from '@windchill/core/place';
+import type { Feature, Polygon, Position } from 'geojson';
 import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 
 import { pass, press, savedPlaces, type Start, startApp } from './app';
@@ -339,6 +340,22 @@ if (Platform.OS === 'android') {
       await openMap();
       expect(sources()).toEqual(['land', 'borders', 'towns']);
       expect(fetch).not.toHaveBeenCalled();
+    });
+
+    test('the outline names towns, and no coast of it jumps across the world', async () => {
+      await openMap();
+      const { land, towns } = JSON.parse(screen.getByTestId('map').props.mapStyle).sources;
+      const rings: Position[][] = land.data.features.flatMap(
+        (island: Feature<Polygon>) => island.geometry.coordinates,
+      );
+      const jumps = rings.flatMap((ring) =>
+        ring.filter(
+          ([lon = 0, lat], index) => lat !== -90 && Math.abs(lon - (ring[index - 1]?.[0] ?? lon)) > 90,
+        ),
+      );
+      expect(rings.length).toBeGreaterThan(1000);
+      expect(jumps).toEqual([]);
+      expect(JSON.stringify(towns)).toContain('"name":"Cambridge Bay"');
     });
 
     test('hide the outline only while they arrive, and are asked for again after a failure', async () => {

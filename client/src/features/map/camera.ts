@@ -1,8 +1,13 @@
-import type { Coordinates } from '@windchill/core/place';
+import { type Coordinates, wrapLongitude } from '@windchill/core/place';
 
 /** The centre of the view. At zoom 0 the world is 512 points wide, and each step doubles it. */
 export interface Camera extends Coordinates {
   zoom: number;
+}
+
+export interface Size {
+  width: number;
+  height: number;
 }
 
 export const MIN_ZOOM = 0;
@@ -30,8 +35,16 @@ function northing(lat: number, zoom: number): number {
   return (Math.asinh(Math.tan(lat / RADIAN)) * RADIAN) / degreesAcross(1, zoom);
 }
 
-export function pointsAboveCentre({ lat }: Coordinates, camera: Camera): number {
-  return northing(lat, camera.zoom) - northing(camera.lat, camera.zoom);
+/** Where a point stands in a view, in points from its lower left corner. */
+export function positionOf(
+  { lat, lon }: Coordinates,
+  camera: Camera,
+  view: Size,
+): { left: number; bottom: number } {
+  return {
+    left: view.width / 2 + wrapLongitude(lon - camera.lon) / degreesAcross(1, camera.zoom),
+    bottom: view.height / 2 + northing(lat, camera.zoom) - northing(camera.lat, camera.zoom),
+  };
 }
 
 /** The view in which what was the centre stands this many points higher. */

@@ -5,6 +5,7 @@ import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import type { Size } from './camera';
 import { Overlay } from './overlay';
 import { Pin } from './pin';
 import { SavedMarker } from './saved-marker';
@@ -27,8 +28,8 @@ export function MapScreen(): ReactNode {
   const saved = useUserData((data) => data.saved);
   const camera = useCamera();
   const [pin, setPin] = useState<Coordinates | null>(null);
-  const [height, setHeight] = useState<number>();
-  const [sheetHeight, setSheetHeight] = useState(0);
+  const [view, setView] = useState<Size>();
+  const [sheet, setSheet] = useState<Size>();
   usePageTitle(title);
 
   const locating = useLocate((fix) => {
@@ -43,7 +44,7 @@ export function MapScreen(): ReactNode {
 
   function close(): void {
     setPin(null);
-    setSheetHeight(0);
+    setSheet(undefined);
   }
 
   const navigation = useNavigation();
@@ -55,8 +56,8 @@ export function MapScreen(): ReactNode {
 
   const reveal = useEffectEvent(camera.reveal);
   useEffect(() => {
-    if (pin && height && sheetHeight) reveal(pin, height, sheetHeight);
-  }, [pin, height, sheetHeight]);
+    if (pin && view && sheet) reveal(pin, view, sheet);
+  }, [pin, view, sheet]);
 
   const isPicked = (place: Coordinates): boolean => pin !== null && isAt(place, pin);
   const marks = saved.map((place): Mark => ({
@@ -70,7 +71,7 @@ export function MapScreen(): ReactNode {
     <GestureHandlerRootView
       role="main"
       style={[styles.screen, { backgroundColor: colors.background }]}
-      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height || height)}
+      onLayout={({ nativeEvent }) => nativeEvent.layout.height > 0 && setView(nativeEvent.layout)}
     >
       <Text heading={1} style={styles.unseen}>
         {title}
@@ -78,8 +79,8 @@ export function MapScreen(): ReactNode {
       <Surface target={camera.target} marks={[...marks, ...pins]} onSettle={camera.onSettle} onPick={pick}>
         {(credits) => (
           <Overlay
-            height={height}
-            coveredHeight={wide ? 0 : sheetHeight}
+            height={view?.height}
+            coveredHeight={sheet && !wide ? sheet.height : 0}
             credits={credits}
             locating={locating}
             onZoom={camera.zoomBy}
@@ -87,7 +88,7 @@ export function MapScreen(): ReactNode {
           />
         )}
       </Surface>
-      {pin && <PointSheet point={pin} mapHeight={height} onHeight={setSheetHeight} onClose={close} />}
+      {pin && <PointSheet point={pin} mapHeight={view?.height} onSize={setSheet} onClose={close} />}
     </GestureHandlerRootView>
   );
 }

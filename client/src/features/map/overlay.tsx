@@ -111,6 +111,14 @@ const styles = StyleSheet.create({
   buttons: { gap: space.m, pointerEvents: 'box-none' },
   row: { flexDirection: 'row-reverse' },
   round: { borderRadius: radius.round },
-  notices: { flexGrow: 0, flexShrink: 1, width: '100%', maxWidth: 480, borderRadius: radius.control },
+  // With large text they scroll, so that some of the map is left to tap.
+  notices: {
+    flexGrow: 0,
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 480,
+    maxHeight: '50%',
+    borderRadius: radius.control,
+  },
   stack: { gap: space.s },
 });

@@ -3,9 +3,9 @@ import { isAt } from '@windchill/core/user-data';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
-import { type Camera, lifted, pointsAboveCentre, zoomed } from './camera';
+import { type Camera, lifted, positionOf, type Size, zoomed } from './camera';
 import { useUserData } from '../../state/use-user-data';
-import { space } from '../../ui/tokens';
+import { TARGET } from '../../ui/tokens';
 
 const PLACE_ZOOM = 3;
 const MINUTES_PER_DEGREE = 4;
@@ -16,8 +16,8 @@ interface CameraControl {
   centre(): Coordinates;
   zoomBy(steps: number): void;
   show(point: Coordinates): void;
-  /** Moves the map only if the point lies under what covers its lower part. */
-  reveal(point: Coordinates, height: number, coveredHeight: number): void;
+  /** Moves the map only if the point lies under or against the sheet, in the lower left corner. */
+  reveal(point: Coordinates, view: Size, sheet: Size): void;
 }
 
 /** The cold latitudes, around the longitude of the device's clock. */
@@ -60,10 +60,10 @@ export function useCamera(): CameraControl {
     },
     centre: () => current.current,
     zoomBy: (steps) => moveTo(zoomed(current.current, steps)),
-    reveal({ lat, lon }, height, coveredHeight) {
-      const fromBottom = height / 2 + pointsAboveCentre({ lat, lon }, current.current);
-      if (fromBottom < coveredHeight + space.xl) {
-        moveTo(lifted({ lat, lon, zoom: current.current.zoom }, coveredHeight / 2));
+    reveal(point, view, sheet) {
+      const { left, bottom } = positionOf(point, current.current, view);
+      if (left < sheet.width + TARGET && bottom < sheet.height + TARGET) {
+        moveTo(lifted({ ...point, zoom: current.current.zoom }, (sheet.height - TARGET) / 2));
       }
     },
   };

@@ -9,7 +9,7 @@ import { useDismissal } from './sheet-access';
 import { useWide } from '../../../ui/layout';
 import { useColors } from '../../../ui/preferences';
 import { radius, space } from '../../../ui/tokens';
-import { MOVE_MS } from '../camera';
+import { MOVE_MS, type Size } from '../camera';
 
 const HANDLE_HEIGHT = 16;
 const WIDE_SHEET_WIDTH = 400;
@@ -19,7 +19,7 @@ const MOTION = { duration: MOVE_MS };
 interface PointSheetProps {
   point: Coordinates;
   mapHeight: number | undefined;
-  onHeight: (height: number) => void;
+  onSize: (size: Size) => void;
   onClose: () => void;
 }
 
@@ -34,7 +34,7 @@ function Handle(): ReactNode {
 }
 
 /** Shown while mounted. The map stays usable behind it. */
-export function PointSheet({ point, mapHeight, onHeight, onClose }: PointSheetProps): ReactNode {
+export function PointSheet({ point, mapHeight, onSize, onClose }: PointSheetProps): ReactNode {
   const colors = useColors();
   const wide = useWide();
   const { left, right } = useSafeAreaInsets();
@@ -61,8 +61,11 @@ export function PointSheet({ point, mapHeight, onHeight, onClose }: PointSheetPr
         <BottomSheetScrollView>
           <View
             onAccessibilityEscape={onClose}
-            onLayout={({ nativeEvent }) =>
-              onHeight(Math.min(nativeEvent.layout.height + HANDLE_HEIGHT, maxHeight ?? Infinity))
+            onLayout={({ nativeEvent: { layout } }) =>
+              onSize({
+                width: layout.width,
+                height: Math.min(layout.height + HANDLE_HEIGHT, maxHeight ?? Infinity),
+              })
             }
           >
             <PointCard key={`${point.lat},${point.lon}`} point={point} risen={risen} onClose={onClose} />

@@ -36,7 +36,7 @@ export function Reading({ present, hour }: { present: Present; hour: Hour }): Re
 
   return (
     <Statement live says={spoken}>
-      <Row wrap gap="m">
+      <Row gap="m" style={styles.numberFirst}>
         <View style={[styles.words, { flexBasis: 120 * scale }]}>
           <Text size="secondary" tone={present.stale ? 'stale' : 'muted'}>
             {dotted(valueName(hour, format), qualifier)}
@@ -54,4 +54,7 @@ export function Reading({ present, hour }: { present: Present; hour: Hour }): Re
   );
 }
 
-const styles = StyleSheet.create({ words: { flexGrow: 1, flexShrink: 1, gap: 2 } });
+const styles = StyleSheet.create({
+  numberFirst: { flexWrap: 'wrap-reverse' },
+  words: { flexGrow: 1, flexShrink: 1, gap: 2 },
+});
