@@ -1,19 +1,16 @@
 import getPort from 'get-port';
 
 import { startChild } from '../server/child-process';
-import { allProvidersAt, json, type Responder, startLoopback } from '../server/loopback';
+import { allProvidersAt, json, startLoopback } from '../server/loopback';
 import { nwsBody, openMeteoBody } from '../server/provider-bodies';
 
-/** −20 °C at 30 km/h everywhere, and no alerts. */
-const steadyCold: Responder = (response, call) =>
-  json(call.url.pathname === '/v1/forecast' ? openMeteoBody({ nowMs: Date.now() }) : nwsBody())(
-    response,
-    call,
-  );
-
-/** The production build, as `npm start` runs it, with its providers on loopback. */
-export async function startProduction({ dist = 'dist', port: wanted = 0 } = {}) {
-  const providers = await startLoopback(steadyCold);
+/** The production build, as `npm start` runs it, with providers on loopback: by default −20 °C at 30 km/h. */
+export async function startProduction({ dist = 'dist', port: wanted = 0, weather = {} } = {}) {
+  const providers = await startLoopback((response, call) => {
+    const body =
+      call.url.pathname === '/v1/forecast' ? openMeteoBody({ nowMs: Date.now(), ...weather }) : nwsBody();
+    json(body)(response, call);
+  });
   const port = wanted || (await getPort());
   const server = startChild(process.execPath, [`${dist}/server.mjs`], {
     ...allProvidersAt(providers.origin),

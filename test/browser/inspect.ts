@@ -1,0 +1,47 @@
+import type { Page } from '@playwright/test';
+import axe from 'axe-core';
+
+const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+
+export async function violations(page: Page) {
+  if (await page.evaluate('typeof axe === "undefined"')) await page.evaluate(axe.source);
+  const options = JSON.stringify({ runOnly: WCAG_22_AA, resultTypes: ['violations'] });
+  const found = await page.evaluate<axe.Result[]>(`axe.run(${options}).then(({ violations }) => violations)`);
+  return found.flatMap(({ id, nodes }) =>
+    nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`),
+  );
+}
+
+/** The drawn texts that reach past the window's sides, or past the edge of a box that cuts them off. */
+export function clippedTexts(page: Page) {
+  return page.evaluate(() => {
+    function isCut(box: DOMRect, element: Element | null): boolean {
+      if (!element) return box.left < -1 || box.right > innerWidth + 1;
+      const { overflowX, overflowY } = getComputedStyle(element);
+      const frame = element.getBoundingClientRect();
+      const onlySpoken = frame.width <= 1 && overflowX === 'hidden';
+      if (onlySpoken) return false;
+      if (overflowX !== 'visible' && (box.left < frame.left - 1 || box.right > frame.right + 1)) return true;
+      if (overflowY === 'hidden' && (box.top < frame.top - 4 || box.bottom > frame.bottom + 4)) return true;
+      return isCut(box, /auto|scroll/.test(overflowY) ? null : element.parentElement);
+    }
+
+    const clipped = [];
+    const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+    while (texts.nextNode()) {
+      const { parentElement: parent, textContent } = texts.currentNode;
+      // A map's labels run off its edges as it pans, and a widget's preview shortens a name as the widget does.
+      if (
+        !parent?.checkVisibility({ opacityProperty: true }) ||
+        parent.closest('.maplibregl-marker, [data-testid$=-widget]')
+      )
+        continue;
+      const range = document.createRange();
+      range.selectNode(texts.currentNode);
+      // The space at the end of a wrapped line has a sliver of its own, which may hang over.
+      const lines = [...range.getClientRects()].filter(({ width, height }) => width > height / 3);
+      if (lines.some((line) => isCut(line, parent))) clipped.push(textContent);
+    }
+    return clipped;
+  });
+}
