@@ -2,12 +2,11 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import type { Forecast } from '@windchill/core/forecast';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@windchill/core/local-time';
 import type { Coordinates, NearbyTown } from '@windchill/core/place';
-import type { Feature, Polygon, Position } from 'geojson';
 import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 
 import { pass, press, savedPlaces, type Start, startApp } from './app';
 import { dragTo, emit, layOut, moves, startingPoint, tap } from './map-surface';
-import { IQALUIT, makeForecast, WINNIPEG, YELLOWKNIFE } from '../forecasts';
+import { IQALUIT, makeForecast, NOW_MS, WINNIPEG, YELLOWKNIFE } from '../forecasts';
 import { nativeMaps } from '../stand-ins/native-maps';
 
 const ARCTIC = { lat: 80.5, lon: -100.25 };
@@ -144,6 +143,12 @@ describe('the sheet', () => {
     await openMap({ scene: { current } });
     await tap(ARCTIC);
     expect(screen.getByTestId('sheet')).toHaveTextContent(words);
+  });
+
+  test('a forecast’s hour is the place’s own, with its offset where that is not the device’s', async () => {
+    await openMap({ scene: { asOfMs: NOW_MS - 2 * HOUR_MS, offsetAt: () => 540 } });
+    await tap(ARCTIC);
+    expect(sheet().getByText('Wind chill · forecast for 08:00 (UTC+9)')).toBeOnTheScreen();
   });
 
   test('a failed forecast offers a retry', async () => {
@@ -345,8 +350,8 @@ if (Platform.OS === 'android') {
     test('the outline names towns, and no coast of it jumps across the world', async () => {
       await openMap();
       const { land, towns } = JSON.parse(screen.getByTestId('map').props.mapStyle).sources;
-      const rings: Position[][] = land.data.features.flatMap(
-        (island: Feature<Polygon>) => island.geometry.coordinates,
+      const rings: number[][][] = land.data.features.flatMap(
+        (island: { geometry: { coordinates: unknown } }) => island.geometry.coordinates,
       );
       const jumps = rings.flatMap((ring) =>
         ring.filter(

@@ -1,5 +1,5 @@
 import type { Coordinates } from '@windchill/core/place';
-import { forecastEndMs, presentOf } from '@windchill/core/present';
+import { forecastEndMs, type Present, presentOf } from '@windchill/core/present';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
@@ -10,6 +10,7 @@ import { useNow } from '../../../state/use-now';
 import { useOnline } from '../../../state/use-online';
 import { useForecast } from '../../../state/use-weather';
 import { commonText } from '../../../text/common';
+import type { Format } from '../../../text/format';
 import { mapText } from '../../../text/map';
 import { placeText } from '../../../text/place';
 import { weatherText } from '../../../text/weather';
@@ -41,6 +42,12 @@ function Skeleton(): ReactNode {
   );
 }
 
+/** Across a change of the clocks, `moment` has already given the offset. */
+function dataTime({ asOf, now }: Present, format: Format): string {
+  const time = format.moment(asOf, now);
+  return asOf.offsetMin === now.offsetMin ? format.zoned(time, asOf) : time;
+}
+
 export function PointWeather({ point }: { point: Coordinates }): ReactNode {
   const format = useFormat();
   const { retry, calculator } = useText(commonText);
@@ -54,7 +61,7 @@ export function PointWeather({ point }: { point: Coordinates }): ReactNode {
 
   const present = forecast && presentOf(forecast, nowMs);
   const messages = present
-    ? { offline: offlineSince(format.moment(present.asOf, present.now)), failed: refreshFailed }
+    ? { offline: offlineSince(dataTime(present, format)), failed: refreshFailed }
     : { offline: noConnection, failed: unavailable };
   return (
     <View style={styles.stack}>

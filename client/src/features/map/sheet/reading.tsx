@@ -20,7 +20,8 @@ export function Reading({ present, hour }: { present: Present; hour: Hour }): Re
   const scale = useTextScale();
 
   const { kind, category, tempC } = hour;
-  const qualifier = forecastLabel(present, format);
+  const label = forecastLabel(present, format);
+  const qualifier = label && format.zoned(label, present.now);
   const air = (temp: string): string | false => kind === 'windChill' && `${text.air} ${temp}`;
   const facts = dotted(category && text.risk[category], air(format.temp(tempC)));
   const notes = [kind !== 'windChill' && text[kind], gustsFeelColder(hour) && text.gustsFeelColder].filter(
