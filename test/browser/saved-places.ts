@@ -1,0 +1,83 @@
+import type { Locator, Page } from '@playwright/test';
+
+import { button, expect, openTab, shown } from './app';
+
+interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Pointer {
+  down(at: Point): Promise<unknown>;
+  move(to: Point): Promise<unknown>;
+  up(): Promise<unknown>;
+}
+
+export const names = (page: Page) => page.getByTestId('saved-name');
+export const row = (page: Page, name: string) =>
+  page.getByTestId('saved-row').filter({ has: page.getByText(name, { exact: true }) });
+
+/** Saves a place under each name with its star, and opens Saved. */
+export async function savePlaces(page: Page, ...wanted: string[]) {
+  for (const [index, name] of wanted.entries()) {
+    await page.goto(`/?lat=${50 + index}&lon=-97&name=${encodeURIComponent(name)}`);
+    await button(page, 'Save place').click();
+    await expect(shown(page, 'Added to Saved')).toBeVisible();
+  }
+  await openTab(page, 'Saved');
+  await expect(page.getByTestId('saved-row').first()).toContainText('°');
+}
+
+export async function mouse(page: Page): Promise<Pointer> {
+  return {
+    down: ({ x, y }) => page.mouse.move(x, y).then(() => page.mouse.down()),
+    move: ({ x, y }) => page.mouse.move(x, y),
+    up: () => page.mouse.up(),
+  };
+}
+
+/** Touches that go through the browser's own gesture recognition, scrolling included. */
+export async function finger(page: Page): Promise<Pointer> {
+  const devTools = await page.context().newCDPSession(page);
+  const touch = (type: 'touchStart' | 'touchMove' | 'touchEnd', ...touchPoints: Point[]) =>
+    devTools.send('Input.dispatchTouchEvent', { type, touchPoints });
+  return {
+    down: (at) => touch('touchStart', at),
+    move: (to) => touch('touchMove', to),
+    up: () => touch('touchEnd'),
+  };
+}
+
+export async function centre(target: Locator): Promise<Point> {
+  await expect(target).toBeVisible();
+  return target.evaluate((element) => {
+    const { x, y, width, height } = element.getBoundingClientRect();
+    return { x: x + width / 2, y: y + height / 2 };
+  });
+}
+
+/** Moves a pointer that is down, a few points at a time. */
+export async function slide(pointer: Pointer, from: Point, by: Point) {
+  const steps = Math.ceil(Math.hypot(by.x, by.y) / 12);
+  for (let step = 1; step <= steps; step++) {
+    await pointer.move({ x: from.x + (by.x * step) / steps, y: from.y + (by.y * step) / steps });
+  }
+}
+
+export async function stroke(pointer: Pointer, target: Locator, by: Point) {
+  const from = await centre(target);
+  await pointer.down(from);
+  await slide(pointer, from, by);
+  await pointer.up();
+}
+
+/** Carries a row by its handle to where another is, and lets go once that one has made way. */
+export async function drag(pointer: Pointer, held: Locator, onto: Locator) {
+  const from = await centre(held.getByTestId('drag-handle'));
+  const { y } = await centre(onto);
+  await pointer.down(from);
+  await expect(held).toHaveCSS('border-top-color', 'rgb(26, 91, 200)');
+  await slide(pointer, from, { x: 0, y: y - from.y });
+  await expect.poll(async () => Math.abs((await centre(onto)).y - y)).toBeGreaterThan(40);
+  await pointer.up();
+}

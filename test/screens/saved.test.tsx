@@ -1,0 +1,289 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@windchill/core/local-time';
+import { defaultSettings } from '@windchill/core/settings';
+
+import { pass, press, savedPlaces, type Start, startApp, type } from './app';
+import { palettes } from '../../client/src/ui/tokens';
+import { IQALUIT, makeForecast, NOW_MS, WINNIPEG, YELLOWKNIFE } from '../forecasts';
+
+const THREE = savedPlaces(WINNIPEG, YELLOWKNIFE, IQALUIT);
+const ORDER = ['Winnipeg', 'Yellowknife', 'Iqaluit'];
+const NOT_STORED = 'That could not be stored on this device.';
+
+const many = (length: number) =>
+  savedPlaces(...Array.from({ length }, (_, index) => ({ name: `Hut ${index}`, lat: index, lon: 10 })));
+const row = (name: string) => screen.getByRole('button', { name: new RegExp(`^${name},`) });
+const names = () => screen.queryAllByTestId('saved-name').map(({ props }) => props.children);
+const openSaved = (start: Start = {}) =>
+  startApp({ url: '/saved', stored: start.disk ? undefined : { saved: THREE }, ...start });
+const swipeAway = (name: string) => pass(0, () => fireEvent(row(name), 'swipeableWillOpen'));
+
+async function choose(name: string, option: string) {
+  await press(`Options for ${name}`);
+  await press(option);
+}
+
+/** A backend that answers only when told to. */
+function slowWeather() {
+  const waiting: (() => void)[] = [];
+  const getForecast = jest.fn(async () => {
+    await new Promise<void>((resolve) => waiting.push(resolve));
+    return makeForecast({ asOfMs: Date.now() });
+  });
+  return { getForecast, answer: () => pass(0, () => waiting.splice(0).forEach((resolve) => resolve())) };
+}
+
+describe('saving', () => {
+  test('acceptance check 4, search, open and save: the place is in Saved with its cached wind chill', async () => {
+    const { ports } = await startApp({ url: '/saved' });
+    expect(screen.getByText('No saved places yet')).toBeVisible();
+    await press('Find a place');
+    await type('Search places', 'winn');
+    await pass(300);
+    await press(/Winnipeg/);
+    await press('Save place');
+    await press('Saved', 'tab');
+    expect(row('Winnipeg')).toHaveTextContent('WinnipegHigh risk18:04 · Updated just now−33°');
+    expect(row('Winnipeg')).toHaveAccessibleName(
+      'Winnipeg, wind chill minus 33, high risk, 18:04, Updated just now',
+    );
+    expect(screen.getByRole('link', { name: 'Weather data by Open-Meteo.com' })).toBeVisible();
+    expect(ports.weather.getForecast).toHaveBeenCalledTimes(1);
+  });
+
+  test('a place within 0.01° of a saved one is “Already saved”', async () => {
+    await startApp({ url: '/?lat=49.89&lon=-97.14&name=Forks', stored: { saved: THREE } });
+    await press('Save place');
+    expect(screen.getByText('Already saved')).toBeVisible();
+    await press('Saved', 'tab');
+    expect(names()).toEqual(ORDER);
+  });
+
+  test('the 51st place is refused until one is deleted', async () => {
+    const { store } = await startApp({ stored: { saved: many(50), lastViewed: WINNIPEG } });
+    await press('Save place');
+    expect(screen.getByText('You can save up to 50 places. Delete one first.')).toBeVisible();
+    await press('Saved', 'tab');
+    await choose('Hut 0', 'Delete');
+    await press('Place', 'tab');
+    await press('Save place');
+    expect(screen.getByText('Added to Saved')).toBeVisible();
+    expect(store.user.current().data.saved).toHaveLength(50);
+  });
+
+  test('places that cannot be read are not shown as none, and come back on a retry', async () => {
+    const { disk } = await openSaved();
+    disk.failing = /./;
+    await openSaved({ disk });
+    await press('Continue without stored data');
+    expect(screen.getByText('Your saved places could not be read')).toBeVisible();
+    expect(screen.queryByText('No saved places yet')).toBeNull();
+    disk.failing = null;
+    await press('Retry');
+    expect(names()).toEqual(ORDER);
+  });
+});
+
+describe('a row', () => {
+  test('field case: above 10 °C it gives the reason, and no old wind chill is left', async () => {
+    const { ports } = await openSaved({ scene: { current: { tempC: 4, windKmh: 40 } } });
+    expect(row('Winnipeg')).toHaveTextContent(/Low risk.*−2°$/);
+    ports.weather.getForecast.mockImplementation(async () =>
+      makeForecast({ asOfMs: Date.now(), current: { tempC: 15, windKmh: 20 } }),
+    );
+    await pass(20 * MINUTE_MS);
+    expect(row('Winnipeg')).toHaveTextContent(/^WinnipegNot applicable: above 10 °C[^−]*Air15°$/);
+  });
+
+  test('in calm air it labels the air temperature, keeps the risk and shows another zone’s offset', async () => {
+    await openSaved({ scene: { current: { tempC: -45, windKmh: 3 }, offsetAt: () => 540 } });
+    expect(row('Winnipeg')).toHaveTextContent(
+      'WinnipegSevere risk · Wind chill not applicable: too calm08:04 (UTC+9) · Updated just nowAir−45°',
+    );
+  });
+
+  test('offline the next morning it shows that hour’s forecast, labelled, with its age in amber', async () => {
+    const { disk } = await openSaved({
+      scene: { readingAt: (time) => time.includes('T07') && { tempC: -28 } },
+    });
+    await openSaved({ disk, online: false, nowMs: NOW_MS + 13 * HOUR_MS });
+    expect(row('Iqaluit')).toHaveTextContent(/Very high risk · forecast for 07:00.*−43°$/);
+    expect(within(row('Iqaluit')).getByText('07:04 · Updated 13 h ago')).toHaveStyle({
+      color: palettes.light.stale,
+    });
+    expect(screen.getByText('Offline – showing what is on this device')).toBeVisible();
+  });
+
+  test('has no number once its forecast has run out', async () => {
+    const { disk } = await openSaved();
+    await openSaved({ disk, online: false, nowMs: NOW_MS + 11 * DAY_MS });
+    expect(row('Winnipeg')).toHaveTextContent('WinnipegThis forecast has run out18:04 · Updated 11 days ago');
+  });
+
+  test('loses its number while the screen stays open, in an hour that the forecast lacks', async () => {
+    const { online } = await openSaved({ scene: { readingAt: (_, index) => (index === 1 ? null : {}) } });
+    await pass(HOUR_MS, () => online.set(false));
+    expect(row('Winnipeg')).toHaveTextContent('WinnipegNo forecast for this hour19:04 · Updated 1 h ago');
+  });
+
+  test('that was never fetched has no number, and gets one on reconnecting', async () => {
+    const { online } = await openSaved({ online: false });
+    expect(row('Winnipeg')).toHaveTextContent('WinnipegNo forecast on this deviceManitoba, Canada');
+    await pass(0, () => online.set(true));
+    expect(row('Winnipeg')).toHaveTextContent(/−33°$/);
+    expect(screen.queryByText(/Offline/)).toBeNull();
+  });
+
+  test('opens its place on a tap', async () => {
+    await openSaved();
+    await press(/^Iqaluit,/);
+    expect(screen.getByRole('heading', { name: 'Iqaluit' })).toBeVisible();
+  });
+});
+
+describe('refreshing', () => {
+  test('a hanging backend hides no cached row', async () => {
+    const { disk } = await openSaved({ stored: { saved: many(5) } });
+    await openSaved({ disk, nowMs: NOW_MS + 20 * MINUTE_MS, ports: { weather: slowWeather() } });
+    expect(row('Hut 4')).toHaveTextContent(/Updated 20 min ago−33°$/);
+  });
+
+  test('stale rows refresh three at a time, only while the tab is in sight and the app in the foreground', async () => {
+    const weather = slowWeather();
+    const { foreground } = await openSaved({ stored: { saved: many(12) }, ports: { weather } });
+    expect(weather.getForecast).toHaveBeenCalledTimes(3);
+    await weather.answer();
+    expect(weather.getForecast).toHaveBeenCalledTimes(6);
+
+    await press('Settings', 'tab');
+    await weather.answer();
+    expect(weather.getForecast).toHaveBeenCalledTimes(6);
+    await press('Saved', 'tab');
+    expect(weather.getForecast).toHaveBeenCalledTimes(9);
+
+    await pass(0, () => foreground.set(false));
+    await weather.answer();
+    await pass(10 * MINUTE_MS);
+    expect(weather.getForecast).toHaveBeenCalledTimes(9);
+    await pass(0, () => foreground.set(true));
+    expect(weather.getForecast).toHaveBeenCalledTimes(12);
+  });
+
+  test('“Refresh all” reuses fresh forecasts and says until when they reach', async () => {
+    const { ports } = await openSaved();
+    await press('Refresh all');
+    expect(screen.getByText('Forecasts reach until Sat 16 Jan 23:59.')).toBeVisible();
+    expect(ports.weather.getForecast).toHaveBeenCalledTimes(3);
+  });
+
+  test('“Refresh all” counts failures and places without a forecast, and gives the earliest end', async () => {
+    const { disk } = await openSaved({
+      stored: { saved: savedPlaces(YELLOWKNIFE) },
+      nowMs: NOW_MS - 2 * DAY_MS,
+    });
+    const getForecast = async (lat: number) =>
+      lat === WINNIPEG.lat ? makeForecast() : Promise.reject(new Error('503'));
+    await openSaved({ disk, stored: { saved: THREE }, ports: { weather: { getForecast } } });
+    expect(screen.getByText('Some places could not be updated.')).toBeVisible();
+    await press('Refresh all');
+    expect(
+      screen.getByText(
+        '2 places could not be updated. 1 place has no forecast. The other forecasts reach until Thu 14 Jan 23:59.',
+      ),
+    ).toBeVisible();
+  });
+
+  test('deleting everything during “Refresh all” stops it, and no forecast comes back to the cache', async () => {
+    const weather = slowWeather();
+    const { ports } = await openSaved({ stored: { saved: many(6) }, ports: { weather } });
+    await press('Refresh all');
+    await press('Settings', 'tab');
+    await press('Delete all saved places');
+    await press('Delete all');
+    await weather.answer();
+    expect(weather.getForecast).toHaveBeenCalledTimes(3);
+    expect(await ports.storage.cache.list()).toEqual([]);
+  });
+});
+
+describe('editing', () => {
+  test('field case: a stray swipe is undone, with the place’s position and the widget, also after a restart', async () => {
+    const settings = defaultSettings({ regionCode: 'CA', languageCodes: [] });
+    settings.widgetSource = { type: 'saved', placeId: 'Yellowknife' };
+    const { disk, store } = await openSaved({ stored: { saved: THREE, settings } });
+    await swipeAway('Yellowknife');
+    expect(names()).toEqual(['Winnipeg', 'Iqaluit']);
+    expect(store.user.current().data.settings.widgetSource).toEqual({ type: 'last' });
+    await press('Undo');
+    await openSaved({ disk });
+    expect(names()).toEqual(ORDER);
+    await press('Settings', 'tab');
+    expect(screen.getByRole('button', { name: /^Widget/ })).toHaveTextContent(/Yellowknife/);
+  });
+
+  test('a drop and the menu move a place, and the order survives a restart', async () => {
+    const { disk } = await openSaved();
+    await pass(0, () => fireEvent(screen.getByTestId('saved-list'), 'dragEnd', { from: 0, to: 2 }));
+    expect(names()).toEqual(['Yellowknife', 'Iqaluit', 'Winnipeg']);
+    await choose('Winnipeg', 'Move to top');
+    expect(names()).toEqual(ORDER);
+    await choose('Winnipeg', 'Move down');
+    expect(screen.getByText('Moved Winnipeg to position 2 of 3')).toBeVisible();
+    await choose('Yellowknife', 'Move to bottom');
+    await choose('Iqaluit', 'Move up');
+    await openSaved({ disk });
+    expect(names()).toEqual(['Iqaluit', 'Winnipeg', 'Yellowknife']);
+    await press('Options for Iqaluit');
+    expect(screen.queryByText('Move up')).toBeNull();
+  });
+
+  test.each([
+    ['markup and SQL stay text', `<b>Hut</b> 100% '); drop table saved_places;--`],
+    ['any script', 'ᐃᖃᓗᐃᑦ Якутск الثلج'],
+    ['60 characters, an emoji counting as one', '🥶'.repeat(60)],
+  ])('a long press renames: %s', async (_, name) => {
+    const { disk } = await openSaved({ stored: { saved: THREE, lastViewed: WINNIPEG } });
+    await pass(0, () => fireEvent(row('Winnipeg'), 'longPress'));
+    await type('Name', ` ${name} `);
+    await press('Save');
+    expect(names()[0]).toBe(name);
+    await startApp({ disk });
+    expect(screen.getByRole('heading', { name })).toBeVisible();
+  });
+
+  test('an empty name and one of 61 characters are refused beside the field', async () => {
+    await openSaved();
+    await choose('Winnipeg', 'Rename');
+    await type('Name', '  ');
+    await press('Save');
+    expect(screen.getByText('Enter a name')).toBeVisible();
+    await type('Name', 'x'.repeat(61));
+    await press('Save');
+    expect(screen.getByText('Use at most 60 characters')).toBeVisible();
+    await press('Cancel');
+    expect(names()).toEqual(ORDER);
+  });
+
+  test('a rename that cannot be stored says so and keeps the typed text', async () => {
+    const { disk } = await openSaved();
+    await choose('Winnipeg', 'Rename');
+    await type('Name', 'Home');
+    disk.failing = /insert/;
+    await press('Save');
+    expect(screen.getByLabelText(`Name. ${NOT_STORED}`)).toBeVisible();
+    disk.failing = null;
+    await press('Save');
+    expect(names()[0]).toBe('Home');
+  });
+
+  test.each([
+    ['move', () => choose('Winnipeg', 'Move down')],
+    ['deletion', () => swipeAway('Winnipeg')],
+  ])('a %s that cannot be stored says so and is taken back', async (_, change) => {
+    const { disk } = await openSaved();
+    disk.failing = /insert/;
+    await change();
+    expect(screen.getByText(NOT_STORED)).toBeVisible();
+    expect(names()).toEqual(ORDER);
+  });
+});
