@@ -2,9 +2,7 @@ import { useQueries, useQuery } from '@tanstack/react-query';
 import type { Forecast } from '@windchill/core/forecast';
 import type { Coordinates } from '@windchill/core/place';
 
-import { UnreachableError } from '../ports';
 import { useStore } from './store-context';
-import { useOnline } from './use-online';
 import { useUserData } from './use-user-data';
 
 export interface SavedForecasts {
@@ -12,21 +10,18 @@ export interface SavedForecasts {
   forecasts: (Forecast | undefined)[];
   /** How many places' last fetch failed. */
   failed: number;
-  offline: boolean;
 }
 
 /** Follows the saved places' forecasts, and never fetches. */
 export function useSavedForecasts(): SavedForecasts {
   const { weather } = useStore();
   const saved = useUserData((data) => data.saved);
-  const online = useOnline();
   const results = useQueries({
     queries: saved.map((place) => ({ ...weather.forecastQuery(place), enabled: false })),
   });
   return {
     forecasts: results.map(({ data }) => data),
     failed: results.filter(({ error }) => error).length,
-    offline: !online || results.some(({ error }) => error instanceof UnreachableError),
   };
 }
 

@@ -88,7 +88,8 @@ const styles = StyleSheet.create({
   summary: {
     minHeight: 80,
     flexDirection: 'row',
-    flexWrap: 'wrap',
+    // With large text the number goes above the words.
+    flexWrap: 'wrap-reverse',
     alignItems: 'center',
     alignContent: 'center',
     gap: 6,

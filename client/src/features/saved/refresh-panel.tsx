@@ -1,15 +1,14 @@
 import { creditsOf } from '@windchill/core/credits';
 import { useIsFocused } from 'expo-router';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ReachBanner } from './reach-banner';
+import { useOnline } from '../../state/use-online';
 import { useSavedForecasts } from '../../state/use-saved-forecasts';
 import { useSavedRefresh } from '../../state/use-saved-refresh';
 import { savedText } from '../../text/saved';
-import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Card, Row, useWide } from '../../ui/layout';
 import { ExternalLink } from '../../ui/link';
@@ -28,9 +27,10 @@ export function RefreshPanel(): ReactNode {
   const scale = useTextScale();
   const inSight = useIsFocused();
   const { status, refreshAll, dismiss } = useSavedRefresh(inSight);
-  const { forecasts, failed, offline } = useSavedForecasts();
+  const { forecasts, failed } = useSavedForecasts();
+  const online = useOnline();
 
-  const failing = failed > 0 && !offline;
+  const failing = failed > 0 && online;
   const reportFailure = useEffectEvent(
     () => inSight && status === 'idle' && toast({ message: text.someFailed }),
   );
@@ -48,17 +48,16 @@ export function RefreshPanel(): ReactNode {
   );
 
   return (
-    <View style={wide ? styles.aside : [styles.foot, { borderColor: colors.line }]}>
+    <ScrollView style={wide ? styles.aside : [styles.foot, { borderColor: colors.line }]}>
       {wide && (
         <Card title={text.trip}>
           <Text tone="muted">{text.tripBody}</Text>
           {button}
         </Card>
       )}
-      {(offline || status === 'done') && (
-        <View style={styles.banners}>
-          {offline && <Banner stale icon={WifiOff} message={text.offline} />}
-          {status === 'done' && <ReachBanner forecasts={forecasts} failed={failed} onClose={dismiss} />}
+      {status === 'done' && (
+        <View style={styles.outcome}>
+          <ReachBanner forecasts={forecasts} failed={failed} onClose={dismiss} />
         </View>
       )}
       <Row wrap style={styles.line}>
@@ -69,16 +68,17 @@ export function RefreshPanel(): ReactNode {
         </View>
         {!wide && button}
       </Row>
-    </View>
+    </ScrollView>
   );
 }
 
 const BELOW_HEADER = 80;
 
 const styles = StyleSheet.create({
-  foot: { paddingHorizontal: space.l, borderTopWidth: 1 },
-  aside: { width: '40%', paddingTop: BELOW_HEADER, paddingRight: space.l },
-  banners: { gap: space.s, paddingTop: space.m },
+  // With the largest text it scrolls, and leaves the list its half.
+  foot: { flexGrow: 0, maxHeight: '50%', paddingHorizontal: space.l, borderTopWidth: 1 },
+  aside: { flexGrow: 0, width: '40%', marginTop: BELOW_HEADER, paddingRight: space.l },
+  outcome: { paddingTop: space.m },
   line: { rowGap: 0 },
   credits: {
     flexGrow: 1,
@@ -86,6 +86,6 @@ const styles = StyleSheet.create({
     alignItems: 'flex-start',
     gap: space.m,
     paddingLeft: 6,
-    paddingVertical: space.m,
+    paddingVertical: 14,
   },
 });

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactNode, useDeferredValue, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,21 +10,29 @@ import { FIRST_ROWS, PlaceList } from './place-list';
 import { RefreshPanel } from './refresh-panel';
 import { useRowActions } from './use-row-actions';
 import { useStore } from '../../state/store-context';
+import { useOnline } from '../../state/use-online';
 import { useUserData } from '../../state/use-user-data';
 import { commonText } from '../../text/common';
+import { savedText } from '../../text/saved';
+import { Banner } from '../../ui/banner';
 import { IconButton } from '../../ui/button';
 import { useWide } from '../../ui/layout';
 import { useText } from '../../ui/preferences';
 import { Frame, Header, Page } from '../../ui/screen';
-import { PAGE_WIDTH } from '../../ui/tokens';
+import { PAGE_WIDTH, space } from '../../ui/tokens';
 
 function SavedHeader(): ReactNode {
   const { saved, search } = useText(commonText);
+  const { offline } = useText(savedText);
+  const online = useOnline();
   return (
-    <Header
-      title={saved}
-      actions={<IconButton label={search} icon={Search} onPress={() => router.navigate('/search')} />}
-    />
+    <View style={styles.header}>
+      <Header
+        title={saved}
+        actions={<IconButton label={search} icon={Search} onPress={() => router.navigate('/search')} />}
+      />
+      {!online && <Banner stale icon={WifiOff} message={offline} />}
+    </View>
   );
 }
 
@@ -63,6 +72,7 @@ export function SavedScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  header: { gap: space.m },
   page: {
     flex: 1,
     width: '100%',
