@@ -19,6 +19,8 @@ export const row = (page: Page, name: string) =>
 
 /** Saves a place under each name with its star, and opens Saved. */
 export async function savePlaces(page: Page, ...wanted: string[]) {
+  // Saving a place starts the download of the gazetteer, which these places do not need.
+  await page.route('**/*.db', (route) => route.abort());
   for (const [index, name] of wanted.entries()) {
     await page.goto(`/?lat=${50 + index}&lon=-97&name=${encodeURIComponent(name)}`);
     await button(page, 'Save place').click();
@@ -71,12 +73,20 @@ export async function stroke(pointer: Pointer, target: Locator, by: Point) {
   await pointer.up();
 }
 
-/** Carries a row by its handle to where another is, and lets go once that one has made way. */
-export async function drag(pointer: Pointer, held: Locator, onto: Locator) {
-  const from = await centre(held.getByTestId('drag-handle'));
-  const { y } = await centre(onto);
+/** Takes a row by its handle, and waits for it to lift. */
+export async function pickUp(pointer: Pointer, held: Locator) {
+  const handle = held.getByTestId('drag-handle');
+  await handle.click({ trial: true });
+  const from = await centre(handle);
   await pointer.down(from);
   await expect(held).toHaveCSS('border-top-color', 'rgb(26, 91, 200)');
+  return from;
+}
+
+/** Carries a row to where another is, and lets go once that one has made way. */
+export async function drag(pointer: Pointer, held: Locator, onto: Locator) {
+  const from = await pickUp(pointer, held);
+  const { y } = await centre(onto);
   await slide(pointer, from, { x: 0, y: y - from.y });
   await expect.poll(async () => Math.abs((await centre(onto)).y - y)).toBeGreaterThan(40);
   await pointer.up();

@@ -1,5 +1,5 @@
 import { button, expect, headline, openTab, shown, stage, test } from './app';
-import { centre, drag, finger, mouse, names, row, savePlaces, stroke } from './saved-places';
+import { centre, drag, finger, mouse, names, pickUp, row, savePlaces, stroke } from './saved-places';
 
 test.beforeEach(({ page }) => stage(page));
 
@@ -69,11 +69,6 @@ test.describe('a list longer than the screen', () => {
     const pointer = await finger(page);
     const list = page.getByTestId('saved-list');
 
-    await test.step('a row that is picked up and put back leaves the list free', async () => {
-      const before = await row(page, 'B').elementHandle();
-      await stroke(pointer, row(page, 'B').getByTestId('drag-handle'), { x: 0, y: 0 });
-      await before?.waitForElementState('hidden');
-    });
     await expect(async () => {
       await stroke(pointer, list, { x: 0, y: -160 });
       expect(
@@ -83,8 +78,18 @@ test.describe('a list longer than the screen', () => {
 
     await drag(pointer, row(page, 'F'), row(page, 'E'));
     await expect(names(page)).toHaveText([...'ABCDFE']);
-    await drag(pointer, row(page, 'D'), row(page, 'F'));
-    await expect(names(page)).toHaveText([...'ABCFDE']);
+
+    await test.step('picking a row up and putting it back moves neither it nor the list', async () => {
+      for (const top of [180, 110]) {
+        await list.evaluate((view, to) => void (view.scrollTop = to), top);
+        await pickUp(pointer, row(page, 'C'));
+        await pointer.up();
+        await expect(row(page, 'C')).toHaveCSS('border-top-color', 'rgb(255, 255, 255)');
+        await expect(list).toHaveJSProperty('scrollTop', top);
+      }
+    });
+    await drag(pointer, row(page, 'C'), row(page, 'B'));
+    await expect(names(page)).toHaveText([...'ACBDFE']);
   });
 });
 

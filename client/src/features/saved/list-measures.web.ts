@@ -5,14 +5,20 @@ import type { ListMeasures } from './list-measures';
 const UNSEEN_PX = 0.1;
 const SETTLED_MS = 300;
 
+const scroller: object = {
+  // react-native-web's measureLayout subtracts the scroll of a positioned ancestor, which a phone's does not.
+  position: 'static',
+  transform: 'none',
+  // The browser would scroll by a row after a drop, to follow a neighbour that had already made way.
+  overflowAnchor: 'none',
+};
+
 export function useListMeasures(): ListMeasures {
   const [nudged, setNudged] = useState(false);
   const last = useRef<{ height: number; timer?: ReturnType<typeof setTimeout> }>({ height: 0 });
   return {
     style: {
-      // react-native-web's measureLayout subtracts the scroll of a positioned ancestor, which a phone's does not.
-      position: 'static',
-      transform: 'none',
+      ...scroller,
       // A row reports a new size but not a new position, so when one grows, all are resized to make them report.
       paddingRight: nudged ? UNSEEN_PX : 0,
     },

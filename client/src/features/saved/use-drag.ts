@@ -1,0 +1,45 @@
+import type { SavedPlace } from '@windchill/core/place';
+import { useRef, useState } from 'react';
+import type { DraggableFlatListProps } from 'react-native-draggable-flatlist';
+import { useSharedValue } from 'react-native-reanimated';
+
+import { lightTap } from '../../ui/haptics';
+
+type ListProps = DraggableFlatListProps<SavedPlace>;
+type ListValues = Parameters<NonNullable<ListProps['onAnimValInit']>>[0];
+
+/** The list's pan gesture covers all of it, and would contest every scroll unless out of reach until a row is held. */
+const OUT_OF_REACH = 100_000;
+/** Screens of rows to draw. Few make picking one up quick, but one carried past them would vanish from the hand. */
+const WINDOW = { usual: 2, travelling: 101 };
+
+/** The props that make the draggable list behave when it is longer than the screen. */
+export function useDrag(onMove: (from: number, to: number) => void): Partial<ListProps> {
+  const [holding, setHolding] = useState(false);
+  const [travelling, setTravelling] = useState(false);
+  const list = useRef<ListValues>(null);
+  const outerScrollOffset = useSharedValue(0);
+
+  return {
+    outerScrollOffset,
+    activationDistance: holding ? 1 : OUT_OF_REACH,
+    windowSize: travelling ? WINDOW.travelling : WINDOW.usual,
+    onAnimValInit: (values) => {
+      list.current = values;
+    },
+    onDragBegin: () => {
+      // For one frame the list counts all scrolling since the last drag as this one's, and lurches. This cancels it.
+      outerScrollOffset.set(-(list.current?.scrollOffset.get() ?? 0));
+      lightTap();
+      setHolding(true);
+    },
+    // Not reset at the drop: rows put away before they are measured again would make the list jump.
+    onScrollOffsetChange: () => setTravelling(holding),
+    onDragEnd: ({ from, to }) => {
+      setHolding(false);
+      // The list forgets a drag only when the order changes.
+      if (from === to) list.current?.activeIndexAnim.set(-1);
+      else onMove(from, to);
+    },
+  };
+}
