@@ -34,7 +34,8 @@ export function useDrag(onMove: (from: number, to: number) => void): Partial<Lis
       setHolding(true);
     },
     // Not reset at the drop: rows put away before they are measured again would make the list jump.
-    onScrollOffsetChange: () => setTravelling(holding),
+    // The list also keeps calling the first function that it was given, so this one cannot read `holding`.
+    onScrollOffsetChange: () => setTravelling((list.current?.activeIndexAnim.get() ?? -1) >= 0),
     onDragEnd: ({ from, to }) => {
       setHolding(false);
       // The list forgets a drag only when the order changes.
