@@ -28,6 +28,8 @@ jest.mock('../../node_modules/expo-task-manager/build/ExpoTaskManager', () => ({
   isTaskRegisteredAsync: async () => false,
   notifyTaskFinishedAsync: (...args: unknown[]) => mockSystem.finishTask(...args),
 }));
+// Jest's preset poses as Expo Go, which has no background tasks.
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 
 beforeAll(loadRuntime);
 beforeEach(() => {
