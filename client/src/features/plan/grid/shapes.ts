@@ -8,7 +8,7 @@ export const ROW_HEIGHT = 32;
 /** Room above the first row for the mark of now. */
 export const HEADROOM = 6;
 /** Height tells night from day, so that the colours stay those of the categories. */
-export const CELL_HEIGHTS: Record<Light, number> = { day: 21, sunrise: 16, sunset: 16, night: 12 };
+const CELL_HEIGHTS: Record<Light, number> = { day: 21, sunrise: 16, sunset: 16, night: 12 };
 const BASELINE = 24;
 const GAP = 1;
 
