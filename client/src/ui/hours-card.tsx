@@ -1,4 +1,4 @@
-import { coldestOf } from '@windchill/core/exposure';
+import type { Coldest } from '@windchill/core/exposure';
 import type { Hour, Slot } from '@windchill/core/hours';
 import type { LocalTime } from '@windchill/core/local-time';
 import { isPast, type ShownLimit, verdictOf } from '@windchill/core/plan/limit';
@@ -18,6 +18,8 @@ import { briefText } from '../text/plan-brief';
 interface HoursCardProps {
   title: string;
   slots: readonly Slot[];
+  /** Null where none of the hours is known. */
+  coldest: Coldest<Hour> | null;
   now: LocalTime;
   limit: ShownLimit | null;
   /** Handed in, because Place draws the card before the chart's code has loaded. */
@@ -25,14 +27,12 @@ interface HoursCardProps {
   children?: ReactNode;
 }
 
-/** The chart of some hours, with the coldest named. It is nothing where none of them is known. */
-export function HoursCard({ title, slots, now, limit, Chart, children }: HoursCardProps): ReactNode {
+/** The chart of some hours, with the coldest named. */
+export function HoursCard({ title, slots, coldest, now, limit, Chart, children }: HoursCardProps): ReactNode {
   const { hoursMissing } = useText(placeText);
   const label = useText(briefText).verdict.past;
-  const known = slots.flatMap(({ hour }) => hour ?? []);
-  if (known.length === 0) return null;
-  const coldest = coldestOf(known);
-  const complete = known.length === slots.length;
+  if (!coldest) return null;
+  const complete = slots.every(({ hour }) => hour);
   const mark =
     limit && verdictOf(slots, limit) === 'past'
       ? { label, holdsFor: (hour: Hour) => isPast(limit, hour) }

@@ -113,6 +113,7 @@ export function PlaceWeather({ place, parts, onSettled }: PlaceWeatherProps): Re
               <HoursCard
                 title={text.next24}
                 slots={outlook.next24}
+                coldest={outlook.coldest}
                 now={outlook.now}
                 limit={limit}
                 Chart={parts.Chart}

@@ -1,3 +1,4 @@
+import { coldestOf } from '@windchill/core/exposure';
 import { localDate } from '@windchill/core/local-time';
 import { daysOf } from '@windchill/core/plan/plan';
 import { sunOn } from '@windchill/core/plan/sun';
@@ -47,17 +48,19 @@ function Day({ weather, date }: { weather: Weather; date: string }): ReactNode {
     );
   }
 
+  const known = slots.flatMap(({ hour }) => hour ?? []);
   const sun = <SunLine sun={sunOn(date, place, forecast)} />;
   return (
     <ForecastScreen weather={weather} title={dayTitle(date, now, format)}>
       <DaySteps before={days[index - 1]?.date} after={days[index + 1]?.date} now={now} onStep={showDay} />
-      {slots.some(({ hour }) => hour) ? (
+      {known.length > 0 ? (
         <Columns
           first={
             <HoursCard
               key={date}
               title={date === localDate(now) ? text.restOfToday : text.wholeDay}
               Chart={HourlyChart}
+              coldest={coldestOf(known)}
               slots={slots}
               now={now}
               limit={limit}
