@@ -6,6 +6,7 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import type { ComponentProps, ComponentType, ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import type * as Deferred from './deferred';
 import { NotLoaded } from './features/shell/not-loaded';
@@ -13,7 +14,12 @@ import { NotLoaded } from './features/shell/not-loaded';
 // A query, not React.lazy: that keeps a failure for good, and holds even loaded code back for 300 ms.
 const chunk = queryOptions({
   queryKey: ['deferred'],
-  queryFn: () => import('./deferred'),
+  async queryFn() {
+    // The frame that asks for it is painted first, so that the number never waits for this code.
+    if (Platform.OS === 'web')
+      await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
+    return import('./deferred');
+  },
   staleTime: Infinity,
   structuralSharing: false,
   refetchOnReconnect: true,

@@ -64,7 +64,7 @@ export function Page({ columns, children, refreshControl }: PageProps): ReactNod
   );
 }
 
-export function BackButton(): ReactNode {
+function BackButton(): ReactNode {
   return <IconButton label={useText(commonText).back} icon={ChevronLeft} onPress={goBack} />;
 }
 
