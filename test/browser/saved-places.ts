@@ -59,7 +59,7 @@ export async function centre(target: Locator): Promise<Point> {
 }
 
 /** Moves a pointer that is down, a few points at a time. */
-export async function slide(pointer: Pointer, from: Point, by: Point) {
+async function slide(pointer: Pointer, from: Point, by: Point) {
   const steps = Math.ceil(Math.hypot(by.x, by.y) / 12);
   for (let step = 1; step <= steps; step++) {
     await pointer.move({ x: from.x + (by.x * step) / steps, y: from.y + (by.y * step) / steps });
