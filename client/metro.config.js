@@ -3,5 +3,7 @@ const { getDefaultConfig } = require('expo/metro-config');
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('wasm');
 config.resolver.sourceExts.push('sql');
+// Settings are inlined into the code, but are not part of Metro's cache key.
+config.cacheVersion = JSON.stringify([process.env.EXPO_PUBLIC_API_URL, process.env.EXPO_PUBLIC_TILES_URL]);
 
 module.exports = config;

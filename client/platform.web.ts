@@ -1,5 +1,5 @@
 import { readPlaceLink } from '@windchill/core/place-link';
-import { enableScreens } from 'react-native-screens';
+import { router } from 'expo-router';
 
 import { installServiceWorker, takeWaitingRelease } from './src/adapters/service-worker.web';
 import { whenChunkLoaded } from './src/lazy';
@@ -24,11 +24,16 @@ function keepSearchReady({ client, user, ports }: Store): void {
   prepare();
 }
 
+/** One at a time, so that no pause is long. Not the map, which would fetch tiles that nobody asked for. */
+async function drawTabsAhead(): Promise<void> {
+  for (const tab of ['/calculator', '/settings', '/saved']) {
+    await new Promise((resolve) => setTimeout(resolve, 1_000));
+    if (!router.canDismiss() && location.pathname !== tab) router.prefetch(tab);
+  }
+}
+
 /** The part of the composition root that only browsers have. */
 export function startPlatform(store: Store): void {
-  // Without this, tabs that are out of sight stay in reach of the keyboard.
-  enableScreens();
-
   // With nothing cached yet, a link's forecast need not wait for the database to open.
   const link = readPlaceLink(Object.fromEntries(new URLSearchParams(location.search)));
   if (link.kind === 'point' && isFirstVisit())
@@ -39,5 +44,6 @@ export function startPlatform(store: Store): void {
   void whenChunkLoaded(store.client).then(() => {
     installServiceWorker();
     keepSearchReady(store);
+    void drawTabsAhead();
   });
 }

@@ -1,6 +1,6 @@
 import type { Coordinates } from '@windchill/core/place';
 import type { Language } from '@windchill/core/settings';
-import { round, shownSpeed, shownTemp, toKmh, type Units } from '@windchill/core/units';
+import { fromKmh, round, shownSpeed, shownTemp, toKmh, type Units } from '@windchill/core/units';
 import { MIN_WIND_KMH } from '@windchill/core/wind-chill';
 
 import { formatWords } from './format-words';
@@ -25,6 +25,8 @@ export interface NumberFormat {
   spokenTemp(tempC: number): string;
   /** "minus 33 degrees Celsius" */
   spokenTempWithUnit(tempC: number): string;
+  /** "4.8 km/h": the least wind of the standard, rounded up so that the stated figure is inside it. */
+  leastWind: string;
   /** "46 km/h" */
   speed(speedKmh: number): string;
   /** "NW 30 km/h", or "under 5 km/h" where rounding would hide why the air counts as calm. */
@@ -68,6 +70,7 @@ export function createNumberFormat({ tempUnit, windUnit }: Units, language: Lang
     tempWithUnit: (tempC) => `${degrees(tempC)} ${tempSymbol}`,
     spokenTemp,
     spokenTempWithUnit: (tempC) => `${spokenTemp(tempC)} ${words.tempUnit[tempUnit]}`,
+    leastWind: `${number(Math.ceil(fromKmh(MIN_WIND_KMH, windUnit) * 10) / 10, 1)} ${windSymbol}`,
     speed,
     wind: (value) => wind(value, words.compass),
     spokenWind: (value) => wind(value, words.spokenCompass),

@@ -75,6 +75,8 @@ interface HeaderProps {
   actions?: ReactNode;
 }
 
+const LONG_TITLE = 24;
+
 /** Names the screen, in a browser's tab too. */
 export function Header({ title, subtitle, back, actions }: HeaderProps): ReactNode {
   usePageTitle(title);
@@ -83,7 +85,13 @@ export function Header({ title, subtitle, back, actions }: HeaderProps): ReactNo
     <Row wrap style={styles.header}>
       {back && <BackButton />}
       <View style={[styles.titles, { flexBasis: 110 * scale }]}>
-        <Text heading={1} size="title" weight="bold" maxFontSizeMultiplier={1.5} style={styles.title}>
+        <Text
+          heading={1}
+          size={title.length > LONG_TITLE ? 'large' : 'title'}
+          weight="bold"
+          maxFontSizeMultiplier={1.5}
+          style={styles.title}
+        >
           {title}
         </Text>
         {subtitle !== undefined && (
@@ -111,7 +119,7 @@ export function Screen({ columns, refreshControl, children, ...header }: HeaderP
 const styles = StyleSheet.create({
   frame: { flex: 1 },
   page: { flexGrow: 1, width: '100%', alignSelf: 'center', padding: space.l, gap: space.m },
-  header: { minHeight: 52, justifyContent: 'flex-end' },
+  header: { minHeight: 52, alignContent: 'center', justifyContent: 'flex-end' },
   titles: { flexGrow: 1, flexShrink: 1, paddingLeft: space.xs },
   title: { letterSpacing: -0.5 },
 });

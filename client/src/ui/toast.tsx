@@ -7,9 +7,11 @@ import { Row } from './layout';
 import { SchemeContext, useScheme } from './preferences';
 import { Text } from './text';
 import { palettes, radius, space } from './tokens';
+import { useUndoKey } from './undo-key';
 
 interface Toast {
   message: string;
+  /** The way to undo what the message reports. */
   action?: { label: string; onPress: () => void };
 }
 
@@ -37,6 +39,12 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   }, [toast]);
 
   const action = toast?.action;
+  function undo(): void {
+    setToast(null);
+    action?.onPress();
+  }
+  useUndoKey(action && undo);
+
   return (
     <ToastContext value={setToast}>
       {children}
@@ -49,16 +57,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
               style={[styles.toast, { backgroundColor: palettes[inverse].card }, !action && styles.inert]}
             >
               <Text style={styles.message}>{toast.message}</Text>
-              {action && (
-                <Button
-                  kind="plain"
-                  label={action.label}
-                  onPress={() => {
-                    setToast(null);
-                    action.onPress();
-                  }}
-                />
-              )}
+              {action && <Button kind="plain" label={action.label} onPress={undo} />}
             </Row>
           </SchemeContext>
         )}

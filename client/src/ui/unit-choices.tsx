@@ -21,7 +21,7 @@ export function UnitChoices({ compact, onChange }: UnitChoicesProps): ReactNode 
   return (
     <View style={[{ gap: space.m }, compact && { flexDirection: 'row', flexWrap: 'wrap' }]}>
       <Choice
-        label={text.tempUnit}
+        label={compact ? text.degrees : text.tempUnit}
         hideLabel={compact}
         options={TEMP_UNITS}
         value={format.tempUnit}

@@ -1,4 +1,4 @@
-const DEFAULT_TILES_URL = 'https://tiles.openfreemap.org';
+import { DEFAULT_TILES_URL } from '@windchill/core/tiles';
 
 /** On every response. A constant, because helmet costs a third of the cache hit rate. */
 export const COMMON_HEADERS = {

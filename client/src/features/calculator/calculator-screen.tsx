@@ -1,7 +1,6 @@
 import { assess } from '@windchill/core/exposure';
 import { readQuantity, SPEED, TEMPERATURE, type Typed } from '@windchill/core/quantity';
-import { fromKmh, type TempUnit, type WindUnit } from '@windchill/core/units';
-import { MIN_WIND_KMH } from '@windchill/core/wind-chill';
+import type { TempUnit, WindUnit } from '@windchill/core/units';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -36,8 +35,6 @@ export function CalculatorScreen(): ReactNode {
   const air = readQuantity(TEMPERATURE, temp);
   const speed = readQuantity(SPEED, wind);
   const exposure = air.kind === 'value' && speed.kind === 'value' ? assess(air.metric, speed.metric) : null;
-  // Rounded up, so that typing the stated limit gives a wind chill.
-  const leastWind = `${format.number(Math.ceil(fromKmh(MIN_WIND_KMH, windUnit) * 10) / 10, 1)} ${format.windSymbol}`;
 
   return (
     <Screen columns title={useText(commonText).calculator}>
@@ -49,7 +46,7 @@ export function CalculatorScreen(): ReactNode {
                 <HeroCard
                   compact
                   exposure={exposure}
-                  remark={exposure.kind === 'tooCalm' ? words.needsWind(leastWind) : undefined}
+                  remark={exposure.kind === 'tooCalm' ? words.needsWind(format.leastWind) : undefined}
                 />
               ) : (
                 <Card style={styles.prompt}>

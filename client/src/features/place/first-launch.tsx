@@ -33,7 +33,7 @@ export function FirstLaunch(): ReactNode {
       <Button kind="raised" icon={LocateFixed} label={common.useMyLocation} onPress={locating.locate} />
       <LocationNotice {...locating} />
       <Card style={{ marginTop: space.m }}>
-        <UnitChoices onChange={store.changeSettings} />
+        <UnitChoices compact onChange={store.changeSettings} />
       </Card>
     </MessageScreen>
   );

@@ -1,6 +1,5 @@
 import { assess } from '@windchill/core/exposure';
-import { fromKmh } from '@windchill/core/units';
-import { MAX_TEMP_C, MIN_WIND_KMH } from '@windchill/core/wind-chill';
+import { MAX_TEMP_C } from '@windchill/core/wind-chill';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -47,8 +46,6 @@ export function MethodPage(): ReactNode {
   const format = useFormat();
   const text = useText(methodText);
   const { disclaimer } = useText(commonText);
-  // Rounded up, so that the stated limit is inside the standard.
-  const leastWind = `${format.number(Math.ceil(fromKmh(MIN_WIND_KMH, format.windUnit) * 10) / 10, 1)} ${format.windSymbol}`;
   return (
     <Columns
       first={
@@ -66,7 +63,7 @@ export function MethodPage(): ReactNode {
               </Text>
             </Statement>
           </Section>
-          <Section {...text.limits(format.tempWithUnit(MAX_TEMP_C), leastWind)} />
+          <Section {...text.limits(format.tempWithUnit(MAX_TEMP_C), format.leastWind)} />
         </>
       }
       second={

@@ -7,6 +7,7 @@ import ThermometerSnowflake from 'lucide-react-native/icons/thermometer-snowflak
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { TabScene } from './tab-scene';
 import { commonText } from '../../text/common';
 import { arrowKeys } from '../../ui/arrow-keys';
 import { Icon } from '../../ui/icon';
@@ -77,6 +78,7 @@ export function TabsLayout(): ReactNode {
     <Tabs
       backBehavior="history"
       screenOptions={{ headerShown: false, tabBarPosition }}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       tabBar={(props) => <TabBar {...props} />}
     />
   );

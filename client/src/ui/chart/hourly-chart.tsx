@@ -57,7 +57,7 @@ export function HourlyChart({ slots, now, coldest, mark }: HourlyChartProps): Re
 
   return (
     <GestureHandlerRootView style={styles.chart}>
-      {/* A screen that is out of sight measures zero, and keeps what it had. */}
+      {/* A screen that is covered by another measures zero, and keeps what it had. */}
       <View
         testID="plot"
         style={styles.plot}

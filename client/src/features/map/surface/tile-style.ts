@@ -1,3 +1,4 @@
+import { DEFAULT_TILES_URL } from '@windchill/core/tiles';
 import type { StyleSpecification } from 'maplibre-gl';
 import * as v from 'valibot';
 
@@ -15,7 +16,7 @@ const StyleSchema = v.object({
 
 /** Null where tiles are switched off. */
 export function tileStyleUrl(scheme: Scheme): string | null {
-  const server = process.env.EXPO_PUBLIC_TILES_URL ?? 'https://tiles.openfreemap.org';
+  const server = process.env.EXPO_PUBLIC_TILES_URL ?? DEFAULT_TILES_URL;
   return server ? `${server.replace(/\/$/, '')}/styles/${STYLE_NAMES[scheme]}` : null;
 }
 

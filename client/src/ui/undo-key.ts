@@ -1,0 +1,2 @@
+/** Only a browser has a key for undoing. */
+export function useUndoKey(_undo: (() => void) | undefined): void {}
