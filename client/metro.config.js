@@ -5,5 +5,9 @@ config.resolver.assetExts.push('wasm');
 config.resolver.sourceExts.push('sql');
 // Settings are inlined into the code, but are not part of Metro's cache key.
 config.cacheVersion = JSON.stringify([process.env.EXPO_PUBLIC_API_URL, process.env.EXPO_PUBLIC_TILES_URL]);
+// In a browser a module runs when first used, so that SQLite's worker starts before the screens' code has run.
+config.transformer.getTransformOptions = async (_entries, { platform }) => ({
+  transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },
+});
 
 module.exports = config;

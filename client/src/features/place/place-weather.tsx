@@ -3,7 +3,7 @@ import type { Place } from '@windchill/core/place';
 import { limitOutlookOf } from '@windchill/core/plan/limit';
 import { router, useNavigation } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
-import { type ReactNode, useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { type ReactNode, useDeferredValue, useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { Platform, RefreshControl } from 'react-native';
 
 import { AlertCards, alertStatus } from './alerts';
@@ -47,6 +47,8 @@ export function PlaceWeather({ place, parts, onSettled }: PlaceWeatherProps): Re
   const weather = useForecast(place);
   const alerts = useAlerts(place, format.language);
   const limit = useLimit();
+  // The days are below the fold on a phone, so the number does not wait for them.
+  const pastFirstFrame = useDeferredValue(weather.forecast !== undefined, false);
   const [pulled, setPulled] = useState(false);
 
   const { forecast, fetching, trouble } = weather;
@@ -126,10 +128,12 @@ export function PlaceWeather({ place, parts, onSettled }: PlaceWeatherProps): Re
             </>
           }
           second={
-            <>
-              <DayList outlook={outlook} verdictByDate={limitOutlook?.days} />
-              <Disclaimer forecast={forecast} alertStatus={alertStatus(alerts, outlook.now, format)} />
-            </>
+            pastFirstFrame && (
+              <>
+                <DayList outlook={outlook} verdictByDate={limitOutlook?.days} />
+                <Disclaimer forecast={forecast} alertStatus={alertStatus(alerts, outlook.now, format)} />
+              </>
+            )
           }
         />
       )}

@@ -4,7 +4,8 @@ import { type ReactNode, useLayoutEffect, useMemo } from 'react';
 import { useColorScheme } from 'react-native';
 
 import { useStore } from '../../state/store-context';
-import { useStorageStatus, useUserData } from '../../state/use-user-data';
+import { useStarted } from '../../state/use-started';
+import { useUserData } from '../../state/use-user-data';
 import { createFormat } from '../../text/format';
 import { FormatContext, SchemeContext } from '../../ui/preferences';
 import { dressSystem } from '../../ui/system-look';
@@ -38,5 +39,5 @@ function Loaded({ children }: { children: ReactNode }): ReactNode {
 
 /** Draws nothing until the settings are known, so that no wrong theme or unit ever shows. */
 export function Preferences({ children }: { children: ReactNode }): ReactNode {
-  return useStorageStatus() && <Loaded>{children}</Loaded>;
+  return useStarted() && <Loaded>{children}</Loaded>;
 }
