@@ -28,6 +28,9 @@
       #root {
         display: flex;
       }
+      [tabindex='-1'] {
+        outline: none;
+      }
       /* Two rings, so that one of them shows on any category's colour. */
       :focus-visible:not(input, [tabindex='-1']) {
         outline: 2px solid var(--focus);

@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { readTable } from '../../test/tables/read-table';
 import {
   assess,
   categoryOf,
@@ -12,6 +11,7 @@ import {
   severity,
 } from './exposure';
 import { shownTemp, toCelsius, toKmh } from './units';
+import { readTable } from '../../test/tables/read-table';
 
 const tenths = (min: number, max: number) =>
   fc.integer({ min: min * 10, max: max * 10 }).map((value) => value / 10);

@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { makeForecast, NOW_MS, type Scene } from '../../test/forecasts';
 import type { DayPoint } from './forecast';
 import { hoursOf } from './hours';
 import { DAY_MS, formatStamp, HOUR_MS } from './local-time';
 import { outlookOf } from './outlook';
 import { windChillC } from './wind-chill';
+import { makeForecast, NOW_MS, type Scene } from '../../test/forecasts';
 
 const outlook = (scene: Scene, nowMs = scene.asOfMs ?? NOW_MS) => outlookOf(makeForecast(scene), nowMs);
 const changingAt = (instant: string, before: number, after: number) => (ms: number) =>

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { makeForecast, NOW_MS } from '../../test/forecasts';
 import { DAY_MS, formatStamp, HOUR_MS, MINUTE_MS } from './local-time';
 import { forecastEndMs, presentOf } from './present';
+import { makeForecast, NOW_MS } from '../../test/forecasts';
 
 const SIX_PM_MS = NOW_MS - 4 * MINUTE_MS;
 

@@ -1,18 +1,13 @@
 import type { Page } from '@playwright/test';
-import axe from 'axe-core';
 
 import { button, expect, goOffline, headline, openPlace, openTab, shown, stage, test } from './app';
+import { violations } from './inspect';
 import { expectPainted, openMap, serveTiles, TILE_GROUND, TILE_SERVER } from './map-canvas';
 import { WINNIPEG } from '../forecasts';
 
 const OUTLINE_LAND = '#F9FBFD';
 const sheet = (page: Page) => page.getByRole('dialog');
 const title = (page: Page) => sheet(page).getByRole('heading');
-
-async function violations(page: Page) {
-  await page.evaluate(axe.source);
-  return page.evaluate('axe.run().then(({ violations }) => violations)');
-}
 
 test.beforeEach(async ({ page }) => {
   await stage(page);

@@ -146,3 +146,29 @@ test('the newest tab takes the stored data over, and the older one offers "Use h
   await expect(button(page, 'Remove from Saved')).toBeVisible();
   await expect(button(newer, 'Use here')).toBeVisible();
 });
+
+test('by keyboard, focus moves into a screen and back, and Ctrl-Z undoes a removal', async ({ page }) => {
+  await page.route('**/*.db', (route) => route.abort());
+  await stage(page);
+  await openPlace(page, WINNIPEG);
+  await button(page, /^Friday 8 January/).press('Enter');
+  await expect(page.getByRole('heading', { name: 'Friday 8 January' })).toBeFocused();
+  await button(page, 'Back').press('Enter');
+  await expect(button(page, /^Friday 8 January/)).toBeFocused();
+
+  await button(page, 'Save place').press('Enter');
+  await expect(shown(page, 'Added to Saved')).toBeVisible();
+  await page.keyboard.press('Enter');
+  await expect(button(page, 'Undo')).toBeVisible();
+  await page.keyboard.press('Control+z');
+  await expect(button(page, 'Remove from Saved')).toBeFocused();
+});
+
+test('a chosen theme colours the page before the app’s code has run', async ({ page }) => {
+  await page.goto('/settings');
+  await page.getByRole('radio', { name: 'Dark' }).click();
+  await expect(page.locator('html')).toHaveCSS('color-scheme', 'dark');
+  await page.route('**/index-*.js', (route) => route.abort());
+  await page.reload();
+  await expect(page.locator('html')).toHaveCSS('background-color', 'rgb(10, 18, 28)');
+});

@@ -1,19 +1,11 @@
 import type { Page } from '@playwright/test';
-import axe from 'axe-core';
 
 import { WINNIPEG } from '../forecasts';
 import { button, expect, headline, openPlace, openTab, shown, stage, test } from './app';
+import { violations } from './inspect';
 import { names, row, savePlaces } from './saved-places';
 
 const radio = (page: Page, name: string) => page.getByRole('radio', { name, exact: true });
-
-async function expectAccessible(page: Page) {
-  await page.evaluate(`window.axe ?? (() => { ${axe.source} })(), 0`);
-  const { violations } = await page.evaluate<axe.AxeResults>(
-    `axe.run({ runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'], resultTypes: ['violations'] })`,
-  );
-  expect(violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`))).toEqual([]);
-}
 
 test.beforeEach(({ page }) => stage(page));
 
@@ -86,7 +78,7 @@ test('each page opens from Settings with its title, breaks no accessibility rule
     await button(page, title).click();
     await expect(page).toHaveTitle(`${title} · Wind Chill Weather`);
     await expect(shown(page, says)).toBeVisible();
-    await expectAccessible(page);
+    expect(await violations(page)).toEqual([]);
     await button(page, 'Back').click();
   }
   await page.goto('/settings/nowhere');
@@ -110,18 +102,18 @@ test.describe('in the dark at 320 points', () => {
     ]) {
       await expect(part).toBeInViewport({ ratio: 0.99 });
     }
-    await expectAccessible(page);
+    expect(await violations(page)).toEqual([]);
     for (const name of [/^Options/, 'Rename']) {
       await button(page, name).click();
       await expect(page.getByRole('dialog')).toBeVisible();
-      await expectAccessible(page);
+      expect(await violations(page)).toEqual([]);
     }
     await button(page, 'Cancel').click();
     await openTab(page, 'Settings');
     await expect(radio(page, '°C')).toBeVisible();
-    await expectAccessible(page);
+    expect(await violations(page)).toEqual([]);
     await button(page, 'Delete all saved places').click();
     await expect(page.getByRole('dialog')).toBeVisible();
-    await expectAccessible(page);
+    expect(await violations(page)).toEqual([]);
   });
 });

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import { HOUR_MS } from '@windchill/core/local-time';
-import axe from 'axe-core';
 
 import { button, expect, openPlace, openTab, shown, stage, test } from './app';
+import { violations } from './inspect';
 import { IQALUIT, makeForecast, NOW_MS, WINNIPEG, YELLOWKNIFE } from '../forecasts';
 
 const tiles = (page: Page) => page.getByTestId(/^(small|medium)-widget$/);
@@ -98,8 +98,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
       );
       expect(spilt).toEqual([]);
 
-      await page.evaluate(axe.source);
-      expect(await page.evaluate('axe.run().then(({ violations }) => violations)')).toEqual([]);
+      expect(await violations(page)).toEqual([]);
     });
   });
 }

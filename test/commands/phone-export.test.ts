@@ -16,15 +16,12 @@ const HERMES_MAGIC = 'c61fbc03c103191f';
 const compiles = !(process.platform === 'linux' && process.arch === 'arm64');
 
 const output = await scratchFolder();
-const metroCache = await scratchFolder();
 const read = (path: string) => readFileSync(join(output, path));
 const readJson = (path: string) => JSON.parse(String(read(path)));
 
 beforeAll(async () => {
   const options = ['--platform', 'ios', '--platform', 'android', '--source-maps', '--output-dir', output];
-  // Metro caches the inlined address with the code, so in the usual cache it could reach a later, real build.
-  const settings = { ...PRODUCTION, TMPDIR: metroCache, TEMP: metroCache };
-  await runNode([EXPO_CLI, 'export', ...options, ...(compiles ? [] : ['--no-bytecode'])], CLIENT, settings);
+  await runNode([EXPO_CLI, 'export', ...options, ...(compiles ? [] : ['--no-bytecode'])], CLIENT, PRODUCTION);
 });
 
 describe.each([

@@ -3,9 +3,9 @@ import { resolve } from 'node:path';
 import { chromium, expect as expectPage } from '@playwright/test';
 import { onTestFinished, test } from 'vitest';
 
+import { openMeteoRecording } from './recordings';
 import { launchOptions, phone } from '../browser/chromium';
 import { startServer } from '../server/live-server';
-import { openMeteoRecording } from './recordings';
 
 test('the Lac Mann recording goes through the real provider to the Place screen in Chromium', async () => {
   const { point, nowMs, respond } = openMeteoRecording('lac-mann-quebec-2025-01-deep-cold.json');

@@ -2,8 +2,8 @@ import { assess, categoryOf } from '@windchill/core/exposure';
 import { shownTemp } from '@windchill/core/units';
 import { expect, test } from 'vitest';
 
-import { readTable } from '../tables/read-table';
 import { referencePath } from './recordings';
+import { readTable } from '../tables/read-table';
 
 const hours = readTable(referencePath('wind-chill', 'eccc-observed-hours.csv'))
   .map(([, , tempC, windKmh, publishedC]) => ({ ...assess(tempC, windKmh), publishedC }))

@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { dotted, listed } from '../../text/format';
+import { listed } from '../../text/format';
 import { placeText } from '../../text/place';
 import { briefText } from '../../text/plan-brief';
 import { weatherText } from '../../text/weather';
@@ -54,7 +54,7 @@ export function DayRow({ day, now, lowC, highC, verdict }: DayRowProps): ReactNo
   const { date, category, estimated } = day;
   const { windChill, calm } = day.coldest;
   const lowest = windChill ?? calm;
-  const note = dotted(calm && text.calmDay(format.temp(calm.tempC)));
+  const note = windChill && calm && text.calmDay(format.temp(calm.tempC));
   const spoken = listed(
     format.longDay(date, now),
     listed(
@@ -107,7 +107,7 @@ export function DayRow({ day, now, lowC, highC, verdict }: DayRowProps): ReactNo
           <LimitMark verdict={verdict} style={styles.mark} />
         </Row>
       </Row>
-      {note !== '' && (
+      {note && (
         <Text size="fine" tone="muted" style={styles.end}>
           {note}
         </Text>

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 
 import { Preferences } from './preferences';
+import { ScreenFocus } from './screen-focus';
 import { StorageGate } from './storage-gate';
 import { useStore } from '../../state/store-context';
 import { commonText } from '../../text/common';
@@ -18,7 +19,10 @@ export function RootLayout(): ReactNode {
     <Preferences>
       <ToastProvider>
         <StorageGate>
-          <Stack screenOptions={{ headerShown: false }}>
+          <Stack
+            screenOptions={{ headerShown: false }}
+            screenLayout={({ children }) => <ScreenFocus>{children}</ScreenFocus>}
+          >
             <Stack.Screen name="(tabs)" />
           </Stack>
         </StorageGate>

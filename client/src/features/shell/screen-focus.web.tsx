@@ -1,0 +1,26 @@
+import { useIsFocused } from 'expo-router';
+import { type ReactNode, useEffect, useRef } from 'react';
+
+/** Moves focus to a screen's title when it opens, and back to where it was on return. */
+export function ScreenFocus({ children }: { children: ReactNode }): ReactNode {
+  const inSight = useIsFocused();
+  const screen = useRef<HTMLDivElement>(null);
+  const last = useRef<HTMLElement>(null);
+
+  useEffect(() => {
+    if (!inSight || screen.current?.contains(document.activeElement)) return;
+    last.current?.focus({ preventScroll: true });
+    // Only the title of the tab in sight can take focus.
+    for (const title of screen.current?.querySelectorAll('h1') ?? []) {
+      if (screen.current?.contains(document.activeElement)) return;
+      title.tabIndex = -1;
+      title.focus({ preventScroll: true });
+    }
+  }, [inSight]);
+
+  return (
+    <div ref={screen} style={{ display: 'contents' }} onFocus={({ target }) => (last.current = target)}>
+      {children}
+    </div>
+  );
+}
