@@ -7,6 +7,8 @@ const AlertSchema = v.object({
   id: v.string(),
   /** The agency's own name for the event, such as "Extreme Cold Warning". */
   event: v.string(),
+  /** The agency's own grade, where the event's name lacks it, such as Canada's "yellow". */
+  level: v.optional(v.string()),
   issuer: v.string(),
   cold: v.boolean(),
   headline: v.optional(v.string()),

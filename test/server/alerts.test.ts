@@ -160,6 +160,19 @@ test.each([
   },
 );
 
+test('at a border, "no alerts" needs the word of both agencies', async () => {
+  const server = await startServer();
+  server.nws.respond = text('', 403);
+  // Madawaska is in Maine, but inside the outline of Canada.
+  expect((await server.get('/alerts?lat=47.36&lon=-68.32')).statusCode).toBe(502);
+});
+
+test('the colour of a Canadian alert is relayed in the language asked for', async () => {
+  const server = await startServer();
+  server.eccc.respond = json(ecccBody({ risk_colour_en: 'red', risk_colour_fr: 'rouge' }));
+  expect((await server.alerts(`${WINNIPEG}&lang=fr`)).alerts).toMatchObject([{ level: 'rouge' }]);
+});
+
 test("a neighbour's failure does not hide the alerts of the point's own agency", async () => {
   const server = await startServer();
   server.nws.respond = text('', 403);

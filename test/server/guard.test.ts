@@ -83,3 +83,11 @@ test.each([
   await vi.advanceTimersByTimeAsync(1);
   expect(await run(succeed)).toBe('answer');
 });
+
+test('a call that runs out of time after a long wait in the queue does not count against the provider', async () => {
+  const { run, health } = startGuard();
+  const all = times(3, () => run(after(1200, succeed)));
+  await vi.advanceTimersByTimeAsync(3500);
+  expect(await all).toMatchObject(['answer', 'answer', { kind: 'timeout' }]);
+  expect(health()).toMatchObject({ state: 'ready', calls: 3, failures: 0 });
+});

@@ -136,3 +136,15 @@ test('calls stay under 20 a second', async () => {
   await times(20, (index) => server.forecast(place(index)));
   expect(performance.now() - startMs).toBeGreaterThan(1000);
 });
+
+test('a failover keeps the zone that Open-Meteo named for the place', async () => {
+  const server = await startServer(WITH_MET_NORWAY);
+  const swanRiver = 'lat=52.11&lon=-101.27';
+  await server.forecast(swanRiver);
+  server.clock.nowMs += 11 * 60_000;
+  server.openMeteo.respond = (response) => response.writeHead(500).end();
+  expect(await server.forecast(swanRiver)).toMatchObject({
+    timezone: 'America/Winnipeg',
+    attribution: { text: expect.stringContaining('MET Norway') },
+  });
+});

@@ -56,3 +56,16 @@ test.each([
   await server.get(`/weather?${place(0)}`, { 'x-forwarded-for': first });
   expect((await server.get(`/weather?${place(1)}`, { 'x-forwarded-for': second })).statusCode).toBe(status);
 });
+
+test('a forwarded port does not make a new client', async () => {
+  const server = await startServer({ RATE_LIMIT_PER_MINUTE: '1', TRUST_PROXY: 'true' });
+  const from = (port: number) =>
+    server.get(`/weather?${place(port)}`, { 'x-forwarded-for': `203.0.113.9:${port}` });
+  expect([(await from(1)).statusCode, (await from(2)).statusCode]).toEqual([200, 429]);
+});
+
+test('requests are free while every provider rests, since they start no call', async () => {
+  const server = await startServer({ RATE_LIMIT_PER_MINUTE: '1' });
+  server.openMeteo.respond = (response) => response.writeHead(429).end('Daily');
+  for (const index of [1, 2, 3]) expect(await server.weatherStatus(place(index))).toBe(502);
+});

@@ -26,6 +26,8 @@ const MessageSchema = v.object({
   alert_name_fr: v.nullish(v.string()),
   alert_text_en: v.nullish(v.string(), ''),
   alert_text_fr: v.nullish(v.string()),
+  risk_colour_en: v.nullish(v.string()),
+  risk_colour_fr: v.nullish(v.string()),
   publication_datetime: InstantSchema,
   validity_datetime: v.nullish(InstantSchema),
   event_end_datetime: v.nullish(InstantSchema),
@@ -58,6 +60,7 @@ export function createEccc(origin: string, userAgent: string): AlertAgency {
         .map((message) => ({
           id: message.id,
           event: message[`alert_name_${lang}`] || message.alert_name_en,
+          level: message[`risk_colour_${lang}`] || undefined,
           cold: isColdEvent(message.alert_name_en),
           text: message[`alert_text_${lang}`] || message.alert_text_en,
           issuedAt: stamp(message.publication_datetime),

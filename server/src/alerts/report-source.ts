@@ -1,4 +1,4 @@
-import { type AlertReport, AlertReportSchema } from '@windchill/core/alerts';
+import { activeAlerts, type AlertReport, AlertReportSchema } from '@windchill/core/alerts';
 import { MINUTE_MS } from '@windchill/core/local-time';
 import { type Coordinates, placeKey } from '@windchill/core/place';
 import * as v from 'valibot';
@@ -7,7 +7,7 @@ import { singleFlight } from '../cache/single-flight';
 import { createStore, type Kept, type StoreParts } from '../cache/store';
 import type { Client } from '../http/rate-limit';
 import { explainFailures, UpstreamFailure } from '../upstream/failure';
-import type { Guarded } from '../upstream/guard';
+import { allResting, type Guarded } from '../upstream/guard';
 import { stamperFor, zoneAt } from '../zones';
 import type { AlertAgency, AlertRequest, Language, Reach } from './agency';
 
@@ -16,22 +16,27 @@ type Candidate = Guarded<AlertAgency> & { reach: Reach };
 
 const FRESH_MS = 5 * MINUTE_MS;
 
-/** The point's own agency must answer. A neighbour can only add alerts: its silence or failure says nothing. */
+/**
+ * The point's own agency must answer. A neighbour can add alerts, and must answer before "none" is said,
+ * because the outline puts some border towns on the wrong side.
+ */
 async function ask(
   candidates: readonly Candidate[],
   request: AlertRequest,
+  nowMs: number,
 ): Promise<Omit<AlertReport, 'checkedAt'>> {
+  const failures: UpstreamFailure[] = [];
   const answers = await Promise.all(
     candidates.map(async ({ service, run, reach }) => {
       const outcome = await run((signal) => service.fetchAlerts(request, signal));
       if (outcome instanceof UpstreamFailure && reach === 'inside') throw explainFailures([outcome]);
+      if (outcome instanceof UpstreamFailure) failures.push(outcome);
       return Array.isArray(outcome) && (reach === 'inside' || outcome.length > 0) ? outcome : null;
     }),
   );
-  return {
-    covered: answers.some((alerts) => alerts !== null),
-    alerts: answers.flatMap((alerts) => alerts ?? []),
-  };
+  const alerts = answers.flatMap((answer) => answer ?? []);
+  if (failures.length > 0 && activeAlerts(alerts, nowMs).length === 0) throw explainFailures(failures);
+  return { covered: answers.some((answer) => answer !== null), alerts };
 }
 
 /** There is no last good report: an old list would hide the alerts issued since. */
@@ -55,7 +60,7 @@ export function createReportSource(
       .filter(({ reach }) => reach !== 'outside');
 
     async function check(): Promise<Kept<AlertReport>> {
-      const { covered, alerts } = await ask(candidates, { point, lang, stamp });
+      const { covered, alerts } = await ask(candidates, { point, lang, stamp }, now());
       // Parsing fixes the order of the fields, so that every server derives the same ETag.
       const value = v.parse(AlertReportSchema, { covered, checkedAt: stamp(now()), alerts });
       return { value, freshUntilMs: now() + FRESH_MS };
@@ -66,7 +71,7 @@ export function createReportSource(
     return share(key, client, async () => {
       const kept = await store.get(key);
       if (kept && kept.freshUntilMs > now()) return kept;
-      await client.charge();
+      if (!allResting(candidates)) await client.charge();
       return store.set(key, await check());
     });
   };

@@ -1,4 +1,4 @@
-import rateLimit from '@fastify/rate-limit';
+import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import { ApiError } from './errors';
@@ -24,6 +24,8 @@ export async function limitClients(
     global: false,
     max: perMinute,
     timeWindow: 60_000,
+    // Some gateways forward the client's port too, which changes with every connection.
+    keyGenerator: ({ ip }) => normalizeIP(ip.replace(/^([\d.]+):\d+$|^\[(.+)\]:\d+$/, '$1$2')),
     cache: 50_000,
     allowList: () => perMinute === 0,
   });

@@ -46,8 +46,9 @@ export interface Guarded<Service extends Upstream> {
 
 /** Two providers in turn, and Redis, fit within the 8 s in which every request is answered. */
 const DEADLINE_MS = 3500;
-/** A call that starts later than this would time out through our delay, and rest a healthy provider. */
+/** A call that starts later than this would time out through our delay. */
 const START_WITHIN_MS = 2500;
+const DELAYED_FROM_MS = 1000;
 const RETRY_AFTER_MS = 150;
 const FAILURES_BEFORE_REST = 5;
 const REST_MS = 15_000;
@@ -69,6 +70,19 @@ function toFailure(error: unknown): UpstreamFailure {
 function isProviderFault(error: unknown): boolean {
   const { kind } = toFailure(error);
   return kind !== 'no_data' && kind !== 'queue_full';
+}
+
+/** No call can then start. */
+export function allResting(services: readonly Guarded<Upstream>[]): boolean {
+  return services.every(({ health }) => health().state === 'resting');
+}
+
+/** A call that lost much of its time in our queue is not the provider's fault if it runs out. */
+function blamingQueue<Result>(call: Call<Result>): Call<Result> {
+  return (signal) =>
+    call(signal).catch((error: unknown) => {
+      throw signal.aborted ? new UpstreamFailure('queue_full') : error;
+    });
 }
 
 /** Gives a service a deadline, a bounded queue, one retry, and a rest when it fails or is out of quota. */
@@ -120,8 +134,10 @@ export function guard<Service extends Upstream>(service: Service, log: Logger): 
     const queuedAtMs = performance.now();
     // The bulkhead gets no signal: it stops draining its queue when it meets an aborted entry.
     return queue.execute(() => {
-      if (performance.now() - queuedAtMs > START_WITHIN_MS) throw new UpstreamFailure('queue_full');
-      return breaker.execute(() => retryOnce.execute(() => attempt(call, signal), signal));
+      const waitedMs = performance.now() - queuedAtMs;
+      if (waitedMs > START_WITHIN_MS) throw new UpstreamFailure('queue_full');
+      const judged = waitedMs > DELAYED_FROM_MS ? blamingQueue(call) : call;
+      return breaker.execute(() => retryOnce.execute(() => attempt(judged, signal), signal));
     });
   }
 

@@ -7,7 +7,7 @@ import { singleFlight } from '../cache/single-flight';
 import { createStore, type Kept, type StoreParts } from '../cache/store';
 import type { Client } from '../http/rate-limit';
 import { explainFailures, UpstreamFailure } from '../upstream/failure';
-import type { Guarded } from '../upstream/guard';
+import { allResting, type Guarded } from '../upstream/guard';
 
 type SeriesSource = (point: Coordinates, background: boolean, client: Client) => Promise<Kept<Series>>;
 
@@ -34,15 +34,20 @@ export function createSeriesSource(
   async function load(point: Coordinates, allowed: typeof providers, client: Client): Promise<Kept<Series>> {
     const kept = await store.get(placeKey(point));
     if (kept && kept.freshUntilMs > now()) return kept;
-    await client.charge();
+    if (!allResting(allowed)) await client.charge();
 
     const failures: UpstreamFailure[] = [];
     for (const { service, run } of allowed) {
       const outcome =
         (await service.unexpiredSeries?.(point)) ??
         (await run((signal) => service.fetchSeries(point, signal)));
-      if (outcome instanceof UpstreamFailure) failures.push(outcome);
-      else return store.set(placeKey(point), { value: outcome, freshUntilMs: now() + FRESH_MS });
+      if (outcome instanceof UpstreamFailure) {
+        failures.push(outcome);
+        continue;
+      }
+      // Only the first provider names the zone. A later one's is a guess, which can be wrong near a border.
+      const { timezone } = kept && failures.length > 0 ? kept.value : outcome;
+      return store.set(placeKey(point), { value: { ...outcome, timezone }, freshUntilMs: now() + FRESH_MS });
     }
 
     const usableForMs = kept ? kept.value.asOfMs + LAST_GOOD_MS - now() : 0;
