@@ -118,7 +118,7 @@ const config: ExpoConfig = {
     // A plugin's changes are made after those of the plugins below it, so these two stay first.
     './plugins/without-unused-capabilities.ts',
     [
-      './plugins/with-widget-texts.ts',
+      './plugins/with-widget-resources.ts',
       {
         ios: inEachLanguage(({ widget }) => ({
           [iosWidget.displayName]: widget.name,

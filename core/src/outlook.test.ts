@@ -78,6 +78,15 @@ test('a day that the hours do not finish takes the worse of its hours and the es
   expect(weekend({ tempMinC: -5, windMaxKmh: 10 })[1]).toMatchObject({ estimated: false, category: 'high' });
 });
 
+test.each([/09T[01]/, /09T1/])('so does a day that lacks its first hours, or some between: %s', (missing) => {
+  const base = makeForecast({ readingAt: (time) => time.includes('09T12') && { tempC: -30 } });
+  const hourly = base.hourly.filter(({ time }) => !missing.test(time));
+  expect(outlookOf({ ...base, hourly }, NOW_MS).days[2]).toMatchObject({
+    estimated: true,
+    category: 'veryHigh',
+  });
+});
+
 test('an estimate in calm air keeps a category', () => {
   expect(weekend({ tempMinC: -45, windMaxKmh: 3 })[2]).toMatchObject({
     category: 'severe',

@@ -32,10 +32,19 @@ export interface Outlook extends Present {
   days: Day[];
 }
 
-function dayOf(date: string, hours: readonly Hour[], summary: DayPoint | undefined): Day {
-  const last = hours.at(-1);
-  const finished = last !== undefined && localDate({ ...last.at, ms: last.at.ms + HOUR_MS }) > date;
-  const rest = finished ? undefined : summary;
+/** The hours run unbroken from the day's start, or from now, to its end. */
+function coverDay(hours: readonly Hour[], nowMs: number): boolean {
+  const [first, last] = [hours[0], hours.at(-1)];
+  if (!first || !last) return false;
+  const dateAfter = ({ at }: Hour, ms: number): string => localDate({ ...at, ms: at.ms + ms });
+  // Some zones skip the hour after midnight, so a day may begin at 01:00.
+  const starts = first.at.ms <= nowMs || dateAfter(first, -2 * HOUR_MS) < first.date;
+  const unbroken = last.at.ms - first.at.ms <= (hours.length - 1) * HOUR_MS;
+  return starts && unbroken && dateAfter(last, HOUR_MS) > last.date;
+}
+
+function dayOf(date: string, hours: readonly Hour[], summary: DayPoint | undefined, nowMs: number): Day {
+  const rest = coverDay(hours, nowMs) ? undefined : summary;
   const estimate = rest && assess(rest.tempMinC, rest.windMaxKmh);
   const exposures: readonly Exposure[] = estimate ? [...hours, estimate] : hours;
   const coldest = coldestOf(exposures);
@@ -47,7 +56,7 @@ function dayOf(date: string, hours: readonly Hour[], summary: DayPoint | undefin
     windMaxKmh: Math.max(...exposures.map(({ windKmh }) => windKmh)),
     coldest,
     category: CATEGORIES[Math.max(...exposures.map(({ category }) => severity(category))) - 1] ?? null,
-    estimated: !last || coldest.windChill === estimate || coldest.calm === estimate,
+    estimated: hours.length === 0 || coldest.windChill === estimate || coldest.calm === estimate,
   };
 }
 
@@ -68,6 +77,7 @@ export function outlookOf(forecast: Forecast, nowMs: number): Outlook {
         date,
         coming.filter((hour) => hour.date === date),
         forecast.daily.find((day) => day.date === date),
+        nowMs,
       ),
     );
 

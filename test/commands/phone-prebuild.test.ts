@@ -126,6 +126,11 @@ describe('the iOS project', () => {
   });
 
   test('declares no tracking and no collected data, and has dark and tinted icons', () => {
+    expect(plist('ExpoWidgetsTarget/PrivacyInfo.xcprivacy')).toMatchObject({
+      NSPrivacyAccessedAPITypes: [{ NSPrivacyAccessedAPITypeReasons: ['1C8F.1'] }],
+    });
+    const project = read('ios/WindChillWeather.xcodeproj/project.pbxproj');
+    expect(project.match(/PrivacyInfo.xcprivacy in Resources \*\/,/g)).toHaveLength(2);
     expect(plist('WindChillWeather/PrivacyInfo.xcprivacy')).toMatchObject({
       NSPrivacyTracking: false,
       NSPrivacyCollectedDataTypes: [],

@@ -1,4 +1,4 @@
-import { onlineManager, type QueryClient, type UseQueryOptions } from '@tanstack/react-query';
+import { focusManager, onlineManager, type QueryClient, type UseQueryOptions } from '@tanstack/react-query';
 import type { AlertReport } from '@windchill/core/alerts';
 import type { Forecast } from '@windchill/core/forecast';
 import { MINUTE_MS } from '@windchill/core/local-time';
@@ -33,7 +33,8 @@ function answerQuery<T>(queryKey: AnswerKey, freshMs: number, queryFn: () => Pro
     staleTime: ({ state }) => (state.dataUpdatedAt > Date.now() ? 0 : freshMs),
     refetchInterval: ({ state }) =>
       Math.min(freshMs, Math.max(MINUTE_MS, state.dataUpdatedAt + freshMs - Date.now())),
-    refetchOnReconnect: true,
+    // One provider forbids requests from an app that is not in use.
+    refetchOnReconnect: () => focusManager.isFocused(),
     // The backend has already retried its providers, so only a dropped connection is worth a second try.
     retry: (failures, error) => failures < 1 && error instanceof UnreachableError && onlineManager.isOnline(),
     structuralSharing: false,

@@ -42,7 +42,8 @@ export const planText = catalogue({
     worstHour: 'Each is ranked by its worst hour.',
     noCategory: 'None of these hours reaches a risk category.',
     noWindow: 'No window fits',
-    noWindowBody: 'Try a shorter one, other hours, or look further ahead.',
+    noWindowBody: 'A window is made of whole forecast hours. Allow more hours, or look further ahead.',
+    wholeDays: 'These days count all 24 hours. For a part of the day, add it under My hours.',
     noDaylight: 'No full hour of daylight',
     gapsLeftOut: 'Some hours are unknown. Windows that hold one are left out.',
 
@@ -104,7 +105,10 @@ export const planText = catalogue({
     worstHour: 'Chacun est classé selon sa pire heure.',
     noCategory: 'Aucune de ces heures n’atteint une catégorie de risque.',
     noWindow: 'Aucun créneau possible',
-    noWindowBody: 'Essayez une durée plus courte, d’autres heures ou une période plus longue.',
+    noWindowBody:
+      'Un créneau se compose d’heures entières de prévision. Permettez plus d’heures ou cherchez plus loin.',
+    wholeDays:
+      'Ces jours comptent leurs 24 heures. Pour une partie de la journée, ajoutez-la à Mes horaires.',
     noDaylight: 'Aucune heure entière de jour',
     gapsLeftOut: 'Certaines heures sont inconnues. Les créneaux qui en comptent une sont écartés.',
 

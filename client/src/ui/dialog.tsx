@@ -25,6 +25,7 @@ export function Dialog({ title, onClose, form, children }: DialogProps): ReactNo
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={title}
       onRequestClose={onClose}
     >

@@ -5,6 +5,7 @@ import { HOUR_MS, localDate, type LocalTime } from '../local-time';
 import { forecastEndMs, type Present } from '../present';
 import { shownTemp, type TempUnit } from '../units';
 import type { Limit } from './choices';
+import { mindingHeadline } from './hour-under-way';
 
 /** A limit with the unit that it is displayed in, since it is compared as displayed. */
 export interface ShownLimit extends Limit {
@@ -73,11 +74,7 @@ export function limitOutlookOf(
 ): LimitOutlook {
   const endMs = forecastEndMs(forecast);
   const enough = slotsFrom(forecast, now.ms, Math.ceil((endMs - now.ms) / HOUR_MS) + 1);
-  const slots = enough.filter(({ at }) => at.ms < endMs);
-  // The current reading can be colder than this hour's forecast, and is the number that people see.
-  const reading = headline?.hour;
-  if (slots[0] && reading && isPast(limit, reading))
-    slots[0].hour = { ...reading, date: localDate(slots[0].at) };
+  const slots = mindingHeadline(enough, headline).filter(({ at }) => at.ms < endMs);
   const days = [...slotsByDate(slots)].map(([date, hours]) => [date, verdictOf(hours, limit)] as const);
   return { ...nextSpell(slots, now, limit), days: new Map(days) };
 }

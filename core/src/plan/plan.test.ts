@@ -54,3 +54,13 @@ test('hours that start at a quarter to are planned by the minutes that they cove
   const times = [windows.best[0]?.from, schedules[0]?.occurrences[0]?.worst?.at, limitOutlook?.next?.from];
   expect(times.map((at) => at && formatStamp(at).slice(8, 16))).toEqual(['08T06:45', '09T07:45', '16T23:45']);
 });
+
+test('the hour under way is never milder than the headline, in the grid or as a window', () => {
+  const forecast = makeForecast({
+    readingAt: (_, index) => index === 0 && { tempC: -5 },
+    current: { tempC: -24 },
+  });
+  const plan = planOf(forecast, WINNIPEG, NOW_MS, { limit: null, routines: [], windowSearch: MILDEST_HOUR });
+  expect(plan.days[0].slots[0].hour?.tempC).toBe(-24);
+  expect(plan.windows.best[0].worst.tempC).toBe(-20);
+});

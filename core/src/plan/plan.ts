@@ -55,7 +55,7 @@ export function planOf(forecast: Forecast, point: Coordinates, nowMs: number, ch
     limitOutlook,
     days: daysOf(timeline, localDate(present.now)).map((day) => ({
       ...day,
-      verdict: limitOutlook?.days.get(day.date) === 'past' ? 'past' : verdictOf(day.slots, limit),
+      verdict: verdictOf(day.slots, limit),
     })),
     schedules: routines.map((routine) => ({
       routine,

@@ -2,6 +2,8 @@ import { type Forecast, FORECAST_DAYS } from '../forecast';
 import { type Slot, slotsFrom } from '../hours';
 import { HOUR_MS, type LocalTime } from '../local-time';
 import type { Coordinates } from '../place';
+import { presentOf } from '../present';
+import { mindingHeadline } from './hour-under-way';
 import { isSunUp } from './sun';
 
 /** `day` and `night` last the whole hour. */
@@ -24,7 +26,11 @@ function lightOf(upAtStart: boolean, upAtEnd: boolean): Light {
 /** Every real hour that a plan can touch, known or not, from the one under way. */
 export function timelineOf(forecast: Forecast, point: Coordinates, nowMs: number): PlanSlot[] {
   let upAtEnd: boolean | undefined;
-  return slotsFrom(forecast, nowMs, TIMELINE_HOURS).map(({ at, hour }, index, slots) => {
+  const slots = mindingHeadline(
+    slotsFrom(forecast, nowMs, TIMELINE_HOURS),
+    presentOf(forecast, nowMs).headline,
+  );
+  return slots.map(({ at, hour }, index) => {
     const end = slots[index + 1]?.at ?? { ...at, ms: at.ms + HOUR_MS };
     const upAtStart = upAtEnd ?? isSunUp(point, at.ms);
     upAtEnd = isSunUp(point, end.ms);

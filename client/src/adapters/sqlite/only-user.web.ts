@@ -4,7 +4,8 @@ import { OpenElsewhereError } from '../../ports';
 const NAME = 'stored-data';
 const HANDED_OVER = 'handed-over';
 const RELOADS = 'reloads';
-const MAX_RELOADS = 3;
+const MAX_RELOADS = 6;
+const BACK_OFF_MS = 500;
 const WAIT_MS = 8_000;
 const ASK_EVERY_MS = 250;
 
@@ -54,8 +55,9 @@ export async function openAsOnlyUser<T>(open: () => Promise<T>, queue: Queue): P
   try {
     return await open();
   } catch (error) {
-    // A closed page's worker can outlive its lock by a moment.
+    // A closed page's worker can outlive its lock by seconds, if it was busy.
     if (!String(error).includes('NoModificationAllowedError') || reloads >= MAX_RELOADS) throw error;
+    await new Promise((resolve) => setTimeout(resolve, reloads * BACK_OFF_MS));
     return reloadWith(RELOADS, String(reloads + 1));
   }
 }

@@ -1,5 +1,7 @@
 import { activeAlerts, type Alert, type AlertReport, isAllClear } from '@windchill/core/alerts';
-import { type LocalTime, parseStamp } from '@windchill/core/local-time';
+import type { Forecast } from '@windchill/core/forecast';
+import { placeTime } from '@windchill/core/hours';
+import { parseStamp } from '@windchill/core/local-time';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -17,37 +19,46 @@ import { Text } from '../../ui/text';
 import { space, TARGET } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 
+/** On the forecast's clock, whose zone is the surer one. Without a forecast, no header says whose time it is. */
+function alertTime(stamp: string, forecast: Forecast | undefined, nowMs: number, format: Format): string {
+  const at = parseStamp(stamp);
+  if (forecast) return format.moment(placeTime(forecast, at.ms), placeTime(forecast, nowMs));
+  return format.zoned(format.moment(at, { ...at, ms: nowMs }), at);
+}
+
 /** What is known about official alerts. "None" is said only on an agency's recent word. */
 export function alertStatus(
   { report, failed, fetching }: AlertsState,
-  now: LocalTime,
+  forecast: Forecast | undefined,
+  nowMs: number,
   format: Format,
 ): string | undefined {
   const text = alertText[format.language];
   if (report && !report.covered) return text.notCovered;
   if (failed) return text.failed;
-  if (report && activeAlerts(report.alerts, now.ms).length > 0) return undefined;
-  if (report && isAllClear(report, now.ms))
-    return text.none(format.moment(parseStamp(report.checkedAt), now));
+  if (report && activeAlerts(report.alerts, nowMs).length > 0) return undefined;
+  if (report && isAllClear(report, nowMs))
+    return text.none(alertTime(report.checkedAt, forecast, nowMs, format));
   return fetching || !report ? text.checking : text.failed;
 }
 
-function AlertCard({
-  alert,
-  checkedAt,
-  now,
-}: {
+interface AlertCardProps {
   alert: Alert;
   checkedAt: string;
-  now: LocalTime;
-}): ReactNode {
+  nowMs: number;
+  when: (stamp: string) => string;
+}
+
+function capitalised(words: string): string {
+  return words.charAt(0).toUpperCase() + words.slice(1);
+}
+
+function AlertCard({ alert, checkedAt, nowMs, when }: AlertCardProps): ReactNode {
   const colors = useColors();
-  const format = useFormat();
   const text = useText(alertText);
   const [open, setOpen] = useState(false);
-  const when = (stamp: string): string => format.moment(parseStamp(stamp), now);
   const times = dotted(
-    alert.startsAt && (open || Date.parse(alert.startsAt) > now.ms) && text.from(when(alert.startsAt)),
+    alert.startsAt && (open || Date.parse(alert.startsAt) > nowMs) && text.from(when(alert.startsAt)),
     alert.endsAt ? text.until(when(alert.endsAt)) : text.expires(when(alert.expiresAt)),
     text.checked(when(checkedAt)),
   );
@@ -56,7 +67,9 @@ function AlertCard({
       <Touchable aria-expanded={open} onPress={() => setOpen(!open)} style={styles.summary}>
         <Icon of={TriangleAlert} tone="danger" />
         <Fill>
-          <Text weight="bold">{alert.event.charAt(0).toUpperCase() + alert.event.slice(1)}</Text>
+          <Text weight="bold">
+            {dotted(capitalised(alert.event), alert.level && capitalised(alert.level))}
+          </Text>
           <Text size="fine" tone="muted">
             {alert.issuer}
           </Text>
@@ -87,17 +100,19 @@ function AlertCard({
 
 interface AlertCardsProps {
   report: AlertReport | undefined;
+  forecast: Forecast | undefined;
   nowMs: number;
-  /** The place's clock, where a forecast has told it. */
-  now: LocalTime | undefined;
 }
 
-export function AlertCards({ report, nowMs, now }: AlertCardsProps): ReactNode {
-  if (!report) return null;
-  const clock = now ?? { ...parseStamp(report.checkedAt), ms: nowMs };
-  return activeAlerts(report.alerts, nowMs).map((alert) => (
-    <AlertCard key={alert.id} alert={alert} checkedAt={report.checkedAt} now={clock} />
-  ));
+export function AlertCards({ report, forecast, nowMs }: AlertCardsProps): ReactNode {
+  const format = useFormat();
+  const when = (stamp: string): string => alertTime(stamp, forecast, nowMs, format);
+  return (
+    report &&
+    activeAlerts(report.alerts, nowMs).map((alert) => (
+      <AlertCard key={alert.id} alert={alert} checkedAt={report.checkedAt} nowMs={nowMs} when={when} />
+    ))
+  );
 }
 
 const styles = StyleSheet.create({

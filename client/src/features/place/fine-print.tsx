@@ -46,10 +46,10 @@ export function Provenance({ forecast, present, refreshing, onRefresh, share }: 
 }
 
 export function Disclaimer({
-  forecast: { elevationM },
+  elevationM,
   alertStatus,
 }: {
-  forecast: Forecast;
+  elevationM?: number;
   alertStatus?: string;
 }): ReactNode {
   const format = useFormat();

@@ -78,6 +78,12 @@ export function PlaceWeather({ place, parts, onSettled }: PlaceWeatherProps): Re
       toast({ message: outcome === 'reused' ? text.reused : text.refreshFailed });
   }
   const onRefresh = (): void => void refresh();
+  const disclaimer = (
+    <Disclaimer
+      elevationM={forecast?.elevationM}
+      alertStatus={alertStatus(alerts, forecast, nowMs, format)}
+    />
+  );
 
   return (
     <Screen
@@ -97,9 +103,10 @@ export function PlaceWeather({ place, parts, onSettled }: PlaceWeatherProps): Re
       }
     >
       {outlook && <StaleBanner present={outlook} offline={trouble === 'offline'} />}
-      <AlertCards report={alerts.report} nowMs={nowMs} now={now} />
+      <AlertCards report={alerts.report} forecast={forecast} nowMs={nowMs} />
       {loading && <Skeleton />}
       {!loading && !forecast && <Unavailable offline={trouble === 'offline'} onRetry={onRefresh} />}
+      {!loading && !forecast && disclaimer}
       {forecast && outlook && (
         <Columns
           first={
@@ -131,7 +138,7 @@ export function PlaceWeather({ place, parts, onSettled }: PlaceWeatherProps): Re
             pastFirstFrame && (
               <>
                 <DayList outlook={outlook} verdictByDate={limitOutlook?.days} />
-                <Disclaimer forecast={forecast} alertStatus={alertStatus(alerts, outlook.now, format)} />
+                {disclaimer}
               </>
             )
           }

@@ -1,5 +1,6 @@
 import type { Outlook } from '@windchill/core/outlook';
 import { MILDEST_HOUR } from '@windchill/core/plan/choices';
+import { mindingHeadline } from '@windchill/core/plan/hour-under-way';
 import { mildestOf } from '@windchill/core/plan/mildest-hour';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -19,9 +20,9 @@ import { Text } from '../../ui/text';
 import { useTextScale } from '../../ui/text-scale';
 import { radius, space } from '../../ui/tokens';
 
-function mildestAnswer({ next24, now }: Outlook, format: Format): Answer {
+function mildestAnswer({ next24, headline, now }: Outlook, format: Format): Answer {
   const text = briefText[format.language];
-  const { hour, complete, nothingCold } = mildestOf(next24);
+  const { hour, complete, nothingCold } = mildestOf(mindingHeadline(next24, headline));
   if (nothingCold) {
     const span = [MILDEST_HOUR.startMin, MILDEST_HOUR.endMin].map(format.timeOfDay).join('–');
     return {

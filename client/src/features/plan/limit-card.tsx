@@ -23,6 +23,11 @@ export function LimitCard({ plan, onEdit }: { plan: Plan; onEdit: () => void }):
         <>
           <AnswerRow answer={limitAnswer(limit, limitOutlook, now, format)} />
           <DayLines days={days} now={now} />
+          {plan.routines.length === 0 && (
+            <Text size="fine" tone="muted">
+              {text.wholeDays}
+            </Text>
+          )}
         </>
       ) : (
         <Text size={14} tone="muted">

@@ -3,7 +3,7 @@ import type { Coordinates } from '@windchill/core/place';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 
 import { Results } from './results';
@@ -35,6 +35,7 @@ export function SearchScreen(): ReactNode {
   const common = useText(commonText);
   const field = useRef<TextInput>(null);
   const [typed, setTyped] = useState('');
+  const [submitted, setSubmitted] = useState(false);
   const [rested, setRested] = useState<string | null>(null);
 
   const coordinates = readCoordinates(typed);
@@ -57,16 +58,26 @@ export function SearchScreen(): ReactNode {
     goTo('/');
   };
 
-  /** Enter opens the first row, once the rows answer what the field holds. Before that it only skips the wait. */
+  // Enter opens the first row, as soon as the rows answer what the field holds.
+  const chosen = submitted && search.kind === 'found' && search.text === wanted && search.towns[0];
+  const openChosen = useEffectEvent(openTown);
+  useEffect(() => {
+    if (chosen) openChosen(chosen);
+  }, [chosen]);
+
   function submit(): void {
-    const first = search.kind === 'found' && search.text === wanted && search.towns[0];
     if (coordinates.kind === 'point') openPoint(coordinates.point);
-    else if (first) openTown(first);
-    else setRested(wanted);
+    setRested(wanted);
+    setSubmitted(true);
+  }
+
+  function edit(next: string): void {
+    setTyped(next);
+    setSubmitted(false);
   }
 
   function clear(): void {
-    setTyped('');
+    edit('');
     field.current?.focus();
   }
 
@@ -78,7 +89,7 @@ export function SearchScreen(): ReactNode {
         hideLabel
         placeholder={text.placeholder}
         value={typed}
-        onChangeText={setTyped}
+        onChangeText={edit}
         onSubmitEditing={submit}
         autoFocus
         autoComplete="off"

@@ -136,6 +136,7 @@ const styles = StyleSheet.create({
   readout: {
     position: 'absolute',
     bottom: '100%',
+    marginBottom: space.xs,
     left: -AXIS_WIDTH - space.s,
     right: -space.m,
     minHeight: 44,
