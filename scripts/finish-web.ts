@@ -36,7 +36,7 @@ async function writeServiceWorker(web: string): Promise<void> {
     swDest: join(web, 'sw.js'),
     globDirectory: web,
     globPatterns: ['**'],
-    // The gazetteer is kept by SQLite, and only for those who need it.
+    // The app keeps the gazetteer itself, and only for those who need it.
     globIgnores: ['**/*.db'],
     dontCacheBustURLsMatching: /^(?:_expo|assets)\//,
     maximumFileSizeToCacheInBytes: 4_000_000,

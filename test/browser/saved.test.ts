@@ -123,3 +123,24 @@ test('by keyboard the menu moves, renames and deletes, and focus returns to the 
   await keys('Shift+Tab', 'Enter');
   await expect(page.getByRole('heading', { level: 1, name: 'B', exact: true })).toBeVisible();
 });
+
+test('two deletions are both undone, and the browser’s Back retraces the tabs and leaves no dialog behind', async ({
+  page,
+}) => {
+  await savePlaces(page, 'A', 'B');
+  for (const name of ['A', 'B']) {
+    await button(page, `Options for ${name}`).click();
+    await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  }
+  await button(page, 'Undo').click();
+  await button(page, 'Undo').click();
+  await expect(names(page)).toHaveText(['A', 'B']);
+
+  await button(page, /^A,/).click();
+  await expect(page).toHaveURL('/');
+  await page.goBack();
+  await button(page, 'Options for A').click();
+  await page.goBack();
+  await expect(headline(page)).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});

@@ -5,7 +5,8 @@ import { importDatabaseFromAssetAsync, openDatabaseAsync } from 'expo-sqlite';
 
 import { device } from '../../client/src/adapters/device';
 import { locator } from '../../client/src/adapters/locator';
-import { openGazetteer, openUserDatabase } from '../../client/src/adapters/sqlite/open';
+import { openGazetteer } from '../../client/src/adapters/sqlite/gazetteer';
+import { openUserDatabase } from '../../client/src/adapters/sqlite/open';
 import { createStorage } from '../../client/src/adapters/sqlite/storage';
 import { WINNIPEG } from '../forecasts';
 import { createDisk, type Disk } from '../stand-ins/sqlite';

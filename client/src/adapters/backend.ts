@@ -1,11 +1,14 @@
 import { AlertReportSchema } from '@windchill/core/alerts';
 import { FORECAST_DAYS, ForecastSchema } from '@windchill/core/forecast';
 import { coarsen, type Coordinates } from '@windchill/core/place';
+import { Platform } from 'react-native';
 import * as v from 'valibot';
 
 import { type AlertSource, UnreachableError, type WeatherSource } from '../ports';
 
 const TIMEOUT_MS = 10_000;
+// A browser's own copy would outlast "Clear cache". React Native's fetch takes this as a cue to change the address.
+const CACHE = Platform.OS === 'web' ? 'no-store' : undefined;
 
 export function createBackend(baseUrl: string, send: typeof fetch = fetch): WeatherSource & AlertSource {
   async function get<T>(
@@ -19,7 +22,7 @@ export function createBackend(baseUrl: string, send: typeof fetch = fetch): Weat
     const deadline = new AbortController();
     const timer = setTimeout(() => deadline.abort(), TIMEOUT_MS);
     try {
-      const response = await send(url, { signal: deadline.signal, credentials: 'omit' }).catch(
+      const response = await send(url, { signal: deadline.signal, credentials: 'omit', cache: CACHE }).catch(
         (cause: unknown) => {
           throw deadline.signal.aborted
             ? cause

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,12 +17,13 @@ interface DialogProps {
   children: ReactNode;
 }
 
-/** Shown while mounted. `Modal` moves focus in, keeps it there, and returns it afterwards. */
+/** Shown while its screen is. `Modal` moves focus in, keeps it there, and returns it afterwards. */
 export function Dialog({ title, onClose, form, children }: DialogProps): ReactNode {
   const colors = useColors();
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal
+      visible={useIsFocused()}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

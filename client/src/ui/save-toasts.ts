@@ -15,16 +15,16 @@ export function useSaveToasts(): SaveToasts {
   const text = useText(commonText);
   const toast = useToast();
 
-  function saved(outcome: Outcome): void {
-    lightTap();
-    void outcome.then((result) => toast({ message: text.saveOutcome[result] }));
-  }
-
   return {
-    saved,
-    removed(name, undo) {
+    saved(outcome) {
       lightTap();
-      toast({ message: text.removed(name), action: { label: text.undo, onPress: () => saved(undo()) } });
+      void outcome.then((result) => toast({ message: text.saveOutcome[result] }));
+    },
+    removed(name, undo) {
+      const onPress = (): void =>
+        void undo().then((result) => result !== 'saved' && toast({ message: text.saveOutcome[result] }));
+      lightTap();
+      toast({ message: text.removed(name), action: { label: text.undo, onPress } });
     },
   };
 }

@@ -1,4 +1,4 @@
-import { createContext, type ReactNode, use, useEffect, useState } from 'react';
+import { createContext, type ReactNode, use, useCallback, useEffect, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -27,26 +27,32 @@ export function useToast(): (toast: Toast) => void {
 }
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
-  const [toast, setToast] = useState<Toast | null>(null);
+  // Newest first. Those that can be undone wait beneath each other, so that two stray swipes lose nothing.
+  const [toasts, setToasts] = useState<Toast[]>([]);
+  const show = useCallback(
+    (next: Toast) => setToasts((shown) => [next, ...shown.filter(({ action }) => action)]),
+    [],
+  );
+  const [toast] = toasts;
   const inverse = useScheme() === 'dark' ? 'light' : 'dark';
   const { bottom } = useSafeAreaInsets();
 
   useEffect(() => {
     if (!toast) return undefined;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(() => setToast(null), toast.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
+    const timer = setTimeout(() => setToasts([]), toast.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
     return () => clearTimeout(timer);
   }, [toast]);
 
   const action = toast?.action;
   function undo(): void {
-    setToast(null);
+    setToasts(toasts.slice(1));
     action?.onPress();
   }
   useUndoKey(action && undo);
 
   return (
-    <ToastContext value={setToast}>
+    <ToastContext value={show}>
       {children}
       <View role="status" style={[styles.layer, { bottom: bottom + CLEAR_OF_TABS }]}>
         {toast && (

@@ -20,8 +20,7 @@ export function webAppHeaders(tilesUrl = DEFAULT_TILES_URL): Record<string, stri
       // react-native-web injects its styles.
       "style-src 'self' 'unsafe-inline'",
       `img-src 'self' data: blob:${tiles}`,
-      // The gazetteer reaches SQLite's worker as a blob.
-      `connect-src 'self' blob:${tiles}`,
+      `connect-src 'self'${tiles}`,
       "worker-src 'self'",
       "object-src 'none'",
       "base-uri 'none'",

@@ -13,6 +13,8 @@ import { space } from '../../ui/tokens';
 
 /** As many as fill a phone's screen. */
 export const FIRST_ROWS = 8;
+/** Kept for each row that is not drawn yet, or a long list would seem to end after the first few. */
+const LEAST_ROW_HEIGHT = 92;
 
 export function PlaceList({ Header, actions }: { Header: ComponentType; actions: RowActions }): ReactNode {
   const { places } = useStore();
@@ -35,7 +37,7 @@ export function PlaceList({ Header, actions }: { Header: ComponentType; actions:
         initialNumToRender={FIRST_ROWS}
         maxToRenderPerBatch={2}
         containerStyle={styles.list}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, { minHeight: saved.length * LEAST_ROW_HEIGHT }]}
       />
     </GestureHandlerRootView>
   );

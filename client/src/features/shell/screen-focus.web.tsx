@@ -1,6 +1,11 @@
 import { useIsFocused } from 'expo-router';
 import { type ReactNode, useEffect, useRef } from 'react';
 
+function isFocusLost(): boolean {
+  const { activeElement, body } = document;
+  return activeElement === body || activeElement?.closest('[aria-hidden="true"]') !== null;
+}
+
 /** Moves focus to a screen's title when it opens, and back to where it was on return. */
 export function ScreenFocus({ children }: { children: ReactNode }): ReactNode {
   const inSight = useIsFocused();
@@ -8,11 +13,11 @@ export function ScreenFocus({ children }: { children: ReactNode }): ReactNode {
   const last = useRef<HTMLElement>(null);
 
   useEffect(() => {
-    if (!inSight || screen.current?.contains(document.activeElement)) return;
+    if (!inSight || !isFocusLost()) return;
     last.current?.focus({ preventScroll: true });
     // Only the title of the tab in sight can take focus.
     for (const title of screen.current?.querySelectorAll('h1') ?? []) {
-      if (screen.current?.contains(document.activeElement)) return;
+      if (!isFocusLost()) return;
       title.tabIndex = -1;
       title.focus({ preventScroll: true });
     }

@@ -2,6 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { type ReactNode, useDeferredValue } from 'react';
 import { Platform } from 'react-native';
 
+import { ScreenFocus } from './screen-focus';
 import { Fill } from '../../ui/layout';
 import { FormatContext, SchemeContext, useFormat, useScheme } from '../../ui/preferences';
 
@@ -18,7 +19,9 @@ export function TabScene({ children }: { children: ReactNode }): ReactNode {
   return (
     <FormatContext value={focused ? format : laterFormat}>
       <SchemeContext value={focused ? scheme : laterScheme}>
-        <Fill style={!focused && outOfSight}>{children}</Fill>
+        <Fill style={!focused && outOfSight}>
+          <ScreenFocus>{children}</ScreenFocus>
+        </Fill>
       </SchemeContext>
     </FormatContext>
   );

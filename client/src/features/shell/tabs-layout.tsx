@@ -5,7 +5,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import Star from 'lucide-react-native/icons/star';
 import ThermometerSnowflake from 'lucide-react-native/icons/thermometer-snowflake';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { TabScene } from './tab-scene';
 import { commonText } from '../../text/common';
@@ -76,7 +76,7 @@ export function TabsLayout(): ReactNode {
   const tabBarPosition = useWide() ? 'left' : 'bottom';
   return (
     <Tabs
-      backBehavior="history"
+      backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'history'}
       screenOptions={{ headerShown: false, tabBarPosition }}
       screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       tabBar={(props) => <TabBar {...props} />}

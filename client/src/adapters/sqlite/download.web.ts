@@ -1,5 +1,3 @@
-import { Asset } from 'expo-asset';
-
 import type { ProgressListener } from '../../ports';
 
 const STALL_MS = 20_000;
@@ -12,7 +10,7 @@ async function declaredBytes(start: Blob): Promise<number> {
   return header.getUint16(16) * header.getUint32(28);
 }
 
-async function download(url: string, onProgress: ProgressListener): Promise<Blob> {
+export async function downloadDatabase(url: string, onProgress: ProgressListener): Promise<Blob> {
   const stall = new AbortController();
   let timer = setTimeout(() => stall.abort(), STALL_MS);
   try {
@@ -36,14 +34,4 @@ async function download(url: string, onProgress: ProgressListener): Promise<Blob
   } finally {
     clearTimeout(timer);
   }
-}
-
-/** Downloads a database here, because expo-sqlite's own download reports no progress and checks nothing. */
-export async function withLocalAsset(
-  asset: number,
-  onProgress: ProgressListener,
-  read: (asset: string) => Promise<void>,
-): Promise<void> {
-  const url = URL.createObjectURL(await download(Asset.fromModule(asset).uri, onProgress));
-  await read(url).finally(() => URL.revokeObjectURL(url));
 }
