@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { button, expect } from './app';
 
 export const TILE_SERVER = 'https://tiles.openfreemap.org';
+export const OUTLINE_LAND = '#F9FBFD';
 export const TILE_GROUND = { positron: '#F2F3F0', dark: '#0C0C0C' };
 
 /** A vector tile whose layer "water" holds a strip along its top. */

@@ -2,10 +2,9 @@ import type { Page } from '@playwright/test';
 
 import { button, expect, goOffline, headline, openPlace, openTab, shown, stage, test } from './app';
 import { violations } from './inspect';
-import { expectPainted, openMap, serveTiles, TILE_GROUND, TILE_SERVER } from './map-canvas';
+import { expectPainted, openMap, OUTLINE_LAND, serveTiles, TILE_GROUND, TILE_SERVER } from './map-canvas';
 import { WINNIPEG } from '../forecasts';
 
-const OUTLINE_LAND = '#F9FBFD';
 const sheet = (page: Page) => page.getByRole('dialog');
 const title = (page: Page) => sheet(page).getByRole('heading');
 

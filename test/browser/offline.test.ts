@@ -6,6 +6,7 @@ import type { Page } from '@playwright/test';
 
 import { WINNIPEG } from '../forecasts';
 import { button, expect, headline, openPlace, openTab, shown, test } from './app';
+import { expectPainted, OUTLINE_LAND } from './map-canvas';
 import { startProduction } from './production';
 
 // Each test has a server of its own, so that it can take it away or give it a new release.
@@ -71,7 +72,7 @@ withOwnServer(
     await expect(headline(page)).toHaveText('−48°');
 
     await openTab(page, 'Map');
-    await expect(shown(page, 'Minneapolis')).toBeVisible();
+    await expectPainted(page, OUTLINE_LAND);
 
     await page.goto('/search');
     await page.getByLabel('Search places').fill('yellowknife');

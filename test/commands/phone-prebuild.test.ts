@@ -74,7 +74,9 @@ describe('the iOS project', () => {
     const [id, target] = IOSConfig.Target.findNativeTargetByName(xcode, 'ExpoWidgetsTarget');
     expect(target.productType).toContain('app-extension');
     expect(xcode.pbxResourcesBuildPhaseObj(id).files).toMatchObject(
-      Array(2).fill({ comment: 'Localizable.strings in Resources' }),
+      ['PrivacyInfo.xcprivacy', 'Localizable.strings', 'Localizable.strings'].map((file) => ({
+        comment: `${file} in Resources`,
+      })),
     );
 
     const swift = read('ios/ExpoWidgetsTarget/WindChill.swift');

@@ -105,9 +105,9 @@ test('without a web folder, pages are 404 and the API answers', async () => {
 });
 
 test.each([
-  [undefined, "connect-src 'self' https://tiles.openfreemap.org"],
-  ['https://tiles.example.org/styles', "connect-src 'self' https://tiles.example.org"],
-  ['', "connect-src 'self'"],
+  [undefined, "connect-src 'self' blob: https://tiles.openfreemap.org"],
+  ['https://tiles.example.org/styles', "connect-src 'self' blob: https://tiles.example.org"],
+  ['', "connect-src 'self' blob:"],
 ])(
   'with the tiles URL %j the policy has "%s", WebAssembly and no inline script',
   async (tilesUrl, connect) => {

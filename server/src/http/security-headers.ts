@@ -20,7 +20,8 @@ export function webAppHeaders(tilesUrl = DEFAULT_TILES_URL): Record<string, stri
       // react-native-web injects its styles.
       "style-src 'self' 'unsafe-inline'",
       `img-src 'self' data: blob:${tiles}`,
-      `connect-src 'self'${tiles}`,
+      // The outline reaches the map's worker as a blob.
+      `connect-src 'self' blob:${tiles}`,
       "worker-src 'self'",
       "object-src 'none'",
       "base-uri 'none'",
