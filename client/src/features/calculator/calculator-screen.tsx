@@ -19,6 +19,7 @@ import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useTextScale } from '../../ui/text-scale';
 import { radius, space } from '../../ui/tokens';
+import { Unhurried } from '../../ui/unhurried';
 import { UnitChoices } from '../../ui/unit-choices';
 
 export function CalculatorScreen(): ReactNode {
@@ -89,13 +90,15 @@ export function CalculatorScreen(): ReactNode {
         }
         second={
           <>
-            <ChillTable
-              chosen={exposure}
-              onChoose={(degrees, windSpeed) => {
-                setTemp({ text: format.number(degrees), unit: tempUnit });
-                setWind({ text: format.number(windSpeed), unit: windUnit });
-              }}
-            />
+            <Unhurried>
+              <ChillTable
+                chosen={exposure}
+                onChoose={(degrees, windSpeed) => {
+                  setTemp(degrees);
+                  setWind(windSpeed);
+                }}
+              />
+            </Unhurried>
             <Text size="fine" tone="muted" style={styles.note}>
               {general}
             </Text>

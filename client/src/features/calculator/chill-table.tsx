@@ -1,4 +1,5 @@
 import { assess, type Exposure } from '@windchill/core/exposure';
+import type { Typed } from '@windchill/core/quantity';
 import { type TempUnit, toCelsius, toKmh, type WindUnit } from '@windchill/core/units';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -21,7 +22,7 @@ const ROWS: Record<WindUnit, number[]> = {
 /** Five columns must fit 320 points. The result above grows fully. */
 const MAX_SCALE = 1.1;
 
-type OnChoose = (degrees: number, windSpeed: number) => void;
+type OnChoose = (degrees: Typed<TempUnit>, windSpeed: Typed<WindUnit>) => void;
 
 function Cell({
   degrees,
@@ -46,7 +47,12 @@ function Cell({
         format.speed(exposure.windKmh),
         spokenExposure(exposure, format),
       )}
-      onPress={() => onChoose(degrees, speed)}
+      onPress={() =>
+        onChoose(
+          { text: format.number(degrees), unit: format.tempUnit },
+          { text: format.number(speed), unit: format.windUnit },
+        )
+      }
       style={[styles.target, chosen && { borderColor: colors.text }]}
     >
       <View style={[styles.cell, { backgroundColor: fill, borderColor: chosen ? colors.card : outline }]}>
