@@ -194,6 +194,11 @@ describe('the forecast', () => {
     shows('Forecast for an elevation of 2182 m.');
   });
 
+  test('a day that the forecast skips is not passed over in silence', async () => {
+    await openPlace({ readingAt: (time) => (time.startsWith('2027-01-12') ? null : {}) });
+    shows('Some days are missing from this forecast.');
+  });
+
   test('"now" moves while the screen stays open', async () => {
     const lateMs = NOW_MS + 5 * HOUR_MS;
     const { online } = await openPlace(

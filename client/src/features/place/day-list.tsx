@@ -1,3 +1,4 @@
+import { addDays, localDate } from '@windchill/core/local-time';
 import type { Outlook } from '@windchill/core/outlook';
 import type { Verdict } from '@windchill/core/plan/limit';
 import type { ReactNode } from 'react';
@@ -23,6 +24,10 @@ export function DayList({ outlook: { days, now }, verdictByDate }: DayListProps)
   const lowC = Math.min(...days.map(({ tempMinC }) => tempMinC));
   const highC = Math.max(...days.map(({ tempMaxC }) => tempMaxC));
   const verdicts = days.map(({ date }) => verdictByDate?.get(date));
+  const notes = [
+    days.some(({ estimated }) => estimated) && text.estNote,
+    days.some(({ date }, index) => date !== addDays(localDate(now), index)) && text.daysMissing,
+  ].filter(Boolean);
   return (
     <Card
       title={text.outlook}
@@ -38,9 +43,9 @@ export function DayList({ outlook: { days, now }, verdictByDate }: DayListProps)
         ))}
       </View>
       <LimitKey verdicts={verdicts} />
-      {days.some(({ estimated }) => estimated) && (
+      {notes.length > 0 && (
         <Text size="fine" tone="muted">
-          {text.estNote}
+          {notes.join(' ')}
         </Text>
       )}
     </Card>
