@@ -4,6 +4,7 @@ const slow = { testTimeout: 600_000, hookTimeout: 600_000, fileParallelism: fals
 
 export default defineConfig({
   test: {
+    maxWorkers: 2,
     reporters: ['verbose'],
     projects: [
       {

@@ -1,11 +1,21 @@
 import { readdirSync } from 'node:fs';
-import { createRequire } from 'node:module';
 
-// The app's workspace is CommonJS, whose names Node cannot import from TypeScript.
-const load = createRequire(import.meta.url);
+import { build } from 'esbuild';
+
+const FOLDER = 'client/src/text';
+
+// Bundled, because the app's workspace is CommonJS and core is not, and Playwright cannot load that mix.
+const { outputFiles } = await build({
+  stdin: {
+    contents: readdirSync(FOLDER)
+      .map((file) => `export * from './${file}';`)
+      .join('\n'),
+    resolveDir: FOLDER,
+  },
+  bundle: true,
+  format: 'esm',
+  write: false,
+});
 
 /** Everything that the app's text modules export, by name. */
-export const catalogues = Object.assign(
-  {},
-  ...readdirSync('client/src/text').map((file) => load(`../../client/src/text/${file}`)),
-);
+export const catalogues = await import(`data:text/javascript,${encodeURIComponent(outputFiles[0].text)}`);
