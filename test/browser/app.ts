@@ -55,3 +55,10 @@ export async function openPlace(page: Page, { lat, lon, name }: Place) {
   await expect(headline(page)).toBeVisible();
   await expect(page.getByRole('slider')).toBeVisible();
 }
+
+/** Waits for focus to return too, since that can scroll the page under the next click. */
+export async function closeDialog(page: Page, buttonName: string) {
+  await button(page, buttonName).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page.locator('#root :focus')).toBeVisible();
+}

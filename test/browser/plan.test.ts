@@ -2,16 +2,13 @@ import type { Page } from '@playwright/test';
 
 import { COLD_WEEK } from '../cold-week';
 import { WINNIPEG } from '../forecasts';
-import { button, expect, goOffline, openPlace, shown, stage, test } from './app';
+import { button, closeDialog, expect, goOffline, openPlace, shown, stage, test } from './app';
 
 const choose = (page: Page, name: string) => page.getByRole('radio', { name, exact: true }).click();
 const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 const openPlan = (page: Page) => button(page, /^Mildest hour/).click();
 
-async function save(page: Page) {
-  await button(page, 'Save').click();
-  await expect(page.getByRole('dialog')).toBeHidden();
-}
+const save = (page: Page) => closeDialog(page, 'Save');
 
 async function addHours(page: Page, name: string, from: string, to: string) {
   await button(page, 'Add hours').click();

@@ -2,7 +2,18 @@ import type { Page } from '@playwright/test';
 import { DAY_MS, HOUR_MS } from '@windchill/core/local-time';
 import type { Language } from '@windchill/core/settings';
 
-import { button, expect, goOffline, headline, openPlace, openTab, shown, stage, test } from './app';
+import {
+  button,
+  closeDialog,
+  expect,
+  goOffline,
+  headline,
+  openPlace,
+  openTab,
+  shown,
+  stage,
+  test,
+} from './app';
 import { catalogues } from './catalogues';
 import { makeAlert, makeForecast, NOW_MS, type Scene, WINNIPEG } from '../forecasts';
 
@@ -98,17 +109,17 @@ const planning: Leg = async (page, language, at) => {
   await button(page, plan.setLimit).click();
   await choose(page, form.preset.children);
   await at('Plan, the limit’s form');
-  await button(page, common.save).click();
+  await closeDialog(page, common.save);
   await button(page, plan.addHours).click();
   await button(page, common.save).click();
   await at('Plan, the hours’ form with errors', form.badTime);
   await field(page, form.name).fill(LONGEST_NAME);
   await field(page, form.from).fill('22');
   await field(page, form.toOptional).fill('6');
-  await button(page, common.save).click();
+  await closeDialog(page, common.save);
   await button(page, plan.changeWindow).click();
   await at('Plan, the window’s form', form.ahead);
-  await button(page, common.cancel).click();
+  await closeDialog(page, common.cancel);
   await at('Plan, set up');
   await page.goto('/day/2027-01-09');
   await at('a day', plan.hourList);
@@ -141,7 +152,7 @@ const tabs: Leg = async (page, language, at) => {
   }
   await button(page, settings.deleteAll.name).click();
   await at('Settings, a confirmation', settings.deleteAll.question);
-  await button(page, common.cancel).click();
+  await closeDialog(page, common.cancel);
 
   await openTab(page, common.map);
   await page.context().grantPermissions(['geolocation']);
@@ -165,7 +176,7 @@ const offline: Leg = async (page, language, at) => {
   await at('Saved, a row’s menu', saved.rename);
   await button(page, saved.rename).click();
   await at('Saved, renaming');
-  await button(page, common.cancel).click();
+  await closeDialog(page, common.cancel);
 
   await openTab(page, common.place);
   await at('Place, offline, stale and too calm', weatherText[language].tooCalm);
