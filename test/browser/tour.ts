@@ -169,6 +169,7 @@ const offline: Leg = async (page, language, at) => {
   const [common, saved] = [commonText[language], savedText[language]];
   await goOffline(page);
   await page.clock.setSystemTime(NOW_MS + 10 * HOUR_MS);
+  await expect(shown(page, new RegExp(mapText[language].old))).toBeVisible();
   await at('Map, offline', mapText[language].offline);
   await openTab(page, common.saved);
   await at('Saved, offline and stale', LONGEST_NAME);

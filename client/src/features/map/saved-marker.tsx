@@ -13,9 +13,9 @@ import { forecastLabel, spokenExposure, updatedLine } from '../../text/weather';
 import { Icon } from '../../ui/icon';
 import { Pill } from '../../ui/pill';
 import { useColors, useFormat, useText } from '../../ui/preferences';
+import { StatementButton } from '../../ui/statement-button';
 import { Text } from '../../ui/text';
 import { radius, space, TARGET } from '../../ui/tokens';
-import { Touchable } from '../../ui/touchable';
 
 const RIM = 2;
 
@@ -43,7 +43,7 @@ export function SavedMarker({ place, picked, onPress }: SavedMarkerProps): React
     : text.noWeather;
 
   return (
-    <Touchable aria-label={listed(place.name, weather)} onPress={onPress} style={styles.target}>
+    <StatementButton says={listed(place.name, weather)} onPress={onPress} style={styles.target}>
       <View style={[styles.ring, picked && { borderColor: colors.text }]}>
         <View style={[styles.rim, floating, stale && { backgroundColor: colors.staleBackground }]}>
           {hour ? (
@@ -60,7 +60,7 @@ export function SavedMarker({ place, picked, onPress }: SavedMarkerProps): React
           )}
         </View>
       </View>
-    </Touchable>
+    </StatementButton>
   );
 }
 
