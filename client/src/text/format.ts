@@ -46,3 +46,7 @@ export function dotted(...parts: Part[]): string {
 export function listed(...parts: Part[]): string {
   return parts.filter(Boolean).join(', ');
 }
+
+export function capitalised(words: string): string {
+  return words.charAt(0).toUpperCase() + words.slice(1);
+}

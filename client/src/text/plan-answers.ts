@@ -7,7 +7,7 @@ import { isPast, type ShownLimit, type Verdict } from '@windchill/core/plan/limi
 import type { Occurrence } from '@windchill/core/plan/routines';
 import type { Window, Windows } from '@windchill/core/plan/windows';
 
-import { dotted, type Format, listed } from './format';
+import { capitalised, dotted, type Format, listed } from './format';
 import { formatWords } from './format-words';
 import { planText } from './plan';
 import { type Answer, briefText, exposureLine, timeRange } from './plan-brief';
@@ -77,7 +77,7 @@ export function dayLines(
 
 /** French weekdays have no capital of their own. */
 export function dayTitle(date: string, now: LocalTime, format: Format): string {
-  return format.longDay(date, now).replace(/^./, (first) => first.toUpperCase());
+  return capitalised(format.longDay(date, now));
 }
 
 function dayName(date: string, now: LocalTime, format: Format): string {

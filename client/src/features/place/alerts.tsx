@@ -10,7 +10,7 @@ import { StyleSheet } from 'react-native';
 
 import type { AlertsState } from '../../state/use-weather';
 import { alertText } from '../../text/alerts';
-import { dotted, type Format } from '../../text/format';
+import { capitalised, dotted, type Format } from '../../text/format';
 import { Icon } from '../../ui/icon';
 import { Card, Fill, Row } from '../../ui/layout';
 import { ExternalLink } from '../../ui/link';
@@ -47,10 +47,6 @@ interface AlertCardProps {
   checkedAt: string;
   nowMs: number;
   when: (stamp: string) => string;
-}
-
-function capitalised(words: string): string {
-  return words.charAt(0).toUpperCase() + words.slice(1);
 }
 
 function AlertCard({ alert, checkedAt, nowMs, when }: AlertCardProps): ReactNode {
