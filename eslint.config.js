@@ -17,17 +17,18 @@ const MAY_IMPORT = [
   ['./gazetteer/src', []],
   ['./server/src', ['./server/package.json']],
   [...app('ports.ts'), []],
-  [...app('text'), []],
-  [...app('ui'), app('text')],
+  [...app('i18n'), []],
+  [...app('ui'), app('i18n')],
   [...app('state'), app('ports.ts')],
+  [...app('weather'), app('state', 'ui', 'i18n')],
   [...app('adapters'), [...app('ports.ts'), './gazetteer']],
-  [...app('widgets'), app('state', 'ports.ts', 'text', 'ui/tokens.ts')],
+  [...app('widgets'), app('state', 'ports.ts', 'i18n', 'ui/tokens.ts', 'weather/wording')],
   ...features.map((name) => [
     ...app(`features/${name}`),
-    [...app('state', 'ui', 'text'), './gazetteer/generated'],
+    [...app('weather', 'state', 'ui', 'i18n'), './gazetteer/generated'],
   ]),
   [...app('app'), app('features', 'ui', 'lazy.tsx')],
-  [...app('deferred.ts'), app('features', 'ui')],
+  [...app('deferred.ts'), app('features', 'weather')],
   ['./client', ['./gazetteer']],
 ];
 

@@ -1,4 +1,4 @@
-import { readPlaceLink } from '@windchill/core/place-link';
+import { readPlaceLink } from '@windchill/core/places/place-link';
 import { router } from 'expo-router';
 
 import { installServiceWorker, takeWaitingRelease } from './src/adapters/service-worker.web';

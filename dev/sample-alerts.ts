@@ -1,6 +1,6 @@
-import type { Alert } from '@windchill/core/alerts';
-import { assess } from '@windchill/core/exposure';
-import { HOUR_MS } from '@windchill/core/local-time';
+import { assess } from '@windchill/core/exposure/exposure';
+import type { Alert } from '@windchill/core/forecast/alerts';
+import { HOUR_MS } from '@windchill/core/forecast/local-time';
 import type { AlertAgency, AlertRequest } from '@windchill/server/alerts/agency';
 import { countryReach } from '@windchill/server/alerts/country-reach';
 import type { Clock } from '@windchill/server/clock';

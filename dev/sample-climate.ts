@@ -1,6 +1,6 @@
-import { DAY_MS, HOUR_MS } from '@windchill/core/local-time';
-import { type Coordinates, distanceKm } from '@windchill/core/place';
-import { round } from '@windchill/core/units';
+import { round } from '@windchill/core/exposure/units';
+import { DAY_MS, HOUR_MS } from '@windchill/core/forecast/local-time';
+import { type Coordinates, distanceKm } from '@windchill/core/places/place';
 import type { Sample } from '@windchill/server/weather/series';
 
 /** Winter's air masses: how much each adds, at its centre, to the temperature and wind of its latitude. */

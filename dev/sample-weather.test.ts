@@ -1,7 +1,7 @@
-import { CATEGORIES } from '@windchill/core/exposure';
-import { hoursOf } from '@windchill/core/hours';
-import { addDays, HOUR_MS } from '@windchill/core/local-time';
-import { presentOf } from '@windchill/core/present';
+import { CATEGORIES } from '@windchill/core/exposure/exposure';
+import { hoursOf } from '@windchill/core/forecast/hours';
+import { addDays, HOUR_MS } from '@windchill/core/forecast/local-time';
+import { presentOf } from '@windchill/core/forecast/present';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 

@@ -1,6 +1,6 @@
-import { type Forecast, FORECAST_DAYS } from '@windchill/core/forecast';
-import { HOUR_MS, MINUTE_MS, parseStamp } from '@windchill/core/local-time';
-import { coarsen, type Coordinates } from '@windchill/core/place';
+import { HOUR_MS, MINUTE_MS, parseStamp } from '@windchill/core/forecast/local-time';
+import { type Forecast, FORECAST_DAYS } from '@windchill/core/forecast/schema';
+import { coarsen, type Coordinates } from '@windchill/core/places/place';
 import type { Clock } from '@windchill/server/clock';
 import { cutForecast } from '@windchill/server/weather/cut-forecast';
 import type { WeatherProvider } from '@windchill/server/weather/provider';

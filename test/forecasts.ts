@@ -1,6 +1,6 @@
-import type { Alert } from '@windchill/core/alerts';
-import type { Forecast, HourPoint } from '@windchill/core/forecast';
-import { formatStamp, HOUR_MS, MINUTE_MS } from '@windchill/core/local-time';
+import type { Alert } from '@windchill/core/forecast/alerts';
+import { formatStamp, HOUR_MS, MINUTE_MS } from '@windchill/core/forecast/local-time';
+import type { Forecast, HourPoint } from '@windchill/core/forecast/schema';
 
 /** Thursday 7 January, 18:04 in Winnipeg. */
 export const NOW_MS = Date.parse('2027-01-07T18:04:00-05:00');

@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from '@windchill/core/local-time';
+import { HOUR_MS, MINUTE_MS } from '@windchill/core/forecast/local-time';
 import fc from 'fast-check';
 
 import { makeForecast, NOW_MS } from './forecasts';

@@ -9,4 +9,4 @@ export { SearchScreen } from './features/search/search-screen';
 export { SettingsPageScreen } from './features/settings/page-screen';
 export { SettingsScreen } from './features/settings/settings-screen';
 export { WidgetScreen } from './features/widget/widget-screen';
-export { HourlyChart } from './ui/chart/hourly-chart';
+export { HourlyChart } from './weather/chart/hourly-chart';

@@ -1,10 +1,11 @@
-import type { AlertReport } from '@windchill/core/alerts';
-import type { CacheEntry } from '@windchill/core/eviction';
-import type { Forecast } from '@windchill/core/forecast';
-import type { Coordinates, NearbyTown, Town } from '@windchill/core/place';
-import type { DeviceLocale, Language } from '@windchill/core/settings';
-import type { UserData } from '@windchill/core/user-data';
-import type { WidgetTimeline } from '@windchill/core/widget-snapshot';
+import type { AlertReport } from '@windchill/core/forecast/alerts';
+import type { CacheEntry } from '@windchill/core/forecast/eviction';
+import type { Forecast } from '@windchill/core/forecast/schema';
+import type { Language } from '@windchill/core/languages';
+import type { Coordinates, NearbyTown, Town } from '@windchill/core/places/place';
+import type { DeviceLocale } from '@windchill/core/user/settings';
+import type { UserData } from '@windchill/core/user/user-data';
+import type { WidgetTimeline } from '@windchill/core/widget/snapshot';
 
 /** No connection was made. Any other rejection means that something answered badly, or too late. */
 export class UnreachableError extends Error {}

@@ -1,4 +1,4 @@
-import type { Coordinates } from '@windchill/core/place';
+import type { Coordinates } from '@windchill/core/places/place';
 
 /** A place while the file is being built. */
 export interface Entry extends Coordinates {

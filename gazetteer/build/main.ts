@@ -17,8 +17,8 @@ const inputs = [
   'src/fold.ts',
   'src/grid.ts',
   'src/ranking.ts',
-  '../core/src/place.ts',
-  '../core/src/units.ts',
+  '../core/src/places/place.ts',
+  '../core/src/exposure/units.ts',
 ];
 
 const outcome = await refresh({

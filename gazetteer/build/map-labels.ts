@@ -1,4 +1,4 @@
-import { round } from '@windchill/core/units';
+import { round } from '@windchill/core/exposure/units';
 
 import type { Entry } from './entry';
 import { groupBy } from './group-by';

@@ -1,4 +1,4 @@
-import { distanceKm } from '@windchill/core/place';
+import { distanceKm } from '@windchill/core/places/place';
 
 import type { Entry } from './entry';
 import { groupBy } from './group-by';

@@ -1,4 +1,4 @@
-import { distanceKm, IN_TOWN_KM } from '@windchill/core/place';
+import { distanceKm, IN_TOWN_KM } from '@windchill/core/places/place';
 
 import type { Entry } from './entry';
 import type { Surroundings } from './surroundings';

@@ -1,4 +1,4 @@
-import type { Coordinates } from '@windchill/core/place';
+import type { Coordinates } from '@windchill/core/places/place';
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
 

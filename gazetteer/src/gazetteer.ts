@@ -1,5 +1,5 @@
-import type { Coordinates, NearbyTown, Town } from '@windchill/core/place';
-import type { Language } from '@windchill/core/settings';
+import type { Language } from '@windchill/core/languages';
+import type { Coordinates, NearbyTown, Town } from '@windchill/core/places/place';
 
 import { nearestTown } from './nearest';
 import type { Query } from './query';

@@ -1,4 +1,4 @@
-import type { Coordinates } from '@windchill/core/place';
+import type { Coordinates } from '@windchill/core/places/place';
 
 /** Coordinates are stored as whole numbers, to about 11 m. */
 export const UNITS_PER_DEGREE = 10_000;

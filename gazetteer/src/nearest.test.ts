@@ -1,4 +1,4 @@
-import { type Coordinates, distanceKm, IN_TOWN_KM, NEAR_TOWN_KM } from '@windchill/core/place';
+import { type Coordinates, distanceKm, IN_TOWN_KM, NEAR_TOWN_KM } from '@windchill/core/places/place';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 

@@ -1,11 +1,11 @@
+import type { Language } from '@windchill/core/languages';
 import {
   type Coordinates,
   distanceKm,
   NEAR_TOWN_KM,
   type NearbyTown,
   wrapLongitude,
-} from '@windchill/core/place';
-import type { Language } from '@windchill/core/settings';
+} from '@windchill/core/places/place';
 
 import { cellsAround, longitudeScale, UNITS_PER_DEGREE } from './grid';
 import type { Query } from './query';

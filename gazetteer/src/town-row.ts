@@ -1,5 +1,5 @@
-import type { Town } from '@windchill/core/place';
-import type { Language } from '@windchill/core/settings';
+import type { Language } from '@windchill/core/languages';
+import type { Town } from '@windchill/core/places/place';
 
 import { UNITS_PER_DEGREE } from './grid';
 

@@ -1,4 +1,4 @@
-import { distanceKm } from '@windchill/core/place';
+import { distanceKm } from '@windchill/core/places/place';
 import { expect, test } from 'vitest';
 
 import cases from './located-cases.json';

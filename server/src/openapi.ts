@@ -1,6 +1,6 @@
 import { toJsonSchema } from '@valibot/to-json-schema';
-import { AlertReportSchema } from '@windchill/core/alerts';
-import { ForecastSchema } from '@windchill/core/forecast';
+import { AlertReportSchema } from '@windchill/core/forecast/alerts';
+import { ForecastSchema } from '@windchill/core/forecast/schema';
 import type { FastifyInstance } from 'fastify';
 import * as v from 'valibot';
 

@@ -1,6 +1,6 @@
 import tzLookup from '@photostructure/tz-lookup';
-import { formatStamp } from '@windchill/core/local-time';
-import type { Coordinates } from '@windchill/core/place';
+import { formatStamp } from '@windchill/core/forecast/local-time';
+import type { Coordinates } from '@windchill/core/places/place';
 import moment from 'moment-timezone';
 
 // Zone rules come from moment-timezone's data: Node's own are an hour wrong for much of western Canada.

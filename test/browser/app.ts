@@ -1,6 +1,6 @@
 import { test as base, expect, type Page } from '@playwright/test';
-import type { Alert } from '@windchill/core/alerts';
-import type { Place } from '@windchill/core/place';
+import type { Alert } from '@windchill/core/forecast/alerts';
+import type { Place } from '@windchill/core/places/place';
 
 import { makeForecast, NOW_MS, type Scene } from '../forecasts';
 import { startProduction } from './production';

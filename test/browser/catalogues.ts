@@ -2,7 +2,7 @@ import { readdirSync } from 'node:fs';
 
 import { build } from 'esbuild';
 
-const FOLDER = 'client/src/text';
+const FOLDER = 'client/src/i18n/catalogues';
 
 // Bundled, because the app's workspace is CommonJS and core is not, and Playwright cannot load that mix.
 const { outputFiles } = await build({

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 
-import { HOUR_MS } from '@windchill/core/local-time';
+import { HOUR_MS } from '@windchill/core/forecast/local-time';
 
 import { makeAlert, NOW_MS, WINNIPEG } from '../forecasts';
 import { button, expect, goOffline, headline, openPlace, shown, stage, test } from './app';

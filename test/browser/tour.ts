@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { DAY_MS, HOUR_MS } from '@windchill/core/local-time';
-import type { Language } from '@windchill/core/settings';
+import { DAY_MS, HOUR_MS } from '@windchill/core/forecast/local-time';
+import type { Language } from '@windchill/core/languages';
 
 import {
   button,

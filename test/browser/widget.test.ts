@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { HOUR_MS } from '@windchill/core/local-time';
+import { HOUR_MS } from '@windchill/core/forecast/local-time';
 
 import { button, expect, openPlace, openTab, shown, stage, test } from './app';
 import { violations } from './inspect';

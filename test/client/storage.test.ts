@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { DAY_MS } from '@windchill/core/local-time';
+import { DAY_MS } from '@windchill/core/forecast/local-time';
 
 import { createStore } from '../../client/src/state/store';
 import { IQALUIT, NOW_MS, WINNIPEG, YELLOWKNIFE } from '../forecasts';

@@ -4,8 +4,8 @@ import { join } from 'node:path';
 import { beforeAll, describe, expect, test } from 'vitest';
 
 import { BACKEND, PRODUCTION, runNode, scratchFolder } from './phone-project';
-import { createFormat } from '../../client/src/text/format';
-import { widgetTimeline } from '../../client/src/text/widget-timeline';
+import { createFormat } from '../../client/src/i18n/format/format';
+import { widgetTimeline } from '../../client/src/weather/wording/widget-timeline';
 import { widgetColors } from '../../client/src/widgets/colors';
 import { CLIENT, EXPO_CLI } from '../../scripts/expo';
 import { makeForecast, NOW_MS, WINNIPEG } from '../forecasts';

@@ -1,5 +1,5 @@
-import { addDays, HOUR_MS, MINUTE_MS } from '@windchill/core/local-time';
-import { outlookOf } from '@windchill/core/outlook';
+import { addDays, HOUR_MS, MINUTE_MS } from '@windchill/core/forecast/local-time';
+import { outlookOf } from '@windchill/core/forecast/outlook';
 import { describe, expect, test } from 'vitest';
 
 import { listRecordings, readRecording } from './recordings';

@@ -1,5 +1,5 @@
-import { assess, categoryOf } from '@windchill/core/exposure';
-import { shownTemp } from '@windchill/core/units';
+import { assess, categoryOf } from '@windchill/core/exposure/exposure';
+import { shownTemp } from '@windchill/core/exposure/units';
 import { expect, test } from 'vitest';
 
 import { referencePath } from './recordings';

@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@windchill/core/local-time';
+import { HOUR_MS } from '@windchill/core/forecast/local-time';
 import { describe, expect, test } from 'vitest';
 
 import { listRecordings, openMeteoRecording, readRecording } from './recordings';

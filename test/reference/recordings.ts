@@ -1,9 +1,9 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { HOUR_MS } from '@windchill/core/local-time';
-import { coarsen, type Coordinates } from '@windchill/core/place';
-import { round, toCelsius, toKmh } from '@windchill/core/units';
+import { round, toCelsius, toKmh } from '@windchill/core/exposure/units';
+import { HOUR_MS } from '@windchill/core/forecast/local-time';
+import { coarsen, type Coordinates } from '@windchill/core/places/place';
 
 import { json, type Responder } from '../server/loopback';
 

@@ -1,6 +1,6 @@
 import { act, cleanupAsync, fireEvent, screen } from '@testing-library/react-native';
-import type { Place } from '@windchill/core/place';
-import type { UserData } from '@windchill/core/user-data';
+import type { Place } from '@windchill/core/places/place';
+import type { UserData } from '@windchill/core/user/user-data';
 import { renderRouter } from 'expo-router/testing-library';
 
 import type { Ports } from '../../client/src/ports';

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { HOUR_MS, MINUTE_MS } from '@windchill/core/local-time';
+import { HOUR_MS, MINUTE_MS } from '@windchill/core/forecast/local-time';
 import { RefreshControl } from 'react-native';
 
 import { createBackend } from '../../client/src/adapters/backend';

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import type { Coordinates } from '@windchill/core/place';
+import type { Coordinates } from '@windchill/core/places/place';
 import { Platform } from 'react-native';
 import MapView from 'react-native-maps';
 

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import type { Forecast } from '@windchill/core/forecast';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@windchill/core/local-time';
-import type { Coordinates, NearbyTown } from '@windchill/core/place';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@windchill/core/forecast/local-time';
+import type { Forecast } from '@windchill/core/forecast/schema';
+import type { Coordinates, NearbyTown } from '@windchill/core/places/place';
 import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 
 import { pass, press, savedPlaces, type Start, startApp } from './app';

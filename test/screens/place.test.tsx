@@ -1,6 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { DAY_MS, HOUR_MS } from '@windchill/core/local-time';
-import { defaultSettings } from '@windchill/core/settings';
+import { DAY_MS, HOUR_MS } from '@windchill/core/forecast/local-time';
+import { defaultSettings } from '@windchill/core/user/settings';
 
 import { makeAlert, makeForecast, NOW_MS, type Scene, WINNIPEG } from '../forecasts';
 import { pass, press, type Start, startApp, type } from './app';

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { DAY_MS, HOUR_MS } from '@windchill/core/local-time';
+import { DAY_MS, HOUR_MS } from '@windchill/core/forecast/local-time';
 import { MILDEST_HOUR } from '@windchill/core/plan/choices';
 import { Share } from 'react-native';
 

@@ -1,6 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@windchill/core/local-time';
-import { defaultSettings } from '@windchill/core/settings';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@windchill/core/forecast/local-time';
+import { defaultSettings } from '@windchill/core/user/settings';
 
 import { pass, press, savedPlaces, type Start, startApp, type } from './app';
 import { palettes } from '../../client/src/ui/tokens';

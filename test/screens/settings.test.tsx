@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { MINUTE_MS } from '@windchill/core/local-time';
-import { windChillC } from '@windchill/core/wind-chill';
+import { windChillC } from '@windchill/core/exposure/wind-chill';
+import { MINUTE_MS } from '@windchill/core/forecast/local-time';
 import { Platform } from 'react-native';
 
 import { pass, press, savedPlaces, startApp } from './app';

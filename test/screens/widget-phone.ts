@@ -1,4 +1,4 @@
-import type { UserData } from '@windchill/core/user-data';
+import type { UserData } from '@windchill/core/user/user-data';
 
 import './widget-home';
 import { createStore } from '../../client/src/state/store';

@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 
-import { HOUR_MS } from '@windchill/core/local-time';
+import { HOUR_MS } from '@windchill/core/forecast/local-time';
 
 import { leaveUntil, lookAt, runBackgroundTask, system } from './widget-home.ios';
 import { launch } from './widget-phone';

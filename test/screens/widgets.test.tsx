@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { HOUR_MS, MINUTE_MS } from '@windchill/core/local-time';
+import { HOUR_MS, MINUTE_MS } from '@windchill/core/forecast/local-time';
 import { extractExpoPathFromURL } from 'expo-router/build/fork/extractPathFromURL';
 import { Platform } from 'react-native';
 

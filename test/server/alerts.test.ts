@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@windchill/core/local-time';
+import { MINUTE_MS } from '@windchill/core/forecast/local-time';
 import { describe, expect, test } from 'vitest';
 
 import { MINNEAPOLIS, startServer, times, WINNIPEG } from './live-server';

@@ -1,6 +1,6 @@
 import { brotliDecompressSync, gunzipSync } from 'node:zlib';
 
-import { MINUTE_MS } from '@windchill/core/local-time';
+import { MINUTE_MS } from '@windchill/core/forecast/local-time';
 import { createStore } from '@windchill/server/cache/store';
 import * as v from 'valibot';
 import { expect, test } from 'vitest';

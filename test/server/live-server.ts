@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url';
 
-import { AlertReportSchema } from '@windchill/core/alerts';
-import { ForecastSchema } from '@windchill/core/forecast';
+import { AlertReportSchema } from '@windchill/core/forecast/alerts';
+import { ForecastSchema } from '@windchill/core/forecast/schema';
 import { readConfig } from '@windchill/server/config';
 import { HealthSchema } from '@windchill/server/health';
 import { buildLiveApp } from '@windchill/server/live-app';

@@ -1,7 +1,7 @@
 import { gzipSync } from 'node:zlib';
 
-import { MINUTE_MS } from '@windchill/core/local-time';
-import { outlookOf } from '@windchill/core/outlook';
+import { MINUTE_MS } from '@windchill/core/forecast/local-time';
+import { outlookOf } from '@windchill/core/forecast/outlook';
 import { expect, test } from 'vitest';
 
 import { place, startServer, times, WINNIPEG, WITH_MET_NORWAY } from './live-server';

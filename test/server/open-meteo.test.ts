@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@windchill/core/local-time';
+import { HOUR_MS } from '@windchill/core/forecast/local-time';
 import { createOpenMeteo } from '@windchill/server/weather/open-meteo';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 

@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS } from '@windchill/core/local-time';
+import { DAY_MS, HOUR_MS } from '@windchill/core/forecast/local-time';
 
 /** Thursday, 07:20 in Winnipeg. */
 export const NOW_MS = Date.parse('2027-01-14T12:20:00Z');

@@ -1,7 +1,7 @@
 import { gzipSync } from 'node:zlib';
 
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@windchill/core/local-time';
-import { presentOf } from '@windchill/core/present';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@windchill/core/forecast/local-time';
+import { presentOf } from '@windchill/core/forecast/present';
 import { describe, expect, test } from 'vitest';
 
 import { PATIENTLY, place, startServer, times, WINNIPEG, WITH_MET_NORWAY } from './live-server';

@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process';
 
-import { HOUR_MS, MINUTE_MS } from '@windchill/core/local-time';
+import { HOUR_MS, MINUTE_MS } from '@windchill/core/forecast/local-time';
 import getPort from 'get-port';
 import { expect, onTestFinished, test } from 'vitest';
 

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { formatStamp } from '@windchill/core/local-time';
-import { distanceKm, NEAR_TOWN_KM } from '@windchill/core/place';
-import type { DeviceLocale } from '@windchill/core/settings';
+import { formatStamp } from '@windchill/core/forecast/local-time';
+import { distanceKm, NEAR_TOWN_KM } from '@windchill/core/places/place';
+import type { DeviceLocale } from '@windchill/core/user/settings';
 
 import { createStorage } from '../../client/src/adapters/sqlite/storage';
 import {

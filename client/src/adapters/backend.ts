@@ -1,6 +1,6 @@
-import { AlertReportSchema } from '@windchill/core/alerts';
-import { FORECAST_DAYS, ForecastSchema } from '@windchill/core/forecast';
-import { coarsen, type Coordinates } from '@windchill/core/place';
+import { AlertReportSchema } from '@windchill/core/forecast/alerts';
+import { FORECAST_DAYS, ForecastSchema } from '@windchill/core/forecast/schema';
+import { coarsen, type Coordinates } from '@windchill/core/places/place';
 import { Platform } from 'react-native';
 import * as v from 'valibot';
 

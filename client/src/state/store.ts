@@ -1,11 +1,11 @@
 import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
-import type { Settings } from '@windchill/core/settings';
+import type { Settings } from '@windchill/core/user/settings';
 
 import type { Ports } from '../ports';
-import { ANSWERS } from './answer-cache';
-import { createPlaceStore, type PlaceStore } from './place-store';
-import { createUserStore, type UserStore } from './user-store';
-import { createWeatherStore, type WeatherStore } from './weather-store';
+import { ANSWERS } from './forecasts/answer-cache';
+import { createWeatherStore, type WeatherStore } from './forecasts/weather-store';
+import { createPlaceStore, type PlaceStore } from './user/place-store';
+import { createUserStore, type UserStore } from './user/user-store';
 
 /** All that the app knows and can do, without React, so that background tasks run the same code as screens. */
 export interface Store {

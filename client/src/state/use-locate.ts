@@ -1,4 +1,4 @@
-import type { Coordinates } from '@windchill/core/place';
+import type { Coordinates } from '@windchill/core/places/place';
 import { useEffect, useRef, useState } from 'react';
 
 import type { LocationRefusal, Locator } from '../ports';

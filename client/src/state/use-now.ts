@@ -1,5 +1,5 @@
 import { focusManager } from '@tanstack/react-query';
-import { MINUTE_MS } from '@windchill/core/local-time';
+import { MINUTE_MS } from '@windchill/core/forecast/local-time';
 import { useSyncExternalStore } from 'react';
 
 // Short, because timers stand still while a device sleeps. Only a new minute draws anything.

@@ -1,6 +1,6 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import type { Town } from '@windchill/core/place';
-import type { Language } from '@windchill/core/settings';
+import type { Language } from '@windchill/core/languages';
+import type { Town } from '@windchill/core/places/place';
 
 import { useStore } from './store-context';
 

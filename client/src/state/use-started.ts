@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { languageOf } from '@windchill/core/settings';
+import { languageOf } from '@windchill/core/user/settings';
 
 import type { Store } from './store';
 import { useStore } from './store-context';

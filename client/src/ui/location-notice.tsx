@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 
 import { Banner } from './banner';
 import { useText } from './preferences';
-import { commonText } from '../text/common';
+import { commonText } from '../i18n/catalogues/common';
 
 interface LocationNoticeProps {
   status: 'idle' | keyof typeof commonText.en.location;

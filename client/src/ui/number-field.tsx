@@ -1,5 +1,11 @@
-import { flipSign } from '@windchill/core/number-text';
-import { convertTyped, limitsIn, type Quantity, readQuantity, type Typed } from '@windchill/core/quantity';
+import { flipSign } from '@windchill/core/input/number-text';
+import {
+  convertTyped,
+  limitsIn,
+  type Quantity,
+  readQuantity,
+  type Typed,
+} from '@windchill/core/input/quantity';
 import { type ReactNode, useRef } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 
@@ -8,7 +14,7 @@ import { Text } from './text';
 import { TextField } from './text-field';
 import { space, TARGET } from './tokens';
 import { Touchable } from './touchable';
-import { commonText } from '../text/common';
+import { commonText } from '../i18n/catalogues/common';
 
 interface NumberFieldProps<Unit> {
   label: string;

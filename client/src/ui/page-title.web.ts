@@ -2,8 +2,8 @@ import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 
 import { useText } from './preferences';
-import { commonText } from '../text/common';
-import { dotted } from '../text/format';
+import { commonText } from '../i18n/catalogues/common';
+import { dotted } from '../i18n/format/format';
 
 export function usePageTitle(title: string): void {
   const focused = useIsFocused();

@@ -1,8 +1,8 @@
 import { createContext, use } from 'react';
 
 import { type Palette, palettes, type Scheme } from './tokens';
-import type { Catalogue } from '../text/catalogue';
-import { createFormat, type Format } from '../text/format';
+import type { Catalogue } from '../i18n/catalogue';
+import { createFormat, type Format } from '../i18n/format/format';
 
 // Two contexts, so that a change of unit does not redraw what only has a colour.
 export const SchemeContext = createContext<Scheme>('light');

@@ -1,7 +1,7 @@
 import { lightTap } from './haptics';
 import { useText } from './preferences';
 import { useToast } from './toast';
-import { commonText } from '../text/common';
+import { commonText } from '../i18n/catalogues/common';
 
 type Outcome = Promise<keyof typeof commonText.en.saveOutcome>;
 

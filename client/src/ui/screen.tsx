@@ -18,7 +18,7 @@ import { useColors, useText } from './preferences';
 import { Text } from './text';
 import { useTextScale } from './text-scale';
 import { PAGE_WIDTH, space } from './tokens';
-import { commonText } from '../text/common';
+import { commonText } from '../i18n/catalogues/common';
 
 /** The ground of a screen: its colour, clear of the status bar, notches and keyboard. */
 export function Frame({ children }: { children?: ReactNode }): ReactNode {

@@ -1,4 +1,5 @@
-import type { Language, Settings } from '@windchill/core/settings';
+import type { Language } from '@windchill/core/languages';
+import type { Settings } from '@windchill/core/user/settings';
 import { hide } from 'expo-splash-screen';
 import { setStatusBarStyle } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';

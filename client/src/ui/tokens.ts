@@ -1,4 +1,4 @@
-import type { CategoryKey } from '@windchill/core/exposure';
+import type { CategoryKey } from '@windchill/core/exposure/exposure';
 
 export type Scheme = 'light' | 'dark';
 

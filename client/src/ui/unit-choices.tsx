@@ -1,12 +1,12 @@
-import { TEMP_UNITS, type Units, WIND_UNITS } from '@windchill/core/units';
+import { TEMP_UNITS, type Units, WIND_UNITS } from '@windchill/core/exposure/units';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Choice } from './choice';
 import { useFormat, useText } from './preferences';
 import { space } from './tokens';
-import { commonText } from '../text/common';
-import { formatWords } from '../text/format-words';
+import { commonText } from '../i18n/catalogues/common';
+import { formatWords } from '../i18n/catalogues/format-words';
 
 interface UnitChoicesProps {
   /** On one line, with the labels only spoken. */

@@ -7,12 +7,12 @@ import type {
   WidgetReading,
   WidgetSize,
   WidgetSnapshot,
-} from '@windchill/core/widget-snapshot';
+} from '@windchill/core/widget/snapshot';
 import type { JSX } from 'react';
 import { FlexWidget, TextWidget, type TextWidgetStyle } from 'react-native-android-widget';
 
 import { type WidgetColors, widgetColors } from './colors';
-import { commonText } from '../text/common';
+import { commonText } from '../i18n/catalogues/common';
 import { radius, type Scheme } from '../ui/tokens';
 
 /** Launchers' grids differ and widgets can be resized, so the room decides the layout. */

@@ -1,4 +1,4 @@
-import type { CategoryKey } from '@windchill/core/exposure';
+import type { CategoryKey } from '@windchill/core/exposure/exposure';
 
 import { palettes, type Scheme, swatchOf } from '../ui/tokens';
 

@@ -25,7 +25,7 @@ import {
   strokeBorder,
   widgetURL,
 } from '@expo/ui/swift-ui/modifiers';
-import type { WidgetHour, WidgetNotice, WidgetReading } from '@windchill/core/widget-snapshot';
+import type { WidgetHour, WidgetNotice, WidgetReading } from '@windchill/core/widget/snapshot';
 import type { WidgetEnvironment } from 'expo-widgets';
 import type { JSX } from 'react';
 

@@ -1,4 +1,4 @@
-import type { WidgetSnapshot } from '@windchill/core/widget-snapshot';
+import type { WidgetSnapshot } from '@windchill/core/widget/snapshot';
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 import { createWidget } from 'expo-widgets';

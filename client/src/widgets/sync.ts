@@ -1,12 +1,12 @@
-import { languageOf } from '@windchill/core/settings';
-import { widgetPlace } from '@windchill/core/user-data';
+import { languageOf } from '@windchill/core/user/settings';
+import { widgetPlace } from '@windchill/core/user/user-data';
 import pLimit from 'p-limit';
 
+import { createFormat } from '../i18n/format/format';
 import type { WidgetHost } from '../ports';
-import { ANSWERS } from '../state/answer-cache';
+import { ANSWERS } from '../state/forecasts/answer-cache';
 import type { Store } from '../state/store';
-import { createFormat } from '../text/format';
-import { type WidgetSubject, widgetTimeline } from '../text/widget-timeline';
+import { type WidgetSubject, widgetTimeline } from '../weather/wording/widget-timeline';
 
 export interface WidgetSync {
   /** Draws from the cache, then fetches the widget's place. Resolves, once all is stored, to whether it worked. */

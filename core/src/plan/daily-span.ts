@@ -1,5 +1,5 @@
-import { type LocalTime, MINUTE_MS } from '../local-time';
 import type { DailySpan } from './choices';
+import { type LocalTime, MINUTE_MS } from '../forecast/local-time';
 
 export const DAY_MIN = 24 * 60;
 

@@ -1,5 +1,5 @@
-import type { Slot } from '../hours';
-import type { Headline } from '../present';
+import type { Slot } from '../forecast/hours';
+import type { Headline } from '../forecast/present';
 
 /** The first hour takes the current reading where that is colder, so that no plan is milder than the headline. */
 export function mindingHeadline(slots: readonly Slot[], headline: Headline | null): Slot[] {

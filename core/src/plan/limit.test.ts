@@ -1,11 +1,11 @@
 import { expect, test } from 'vitest';
 
-import { makeForecast, NOW_MS, type Scene } from '../../../test/forecasts';
-import { assess } from '../exposure';
-import { DAY_MS, parseStamp } from '../local-time';
-import { presentOf } from '../present';
-import { shownTemp, toCelsius } from '../units';
 import { isPast, limitOutlookOf, type ShownLimit } from './limit';
+import { makeForecast, NOW_MS, type Scene } from '../../../test/forecasts';
+import { assess } from '../exposure/exposure';
+import { shownTemp, toCelsius } from '../exposure/units';
+import { DAY_MS, parseStamp } from '../forecast/local-time';
+import { presentOf } from '../forecast/present';
 
 const limit: ShownLimit = { measure: 'windChill', valueC: -27, unit: 'C' };
 const at = (time: string) => parseStamp(`2027-01-${time}:00:00-05:00`);

@@ -1,11 +1,11 @@
-import type { Exposure } from '../exposure';
-import type { Forecast } from '../forecast';
-import { type Slot, slotsFrom } from '../hours';
-import { HOUR_MS, localDate, type LocalTime } from '../local-time';
-import { forecastEndMs, type Present } from '../present';
-import { shownTemp, type TempUnit } from '../units';
 import type { Limit } from './choices';
 import { mindingHeadline } from './hour-under-way';
+import type { Exposure } from '../exposure/exposure';
+import { shownTemp, type TempUnit } from '../exposure/units';
+import { type Slot, slotsFrom } from '../forecast/hours';
+import { HOUR_MS, localDate, type LocalTime } from '../forecast/local-time';
+import { forecastEndMs, type Present } from '../forecast/present';
+import type { Forecast } from '../forecast/schema';
 
 /** A limit with the unit that it is displayed in, since it is compared as displayed. */
 export interface ShownLimit extends Limit {

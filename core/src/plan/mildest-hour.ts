@@ -1,6 +1,6 @@
-import type { Hour, Slot } from '../hours';
 import { MILDEST_HOUR } from './choices';
 import { holdsHour } from './daily-span';
+import type { Hour, Slot } from '../forecast/hours';
 
 export interface Mildest {
   /** The earliest on a tie, and null where no waking hour is known. */

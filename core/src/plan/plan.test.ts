@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
+import { MILDEST_HOUR } from './choices';
+import { planOf } from './plan';
 import { AUTUMN, SPRING } from '../../../test/clock-changes';
 import { makeForecast, NOW_MS, WINNIPEG } from '../../../test/forecasts';
 import { randomWeather } from '../../../test/random-forecasts';
-import type { Forecast } from '../forecast';
-import { DAY_MS, formatStamp, HOUR_MS } from '../local-time';
-import { MILDEST_HOUR } from './choices';
-import { planOf } from './plan';
+import { DAY_MS, formatStamp, HOUR_MS } from '../forecast/local-time';
+import type { Forecast } from '../forecast/schema';
 
 const choices = {
   limit: { measure: 'windChill', valueC: -60, unit: 'C' } as const,

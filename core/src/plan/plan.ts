@@ -1,7 +1,3 @@
-import { type Forecast, FORECAST_DAYS } from '../forecast';
-import { addDays, localDate } from '../local-time';
-import type { Coordinates } from '../place';
-import { type Present, presentOf } from '../present';
 import type { PlanChoices, Routine } from './choices';
 import {
   type LimitOutlook,
@@ -14,6 +10,10 @@ import {
 import { type Occurrence, occurrencesOf } from './routines';
 import { type PlanSlot, timelineOf } from './timeline';
 import { bestWindows, type Windows } from './windows';
+import { addDays, localDate } from '../forecast/local-time';
+import { type Present, presentOf } from '../forecast/present';
+import { type Forecast, FORECAST_DAYS } from '../forecast/schema';
+import type { Coordinates } from '../places/place';
 
 export interface PlanDay {
   date: string;

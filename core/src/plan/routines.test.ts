@@ -1,12 +1,12 @@
 import { expect, test } from 'vitest';
 
-import { AUTUMN, SPRING } from '../../../test/clock-changes';
-import { makeForecast, NOW_MS, type Scene, WINNIPEG } from '../../../test/forecasts';
-import { placeTime } from '../hours';
-import { formatStamp } from '../local-time';
 import type { ShownLimit } from './limit';
 import { occurrencesOf, withRoutine } from './routines';
 import { timelineOf } from './timeline';
+import { AUTUMN, SPRING } from '../../../test/clock-changes';
+import { makeForecast, NOW_MS, type Scene, WINNIPEG } from '../../../test/forecasts';
+import { placeTime } from '../forecast/hours';
+import { formatStamp } from '../forecast/local-time';
 
 const named = (id: string, startMin = 0, endMin = startMin, weekdays = [0, 1, 2, 3, 4, 5, 6]) => ({
   id,

@@ -1,10 +1,10 @@
-import { worstOf } from '../exposure';
-import { FORECAST_DAYS } from '../forecast';
-import type { Hour, Slot } from '../hours';
-import { DAY_MS, localDate, type LocalTime, MINUTE_MS } from '../local-time';
 import type { Routine } from './choices';
 import { DAY_MIN, wallMinutes } from './daily-span';
 import { type ShownLimit, type Verdict, verdictOf } from './limit';
+import { worstOf } from '../exposure/exposure';
+import type { Hour, Slot } from '../forecast/hours';
+import { DAY_MS, localDate, type LocalTime, MINUTE_MS } from '../forecast/local-time';
+import { FORECAST_DAYS } from '../forecast/schema';
 
 export const MAX_ROUTINES = 6;
 

@@ -1,10 +1,10 @@
-import { type Forecast, FORECAST_DAYS } from '../forecast';
-import { type Slot, slotsFrom } from '../hours';
-import { HOUR_MS, type LocalTime } from '../local-time';
-import type { Coordinates } from '../place';
-import { presentOf } from '../present';
 import { mindingHeadline } from './hour-under-way';
-import { isSunUp } from './sun';
+import { type Slot, slotsFrom } from '../forecast/hours';
+import { HOUR_MS, type LocalTime } from '../forecast/local-time';
+import { presentOf } from '../forecast/present';
+import { type Forecast, FORECAST_DAYS } from '../forecast/schema';
+import { isSunUp } from '../forecast/sun';
+import type { Coordinates } from '../places/place';
 
 /** `day` and `night` last the whole hour. */
 export type Light = 'day' | 'night' | 'sunrise' | 'sunset';

@@ -1,19 +1,19 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
+import { ALLOWED_HOURS, MILDEST_HOUR, type WindowSearch } from './choices';
+import { mildestOf } from './mildest-hour';
+import { timelineOf } from './timeline';
+import { bestWindows, HORIZONS_HOURS, WINDOW_LENGTHS_HOURS } from './windows';
 import { AUTUMN } from '../../../test/clock-changes';
 import { makeForecast, NOW_MS, type Scene, WINNIPEG } from '../../../test/forecasts';
 import { randomWeather } from '../../../test/random-forecasts';
-import { assess } from '../exposure';
-import type { Forecast } from '../forecast';
-import { slotsFrom } from '../hours';
-import { formatStamp, HOUR_MS } from '../local-time';
-import type { Coordinates } from '../place';
-import { ALLOWED_HOURS, MILDEST_HOUR, type WindowSearch } from './choices';
-import { mildestOf } from './mildest-hour';
-import { isSunUp } from './sun';
-import { timelineOf } from './timeline';
-import { bestWindows, HORIZONS_HOURS, WINDOW_LENGTHS_HOURS } from './windows';
+import { assess } from '../exposure/exposure';
+import { slotsFrom } from '../forecast/hours';
+import { formatStamp, HOUR_MS } from '../forecast/local-time';
+import type { Forecast } from '../forecast/schema';
+import { isSunUp } from '../forecast/sun';
+import type { Coordinates } from '../places/place';
 
 /** Works from the forecast's own text, minute by minute, and rescans every start for each pick. */
 function bruteForce({ hourly }: Forecast, point: Coordinates, nowMs: number, search: WindowSearch) {

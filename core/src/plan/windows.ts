@@ -1,10 +1,10 @@
-import { worstOf } from '../exposure';
-import type { Hour } from '../hours';
-import type { LocalTime } from '../local-time';
 import type { WindowSearch } from './choices';
 import { holdsHour } from './daily-span';
 import { isNothingCold } from './mildest-hour';
 import type { PlanSlot } from './timeline';
+import { worstOf } from '../exposure/exposure';
+import type { Hour } from '../forecast/hours';
+import type { LocalTime } from '../forecast/local-time';
 
 export const WINDOW_LENGTHS_HOURS = [1, 2, 3, 4, 6, 8] as const;
 export const HORIZONS_HOURS = [24, 48, 72, 168, 240] as const;

@@ -1,5 +1,5 @@
-import type { Alert } from '@windchill/core/alerts';
-import type { Coordinates } from '@windchill/core/place';
+import type { Alert } from '@windchill/core/forecast/alerts';
+import type { Coordinates } from '@windchill/core/places/place';
 
 import type { Upstream } from '../upstream/guard';
 

@@ -1,5 +1,5 @@
 import { iso1A2Code } from '@rapideditor/country-coder';
-import { type Coordinates, wrapLongitude } from '@windchill/core/place';
+import { type Coordinates, wrapLongitude } from '@windchill/core/places/place';
 
 import { zoneAt } from '../zones';
 import type { Reach } from './agency';

@@ -1,6 +1,6 @@
-import { activeAlerts, type AlertReport, AlertReportSchema } from '@windchill/core/alerts';
-import { MINUTE_MS } from '@windchill/core/local-time';
-import { type Coordinates, placeKey } from '@windchill/core/place';
+import { activeAlerts, type AlertReport, AlertReportSchema } from '@windchill/core/forecast/alerts';
+import { MINUTE_MS } from '@windchill/core/forecast/local-time';
+import { type Coordinates, placeKey } from '@windchill/core/places/place';
 import * as v from 'valibot';
 
 import { singleFlight } from '../cache/single-flight';

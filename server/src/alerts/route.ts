@@ -1,5 +1,5 @@
-import { activeAlerts } from '@windchill/core/alerts';
-import { coarsen, placeKey } from '@windchill/core/place';
+import { activeAlerts } from '@windchill/core/forecast/alerts';
+import { coarsen, placeKey } from '@windchill/core/places/place';
 import type { FastifyInstance } from 'fastify';
 import * as v from 'valibot';
 

@@ -1,4 +1,4 @@
-import { DEFAULT_TILES_URL } from '@windchill/core/tiles';
+import { DEFAULT_TILES_URL } from '@windchill/core/places/tiles';
 
 /** On every response. A constant, because helmet costs a third of the cache hit rate. */
 export const COMMON_HEADERS = {

@@ -1,4 +1,4 @@
-import { DAY_MS } from '@windchill/core/local-time';
+import { DAY_MS } from '@windchill/core/forecast/local-time';
 import {
   BrokenCircuitError,
   bulkhead,

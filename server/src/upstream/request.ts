@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@windchill/core/local-time';
+import { MINUTE_MS } from '@windchill/core/forecast/local-time';
 import * as v from 'valibot';
 
 import { UpstreamFailure } from './failure';

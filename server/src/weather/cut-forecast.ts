@@ -1,5 +1,5 @@
-import { type DayPoint, type Forecast, type HourPoint } from '@windchill/core/forecast';
-import { addDays } from '@windchill/core/local-time';
+import { addDays } from '@windchill/core/forecast/local-time';
+import { type DayPoint, type Forecast, type HourPoint } from '@windchill/core/forecast/schema';
 
 import { stamperFor } from '../zones';
 import { hoursFrom, type Sample, type Series } from './series';

@@ -1,6 +1,6 @@
-import { HOUR_MS } from '@windchill/core/local-time';
-import type { Coordinates } from '@windchill/core/place';
-import { round, toKmh } from '@windchill/core/units';
+import { round, toKmh } from '@windchill/core/exposure/units';
+import { HOUR_MS } from '@windchill/core/forecast/local-time';
+import type { Coordinates } from '@windchill/core/places/place';
 import * as v from 'valibot';
 
 import { bodyOf, InstantSchema, type UpstreamResponse } from '../upstream/request';

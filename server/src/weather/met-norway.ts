@@ -1,5 +1,5 @@
-import { HOUR_MS } from '@windchill/core/local-time';
-import { placeKey } from '@windchill/core/place';
+import { HOUR_MS } from '@windchill/core/forecast/local-time';
+import { placeKey } from '@windchill/core/places/place';
 import * as v from 'valibot';
 
 import { readMetNorwaySeries } from './met-norway-series';

@@ -1,5 +1,5 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@windchill/core/local-time';
-import type { Coordinates } from '@windchill/core/place';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@windchill/core/forecast/local-time';
+import type { Coordinates } from '@windchill/core/places/place';
 import * as v from 'valibot';
 
 import type { Clock } from '../clock';

@@ -1,4 +1,4 @@
-import type { Coordinates } from '@windchill/core/place';
+import type { Coordinates } from '@windchill/core/places/place';
 
 import type { Series } from './series';
 import type { Upstream } from '../upstream/guard';

@@ -1,6 +1,6 @@
-import { FORECAST_DAYS } from '@windchill/core/forecast';
-import { HOUR_MS } from '@windchill/core/local-time';
-import { coarsen, placeKey } from '@windchill/core/place';
+import { HOUR_MS } from '@windchill/core/forecast/local-time';
+import { FORECAST_DAYS } from '@windchill/core/forecast/schema';
+import { coarsen, placeKey } from '@windchill/core/places/place';
 import type { FastifyInstance } from 'fastify';
 import * as v from 'valibot';
 

@@ -1,5 +1,5 @@
-import { HOUR_MS, MINUTE_MS } from '@windchill/core/local-time';
-import { type Coordinates, placeKey } from '@windchill/core/place';
+import { HOUR_MS, MINUTE_MS } from '@windchill/core/forecast/local-time';
+import { type Coordinates, placeKey } from '@windchill/core/places/place';
 
 import type { WeatherProvider } from './provider';
 import { type Series, SeriesSchema } from './series';

@@ -1,5 +1,5 @@
-import { ForecastSchema } from '@windchill/core/forecast';
-import { HOUR_MS, MINUTE_MS } from '@windchill/core/local-time';
+import { HOUR_MS, MINUTE_MS } from '@windchill/core/forecast/local-time';
+import { ForecastSchema } from '@windchill/core/forecast/schema';
 import * as v from 'valibot';
 
 import { UpstreamFailure } from '../upstream/failure';

@@ -1,6 +1,6 @@
 import { PlanChoicesSchema } from '@windchill/core/plan/choices';
-import { SettingsSchema } from '@windchill/core/settings';
-import type { UserData } from '@windchill/core/user-data';
+import { SettingsSchema } from '@windchill/core/user/settings';
+import type { UserData } from '@windchill/core/user/user-data';
 import type { BaseSQLiteDatabase, SQLiteInsertValue, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import * as v from 'valibot';
 

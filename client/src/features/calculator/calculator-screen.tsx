@@ -1,17 +1,16 @@
-import { assess } from '@windchill/core/exposure';
-import { readQuantity, SPEED, TEMPERATURE, type Typed } from '@windchill/core/quantity';
-import type { TempUnit, WindUnit } from '@windchill/core/units';
+import { assess } from '@windchill/core/exposure/exposure';
+import type { TempUnit, WindUnit } from '@windchill/core/exposure/units';
+import { readQuantity, SPEED, TEMPERATURE, type Typed } from '@windchill/core/input/quantity';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ChillTable } from './chill-table';
 import { OnTheMove } from './on-the-move';
+import { calculatorText } from '../../i18n/catalogues/calculator';
+import { commonText } from '../../i18n/catalogues/common';
+import { guidanceText } from '../../i18n/catalogues/guidance';
+import { weatherText } from '../../i18n/catalogues/weather';
 import { useStore } from '../../state/store-context';
-import { calculatorText } from '../../text/calculator';
-import { commonText } from '../../text/common';
-import { guidanceText } from '../../text/guidance';
-import { weatherText } from '../../text/weather';
-import { HeroCard } from '../../ui/hero-card';
 import { Card, Columns, Row } from '../../ui/layout';
 import { NumberField } from '../../ui/number-field';
 import { useFormat, useText } from '../../ui/preferences';
@@ -21,6 +20,7 @@ import { useTextScale } from '../../ui/text-scale';
 import { radius, space } from '../../ui/tokens';
 import { Unhurried } from '../../ui/unhurried';
 import { UnitChoices } from '../../ui/unit-choices';
+import { HeroCard } from '../../weather/hero-card';
 
 export function CalculatorScreen(): ReactNode {
   const store = useStore();

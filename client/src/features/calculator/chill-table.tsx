@@ -1,16 +1,16 @@
-import { assess, type Exposure } from '@windchill/core/exposure';
-import type { Typed } from '@windchill/core/quantity';
-import { type TempUnit, toCelsius, toKmh, type WindUnit } from '@windchill/core/units';
+import { assess, type Exposure } from '@windchill/core/exposure/exposure';
+import { type TempUnit, toCelsius, toKmh, type WindUnit } from '@windchill/core/exposure/units';
+import type { Typed } from '@windchill/core/input/quantity';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { calculatorText } from '../../text/calculator';
-import { spokenExposure } from '../../text/weather';
+import { calculatorText } from '../../i18n/catalogues/calculator';
 import { Card } from '../../ui/layout';
 import { useColors, useFormat, useScheme, useText } from '../../ui/preferences';
 import { Text } from '../../ui/text';
 import { radius, space, swatchOf, TARGET } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
+import { spokenExposure } from '../../weather/wording/reading';
 
 const COLUMNS: Record<TempUnit, number[]> = { C: [0, -10, -20, -30, -40], F: [30, 15, 0, -20, -40] };
 const ROWS: Record<WindUnit, number[]> = {

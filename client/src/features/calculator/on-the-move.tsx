@@ -1,27 +1,28 @@
-import type { Exposure } from '@windchill/core/exposure';
-import { ACTIVITIES, ACTIVITY_SPEEDS_KMH, withHeadwind } from '@windchill/core/own-speed';
-import { readQuantity, SPEED, type Typed } from '@windchill/core/quantity';
-import type { WindUnit } from '@windchill/core/units';
+import type { Exposure } from '@windchill/core/exposure/exposure';
+import { ACTIVITIES, ACTIVITY_SPEEDS_KMH, withHeadwind } from '@windchill/core/exposure/own-speed';
+import type { WindUnit } from '@windchill/core/exposure/units';
+import { readQuantity, SPEED, type Typed } from '@windchill/core/input/quantity';
 import Bike from 'lucide-react-native/icons/bike';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { calculatorText } from '../../text/calculator';
-import { dotted, listed } from '../../text/format';
-import { guidanceText } from '../../text/guidance';
-import { spokenExposure, valueName, weatherText } from '../../text/weather';
+import { calculatorText } from '../../i18n/catalogues/calculator';
+import { guidanceText } from '../../i18n/catalogues/guidance';
+import { weatherText } from '../../i18n/catalogues/weather';
+import { dotted, listed } from '../../i18n/format/format';
 import { Choice } from '../../ui/choice';
 import { Icon } from '../../ui/icon';
 import { Fill } from '../../ui/layout';
 import { ListCard, ListRow } from '../../ui/list';
 import { NumberField } from '../../ui/number-field';
-import { Pill } from '../../ui/pill';
 import { useFormat, useText } from '../../ui/preferences';
 import { Statement } from '../../ui/statement';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/tokens';
+import { Pill } from '../../weather/pill';
+import { spokenExposure, valueName } from '../../weather/wording/reading';
 
 function Estimate({ standard, ownSpeedKmh }: { standard: Exposure; ownSpeedKmh: number }): ReactNode {
   const format = useFormat();

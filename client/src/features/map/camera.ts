@@ -1,4 +1,4 @@
-import { type Coordinates, wrapLongitude } from '@windchill/core/place';
+import { type Coordinates, wrapLongitude } from '@windchill/core/places/place';
 
 /** The centre of the view. At zoom 0 the world is 512 points wide, and each step doubles it. */
 export interface Camera extends Coordinates {

@@ -1,11 +1,11 @@
 import { useQueries } from '@tanstack/react-query';
-import type { Attribution } from '@windchill/core/forecast';
+import type { Attribution } from '@windchill/core/forecast/schema';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 import { useFloating } from './use-floating';
 import { useStore } from '../../state/store-context';
-import { useUserData } from '../../state/use-user-data';
+import { useUserData } from '../../state/user/use-user-data';
 import { Row } from '../../ui/layout';
 import { ExternalLink } from '../../ui/link';
 import { radius, space } from '../../ui/tokens';

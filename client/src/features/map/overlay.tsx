@@ -1,4 +1,4 @@
-import type { Attribution } from '@windchill/core/forecast';
+import type { Attribution } from '@windchill/core/forecast/schema';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Minus from 'lucide-react-native/icons/minus';
@@ -10,10 +10,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Credits } from './credits';
 import { useFloating } from './use-floating';
+import { commonText } from '../../i18n/catalogues/common';
+import { mapText } from '../../i18n/catalogues/map';
 import type { Locating } from '../../state/use-locate';
 import { useOnline } from '../../state/use-online';
-import { commonText } from '../../text/common';
-import { mapText } from '../../text/map';
 import { Banner } from '../../ui/banner';
 import { IconButton } from '../../ui/button';
 import { LocationNotice } from '../../ui/location-notice';

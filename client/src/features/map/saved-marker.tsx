@@ -1,21 +1,21 @@
-import type { Place } from '@windchill/core/place';
-import { presentOf } from '@windchill/core/present';
+import { presentOf } from '@windchill/core/forecast/present';
+import type { Place } from '@windchill/core/places/place';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useFloating } from './use-floating';
+import { mapText } from '../../i18n/catalogues/map';
+import { listed } from '../../i18n/format/format';
+import { useCachedForecast } from '../../state/forecasts/use-forecast';
 import { useNow } from '../../state/use-now';
-import { useCachedForecast } from '../../state/use-weather';
-import { listed } from '../../text/format';
-import { mapText } from '../../text/map';
-import { forecastLabel, spokenExposure, updatedLine } from '../../text/weather';
 import { Icon } from '../../ui/icon';
-import { Pill } from '../../ui/pill';
 import { useColors, useFormat, useText } from '../../ui/preferences';
 import { StatementButton } from '../../ui/statement-button';
 import { Text } from '../../ui/text';
 import { radius, space, TARGET } from '../../ui/tokens';
+import { Pill } from '../../weather/pill';
+import { forecastLabel, spokenExposure, updatedLine } from '../../weather/wording/reading';
 
 const RIM = 2;
 

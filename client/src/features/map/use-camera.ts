@@ -1,10 +1,10 @@
-import type { Coordinates } from '@windchill/core/place';
-import { isAt } from '@windchill/core/user-data';
+import type { Coordinates } from '@windchill/core/places/place';
+import { isAt } from '@windchill/core/user/user-data';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { type Camera, lifted, positionOf, type Size, zoomed } from './camera';
-import { useUserData } from '../../state/use-user-data';
+import { useUserData } from '../../state/user/use-user-data';
 import { TARGET } from '../../ui/tokens';
 
 const PLACE_ZOOM = 3;

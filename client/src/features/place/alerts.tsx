@@ -1,16 +1,16 @@
-import { activeAlerts, type Alert, type AlertReport, isAllClear } from '@windchill/core/alerts';
-import type { Forecast } from '@windchill/core/forecast';
-import { placeTime } from '@windchill/core/hours';
-import { parseStamp } from '@windchill/core/local-time';
+import { activeAlerts, type Alert, type AlertReport, isAllClear } from '@windchill/core/forecast/alerts';
+import { placeTime } from '@windchill/core/forecast/hours';
+import { parseStamp } from '@windchill/core/forecast/local-time';
+import type { Forecast } from '@windchill/core/forecast/schema';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { AlertsState } from '../../state/use-weather';
-import { alertText } from '../../text/alerts';
-import { capitalised, dotted, type Format } from '../../text/format';
+import { alertText } from '../../i18n/catalogues/alerts';
+import { capitalised, dotted, type Format } from '../../i18n/format/format';
+import type { AlertsState } from '../../state/forecasts/use-forecast';
 import { Icon } from '../../ui/icon';
 import { Card, Fill, Row } from '../../ui/layout';
 import { ExternalLink } from '../../ui/link';

@@ -1,16 +1,16 @@
-import { addDays, localDate } from '@windchill/core/local-time';
-import type { Outlook } from '@windchill/core/outlook';
+import { addDays, localDate } from '@windchill/core/forecast/local-time';
+import type { Outlook } from '@windchill/core/forecast/outlook';
 import type { Verdict } from '@windchill/core/plan/limit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { DayRow } from './day-row';
-import { placeText } from '../../text/place';
+import { placeText } from '../../i18n/catalogues/place';
 import { Card } from '../../ui/layout';
-import { LimitKey } from '../../ui/limit-mark';
 import { useText } from '../../ui/preferences';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/tokens';
+import { LimitKey } from '../../weather/limit-mark';
 
 interface DayListProps {
   outlook: Outlook;

@@ -1,22 +1,22 @@
-import type { LocalTime } from '@windchill/core/local-time';
-import type { Day } from '@windchill/core/outlook';
+import type { LocalTime } from '@windchill/core/forecast/local-time';
+import type { Day } from '@windchill/core/forecast/outlook';
 import type { Verdict } from '@windchill/core/plan/limit';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { listed } from '../../text/format';
-import { placeText } from '../../text/place';
-import { briefText } from '../../text/plan-brief';
-import { weatherText } from '../../text/weather';
+import { placeText } from '../../i18n/catalogues/place';
+import { briefText } from '../../i18n/catalogues/plan-brief';
+import { weatherText } from '../../i18n/catalogues/weather';
+import { listed } from '../../i18n/format/format';
 import { Row } from '../../ui/layout';
-import { LimitMark } from '../../ui/limit-mark';
-import { Pill } from '../../ui/pill';
 import { useColors, useFormat, useText } from '../../ui/preferences';
 import { StatementButton } from '../../ui/statement-button';
 import { Text } from '../../ui/text';
 import { useTextScale } from '../../ui/text-scale';
 import { radius, space } from '../../ui/tokens';
+import { LimitMark } from '../../weather/limit-mark';
+import { Pill } from '../../weather/pill';
 
 interface DayRowProps {
   day: Day;

@@ -1,18 +1,18 @@
-import type { Forecast } from '@windchill/core/forecast';
-import type { Present } from '@windchill/core/present';
+import type { Present } from '@windchill/core/forecast/present';
+import type { Forecast } from '@windchill/core/forecast/schema';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { commonText } from '../../text/common';
-import { placeText } from '../../text/place';
+import { commonText } from '../../i18n/catalogues/common';
+import { placeText } from '../../i18n/catalogues/place';
 import { IconButton } from '../../ui/button';
-import { Credit } from '../../ui/credit';
 import { Fill, Row } from '../../ui/layout';
 import { useFormat, useText } from '../../ui/preferences';
 import { Text } from '../../ui/text';
 import { space, TARGET } from '../../ui/tokens';
+import { Credit } from '../../weather/credit';
 
 const FOOT_M = 0.3048;
 

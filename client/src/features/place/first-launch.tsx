@@ -5,10 +5,10 @@ import Search from 'lucide-react-native/icons/search';
 import ThermometerSnowflake from 'lucide-react-native/icons/thermometer-snowflake';
 import type { ReactNode } from 'react';
 
+import { commonText } from '../../i18n/catalogues/common';
+import { placeText } from '../../i18n/catalogues/place';
 import { useStore } from '../../state/store-context';
 import { useLocate } from '../../state/use-locate';
-import { commonText } from '../../text/common';
-import { placeText } from '../../text/place';
 import { Button } from '../../ui/button';
 import { MessageScreen } from '../../ui/empty-state';
 import { Card } from '../../ui/layout';

@@ -1,20 +1,21 @@
-import type { Hour } from '@windchill/core/hours';
-import type { Outlook } from '@windchill/core/outlook';
+import type { Hour } from '@windchill/core/forecast/hours';
+import type { Outlook } from '@windchill/core/forecast/outlook';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { commonText } from '../../text/common';
-import { listed } from '../../text/format';
-import { placeText } from '../../text/place';
-import { forecastLabel, weatherText } from '../../text/weather';
+import { commonText } from '../../i18n/catalogues/common';
+import { placeText } from '../../i18n/catalogues/place';
+import { weatherText } from '../../i18n/catalogues/weather';
+import { listed } from '../../i18n/format/format';
 import { Button } from '../../ui/button';
-import { HeroCard } from '../../ui/hero-card';
 import { Card } from '../../ui/layout';
 import { goTo } from '../../ui/navigation';
 import { useFormat, useText } from '../../ui/preferences';
 import { Statement } from '../../ui/statement';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/tokens';
+import { HeroCard } from '../../weather/hero-card';
+import { forecastLabel } from '../../weather/wording/reading';
 
 function Conditions({ hour, ink }: { hour: Hour; ink: string }): ReactNode {
   const format = useFormat();

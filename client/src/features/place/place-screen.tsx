@@ -1,4 +1,4 @@
-import { placeKey } from '@windchill/core/place';
+import { placeKey } from '@windchill/core/places/place';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { type ReactNode, useEffect } from 'react';
 
@@ -6,8 +6,8 @@ import { FirstLaunch } from './first-launch';
 import type { PlaceParts } from './parts';
 import { PlaceWeather } from './place-weather';
 import { useLinkedPlace } from './use-linked-place';
-import { commonText } from '../../text/common';
-import { placeText } from '../../text/place';
+import { commonText } from '../../i18n/catalogues/common';
+import { placeText } from '../../i18n/catalogues/place';
 import { Button } from '../../ui/button';
 import { MessageScreen } from '../../ui/empty-state';
 import { useText } from '../../ui/preferences';

@@ -1,5 +1,5 @@
-import { outlookOf } from '@windchill/core/outlook';
-import type { Place } from '@windchill/core/place';
+import { outlookOf } from '@windchill/core/forecast/outlook';
+import type { Place } from '@windchill/core/places/place';
 import { limitOutlookOf } from '@windchill/core/plan/limit';
 import { router, useNavigation } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
@@ -14,21 +14,21 @@ import type { PlaceParts } from './parts';
 import { Skeleton } from './placeholders';
 import { PlanCard } from './plan-card';
 import { SaveStar } from './save-star';
-import { useLimit } from '../../state/use-limit';
+import { commonText } from '../../i18n/catalogues/common';
+import { placeText } from '../../i18n/catalogues/place';
+import { dotted } from '../../i18n/format/format';
+import { useAlerts, useForecast } from '../../state/forecasts/use-forecast';
 import { useNow } from '../../state/use-now';
-import { useAlerts, useForecast } from '../../state/use-weather';
-import { commonText } from '../../text/common';
-import { dotted } from '../../text/format';
-import { placeText } from '../../text/place';
-import { limitAnswer } from '../../text/plan-brief';
+import { useLimit } from '../../state/user/use-limit';
 import { IconButton } from '../../ui/button';
-import { HoursCard } from '../../ui/hours-card';
 import { Columns } from '../../ui/layout';
 import { useColors, useFormat, useText } from '../../ui/preferences';
 import { Screen } from '../../ui/screen';
-import { StaleBanner } from '../../ui/stale-banner';
 import { useToast } from '../../ui/toast';
-import { Unavailable } from '../../ui/unavailable';
+import { HoursCard } from '../../weather/hours-card';
+import { StaleBanner } from '../../weather/stale-banner';
+import { Unavailable } from '../../weather/unavailable';
+import { limitAnswer } from '../../weather/wording/limit';
 
 interface PlaceWeatherProps {
   place: Place;

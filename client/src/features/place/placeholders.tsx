@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { type DimensionValue, View } from 'react-native';
 
-import { commonText } from '../../text/common';
-import { CHART_HEIGHT } from '../../ui/chart/size';
+import { commonText } from '../../i18n/catalogues/common';
 import { Card, Columns } from '../../ui/layout';
 import { useColors, useText } from '../../ui/preferences';
 import { radius } from '../../ui/tokens';
+import { CHART_HEIGHT } from '../../weather/chart/size';
 
 export function Skeleton(): ReactNode {
   const colors = useColors();

@@ -1,4 +1,4 @@
-import type { Outlook } from '@windchill/core/outlook';
+import type { Outlook } from '@windchill/core/forecast/outlook';
 import { MILDEST_HOUR } from '@windchill/core/plan/choices';
 import { mindingHeadline } from '@windchill/core/plan/hour-under-way';
 import { mildestOf } from '@windchill/core/plan/mildest-hour';
@@ -9,9 +9,9 @@ import ThermometerSnowflake from 'lucide-react-native/icons/thermometer-snowflak
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { dotted, type Format } from '../../text/format';
-import { placeText } from '../../text/place';
-import { aloud, type Answer, briefText, exposureLine } from '../../text/plan-brief';
+import { placeText } from '../../i18n/catalogues/place';
+import { briefText } from '../../i18n/catalogues/plan-brief';
+import { dotted, type Format } from '../../i18n/format/format';
 import { Icon } from '../../ui/icon';
 import { Fill, Row } from '../../ui/layout';
 import { useColors, useFormat, useText } from '../../ui/preferences';
@@ -19,6 +19,7 @@ import { StatementButton } from '../../ui/statement-button';
 import { Text } from '../../ui/text';
 import { useTextScale } from '../../ui/text-scale';
 import { radius, space } from '../../ui/tokens';
+import { aloud, type Answer, exposureLine } from '../../weather/wording/limit';
 
 function mildestAnswer({ next24, headline, now }: Outlook, format: Format): Answer {
   const text = briefText[format.language];

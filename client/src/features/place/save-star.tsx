@@ -1,11 +1,11 @@
-import type { Place } from '@windchill/core/place';
-import { isAt } from '@windchill/core/user-data';
+import type { Place } from '@windchill/core/places/place';
+import { isAt } from '@windchill/core/user/user-data';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 
+import { placeText } from '../../i18n/catalogues/place';
 import { useStore } from '../../state/store-context';
-import { useUserData } from '../../state/use-user-data';
-import { placeText } from '../../text/place';
+import { useUserData } from '../../state/user/use-user-data';
 import { IconButton } from '../../ui/button';
 import { useText } from '../../ui/preferences';
 import { useSaveToasts } from '../../ui/save-toasts';

@@ -1,11 +1,11 @@
-import type { Place } from '@windchill/core/place';
-import { type PlaceLink, readPlaceLink } from '@windchill/core/place-link';
-import { isAt, viewedPlace } from '@windchill/core/user-data';
+import type { Place } from '@windchill/core/places/place';
+import { type PlaceLink, readPlaceLink } from '@windchill/core/places/place-link';
+import { isAt, viewedPlace } from '@windchill/core/user/user-data';
 import { useNavigation, useRoute } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useStore } from '../../state/store-context';
-import { useUserData } from '../../state/use-user-data';
+import { useUserData } from '../../state/user/use-user-data';
 import { useFormat } from '../../ui/preferences';
 
 interface LinkedPlace {

@@ -1,12 +1,12 @@
 import { type ReactNode, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { aloud, type Answer } from '../../text/plan-brief';
 import { useFormat } from '../../ui/preferences';
 import { Statement } from '../../ui/statement';
 import { Text } from '../../ui/text';
 import { useTextScale } from '../../ui/text-scale';
 import { space } from '../../ui/tokens';
+import { aloud, type Answer } from '../../weather/wording/limit';
 
 interface AnswerRowProps {
   answer: Answer;

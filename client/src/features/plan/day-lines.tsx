@@ -1,7 +1,7 @@
-import type { LocalTime } from '@windchill/core/local-time';
+import type { LocalTime } from '@windchill/core/forecast/local-time';
 import type { ReactNode } from 'react';
 
-import { dayLines } from '../../text/plan-answers';
+import { dayLines } from './wording';
 import { useFormat } from '../../ui/preferences';
 import { Text } from '../../ui/text';
 

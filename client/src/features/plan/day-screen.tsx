@@ -1,7 +1,7 @@
-import { coldestOf } from '@windchill/core/exposure';
-import { localDate } from '@windchill/core/local-time';
+import { coldestOf } from '@windchill/core/exposure/exposure';
+import { localDate } from '@windchill/core/forecast/local-time';
+import { sunOn } from '@windchill/core/forecast/sun';
 import { daysOf } from '@windchill/core/plan/plan';
-import { sunOn } from '@windchill/core/plan/sun';
 import { timelineOf } from '@windchill/core/plan/timeline';
 import { router, useLocalSearchParams } from 'expo-router';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
@@ -13,16 +13,16 @@ import { NoHoursCard } from './day/no-hours-card';
 import { SunLine } from './day/sun-line';
 import { ForecastGate, type Weather } from './forecast-gate';
 import { ForecastScreen } from './forecast-screen';
-import { useLimit } from '../../state/use-limit';
-import { planText } from '../../text/plan';
-import { dayTitle } from '../../text/plan-answers';
+import { dayTitle } from './wording';
+import { planText } from '../../i18n/catalogues/plan';
+import { useLimit } from '../../state/user/use-limit';
 import { Button } from '../../ui/button';
-import { HourlyChart } from '../../ui/chart/hourly-chart';
 import { EmptyState } from '../../ui/empty-state';
-import { HoursCard } from '../../ui/hours-card';
 import { Columns } from '../../ui/layout';
 import { useFormat, useText } from '../../ui/preferences';
 import { Screen } from '../../ui/screen';
+import { HourlyChart } from '../../weather/chart/hourly-chart';
+import { HoursCard } from '../../weather/hours-card';
 
 function showDay(date: string): void {
   router.setParams({ date });

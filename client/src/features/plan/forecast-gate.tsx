@@ -1,25 +1,25 @@
-import type { Forecast } from '@windchill/core/forecast';
-import type { Place } from '@windchill/core/place';
-import { forecastEndMs, type Present, presentOf } from '@windchill/core/present';
-import { viewedPlace } from '@windchill/core/user-data';
+import { forecastEndMs, type Present, presentOf } from '@windchill/core/forecast/present';
+import type { Forecast } from '@windchill/core/forecast/schema';
+import type { Place } from '@windchill/core/places/place';
+import { viewedPlace } from '@windchill/core/user/user-data';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
+import { commonText } from '../../i18n/catalogues/common';
+import { placeText } from '../../i18n/catalogues/place';
+import { planText } from '../../i18n/catalogues/plan';
+import { weatherText } from '../../i18n/catalogues/weather';
+import { useForecast } from '../../state/forecasts/use-forecast';
 import { useNow } from '../../state/use-now';
-import { useUserData } from '../../state/use-user-data';
-import { useForecast } from '../../state/use-weather';
-import { commonText } from '../../text/common';
-import { placeText } from '../../text/place';
-import { planText } from '../../text/plan';
-import { weatherText } from '../../text/weather';
+import { useUserData } from '../../state/user/use-user-data';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { goTo } from '../../ui/navigation';
 import { useColors, useText } from '../../ui/preferences';
 import { Screen } from '../../ui/screen';
-import { Unavailable } from '../../ui/unavailable';
+import { Unavailable } from '../../weather/unavailable';
 
 export interface Weather {
   place: Place;

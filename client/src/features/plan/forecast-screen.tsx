@@ -2,15 +2,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Weather } from './forecast-gate';
-import { commonText } from '../../text/common';
-import { dotted } from '../../text/format';
-import { planText } from '../../text/plan';
-import { Credit } from '../../ui/credit';
+import { commonText } from '../../i18n/catalogues/common';
+import { planText } from '../../i18n/catalogues/plan';
+import { dotted } from '../../i18n/format/format';
 import { useFormat, useText } from '../../ui/preferences';
 import { Screen } from '../../ui/screen';
-import { StaleBanner } from '../../ui/stale-banner';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/tokens';
+import { Credit } from '../../weather/credit';
+import { StaleBanner } from '../../weather/stale-banner';
 
 interface ForecastScreenProps {
   weather: Weather;

@@ -4,11 +4,11 @@ import type { ReactNode } from 'react';
 import { AnswerRow } from './answer-row';
 import { CardAction } from './card-action';
 import { DayLines } from './day-lines';
-import { planText } from '../../text/plan';
-import { limitAnswer } from '../../text/plan-brief';
+import { planText } from '../../i18n/catalogues/plan';
 import { Card } from '../../ui/layout';
 import { useFormat, useText } from '../../ui/preferences';
 import { Text } from '../../ui/text';
+import { limitAnswer } from '../../weather/wording/limit';
 
 export function LimitCard({ plan, onEdit }: { plan: Plan; onEdit: () => void }): ReactNode {
   const format = useFormat();

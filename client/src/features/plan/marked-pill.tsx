@@ -1,13 +1,13 @@
-import type { Exposure } from '@windchill/core/exposure';
+import type { Exposure } from '@windchill/core/exposure/exposure';
 import type { Verdict } from '@windchill/core/plan/limit';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { LimitMark } from '../../ui/limit-mark';
-import { Pill } from '../../ui/pill';
 import { useColors } from '../../ui/preferences';
 import { Text } from '../../ui/text';
 import { radius } from '../../ui/tokens';
+import { LimitMark } from '../../weather/limit-mark';
+import { Pill } from '../../weather/pill';
 
 interface MarkedPillProps {
   /** Null where nothing is known. */

@@ -8,13 +8,13 @@ import { RoutineForm } from './forms/routine-form';
 import { WindowForm } from './forms/window-form';
 import { GridCard } from './grid/grid-card';
 import { LimitCard } from './limit-card';
+import { planBody } from './plan-message';
 import { RoutinesCard } from './routines-card';
 import { ShareButton } from './share-button';
 import { WindowsCard } from './windows-card';
-import { useLimit } from '../../state/use-limit';
-import { useUserData } from '../../state/use-user-data';
-import { planText } from '../../text/plan';
-import { planBody } from '../../text/plan-message';
+import { planText } from '../../i18n/catalogues/plan';
+import { useLimit } from '../../state/user/use-limit';
+import { useUserData } from '../../state/user/use-user-data';
 import { Columns, useWide } from '../../ui/layout';
 import { useText } from '../../ui/preferences';
 

@@ -1,4 +1,4 @@
-import type { LocalTime } from '@windchill/core/local-time';
+import type { LocalTime } from '@windchill/core/forecast/local-time';
 import type { Limit } from '@windchill/core/plan/choices';
 import type { Schedule } from '@windchill/core/plan/plan';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -8,9 +8,8 @@ import { StyleSheet, View } from 'react-native';
 import { AnswerRow } from './answer-row';
 import { DayLines } from './day-lines';
 import { MarkedPill } from './marked-pill';
-import { planText } from '../../text/plan';
-import { occurrenceAnswer, occurrenceCaption, routineLine } from '../../text/plan-answers';
-import { aloud } from '../../text/plan-brief';
+import { occurrenceAnswer, occurrenceCaption, routineLine } from './wording';
+import { planText } from '../../i18n/catalogues/plan';
 import { IconButton } from '../../ui/button';
 import { Fill, Row } from '../../ui/layout';
 import { useColors, useFormat, useText } from '../../ui/preferences';
@@ -18,6 +17,7 @@ import { Statement } from '../../ui/statement';
 import { Text } from '../../ui/text';
 import { useTextScale } from '../../ui/text-scale';
 import { space } from '../../ui/tokens';
+import { aloud } from '../../weather/wording/limit';
 
 interface RoutineScheduleProps extends Schedule {
   limit: Limit | null;

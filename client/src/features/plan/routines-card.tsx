@@ -4,13 +4,13 @@ import type { ReactNode } from 'react';
 
 import { CardAction } from './card-action';
 import { RoutineSchedule } from './routine-schedule';
+import { planText } from '../../i18n/catalogues/plan';
 import { useStore } from '../../state/store-context';
-import { planText } from '../../text/plan';
 import { Card } from '../../ui/layout';
-import { LimitKey } from '../../ui/limit-mark';
 import { useText } from '../../ui/preferences';
 import { Text } from '../../ui/text';
 import { useToast } from '../../ui/toast';
+import { LimitKey } from '../../weather/limit-mark';
 
 export function RoutinesCard({ plan, onEdit }: { plan: Plan; onEdit: (id: string) => void }): ReactNode {
   const { ports } = useStore();

@@ -1,11 +1,12 @@
-import type { Forecast } from '@windchill/core/forecast';
-import type { Place } from '@windchill/core/place';
-import type { Present } from '@windchill/core/present';
+import type { Present } from '@windchill/core/forecast/present';
+import type { Forecast } from '@windchill/core/forecast/schema';
+import type { Place } from '@windchill/core/places/place';
 import Share from 'lucide-react-native/icons/share';
 import type { ComponentProps, ReactNode } from 'react';
 
 import { share } from './share';
-import { readingBody, type ShareBody, shareMessage, shareText } from '../../text/plan-share';
+import { readingBody, type ShareBody, shareMessage } from './share-message';
+import { shareText } from '../../i18n/catalogues/plan-share';
 import { IconButton } from '../../ui/button';
 import { useFormat, useText } from '../../ui/preferences';
 import { useToast } from '../../ui/toast';

@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { AnswerRow } from './answer-row';
 import { CardAction } from './card-action';
-import { planText } from '../../text/plan';
-import { noWindowAnswer, searchLine, windowAnswer } from '../../text/plan-answers';
+import { noWindowAnswer, searchLine, windowAnswer } from './wording';
+import { planText } from '../../i18n/catalogues/plan';
 import { Card } from '../../ui/layout';
-import { Pill } from '../../ui/pill';
 import { useColors, useFormat, useText } from '../../ui/preferences';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/tokens';
+import { Pill } from '../../weather/pill';
 
 export function WindowsCard({ plan, onEdit }: { plan: Plan; onEdit: () => void }): ReactNode {
   const colors = useColors();

@@ -5,10 +5,10 @@ import Search from 'lucide-react-native/icons/search';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 
+import { commonText } from '../../i18n/catalogues/common';
+import { savedText } from '../../i18n/catalogues/saved';
 import { useStore } from '../../state/store-context';
-import { useStorageStatus } from '../../state/use-user-data';
-import { commonText } from '../../text/common';
-import { savedText } from '../../text/saved';
+import { useStorageStatus } from '../../state/user/use-user-data';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { goTo } from '../../ui/navigation';

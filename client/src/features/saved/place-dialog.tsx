@@ -1,9 +1,9 @@
-import type { SavedPlace } from '@windchill/core/place';
+import type { SavedPlace } from '@windchill/core/places/place';
 import { type ReactNode, useState } from 'react';
 
 import { PlaceMenu } from './place-menu';
 import { RenameForm } from './rename-form';
-import { savedText } from '../../text/saved';
+import { savedText } from '../../i18n/catalogues/saved';
 import { Dialog } from '../../ui/dialog';
 import { useText } from '../../ui/preferences';
 

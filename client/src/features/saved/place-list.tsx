@@ -8,7 +8,7 @@ import { PlaceRow } from './place-row';
 import { useDrag } from './use-drag';
 import type { RowActions } from './use-row-actions';
 import { useStore } from '../../state/store-context';
-import { useUserData } from '../../state/use-user-data';
+import { useUserData } from '../../state/user/use-user-data';
 import { space } from '../../ui/tokens';
 
 /** As many as fill a phone's screen. */

@@ -1,4 +1,4 @@
-import type { SavedPlace } from '@windchill/core/place';
+import type { SavedPlace } from '@windchill/core/places/place';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
@@ -8,11 +8,11 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { commonText } from '../../i18n/catalogues/common';
+import { savedText } from '../../i18n/catalogues/saved';
+import { dotted } from '../../i18n/format/format';
 import { useStore } from '../../state/store-context';
-import { useUserData } from '../../state/use-user-data';
-import { commonText } from '../../text/common';
-import { dotted } from '../../text/format';
-import { savedText } from '../../text/saved';
+import { useUserData } from '../../state/user/use-user-data';
 import { Button } from '../../ui/button';
 import { ListRow } from '../../ui/list';
 import { useFormat, useText } from '../../ui/preferences';

@@ -1,4 +1,4 @@
-import type { SavedPlace } from '@windchill/core/place';
+import type { SavedPlace } from '@windchill/core/places/place';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { type ReactNode, useRef } from 'react';
@@ -7,8 +7,8 @@ import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/R
 
 import { PlaceSummary } from './place-summary';
 import type { RowActions } from './use-row-actions';
-import { commonText } from '../../text/common';
-import { savedText } from '../../text/saved';
+import { commonText } from '../../i18n/catalogues/common';
+import { savedText } from '../../i18n/catalogues/saved';
 import { Icon } from '../../ui/icon';
 import { useColors, useText } from '../../ui/preferences';
 import { Text } from '../../ui/text';

@@ -1,23 +1,24 @@
-import type { SavedPlace } from '@windchill/core/place';
-import { forecastEndMs, presentOf } from '@windchill/core/present';
-import { MAX_TEMP_C } from '@windchill/core/wind-chill';
+import { MAX_TEMP_C } from '@windchill/core/exposure/wind-chill';
+import { forecastEndMs, presentOf } from '@windchill/core/forecast/present';
+import type { SavedPlace } from '@windchill/core/places/place';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
+import { commonText } from '../../i18n/catalogues/common';
+import { savedText } from '../../i18n/catalogues/saved';
+import { weatherText } from '../../i18n/catalogues/weather';
+import { dotted, listed } from '../../i18n/format/format';
+import { useCachedForecast } from '../../state/forecasts/use-forecast';
+import { useFetchFailed } from '../../state/forecasts/use-saved-forecasts';
 import { useNow } from '../../state/use-now';
-import { useFetchFailed } from '../../state/use-saved-forecasts';
-import { useCachedForecast } from '../../state/use-weather';
-import { commonText } from '../../text/common';
-import { dotted, listed } from '../../text/format';
-import { savedText } from '../../text/saved';
-import { forecastLabel, spokenExposure, updatedLine, weatherText } from '../../text/weather';
-import { Pill } from '../../ui/pill';
 import { useFormat, useText } from '../../ui/preferences';
 import { Statement } from '../../ui/statement';
 import { Text } from '../../ui/text';
 import { useTextScale } from '../../ui/text-scale';
 import { radius, space } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
+import { Pill } from '../../weather/pill';
+import { forecastLabel, spokenExposure, updatedLine } from '../../weather/wording/reading';
 
 interface PlaceSummaryProps {
   place: SavedPlace;

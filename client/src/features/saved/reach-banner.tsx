@@ -1,12 +1,12 @@
-import { reachOf } from '@windchill/core/reach';
+import { reachOf } from '@windchill/core/forecast/reach';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import type { ReactNode } from 'react';
 
+import { commonText } from '../../i18n/catalogues/common';
+import { savedText } from '../../i18n/catalogues/saved';
+import type { SavedForecasts } from '../../state/forecasts/use-saved-forecasts';
 import { useNow } from '../../state/use-now';
-import type { SavedForecasts } from '../../state/use-saved-forecasts';
-import { commonText } from '../../text/common';
-import { savedText } from '../../text/saved';
 import { Banner } from '../../ui/banner';
 import { useFormat, useText } from '../../ui/preferences';
 

@@ -1,14 +1,14 @@
-import { creditsOf } from '@windchill/core/credits';
+import { creditsOf } from '@windchill/core/forecast/credits';
 import { useIsFocused } from 'expo-router';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ReachBanner } from './reach-banner';
+import { savedText } from '../../i18n/catalogues/saved';
+import { useSavedForecasts } from '../../state/forecasts/use-saved-forecasts';
+import { useSavedRefresh } from '../../state/forecasts/use-saved-refresh';
 import { useOnline } from '../../state/use-online';
-import { useSavedForecasts } from '../../state/use-saved-forecasts';
-import { useSavedRefresh } from '../../state/use-saved-refresh';
-import { savedText } from '../../text/saved';
 import { Button } from '../../ui/button';
 import { Card, Row, useWide } from '../../ui/layout';
 import { ExternalLink } from '../../ui/link';

@@ -1,9 +1,9 @@
-import { checkName, type SavedPlace } from '@windchill/core/place';
+import { checkName, type SavedPlace } from '@windchill/core/places/place';
 import { type ReactNode, useState } from 'react';
 
+import { commonText } from '../../i18n/catalogues/common';
+import { savedText } from '../../i18n/catalogues/saved';
 import { useStore } from '../../state/store-context';
-import { commonText } from '../../text/common';
-import { savedText } from '../../text/saved';
 import { Button } from '../../ui/button';
 import { useText } from '../../ui/preferences';
 import { TextField } from '../../ui/text-field';

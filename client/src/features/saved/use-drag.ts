@@ -1,4 +1,4 @@
-import type { SavedPlace } from '@windchill/core/place';
+import type { SavedPlace } from '@windchill/core/places/place';
 import { useRef, useState } from 'react';
 import type { DraggableFlatListProps } from 'react-native-draggable-flatlist';
 import { useSharedValue } from 'react-native-reanimated';

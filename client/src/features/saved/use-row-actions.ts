@@ -1,4 +1,4 @@
-import type { SavedPlace } from '@windchill/core/place';
+import type { SavedPlace } from '@windchill/core/places/place';
 import { type RefObject, useEffect, useRef, useState } from 'react';
 import { AccessibilityInfo, Platform, type View } from 'react-native';
 

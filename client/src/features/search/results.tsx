@@ -1,14 +1,14 @@
-import type { Town } from '@windchill/core/place';
+import type { Town } from '@windchill/core/places/place';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { commonText } from '../../i18n/catalogues/common';
+import { formatWords } from '../../i18n/catalogues/format-words';
+import { searchText } from '../../i18n/catalogues/search';
+import { dotted } from '../../i18n/format/format';
 import type { SearchState } from '../../state/use-place-search';
-import { commonText } from '../../text/common';
-import { dotted } from '../../text/format';
-import { formatWords } from '../../text/format-words';
-import { searchText } from '../../text/search';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Card } from '../../ui/layout';

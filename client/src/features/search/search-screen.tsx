@@ -1,5 +1,5 @@
-import { readCoordinates } from '@windchill/core/coordinate-text';
-import type { Coordinates } from '@windchill/core/place';
+import { readCoordinates } from '@windchill/core/input/coordinate-text';
+import type { Coordinates } from '@windchill/core/places/place';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import X from 'lucide-react-native/icons/x';
@@ -7,11 +7,11 @@ import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'rea
 import { StyleSheet, type TextInput } from 'react-native';
 
 import { Results } from './results';
+import { commonText } from '../../i18n/catalogues/common';
+import { searchText } from '../../i18n/catalogues/search';
 import { useStore } from '../../state/store-context';
 import { useLocate } from '../../state/use-locate';
 import { usePlaceSearch } from '../../state/use-place-search';
-import { commonText } from '../../text/common';
-import { searchText } from '../../text/search';
 import { Button, IconButton } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Row } from '../../ui/layout';

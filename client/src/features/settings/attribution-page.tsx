@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 
 import { mapSource } from './map-source';
 import { Section } from './section';
-import { useCredits } from '../../state/use-credits';
-import { attributionText } from '../../text/settings-attribution';
+import { attributionText } from '../../i18n/catalogues/settings-attribution';
+import { useCredits } from '../../state/forecasts/use-credits';
 import { Columns } from '../../ui/layout';
 import { useText } from '../../ui/preferences';
 

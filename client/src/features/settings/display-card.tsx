@@ -1,9 +1,9 @@
-import { SettingsSchema } from '@windchill/core/settings';
+import { SettingsSchema } from '@windchill/core/user/settings';
 import type { ReactNode } from 'react';
 
+import { settingsText } from '../../i18n/catalogues/settings';
 import { useStore } from '../../state/store-context';
-import { useUserData } from '../../state/use-user-data';
-import { settingsText } from '../../text/settings';
+import { useUserData } from '../../state/user/use-user-data';
 import { Choice } from '../../ui/choice';
 import { Card } from '../../ui/layout';
 import { useText } from '../../ui/preferences';

@@ -1,19 +1,24 @@
-import { CATEGORIES, CATEGORY_STARTS_C, type CategoryKey, STRONG_WIND_KMH } from '@windchill/core/exposure';
-import { shownTemp, type TempUnit, toCelsius } from '@windchill/core/units';
+import {
+  CATEGORIES,
+  CATEGORY_STARTS_C,
+  type CategoryKey,
+  STRONG_WIND_KMH,
+} from '@windchill/core/exposure/exposure';
+import { shownTemp, type TempUnit, toCelsius } from '@windchill/core/exposure/units';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Section } from './section';
-import { guidanceText } from '../../text/guidance';
-import { exposureText } from '../../text/settings-exposure';
-import { sourcesText } from '../../text/settings-sources';
-import { weatherText } from '../../text/weather';
-import { Advice } from '../../ui/advice';
+import { guidanceText } from '../../i18n/catalogues/guidance';
+import { exposureText } from '../../i18n/catalogues/settings-exposure';
+import { sourcesText } from '../../i18n/catalogues/settings-sources';
+import { weatherText } from '../../i18n/catalogues/weather';
 import { Card, Columns, Row } from '../../ui/layout';
 import { useFormat, useScheme, useText } from '../../ui/preferences';
 import { Statement } from '../../ui/statement';
 import { Text } from '../../ui/text';
 import { radius, space, swatchOf } from '../../ui/tokens';
+import { Advice } from '../../weather/advice';
 
 /** One shown degree above the next band's start, so that the ranges leave no gap in °F either. */
 function coldEndC(category: CategoryKey, unit: TempUnit): number | undefined {

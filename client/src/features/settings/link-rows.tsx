@@ -4,8 +4,8 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import type { ReactNode } from 'react';
 
 import { PAGES } from './pages';
-import { useUserData } from '../../state/use-user-data';
-import { settingsText } from '../../text/settings';
+import { settingsText } from '../../i18n/catalogues/settings';
+import { useUserData } from '../../state/user/use-user-data';
 import { Icon } from '../../ui/icon';
 import { ListCard, ListRow } from '../../ui/list';
 import { useText } from '../../ui/preferences';

@@ -1,4 +1,4 @@
-import { DEFAULT_TILES_URL } from '@windchill/core/tiles';
+import { DEFAULT_TILES_URL } from '@windchill/core/places/tiles';
 import { Platform } from 'react-native';
 
 type MapSource =

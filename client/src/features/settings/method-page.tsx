@@ -1,20 +1,21 @@
-import { assess } from '@windchill/core/exposure';
-import { MAX_TEMP_C } from '@windchill/core/wind-chill';
+import { assess } from '@windchill/core/exposure/exposure';
+import { MAX_TEMP_C } from '@windchill/core/exposure/wind-chill';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Section } from './section';
-import { commonText } from '../../text/common';
-import { dotted, listed } from '../../text/format';
-import { methodText } from '../../text/settings-method';
-import { spokenExposure, valueName, weatherText } from '../../text/weather';
+import { commonText } from '../../i18n/catalogues/common';
+import { methodText } from '../../i18n/catalogues/settings-method';
+import { weatherText } from '../../i18n/catalogues/weather';
+import { dotted, listed } from '../../i18n/format/format';
 import { Columns } from '../../ui/layout';
-import { Pill } from '../../ui/pill';
 import { useColors, useFormat, useText } from '../../ui/preferences';
 import { Statement } from '../../ui/statement';
 import { Text } from '../../ui/text';
 import { useTextScale } from '../../ui/text-scale';
 import { radius, space } from '../../ui/tokens';
+import { Pill } from '../../weather/pill';
+import { spokenExposure, valueName } from '../../weather/wording/reading';
 
 /** Worked out by the function behind every screen. */
 function Example({ tempC, windKmh }: { tempC: number; windKmh: number }): ReactNode {

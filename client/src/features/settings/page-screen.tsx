@@ -3,9 +3,9 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactNode } from 'react';
 
 import { PAGES } from './pages';
-import { commonText } from '../../text/common';
-import { settingsText } from '../../text/settings';
-import { shellText } from '../../text/shell';
+import { commonText } from '../../i18n/catalogues/common';
+import { settingsText } from '../../i18n/catalogues/settings';
+import { shellText } from '../../i18n/catalogues/shell';
 import { Button } from '../../ui/button';
 import { MessageScreen } from '../../ui/empty-state';
 import { goTo } from '../../ui/navigation';

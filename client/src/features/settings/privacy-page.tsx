@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 import { mapSource } from './map-source';
 import { Section } from './section';
-import { privacyText } from '../../text/settings-privacy';
+import { privacyText } from '../../i18n/catalogues/settings-privacy';
 import { Columns } from '../../ui/layout';
 import { useText } from '../../ui/preferences';
 

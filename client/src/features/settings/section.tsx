@@ -1,4 +1,4 @@
-import type { Attribution } from '@windchill/core/forecast';
+import type { Attribution } from '@windchill/core/forecast/schema';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Section } from './section';
-import { sourcesText } from '../../text/settings-sources';
+import { sourcesText } from '../../i18n/catalogues/settings-sources';
 import { Columns } from '../../ui/layout';
 import { useText } from '../../ui/preferences';
 

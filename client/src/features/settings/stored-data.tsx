@@ -4,10 +4,10 @@ import Eraser from 'lucide-react-native/icons/eraser';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 
+import { commonText } from '../../i18n/catalogues/common';
+import { settingsText } from '../../i18n/catalogues/settings';
 import { useStore } from '../../state/store-context';
-import { useStorageStatus } from '../../state/use-user-data';
-import { commonText } from '../../text/common';
-import { settingsText } from '../../text/settings';
+import { useStorageStatus } from '../../state/user/use-user-data';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Dialog } from '../../ui/dialog';

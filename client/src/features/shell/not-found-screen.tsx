@@ -1,8 +1,8 @@
 import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactNode } from 'react';
 
-import { commonText } from '../../text/common';
-import { shellText } from '../../text/shell';
+import { commonText } from '../../i18n/catalogues/common';
+import { shellText } from '../../i18n/catalogues/shell';
 import { Button } from '../../ui/button';
 import { MessageScreen } from '../../ui/empty-state';
 import { goTo } from '../../ui/navigation';

@@ -2,8 +2,8 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { commonText } from '../../text/common';
-import { shellText } from '../../text/shell';
+import { commonText } from '../../i18n/catalogues/common';
+import { shellText } from '../../i18n/catalogues/shell';
 import { Banner } from '../../ui/banner';
 import { useColors, useText } from '../../ui/preferences';
 import { Frame, Page } from '../../ui/screen';

@@ -1,12 +1,12 @@
-import { languageOf } from '@windchill/core/settings';
+import { languageOf } from '@windchill/core/user/settings';
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { type ReactNode, useLayoutEffect, useMemo } from 'react';
 import { useColorScheme } from 'react-native';
 
+import { createFormat } from '../../i18n/format/format';
 import { useStore } from '../../state/store-context';
 import { useStarted } from '../../state/use-started';
-import { useUserData } from '../../state/use-user-data';
-import { createFormat } from '../../text/format';
+import { useUserData } from '../../state/user/use-user-data';
 import { FormatContext, SchemeContext } from '../../ui/preferences';
 import { dressSystem } from '../../ui/system-look';
 import { palettes } from '../../ui/tokens';

@@ -2,10 +2,10 @@ import AppWindow from 'lucide-react-native/icons/app-window';
 import Database from 'lucide-react-native/icons/database';
 import { type ReactNode, useEffect } from 'react';
 
+import { commonText } from '../../i18n/catalogues/common';
+import { shellText } from '../../i18n/catalogues/shell';
 import { useStore } from '../../state/store-context';
-import { useStorageStatus } from '../../state/use-user-data';
-import { commonText } from '../../text/common';
-import { shellText } from '../../text/shell';
+import { useStorageStatus } from '../../state/user/use-user-data';
 import { Button } from '../../ui/button';
 import { MessageScreen } from '../../ui/empty-state';
 import { useText } from '../../ui/preferences';

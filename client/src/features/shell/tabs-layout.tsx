@@ -8,7 +8,7 @@ import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { TabScene } from './tab-scene';
-import { commonText } from '../../text/common';
+import { commonText } from '../../i18n/catalogues/common';
 import { arrowKeys } from '../../ui/arrow-keys';
 import { Icon } from '../../ui/icon';
 import { useWide } from '../../ui/layout';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
-import { widgetSetupText } from '../../text/widget-setup';
+import { widgetSetupText } from '../../i18n/catalogues/widget-setup';
 import { Card, Row } from '../../ui/layout';
 import { useText } from '../../ui/preferences';
 import { Text } from '../../ui/text';

@@ -1,18 +1,18 @@
-import type { Place } from '@windchill/core/place';
-import { presentOf } from '@windchill/core/present';
+import { presentOf } from '@windchill/core/forecast/present';
+import type { Place } from '@windchill/core/places/place';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Tile, TILE_HEIGHT } from './tile';
+import { widgetSetupText } from '../../i18n/catalogues/widget-setup';
+import { useForecast } from '../../state/forecasts/use-forecast';
 import { useNow } from '../../state/use-now';
-import { useForecast } from '../../state/use-weather';
-import { widgetSetupText } from '../../text/widget-setup';
-import { type WidgetSubject, widgetTimeline } from '../../text/widget-timeline';
-import { Credit } from '../../ui/credit';
 import { useFormat, useText } from '../../ui/preferences';
 import { Text } from '../../ui/text';
 import { useTextScale } from '../../ui/text-scale';
 import { PAGE_WIDTH, space } from '../../ui/tokens';
+import { Credit } from '../../weather/credit';
+import { type WidgetSubject, widgetTimeline } from '../../weather/wording/widget-timeline';
 
 const LEAST_MEDIUM_WIDTH = 330;
 

@@ -1,12 +1,12 @@
-import type { Settings } from '@windchill/core/settings';
-import { viewedPlace } from '@windchill/core/user-data';
+import type { Settings } from '@windchill/core/user/settings';
+import { viewedPlace } from '@windchill/core/user/user-data';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { widgetSetupText } from '../../i18n/catalogues/widget-setup';
 import { useStore } from '../../state/store-context';
-import { useUserData } from '../../state/use-user-data';
-import { widgetSetupText } from '../../text/widget-setup';
+import { useUserData } from '../../state/user/use-user-data';
 import { arrowKeys } from '../../ui/arrow-keys';
 import { Icon } from '../../ui/icon';
 import { ListCard, ListRow } from '../../ui/list';

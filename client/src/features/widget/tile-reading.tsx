@@ -1,4 +1,4 @@
-import type { WidgetHour, WidgetReading, WidgetSize } from '@windchill/core/widget-snapshot';
+import type { WidgetHour, WidgetReading, WidgetSize } from '@windchill/core/widget/snapshot';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 

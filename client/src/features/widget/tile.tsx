@@ -1,11 +1,11 @@
-import type { WidgetNotice, WidgetSize, WidgetSnapshot } from '@windchill/core/widget-snapshot';
+import type { WidgetNotice, WidgetSize, WidgetSnapshot } from '@windchill/core/widget/snapshot';
 import ThermometerSnowflake from 'lucide-react-native/icons/thermometer-snowflake';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TileReading } from './tile-reading';
-import { listed } from '../../text/format';
-import { widgetSetupText } from '../../text/widget-setup';
+import { widgetSetupText } from '../../i18n/catalogues/widget-setup';
+import { listed } from '../../i18n/format/format';
 import { Icon } from '../../ui/icon';
 import { Fill } from '../../ui/layout';
 import { useScheme, useText } from '../../ui/preferences';

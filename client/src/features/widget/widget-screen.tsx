@@ -1,11 +1,11 @@
-import { widgetPlace } from '@windchill/core/user-data';
+import { widgetPlace } from '@windchill/core/user/user-data';
 import type { ReactNode } from 'react';
 
 import { HowToAdd } from './how-to-add';
 import { PlacePreview, Preview } from './preview';
 import { SourceChoice } from './source-choice';
-import { useUserData } from '../../state/use-user-data';
-import { widgetSetupText } from '../../text/widget-setup';
+import { widgetSetupText } from '../../i18n/catalogues/widget-setup';
+import { useUserData } from '../../state/user/use-user-data';
 import { useText } from '../../ui/preferences';
 import { Screen } from '../../ui/screen';
 

@@ -1,12 +1,12 @@
-import { saveRefusal } from '@windchill/core/user-data';
+import { saveRefusal } from '@windchill/core/user/user-data';
 import { type ReactNode, useState } from 'react';
 
 import type { PointName } from './use-point-name';
-import type { SaveOutcome } from '../../../state/place-store';
+import { commonText } from '../../../i18n/catalogues/common';
+import { mapText } from '../../../i18n/catalogues/map';
 import { useStore } from '../../../state/store-context';
-import { useUserData } from '../../../state/use-user-data';
-import { commonText } from '../../../text/common';
-import { mapText } from '../../../text/map';
+import type { SaveOutcome } from '../../../state/user/place-store';
+import { useUserData } from '../../../state/user/use-user-data';
 import { Button } from '../../../ui/button';
 import { lightTap } from '../../../ui/haptics';
 import { Row } from '../../../ui/layout';

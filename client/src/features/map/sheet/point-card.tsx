@@ -1,4 +1,4 @@
-import type { Coordinates } from '@windchill/core/place';
+import type { Coordinates } from '@windchill/core/places/place';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,7 +7,7 @@ import { Actions } from './actions';
 import { PointWeather } from './point-weather';
 import { useTitleFocus } from './sheet-access';
 import { usePointName } from './use-point-name';
-import { commonText } from '../../../text/common';
+import { commonText } from '../../../i18n/catalogues/common';
 import { IconButton } from '../../../ui/button';
 import { Fill, Row } from '../../../ui/layout';
 import { useColors, useText } from '../../../ui/preferences';

@@ -1,26 +1,26 @@
-import type { Coordinates } from '@windchill/core/place';
-import { forecastEndMs, type Present, presentOf } from '@windchill/core/present';
+import { forecastEndMs, type Present, presentOf } from '@windchill/core/forecast/present';
+import type { Coordinates } from '@windchill/core/places/place';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { type DimensionValue, StyleSheet, View } from 'react-native';
 
 import { Reading } from './reading';
+import { commonText } from '../../../i18n/catalogues/common';
+import { mapText } from '../../../i18n/catalogues/map';
+import { placeText } from '../../../i18n/catalogues/place';
+import { weatherText } from '../../../i18n/catalogues/weather';
+import type { Format } from '../../../i18n/format/format';
+import { useForecast } from '../../../state/forecasts/use-forecast';
 import { useNow } from '../../../state/use-now';
 import { useOnline } from '../../../state/use-online';
-import { useForecast } from '../../../state/use-weather';
-import { commonText } from '../../../text/common';
-import type { Format } from '../../../text/format';
-import { mapText } from '../../../text/map';
-import { placeText } from '../../../text/place';
-import { weatherText } from '../../../text/weather';
 import { Banner } from '../../../ui/banner';
-import { Credit } from '../../../ui/credit';
 import { Fill, Row } from '../../../ui/layout';
 import { goTo } from '../../../ui/navigation';
 import { useColors, useFormat, useText } from '../../../ui/preferences';
 import { Text } from '../../../ui/text';
 import { radius, space } from '../../../ui/tokens';
+import { Credit } from '../../../weather/credit';
 
 function Skeleton(): ReactNode {
   const colors = useColors();

@@ -1,17 +1,18 @@
-import { gustsFeelColder } from '@windchill/core/exposure';
-import type { Hour } from '@windchill/core/hours';
-import type { Present } from '@windchill/core/present';
+import { gustsFeelColder } from '@windchill/core/exposure/exposure';
+import type { Hour } from '@windchill/core/forecast/hours';
+import type { Present } from '@windchill/core/forecast/present';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { dotted, listed } from '../../../text/format';
-import { forecastLabel, spokenExposure, updatedLine, valueName, weatherText } from '../../../text/weather';
+import { weatherText } from '../../../i18n/catalogues/weather';
+import { dotted, listed } from '../../../i18n/format/format';
 import { Row } from '../../../ui/layout';
-import { Pill } from '../../../ui/pill';
 import { useFormat, useText } from '../../../ui/preferences';
 import { Statement } from '../../../ui/statement';
 import { Text } from '../../../ui/text';
 import { useTextScale } from '../../../ui/text-scale';
+import { Pill } from '../../../weather/pill';
+import { forecastLabel, spokenExposure, updatedLine, valueName } from '../../../weather/wording/reading';
 
 /** The number, what it is, and its risk. */
 export function Reading({ present, hour }: { present: Present; hour: Hour }): ReactNode {

@@ -1,12 +1,12 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { type Coordinates, type Place } from '@windchill/core/place';
-import { shownSpeed } from '@windchill/core/units';
-import { isAt } from '@windchill/core/user-data';
+import { shownSpeed } from '@windchill/core/exposure/units';
+import { type Coordinates, type Place } from '@windchill/core/places/place';
+import { isAt } from '@windchill/core/user/user-data';
 
+import { mapText } from '../../../i18n/catalogues/map';
+import { dotted, type Format } from '../../../i18n/format/format';
 import { useStore } from '../../../state/store-context';
-import { useUserData } from '../../../state/use-user-data';
-import { dotted, type Format } from '../../../text/format';
-import { mapText } from '../../../text/map';
+import { useUserData } from '../../../state/user/use-user-data';
 import { useFormat, useText } from '../../../ui/preferences';
 
 export interface PointName {

@@ -8,7 +8,7 @@ import type { Engine } from './engine';
 import { mapColors } from './style';
 import { useCanvasStyle } from './use-canvas-style';
 import { useMapEvent } from './use-map-event';
-import { mapText } from '../../../text/map';
+import { mapText } from '../../../i18n/catalogues/map';
 import { useScheme, useText } from '../../../ui/preferences';
 import { MOVE_MS } from '../camera';
 import { Crosshair } from '../pin';

@@ -1,5 +1,5 @@
-import type { Attribution } from '@windchill/core/forecast';
-import type { Coordinates } from '@windchill/core/place';
+import type { Attribution } from '@windchill/core/forecast/schema';
+import type { Coordinates } from '@windchill/core/places/place';
 import type { ReactElement, ReactNode } from 'react';
 
 import type { Camera } from '../camera';

@@ -1,4 +1,4 @@
-import { wrapLongitude } from '@windchill/core/place';
+import { wrapLongitude } from '@windchill/core/places/place';
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import MapView, { Marker, type Region } from 'react-native-maps';

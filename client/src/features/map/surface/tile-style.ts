@@ -1,4 +1,4 @@
-import { DEFAULT_TILES_URL } from '@windchill/core/tiles';
+import { DEFAULT_TILES_URL } from '@windchill/core/places/tiles';
 import type { StyleSpecification } from 'maplibre-gl';
 import * as v from 'valibot';
 

@@ -1,4 +1,4 @@
-import type { Attribution } from '@windchill/core/forecast';
+import type { Attribution } from '@windchill/core/forecast/schema';
 import type { Map as MapLibre } from 'maplibre-gl';
 import { useEffect } from 'react';
 

@@ -1,6 +1,6 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
-import type { Attribution } from '@windchill/core/forecast';
-import { MINUTE_MS } from '@windchill/core/local-time';
+import { MINUTE_MS } from '@windchill/core/forecast/local-time';
+import type { Attribution } from '@windchill/core/forecast/schema';
 import { useIsFocused } from 'expo-router';
 import type { StyleSpecification } from 'maplibre-gl';
 import { useEffect, useRef, useState } from 'react';

@@ -1,11 +1,11 @@
-import type { LocalTime } from '@windchill/core/local-time';
+import type { LocalTime } from '@windchill/core/forecast/local-time';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { listed } from '../../../text/format';
-import { planText } from '../../../text/plan';
+import { planText } from '../../../i18n/catalogues/plan';
+import { listed } from '../../../i18n/format/format';
 import { Button } from '../../../ui/button';
 import { Row } from '../../../ui/layout';
 import { useFormat, useText } from '../../../ui/preferences';

@@ -1,18 +1,19 @@
-import type { Slot } from '@windchill/core/hours';
+import type { Slot } from '@windchill/core/forecast/hours';
 import { type ShownLimit, verdictOf } from '@windchill/core/plan/limit';
 import { clocksChangeIn } from '@windchill/core/plan/timeline';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { HourRow } from './hour-row';
-import { dotted } from '../../../text/format';
-import { planText } from '../../../text/plan';
-import { briefText, limitName } from '../../../text/plan-brief';
-import { weatherText } from '../../../text/weather';
+import { planText } from '../../../i18n/catalogues/plan';
+import { briefText } from '../../../i18n/catalogues/plan-brief';
+import { weatherText } from '../../../i18n/catalogues/weather';
+import { dotted } from '../../../i18n/format/format';
 import { Card } from '../../../ui/layout';
 import { useFormat, useText } from '../../../ui/preferences';
 import { Text } from '../../../ui/text';
 import { space } from '../../../ui/tokens';
+import { limitName } from '../../../weather/wording/limit';
 
 export function HourList({ slots, limit }: { slots: readonly Slot[]; limit: ShownLimit | null }): ReactNode {
   const format = useFormat();

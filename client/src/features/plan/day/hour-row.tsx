@@ -1,18 +1,20 @@
-import type { Slot } from '@windchill/core/hours';
+import type { Slot } from '@windchill/core/forecast/hours';
 import type { Verdict } from '@windchill/core/plan/limit';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { dotted } from '../../../text/format';
-import { planText } from '../../../text/plan';
-import { conditionsLine } from '../../../text/plan-answers';
-import { aloud, briefText } from '../../../text/plan-brief';
-import { spokenExposure, weatherText } from '../../../text/weather';
+import { planText } from '../../../i18n/catalogues/plan';
+import { briefText } from '../../../i18n/catalogues/plan-brief';
+import { weatherText } from '../../../i18n/catalogues/weather';
+import { dotted } from '../../../i18n/format/format';
 import { useColors, useFormat, useText } from '../../../ui/preferences';
 import { Statement } from '../../../ui/statement';
 import { Text } from '../../../ui/text';
 import { space } from '../../../ui/tokens';
+import { aloud } from '../../../weather/wording/limit';
+import { spokenExposure } from '../../../weather/wording/reading';
 import { MarkedPill } from '../marked-pill';
+import { conditionsLine } from '../wording';
 
 interface HourRowProps {
   slot: Slot;

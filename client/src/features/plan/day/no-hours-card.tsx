@@ -1,14 +1,14 @@
-import type { Forecast } from '@windchill/core/forecast';
-import type { LocalTime } from '@windchill/core/local-time';
-import { outlookOf } from '@windchill/core/outlook';
+import type { LocalTime } from '@windchill/core/forecast/local-time';
+import { outlookOf } from '@windchill/core/forecast/outlook';
+import type { Forecast } from '@windchill/core/forecast/schema';
 import type { ReactNode } from 'react';
 
-import { placeText } from '../../../text/place';
-import { planText } from '../../../text/plan';
-import { exposureLine } from '../../../text/plan-brief';
+import { placeText } from '../../../i18n/catalogues/place';
+import { planText } from '../../../i18n/catalogues/plan';
 import { Card } from '../../../ui/layout';
-import { Pill } from '../../../ui/pill';
 import { useFormat, useText } from '../../../ui/preferences';
+import { Pill } from '../../../weather/pill';
+import { exposureLine } from '../../../weather/wording/limit';
 import { AnswerRow } from '../answer-row';
 
 interface NoHoursCardProps {

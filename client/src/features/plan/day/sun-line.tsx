@@ -1,11 +1,11 @@
-import type { SunDay } from '@windchill/core/plan/sun';
+import type { SunDay } from '@windchill/core/forecast/sun';
 import Moon from 'lucide-react-native/icons/moon';
 import Sun from 'lucide-react-native/icons/sun';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import Sunset from 'lucide-react-native/icons/sunset';
 import type { ReactNode } from 'react';
 
-import { planText } from '../../../text/plan';
+import { planText } from '../../../i18n/catalogues/plan';
 import { Icon } from '../../../ui/icon';
 import { Row } from '../../../ui/layout';
 import { useColors, useFormat, useText } from '../../../ui/preferences';

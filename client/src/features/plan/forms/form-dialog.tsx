@@ -2,8 +2,8 @@ import { type ReactNode, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import type { Form } from './use-form';
-import { commonText } from '../../../text/common';
-import { formText } from '../../../text/plan-forms';
+import { commonText } from '../../../i18n/catalogues/common';
+import { formText } from '../../../i18n/catalogues/plan-forms';
 import { Button } from '../../../ui/button';
 import { Dialog } from '../../../ui/dialog';
 import { Row } from '../../../ui/layout';

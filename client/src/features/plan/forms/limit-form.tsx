@@ -1,23 +1,23 @@
+import { shownTemp, type TempUnit } from '@windchill/core/exposure/units';
+import { readQuantity, TEMPERATURE, type Typed } from '@windchill/core/input/quantity';
 import { type Limit, MEASURES } from '@windchill/core/plan/choices';
 import { type Preset, PRESET_LIMITS, PRESETS } from '@windchill/core/plan/presets';
-import { readQuantity, TEMPERATURE, type Typed } from '@windchill/core/quantity';
-import { shownTemp, type TempUnit } from '@windchill/core/units';
 import { type ReactNode, useState } from 'react';
 
 import { FormDialog, FormError } from './form-dialog';
 import { useForm } from './use-form';
+import { commonText } from '../../../i18n/catalogues/common';
+import { planText } from '../../../i18n/catalogues/plan';
+import { formText } from '../../../i18n/catalogues/plan-forms';
+import { weatherText } from '../../../i18n/catalogues/weather';
+import type { Format } from '../../../i18n/format/format';
 import { useStore } from '../../../state/store-context';
-import { commonText } from '../../../text/common';
-import type { Format } from '../../../text/format';
-import { planText } from '../../../text/plan';
-import { limitName } from '../../../text/plan-brief';
-import { formText } from '../../../text/plan-forms';
-import { weatherText } from '../../../text/weather';
 import { Choice } from '../../../ui/choice';
 import { NumberField } from '../../../ui/number-field';
 import { useFormat, useText } from '../../../ui/preferences';
 import { Text } from '../../../ui/text';
 import { useToast } from '../../../ui/toast';
+import { limitName } from '../../../weather/wording/limit';
 
 interface Draft {
   preset?: Preset;

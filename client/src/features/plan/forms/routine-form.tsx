@@ -1,17 +1,17 @@
-import { checkName } from '@windchill/core/place';
+import { readDailySpan } from '@windchill/core/input/time-text';
+import { checkName } from '@windchill/core/places/place';
 import type { Routine } from '@windchill/core/plan/choices';
 import { withRoutine } from '@windchill/core/plan/routines';
-import { readDailySpan } from '@windchill/core/plan/time-text';
 import { type ReactNode, useState } from 'react';
 
 import { FormDialog, FormError } from './form-dialog';
 import { SpanFields, typedSpan } from './span-fields';
 import { useForm } from './use-form';
 import { WeekdayPicker } from './weekday-picker';
+import { commonText } from '../../../i18n/catalogues/common';
+import { planText } from '../../../i18n/catalogues/plan';
+import { formText } from '../../../i18n/catalogues/plan-forms';
 import { useStore } from '../../../state/store-context';
-import { commonText } from '../../../text/common';
-import { planText } from '../../../text/plan';
-import { formText } from '../../../text/plan-forms';
 import { useFormat, useText } from '../../../ui/preferences';
 import { TextField } from '../../../ui/text-field';
 import { useToast } from '../../../ui/toast';

@@ -1,17 +1,17 @@
+import { readDailySpan, readTimeOfDay } from '@windchill/core/input/time-text';
 import type { DailySpan } from '@windchill/core/plan/choices';
-import { readDailySpan, readTimeOfDay } from '@windchill/core/plan/time-text';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import type { Format } from '../../../text/format';
-import { spanLine } from '../../../text/plan-answers';
-import { formText } from '../../../text/plan-forms';
+import { formText } from '../../../i18n/catalogues/plan-forms';
+import type { Format } from '../../../i18n/format/format';
 import { Row } from '../../../ui/layout';
 import { useFormat, useText } from '../../../ui/preferences';
 import { Text } from '../../../ui/text';
 import { TextField } from '../../../ui/text-field';
 import { useTextScale } from '../../../ui/text-scale';
 import { space } from '../../../ui/tokens';
+import { spanLine } from '../wording';
 
 interface TypedSpan {
   from: string;

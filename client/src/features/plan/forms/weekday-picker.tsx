@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatWords } from '../../../text/format-words';
-import { WEEK_FROM_MONDAY } from '../../../text/plan-answers';
-import { formText } from '../../../text/plan-forms';
+import { formatWords } from '../../../i18n/catalogues/format-words';
+import { formText } from '../../../i18n/catalogues/plan-forms';
 import { Row } from '../../../ui/layout';
 import { useColors, useText } from '../../../ui/preferences';
 import { Text } from '../../../ui/text';
 import { radius, space, TARGET } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/touchable';
+import { WEEK_FROM_MONDAY } from '../wording';
 
 export function WeekdayPicker({
   value,

@@ -1,17 +1,17 @@
+import { readDailySpan } from '@windchill/core/input/time-text';
 import { ALLOWED_HOURS } from '@windchill/core/plan/choices';
-import { readDailySpan } from '@windchill/core/plan/time-text';
 import { HORIZONS_HOURS, WINDOW_LENGTHS_HOURS } from '@windchill/core/plan/windows';
 import type { ReactNode } from 'react';
 
 import { FormDialog } from './form-dialog';
 import { SpanFields, typedSpan } from './span-fields';
 import { useForm } from './use-form';
-import { useUserData } from '../../../state/use-user-data';
-import { planText } from '../../../text/plan';
-import { horizonName } from '../../../text/plan-answers';
-import { formText } from '../../../text/plan-forms';
+import { planText } from '../../../i18n/catalogues/plan';
+import { formText } from '../../../i18n/catalogues/plan-forms';
+import { useUserData } from '../../../state/user/use-user-data';
 import { Choice } from '../../../ui/choice';
 import { useFormat, useText } from '../../../ui/preferences';
+import { horizonName } from '../wording';
 
 export function WindowForm({ onClose }: { onClose: () => void }): ReactNode {
   const format = useFormat();

@@ -1,13 +1,13 @@
-import type { LocalTime } from '@windchill/core/local-time';
+import type { LocalTime } from '@windchill/core/forecast/local-time';
 import type { PlanDay } from '@windchill/core/plan/plan';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { COLUMNS } from './cells';
 import { HEADROOM, ROW_HEIGHT } from './shapes';
-import { LABEL_SCALE } from '../../../ui/chart/size';
 import { useFormat } from '../../../ui/preferences';
 import { Text } from '../../../ui/text';
+import { LABEL_SCALE } from '../../../weather/chart/size';
 
 const AXIS_HEIGHT = 16;
 

@@ -10,12 +10,12 @@ import { Picture } from './picture';
 import { Readout } from './readout';
 import { HEADROOM, ROW_HEIGHT } from './shapes';
 import { cellAnswer, gridSummary } from './words';
-import { planText } from '../../../text/plan';
-import { aloud } from '../../../text/plan-brief';
-import { LABEL_SCALE } from '../../../ui/chart/size';
+import { planText } from '../../../i18n/catalogues/plan';
 import { Card } from '../../../ui/layout';
 import { useFormat, useText } from '../../../ui/preferences';
 import { useTextScale } from '../../../ui/text-scale';
+import { LABEL_SCALE } from '../../../weather/chart/size';
+import { aloud } from '../../../weather/wording/limit';
 
 const DAY_LABEL_WIDTH = 50;
 /** That of a common phone. The picture is stretched from it until it has been measured, so it shows at once. */

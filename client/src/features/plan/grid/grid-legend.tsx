@@ -1,17 +1,17 @@
-import { CATEGORIES } from '@windchill/core/exposure';
+import { CATEGORIES } from '@windchill/core/exposure/exposure';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Path, type PathProps } from 'react-native-svg';
 
 import type { Cell } from './cells';
 import { caret, cross, paintOf } from './shapes';
-import { planText } from '../../../text/plan';
-import { weatherText } from '../../../text/weather';
+import { planText } from '../../../i18n/catalogues/plan';
+import { weatherText } from '../../../i18n/catalogues/weather';
 import { Row } from '../../../ui/layout';
-import { LimitKey } from '../../../ui/limit-mark';
 import { useColors, useScheme, useText } from '../../../ui/preferences';
 import { Text } from '../../../ui/text';
 import { space } from '../../../ui/tokens';
+import { LimitKey } from '../../../weather/limit-mark';
 
 const SAMPLE = { x: 0, y: 0, width: 10, height: 12 };
 

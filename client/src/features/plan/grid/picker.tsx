@@ -4,7 +4,7 @@ import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-g
 
 import { type Cell, cellAfter, cellNear, COLUMNS, type Move, MOVES } from './cells';
 import { boxOf, HEADROOM, ROW_HEIGHT } from './shapes';
-import { planText } from '../../../text/plan';
+import { planText } from '../../../i18n/catalogues/plan';
 import { useColors, useText } from '../../../ui/preferences';
 
 interface PickerProps {

@@ -1,4 +1,4 @@
-import { CATEGORIES } from '@windchill/core/exposure';
+import { CATEGORIES } from '@windchill/core/exposure/exposure';
 import { isPast, type ShownLimit } from '@windchill/core/plan/limit';
 import type { ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';

@@ -5,8 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Cell } from './cells';
-import { planText } from '../../../text/plan';
-import { aloud, type Answer } from '../../../text/plan-brief';
+import { planText } from '../../../i18n/catalogues/plan';
 import { Icon } from '../../../ui/icon';
 import { Fill } from '../../../ui/layout';
 import { useColors, useFormat, useText } from '../../../ui/preferences';
@@ -14,6 +13,7 @@ import { StatementButton } from '../../../ui/statement-button';
 import { Text } from '../../../ui/text';
 import { useTextScale } from '../../../ui/text-scale';
 import { radius, space } from '../../../ui/tokens';
+import { aloud, type Answer } from '../../../weather/wording/limit';
 import { MarkedPill } from '../marked-pill';
 
 /** From this text size the words need the pill's room. */

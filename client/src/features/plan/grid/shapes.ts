@@ -1,4 +1,4 @@
-import type { CategoryKey } from '@windchill/core/exposure';
+import type { CategoryKey } from '@windchill/core/exposure/exposure';
 import type { Light } from '@windchill/core/plan/timeline';
 
 import { type Cell, COLUMNS } from './cells';

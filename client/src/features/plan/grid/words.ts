@@ -1,15 +1,16 @@
-import { worstOf } from '@windchill/core/exposure';
+import { worstOf } from '@windchill/core/exposure/exposure';
 import { verdictOf } from '@windchill/core/plan/limit';
 import type { Plan } from '@windchill/core/plan/plan';
 import { clocksChangeIn } from '@windchill/core/plan/timeline';
 
 import type { Cell } from './cells';
-import { dotted, type Format } from '../../../text/format';
-import { placeText } from '../../../text/place';
-import { planText } from '../../../text/plan';
-import { dayLines } from '../../../text/plan-answers';
-import { aloud, type Answer, briefText, exposureLine } from '../../../text/plan-brief';
-import { weatherText } from '../../../text/weather';
+import { placeText } from '../../../i18n/catalogues/place';
+import { planText } from '../../../i18n/catalogues/plan';
+import { briefText } from '../../../i18n/catalogues/plan-brief';
+import { weatherText } from '../../../i18n/catalogues/weather';
+import { dotted, type Format } from '../../../i18n/format/format';
+import { aloud, type Answer, exposureLine } from '../../../weather/wording/limit';
+import { dayLines } from '../wording';
 
 export function cellAnswer({ slot, date, row }: Cell, { days, limit, now }: Plan, format: Format): Answer {
   const { at, hour, light } = slot;

@@ -1,0 +1,43 @@
+import { MAX_NAME_LENGTH, MAX_SAVED_PLACES } from '@windchill/core/places/place';
+
+export const en = {
+  appName: 'Wind Chill Weather',
+  place: 'Place',
+  map: 'Map',
+  saved: 'Saved',
+  calculator: 'Calculator',
+  settings: 'Settings',
+  search: 'Search',
+  back: 'Back',
+  close: 'Close',
+  cancel: 'Cancel',
+  save: 'Save',
+  delete: 'Delete',
+  undo: 'Undo',
+  retry: 'Retry',
+  loading: 'Loading',
+  goToStart: 'Go to the start',
+  tempUnit: 'Temperature unit',
+  degrees: 'Degrees',
+  windUnit: 'Wind unit',
+  changeSign: 'Change sign',
+  notANumber: 'Enter a number, such as 12 or 12.5',
+  outOfRange: (min: string, max: string, unit: string) => `Enter a value from ${min} to ${max} ${unit}`,
+  badName: { empty: 'Enter a name', tooLong: `Use at most ${MAX_NAME_LENGTH} characters` },
+  saveOutcome: {
+    saved: 'Added to Saved',
+    duplicate: 'Already saved',
+    full: `You can save up to ${MAX_SAVED_PLACES} places. Delete one first.`,
+    notStored: 'That could not be stored on this device.',
+  },
+  removed: (name: string) => `Removed ${name}`,
+  useMyLocation: 'Use my location',
+  location: {
+    locating: 'Finding your location…',
+    denied: 'Location off – enable in system settings',
+    off: 'Location is switched off or unavailable on this device',
+    timedOut: 'Your location was not found in 10 seconds',
+  },
+  disclaimer:
+    'Wind chill is worked out by this app from the provider’s forecast. Forecasts may differ from actual conditions. Not medical advice, emergency guidance or a substitute for official alerts.',
+};

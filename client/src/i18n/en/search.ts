@@ -1,0 +1,16 @@
+export const en = {
+  field: 'Search places',
+  placeholder: 'Town or coordinates',
+  clear: 'Clear',
+  hint: 'Type a town, with its region or country if you like, or paste coordinates such as 50.06, −122.96.',
+  preparing: 'Getting the list of places. This happens once.',
+  failed: 'The list of places could not be loaded',
+  failedBody: 'A browser downloads it once, then searches offline. Coordinates work without it.',
+  none: 'No places found',
+  noneBody: 'Check the spelling, try a town nearby, or pick the point on the map.',
+  count: (count: number) => (count === 1 ? '1 place found' : `${count} places found`),
+  openPoint: 'Open this exact point',
+  outOfRange: 'These coordinates are out of range',
+  outOfRangeBody: 'Latitude comes first, from −90 to 90. Longitude runs from −180 to 180.',
+  credit: 'Place names from GeoNames',
+};

@@ -1,0 +1,22 @@
+export const en = {
+  notice: {
+    noPlace: 'Open the app to choose a place',
+    noForecast: 'No forecast yet. Open the app to load it',
+    gap: 'No forecast for this hour. Open the app',
+    runOut: 'Out of date. Open the app to update',
+    unreadable: 'Your places could not be read. Open the app',
+  },
+  openApp: 'Open the app',
+  windChill: 'Wind chill',
+  air: 'Air temp.',
+  chill: 'Chill',
+  tooCalm: 'Too calm for wind chill',
+  tooWarm: (limit: string) => `No wind chill above ${limit}`,
+  forecast: 'Forecast',
+  forecastFor: (time: string) => `Forecast for ${time}`,
+  updated: (time: string) => `Updated ${time}`,
+  hoursOld: (count: number) => `${count}+ h old`,
+  daysOld: (count: number) => `${count}+ days old`,
+  spokenAge: (age: string) => `at least ${age} old`,
+  checkClock: 'Check clock',
+};

@@ -1,0 +1,79 @@
+import { fromKmh, round, shownSpeed, shownTemp, toKmh, type Units } from '@windchill/core/exposure/units';
+import { MIN_WIND_KMH } from '@windchill/core/exposure/wind-chill';
+import type { Language } from '@windchill/core/languages';
+import type { Coordinates } from '@windchill/core/places/place';
+
+import { formatWords } from '../catalogues/format-words';
+
+interface Wind {
+  windKmh: number;
+  windDirDeg?: number;
+}
+
+export interface NumberFormat {
+  /** "−12.5", with a true minus sign and the language's decimal mark. */
+  number(value: number, decimals?: number): string;
+  /** "°C" */
+  tempSymbol: string;
+  /** "km/h" */
+  windSymbol: string;
+  /** "−33°" */
+  temp(tempC: number): string;
+  /** "−33 °C" */
+  tempWithUnit(tempC: number): string;
+  /** "minus 33": screen readers skip a minus sign. */
+  spokenTemp(tempC: number): string;
+  /** "minus 33 degrees Celsius" */
+  spokenTempWithUnit(tempC: number): string;
+  /** "4.8 km/h": the least wind of the standard, rounded up so that the stated figure is inside it. */
+  leastWind: string;
+  /** "46 km/h" */
+  speed(speedKmh: number): string;
+  /** "NW 30 km/h", or "under 5 km/h" where rounding would hide why the air counts as calm. */
+  wind(wind: Wind): string;
+  /** "northwest 30 km/h" */
+  spokenWind(wind: Wind): string;
+  /** "50.06°N 122.96°W" */
+  coordinates(point: Coordinates): string;
+}
+
+export function createNumberFormat({ tempUnit, windUnit }: Units, language: Language): NumberFormat {
+  const words = formatWords[language];
+  const tempSymbol = `°${tempUnit}`;
+  const windSymbol = words.windUnit[windUnit];
+
+  const number = (value: number, decimals = 0): string =>
+    String(round(value, decimals)).replace('-', '\u2212').replace('.', words.decimalMark);
+  const degrees = (tempC: number): string => number(shownTemp(tempC, tempUnit));
+  const spokenTemp = (tempC: number): string => degrees(tempC).replace('\u2212', `${words.minus} `);
+  const speed = (speedKmh: number): string => `${shownSpeed(speedKmh, windUnit)} ${windSymbol}`;
+
+  function wind({ windKmh, windDirDeg }: Wind, points: string[]): string {
+    const shownKmh = toKmh(shownSpeed(windKmh, windUnit), windUnit);
+    const size =
+      windKmh < MIN_WIND_KMH && shownKmh >= MIN_WIND_KMH ? words.under(speed(windKmh)) : speed(windKmh);
+    return windDirDeg === undefined || shownKmh === 0
+      ? size
+      : `${points[Math.round(windDirDeg / 45) % 8]} ${size}`;
+  }
+
+  function angle(value: number, positivePoint: number): string {
+    const size = Math.abs(round(value, 2)).toFixed(2).replace('.', words.decimalMark);
+    return `${size}°${words.compass[round(value, 2) < 0 ? positivePoint + 4 : positivePoint]}`;
+  }
+
+  return {
+    number,
+    tempSymbol,
+    windSymbol,
+    temp: (tempC) => `${degrees(tempC)}°`,
+    tempWithUnit: (tempC) => `${degrees(tempC)} ${tempSymbol}`,
+    spokenTemp,
+    spokenTempWithUnit: (tempC) => `${spokenTemp(tempC)} ${words.tempUnit[tempUnit]}`,
+    leastWind: `${number(Math.ceil(fromKmh(MIN_WIND_KMH, windUnit) * 10) / 10, 1)} ${windSymbol}`,
+    speed,
+    wind: (value) => wind(value, words.compass),
+    spokenWind: (value) => wind(value, words.spokenCompass),
+    coordinates: ({ lat, lon }) => `${angle(lat, 0)} ${angle(lon, 2)}`,
+  };
+}

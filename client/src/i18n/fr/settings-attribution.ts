@@ -1,0 +1,29 @@
+import type { en } from '../en/settings-attribution';
+
+export const fr: typeof en = {
+  received: {
+    title: 'La météo sur cet appareil',
+    some: 'Les prévisions et les alertes sur cet appareil portent ces mentions.',
+    none: 'Il n’y a aucune prévision sur cet appareil. Ouvrez un lieu, et la mention de son fournisseur s’affichera ici.',
+  },
+  providers: {
+    title: 'Services météo',
+    paragraphs: [
+      'Les prévisions réelles viennent d’Open-Meteo ou, à défaut, de MET Norway, tous deux sous licence CC BY 4.0. Nous convertissons leurs unités, les découpons en journées locales et en déduisons le refroidissement éolien.',
+      'Les alertes viennent d’Environnement et Changement climatique Canada et du National Weather Service des États-Unis, dans leurs propres termes.',
+    ],
+  },
+  places: {
+    title: 'Noms de lieux',
+    paragraphs: [
+      'Les lieux viennent de GeoNames, sous licence CC BY 4.0, et les postes isolés de city-timezones, sous licence MIT. Nous avons fusionné les listes, retiré les doublons, arrondi les positions et ajouté quelques lieux froids.',
+    ],
+  },
+  map: {
+    title: 'Carte',
+    apple: 'La carte est celle de Plans d’Apple. Son lien de mentions légales énumère les sources d’Apple.',
+    tiles: (host) =>
+      `La carte détaillée est fournie par ${host}, au format OpenMapTiles, avec les données des contributeurs d’OpenStreetMap.`,
+    outline: 'Le contour du monde vient de Natural Earth, dans le domaine public.',
+  },
+};

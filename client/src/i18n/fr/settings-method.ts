@@ -1,0 +1,48 @@
+import { type en, EQUATION, spoken } from '../en/settings-method';
+
+const FRENCH_EQUATION = EQUATION.replaceAll('.', ',');
+
+export const fr: typeof en = {
+  example: (temp, wind) => `Air ${temp}, vent ${wind}`,
+  equation: FRENCH_EQUATION,
+  spokenEquation: spoken(FRENCH_EQUATION, { '−': 'moins', '·': 'fois', '^': 'puissance' }),
+  derived: {
+    title: 'Calculé sur votre appareil',
+    paragraphs: [
+      'Le vent emporte la chaleur de la peau. Le refroidissement éolien est la température à laquelle un air calme refroidirait votre visage aussi vite.',
+      'Le fournisseur envoie la température de l’air et le vent soutenu. L’application en déduit le refroidissement éolien, qui peut donc différer d’une valeur publiée ailleurs. Les prévisions, le calculateur et le widget suivent la même méthode.',
+    ],
+  },
+  formula: {
+    title: 'La formule',
+    paragraphs: [
+      'T est la température de l’air en °C, et V le vent soutenu en km/h à 10 m du sol. Les rafales ne comptent pas. C’est l’indice adopté en 2001 par le Canada et les États-Unis.',
+      'Le résultat est converti dans votre unité, puis arrondi une seule fois, au degré. La catégorie de risque vient de la valeur entière en °C, quelle que soit l’unité affichée.',
+    ],
+  },
+  limits: (maxTemp, leastWind) => ({
+    title: 'Ses limites',
+    paragraphs: [
+      `La formule vaut pour un air à ${maxTemp} ou moins et un vent d’au moins ${leastWind}. Hors de ces limites, l’application dit pourquoi il n’y a pas de refroidissement éolien et affiche la température de l’air, en le précisant.`,
+    ],
+  }),
+  calm: (freezing) => ({
+    title: 'Un air calme n’est pas sans danger',
+    paragraphs: [
+      `À ${freezing} ou moins, une heure trop calme pour le calcul garde une catégorie de risque. Celle-ci vient de la formule pour vent faible d’Environnement et Changement climatique Canada, dont la valeur n’est jamais affichée.`,
+    ],
+  }),
+  age: {
+    title: 'Maintenant et les jours à venir',
+    paragraphs: [
+      'Une valeur reste actuelle pendant une heure. Ensuite, vous voyez la prévision pour l’heure en cours, présentée comme telle. Les données anciennes sont signalées en ambre, et une prévision échue ne donne plus aucune valeur.',
+      'Chaque jour montre son refroidissement horaire le plus bas et la catégorie de sa pire heure. S’il manque des heures, sa température minimale est associée à son vent maximal, avec la mention «\u00a0est.\u00a0»',
+    ],
+  },
+  leftOut: {
+    title: 'Ce que l’indice ignore',
+    paragraphs: [
+      'Un grand soleil adoucit la sensation. Une peau mouillée, les rafales et votre propre vitesse l’aggravent. Le vent refroidit les objets plus vite, mais jamais sous la température de l’air.',
+    ],
+  },
+};

@@ -1,0 +1,40 @@
+import type { en } from '../en/weather';
+
+export const fr: typeof en = {
+  windChill: 'Refroidissement éolien',
+  airTemperature: 'Température de l’air',
+  air: 'Air',
+  wind: 'Vent',
+  gusts: 'Rafales',
+  lightWind: 'vent faible',
+  category: {
+    low: 'Faible',
+    moderate: 'Modéré',
+    high: 'Élevé',
+    veryHigh: 'Très élevé',
+    severe: 'Grave',
+    extreme: 'Extrême',
+  },
+  risk: {
+    low: 'Risque faible',
+    moderate: 'Risque modéré',
+    high: 'Risque élevé',
+    veryHigh: 'Risque très élevé',
+    severe: 'Risque grave',
+    extreme: 'Risque extrême',
+  },
+  colderThanAir: (degrees) =>
+    degrees > 0 ? `${degrees}° de moins que l’air` : 'Comme la température de l’air',
+  tooCalm: 'Refroidissement éolien sans objet\u00a0: vent trop faible',
+  tooWarm: 'Refroidissement éolien sans objet\u00a0: temps trop doux',
+  above: (limit) => `Sans objet\u00a0: au-dessus de ${limit}`,
+  needsWind: (limit) => `Le calcul demande un vent d’au moins ${limit}.`,
+  gustsFeelColder: 'Le froid sera plus vif dans les rafales.',
+  forecastFor: (time) => `prévision pour ${time}`,
+  updatedJustNow: 'Mis à jour à l’instant',
+  updatedAgo: (age) => `Mis à jour il y a ${age}`,
+  fromFuture: 'Données datées du futur\u00a0: vérifiez l’horloge de l’appareil',
+  runOut: 'Cette prévision est échue',
+  noForecastThisHour: 'Aucune prévision pour cette heure',
+  unavailable: 'Météo indisponible, réessayez',
+};

@@ -1,8 +1,0 @@
-import type { Language } from '@windchill/core/settings';
-
-export type Catalogue<Messages> = Record<Language, Messages>;
-
-/** English sets the shape, so a French message that is missing or extra is a type error. */
-export function catalogue<Messages>(messages: { en: Messages; fr: NoInfer<Messages> }): Catalogue<Messages> {
-  return messages;
-}

@@ -1,0 +1,149 @@
+import type { Slot } from '@windchill/core/forecast/hours';
+import type { LocalTime } from '@windchill/core/forecast/local-time';
+import { type ReactNode, useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import type { Geometry } from './geometry';
+import { Dot } from './marks';
+import { AXIS_WIDTH } from './size';
+import { weatherText } from '../../i18n/catalogues/weather';
+import { dotted, listed } from '../../i18n/format/format';
+import { useColors, useFormat, useText } from '../../ui/preferences';
+import { Text } from '../../ui/text';
+import { radius, space } from '../../ui/tokens';
+import { spokenExposure, valueName } from '../wording/reading';
+
+interface ScrubberProps {
+  geometry: Geometry;
+  slots: readonly Slot[];
+  now: LocalTime;
+  summary: string;
+  noteOf: (slot: Slot) => string | undefined;
+}
+
+const KEY_STEPS: Record<string, number> = {
+  ArrowLeft: -1,
+  ArrowDown: -1,
+  ArrowRight: 1,
+  ArrowUp: 1,
+  Home: -99,
+  End: 99,
+};
+
+/** Reads out one hour, chosen by finger, pointer, arrow keys or a screen reader's swipe. */
+export function Scrubber({ geometry, slots, now, summary, noteOf }: ScrubberProps): ReactNode {
+  const colors = useColors();
+  const format = useFormat();
+  const text = useText(weatherText);
+  const [chosen, setChosen] = useState<number | null>(null);
+
+  const last = slots.length - 1;
+  const within = (index: number): number => Math.max(0, Math.min(last, index));
+  const indexAt = (x: number): number => within(Math.round((x / geometry.width) * last));
+  const follow = ({ x }: { x: number }): void => setChosen(indexAt(x));
+  const step = (by: number): void => setChosen((index) => within((index ?? 0) + by));
+  const clear = (): void => setChosen(null);
+
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-6, 6])
+    .failOffsetY([-12, 12])
+    .onStart(follow)
+    .onUpdate(follow)
+    .onEnd(clear);
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .onStart(({ x }) => setChosen((index) => (index === indexAt(x) ? null : indexAt(x))));
+
+  const index = Math.min(chosen ?? 0, last);
+  const slot = slots[index];
+  if (!slot) return null;
+  const { at, hour } = slot;
+  const clocksChange =
+    slots.some((each) => each.at.offsetMin !== now.offsetMin) && at.offsetMin === now.offsetMin;
+  const time = format.moment(at, now) + (clocksChange ? ` (${format.offset(at)})` : '');
+
+  const browserProps = Platform.OS === 'web' && {
+    onBlur: clear,
+    onPointerLeave: ({ nativeEvent }: { nativeEvent: { pointerType: string } }) =>
+      nativeEvent.pointerType === 'mouse' && clear(),
+    onPointerMove: ({ nativeEvent }: { nativeEvent: { pointerType: string; offsetX: number } }) =>
+      nativeEvent.pointerType === 'mouse' && follow({ x: nativeEvent.offsetX }),
+    onKeyDown(event: { key: string; preventDefault(): void }): void {
+      const by = KEY_STEPS[event.key];
+      if (event.key === 'Escape') clear();
+      if (!by) return;
+      event.preventDefault();
+      step(by);
+    },
+  };
+
+  return (
+    <>
+      {chosen !== null && (
+        <View aria-hidden style={styles.overlay}>
+          <View style={[styles.cursor, { left: geometry.x(index), backgroundColor: colors.muted }]} />
+          <Dot geometry={geometry} series="air" index={index} ring />
+          <Dot geometry={geometry} series="windChill" index={index} ring />
+          <View testID="chart-readout" style={[styles.readout, { backgroundColor: colors.text }]}>
+            <Text size="secondary" weight="semibold" tone="card">
+              {dotted(
+                time,
+                hour ? `${valueName(hour, format)} ${format.temp(hour.valueC)}` : text.noForecastThisHour,
+              )}
+            </Text>
+            {hour && (
+              <Text size="fine" tone="card">
+                {dotted(
+                  hour.category && text.risk[hour.category],
+                  hour.kind === 'windChill' && `${text.air} ${format.temp(hour.tempC)}`,
+                  hour.kind === 'tooCalm' && text.lightWind,
+                  format.wind(hour),
+                  noteOf(slot),
+                )}
+              </Text>
+            )}
+          </View>
+        </View>
+      )}
+      <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
+        <View
+          {...browserProps}
+          accessible
+          focusable
+          accessibilityRole="adjustable"
+          aria-label={summary}
+          aria-valuemin={0}
+          aria-valuemax={last}
+          aria-valuenow={index}
+          aria-valuetext={listed(
+            time,
+            hour ? spokenExposure(hour, format) : text.noForecastThisHour,
+            noteOf(slot),
+          )}
+          accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+          onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName === 'increment' ? 1 : -1)}
+          style={StyleSheet.absoluteFill}
+        />
+      </GestureDetector>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  cursor: { position: 'absolute', top: 0, bottom: 0, width: 1 },
+  readout: {
+    position: 'absolute',
+    bottom: '100%',
+    marginBottom: space.xs,
+    left: -AXIS_WIDTH - space.s,
+    right: -space.m,
+    minHeight: 44,
+    justifyContent: 'center',
+    paddingHorizontal: space.m,
+    paddingVertical: space.xs,
+    borderRadius: radius.control,
+  },
+});

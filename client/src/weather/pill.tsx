@@ -1,0 +1,60 @@
+import type { CategoryKey, Exposure } from '@windchill/core/exposure/exposure';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { weatherText } from '../i18n/catalogues/weather';
+import { useFormat, useScheme, useText } from '../ui/preferences';
+import { Text } from '../ui/text';
+import { radius, space, swatchOf } from '../ui/tokens';
+
+/** An exposure's number on its category's colour. One that is the air temperature says so. */
+export function Pill({ exposure, large }: { exposure: Exposure; large?: boolean }): ReactNode {
+  const { fill, text: ink, outline } = swatchOf(exposure.category, useScheme());
+  const format = useFormat();
+  const text = useText(weatherText);
+  return (
+    <View style={[styles.pill, large && styles.large, { backgroundColor: fill, borderColor: outline }]}>
+      {exposure.kind !== 'windChill' && (
+        <Text size={large ? 'fine' : 11} color={ink} style={styles.air}>
+          {text.air}
+        </Text>
+      )}
+      <Text size={large ? 'large' : 'body'} weight="semibold" color={ink}>
+        {format.temp(exposure.valueC)}
+      </Text>
+    </View>
+  );
+}
+
+/** A short phrase on a category's colour. */
+export function Chip({ category, label }: { category: CategoryKey | null; label: string }): ReactNode {
+  const { fill, text: ink, outline } = swatchOf(category, useScheme());
+  return (
+    <View style={[styles.chip, { backgroundColor: fill, borderColor: outline }]}>
+      <Text size="secondary" weight="semibold" color={ink}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    minWidth: 52,
+    minHeight: 31,
+    paddingHorizontal: space.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    borderWidth: 1,
+  },
+  large: { minWidth: 72, minHeight: 52, paddingHorizontal: space.s, borderRadius: radius.control },
+  air: { marginBottom: -3, marginTop: 1 },
+  chip: {
+    paddingHorizontal: 10,
+    paddingVertical: 3,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    maxWidth: '100%',
+  },
+});

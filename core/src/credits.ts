@@ -1,7 +1,0 @@
-import type { Attribution } from './forecast';
-
-/** The credits that these forecasts or alerts came with, each once. */
-export function creditsOf(sources: readonly ({ attribution: Attribution } | undefined)[]): Attribution[] {
-  const credits = sources.flatMap((source) => source?.attribution ?? []);
-  return [...new Map(credits.map((credit) => [credit.text, credit])).values()];
-}
