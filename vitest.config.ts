@@ -10,7 +10,10 @@ export default defineConfig({
       {
         test: {
           name: 'node',
-          include: ['{core,gazetteer,server,dev,scripts}/**/*.test.ts', 'test/server/**/*.test.ts'],
+          include: [
+            '{core,gazetteer,server,dev,scripts,client/src}/**/*.test.ts',
+            'test/server/**/*.test.ts',
+          ],
           setupFiles: ['test/seed-properties.ts'],
           testTimeout: 60_000,
           hookTimeout: 60_000,
