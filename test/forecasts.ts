@@ -30,9 +30,10 @@ export interface Scene {
   asOfMs?: number;
   /** The place's offset in minutes at an instant. */
   offsetAt?: (ms: number) => number;
-  /** What differs from −20 °C at 30 km/h, a wind chill of −33. Null leaves the hour out. */
+  /** What differs from −20 °C at 30 km/h, a wind chill of −33, under an unknown sky. Null leaves the hour out. */
   readingAt?: (time: string, index: number) => Reading | null | undefined | false;
   current?: Reading;
+  elevationM?: number;
 }
 
 /** Ten local days of hours from the hour of `asOfMs`, as the backend sends them. */
@@ -41,6 +42,7 @@ export function makeForecast({
   offsetAt = () => -300,
   readingAt,
   current,
+  elevationM,
 }: Scene = {}): Forecast {
   const stamp = (ms: number) => formatStamp({ ms, offsetMin: offsetAt(ms) });
   const usual = { tempC: -20, windKmh: 30, gustKmh: 46, windDirDeg: 315 };
@@ -59,10 +61,12 @@ export function makeForecast({
       ? { date, tempMinC: Math.min(...temps), tempMaxC: Math.max(...temps), windMaxKmh }
       : [];
   });
+  const { tempC, windKmh, gustKmh, windDirDeg } = hourly[0] ?? usual;
   return {
     timezone: 'America/Winnipeg',
     asOf: stamp(asOfMs),
-    current: { ...usual, ...hourly[0], time: stamp(startMs), ...current },
+    ...(elevationM !== undefined && { elevationM }),
+    current: { tempC, windKmh, gustKmh, windDirDeg, time: stamp(startMs), ...current },
     hourly,
     daily,
     attribution: { text: 'Weather data by Open-Meteo.com', url: 'https://open-meteo.com/' },

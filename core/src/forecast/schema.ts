@@ -13,6 +13,19 @@ export const LinkSchema = v.pipe(v.string(), v.regex(/^https?:\/\//));
 // The bounds lie beyond the world records: a value outside them is a fault, not weather.
 const tempC = v.pipe(v.number(), v.minValue(-100), v.maxValue(65));
 const speedKmh = v.pipe(v.number(), v.minValue(0), v.maxValue(500));
+const amount = v.pipe(v.number(), v.minValue(0), v.maxValue(500));
+
+export const SKIES = [
+  'clear',
+  'partlyCloudy',
+  'cloudy',
+  'fog',
+  'rain',
+  'freezingRain',
+  'sleet',
+  'snow',
+  'thunder',
+] as const;
 
 const HourPointSchema = v.object({
   time: StampSchema,
@@ -20,6 +33,13 @@ const HourPointSchema = v.object({
   windKmh: speedKmh,
   gustKmh: v.optional(speedKmh),
   windDirDeg: v.optional(v.pipe(v.number(), v.minValue(0), v.maxValue(360))),
+  // These four describe the hour that starts at `time`, so `current` has none. Missing is unknown, never dry.
+  sky: v.optional(v.picklist(SKIES)),
+  /** Water of every kind, melted snow included. */
+  precipMm: v.optional(amount),
+  snowCm: v.optional(amount),
+  /** Percent. */
+  precipChance: v.optional(v.pipe(v.number(), v.minValue(0), v.maxValue(100))),
 });
 
 const DayPointSchema = v.object({
@@ -42,6 +62,7 @@ export const ForecastSchema = v.object({
   attribution: AttributionSchema,
 });
 
+export type Sky = (typeof SKIES)[number];
 export type HourPoint = v.InferOutput<typeof HourPointSchema>;
 export type DayPoint = v.InferOutput<typeof DayPointSchema>;
 export type Attribution = v.InferOutput<typeof AttributionSchema>;
