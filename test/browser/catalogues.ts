@@ -1,5 +1,6 @@
 import { readdirSync } from 'node:fs';
 
+import type { Language } from '@windchill/core/languages';
 import { build } from 'esbuild';
 
 const FOLDER = 'client/src/i18n/catalogues';
@@ -17,5 +18,23 @@ const { outputFiles } = await build({
   write: false,
 });
 
-/** Everything that the app's text modules export, by name. */
-export const catalogues = await import(`data:text/javascript,${encodeURIComponent(outputFiles[0].text)}`);
+const catalogues: Record<string, Record<Language, object>> = await import(
+  `data:text/javascript,${encodeURIComponent(outputFiles.map(({ text }) => text).join())}`
+);
+
+/** Asking for a message that is gone throws: a locator given `undefined` would match anything. */
+function strict(messages: object, path: string): object {
+  return new Proxy(messages, {
+    get(target, key) {
+      if (typeof key === 'string' && !(key in target)) throw new Error(`There is no message ${path}.${key}`);
+      const value = Reflect.get(target, key);
+      return typeof value === 'object' ? strict(value, `${path}.${String(key)}`) : value;
+    },
+  });
+}
+
+/** Every catalogue's messages in one language, under its name without "Text". */
+export function messagesIn(language: Language) {
+  const areas = Object.entries(catalogues).map(([name, both]) => [name.replace(/Text$/, ''), both[language]]);
+  return strict(Object.fromEntries(areas), 'text');
+}

@@ -1,32 +1,18 @@
 import { expect, test } from './app';
-import { catalogues } from './catalogues';
+import { messagesIn } from './catalogues';
 import { clippedTexts, violations } from './inspect';
 import { serveTiles, TILE_SERVER } from './map-canvas';
-import { tour } from './tour';
+import { tour } from './tour/tour';
 
 test.describe.configure({ timeout: 300_000 });
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
-
-for (const [colorScheme, width] of [
-  ['light', 390],
-  ['dark', 1100],
-] as const) {
-  test(`no screen or state has an axe violation, in the ${colorScheme} theme at ${width} points`, async ({
-    page,
-  }) => {
-    await page.emulateMedia({ colorScheme });
-    await page.setViewportSize({ width, height: 844 });
-    await tour(page, 'en', async (stop) => expect.soft(await violations(page), stop).toEqual([]));
-  });
-}
 
 /** The fixed English messages of every catalogue that French words differently. */
 function englishMessages() {
   const strings = (value: unknown): string[] =>
     typeof value === 'string' ? [value] : Object.values(Object(value)).flatMap(strings);
-  const all = Object.values<{ en?: unknown; fr?: unknown }>(catalogues);
-  const french = new Set(all.flatMap(({ fr }) => strings(fr)));
-  return new Set(all.flatMap(({ en }) => strings(en)).filter((message) => !french.has(message)));
+  const french = new Set(strings(messagesIn('fr')));
+  return new Set(strings(messagesIn('en')).filter((message) => !french.has(message)));
 }
 
 test.describe('on a French device, at 320 points with text at 200%', () => {
@@ -51,7 +37,7 @@ test.describe('on a French device, at 320 points with text at 200%', () => {
   });
 });
 
-test('a whole tour asks only our backend, with two-decimal coordinates, and the tile server', async ({
+test('no screen or state has an axe violation, and only our backend, with two-decimal coordinates, and the tile server are asked', async ({
   page,
   context,
   origin,
@@ -59,7 +45,10 @@ test('a whole tour asks only our backend, with two-decimal coordinates, and the 
   const urls: URL[] = [];
   context.on('request', (request) => urls.push(new URL(request.url())));
   await serveTiles(page);
-  await tour(page, 'en', () => expect(page).toHaveTitle(/Wind Chill Weather$/));
+  await tour(page, 'en', async (stop) => {
+    await expect(page).toHaveTitle(/Wind Chill Weather$/);
+    expect.soft(await violations(page), stop).toEqual([]);
+  });
 
   expect(new Set(urls.map((url) => url.origin))).toEqual(new Set([origin, TILE_SERVER]));
   // The links that the tour itself opens are the only other addresses with a query.
@@ -70,4 +59,16 @@ test('a whole tour asks only our backend, with two-decimal coordinates, and the 
   const coarse = /^\/(weather|alerts)\?lat=-?\d+(\.\d\d?)?&lon=-?\d+(\.\d\d?)?&(days=10|lang=en)$/;
   expect(asked.filter((address) => !coarse.test(address))).toEqual([]);
   expect(await context.cookies()).toEqual([]);
+});
+
+test.describe('in the dark theme at 1100 points', () => {
+  test.use({ colorScheme: 'dark', viewport: { width: 1100, height: 844 } });
+
+  test('no screen or state has an axe violation', async ({ page }) => {
+    await tour(page, 'en', async (stop) => expect.soft(await violations(page), stop).toEqual([]));
+  });
+});
+
+test('a tour fails on a message that was renamed', () => {
+  expect(() => Object(messagesIn('en')).map.renamed).toThrow('There is no message text.map.renamed');
 });

@@ -1,0 +1,18 @@
+import type { Leg } from './leg';
+import { button, expect, openTab } from '../app';
+
+export const map: Leg = async ({ page, text: { common, map }, at }) => {
+  await openTab(page, common.map);
+  await page.context().grantPermissions(['geolocation']);
+  await page.context().setGeolocation({ latitude: 62.40123, longitude: -114.51234 });
+  await expect(button(page, map.zoomIn)).toBeVisible();
+  await at('Map');
+  await button(page, map.myLocation).click();
+  await expect(page.getByRole('dialog')).toContainText(/Yellowknife.*°/);
+  await at('Map, with its sheet');
+  await button(page, common.close).click();
+};
+
+export const mapOffline: Leg = async ({ text: { map }, at }) => {
+  await at('Map, offline', new RegExp(map.old), map.offline);
+};

@@ -1,0 +1,39 @@
+import { DAY_MS } from '@windchill/core/forecast/local-time';
+
+import { type Leg, LONGEST_NAME } from './leg';
+import { makeForecast, NOW_MS, WINNIPEG } from '../../forecasts';
+import { button, expect, headline, openPlace, openTab } from '../app';
+
+export const placeFromSearch: Leg = async ({ page, text: { common, weather }, at }) => {
+  await page.route(
+    '**/weather?*',
+    (route) => at('Place, loading').finally(() => route.fulfill({ status: 502 })),
+    { times: 1 },
+  );
+  await button(page, /^Saint Paul/)
+    .first()
+    .click();
+  await at('Place, failed', weather.unavailable);
+  const warm = makeForecast({ readingAt: () => ({ tempC: 41 }) });
+  await page.route('**/weather?*', (route) => route.fulfill({ json: warm }), { times: 1 });
+  await button(page, common.retry).click();
+  await at('Place, too warm', weather.tooWarm);
+};
+
+export const place: Leg = async ({ page, text: { common, guidance, place }, at }) => {
+  await openPlace(page, { ...WINNIPEG, name: LONGEST_NAME });
+  await button(page, /Extreme Cold Warning/).click();
+  await button(page, new RegExp(guidance.whatToDo)).click();
+  await page.getByRole('slider').press('End');
+  await at('Place, with an alert, the advice and a readout');
+  await button(page, place.savePlace).click();
+  await at('Place, with a toast', common.saveOutcome.saved);
+};
+
+export const placeOffline: Leg = async ({ page, text: { common, weather }, at }) => {
+  await openTab(page, common.place);
+  await at('Place, offline, stale and too calm', weather.tooCalm);
+  await page.clock.setSystemTime(NOW_MS + 12 * DAY_MS);
+  await expect(headline(page)).toBeHidden();
+  await at('Place, run out', weather.runOut);
+};

@@ -1,0 +1,22 @@
+import { choose, field, type Leg, LONGEST_NAME } from './leg';
+import { button, closeDialog } from '../app';
+
+export const plan: Leg = async ({ page, text: { common, form, plan }, at }) => {
+  await page.goto('/plan');
+  await at('Plan, not set up', plan.noLimit);
+  await button(page, plan.setLimit).click();
+  await choose(page, form.preset.children);
+  await at('Plan, the limit’s form');
+  await closeDialog(page, common.save);
+  await button(page, plan.addHours).click();
+  await button(page, common.save).click();
+  await at('Plan, the hours’ form with errors', form.badTime);
+  await field(page, form.name).fill(LONGEST_NAME);
+  await field(page, form.from).fill('22');
+  await field(page, form.toOptional).fill('6');
+  await closeDialog(page, common.save);
+  await button(page, plan.changeWindow).click();
+  await at('Plan, the window’s form', form.ahead);
+  await closeDialog(page, common.cancel);
+  await at('Plan, set up');
+};
