@@ -1,13 +1,14 @@
-import { HOUR_MS, type LocalTime, parseStamp } from './local-time';
-import type { Forecast, HourPoint } from './schema';
-import { assess, type Exposure } from '../exposure/exposure';
+import { DAY_MS, HOUR_MS, localDate, type LocalTime, MINUTE_MS, parseStamp } from './local-time';
+import type { StoredForecast } from './merge';
+import type { DayPoint, HourPoint } from './schema';
+import type { Source } from './source';
+import { assess, type Exposure, severity } from '../exposure/exposure';
 
-/** A reading with its exposure. It covers the 60 minutes from `at`, which need not be a whole UTC hour. */
-export interface Hour extends Exposure {
+/** The weather at `at`, with its exposure. It covers the next 60 minutes, which need not be a whole UTC hour. */
+export interface Hour extends Exposure, Omit<HourPoint, 'time'> {
   at: LocalTime;
   date: string;
-  gustKmh?: number;
-  windDirDeg?: number;
+  source: Source;
 }
 
 /** One real hour. `hour` is null where the forecast lacks it. */
@@ -16,40 +17,107 @@ export interface Slot {
   hour: Hour | null;
 }
 
-export function toHour({ time, tempC, windKmh, gustKmh, windDirDeg }: HourPoint): Hour {
-  const { kind, valueC, rankC, category } = assess(tempC, windKmh);
-  const at = parseStamp(time);
-  return { kind, tempC, windKmh, valueC, rankC, category, at, date: time.slice(0, 10), gustKmh, windDirDeg };
+/** A day's lowest temperature paired with its highest wind, for want of hours. */
+export interface Estimate extends Exposure, DayPoint {
+  source: Source;
 }
 
-const assessed = new WeakMap<Forecast, Hour[]>();
+/** All that a stored forecast says, whatever the time. */
+export interface Assessed {
+  current: Hour;
+  /** In order. */
+  hours: Hour[];
+  byStart: Map<number, Hour>;
+  estimates: Map<string, Estimate>;
+  /** The end of its last local day, from which it has run out. */
+  end: LocalTime;
+}
 
-/** Every hour of the forecast in order, assessed once however many screens ask. */
-export function hoursOf(forecast: Forecast): readonly Hour[] {
-  const hours = assessed.get(forecast) ?? forecast.hourly.map(toHour).sort((a, b) => a.at.ms - b.at.ms);
-  assessed.set(forecast, hours);
-  return hours;
+function toHour({ time, ...point }: HourPoint, source: Source): Hour {
+  const exposure = assess(point.tempC, point.windKmh);
+  return Object.assign(exposure, point, { at: parseStamp(time), date: time.slice(0, 10), source });
+}
+
+function assessAll(forecast: StoredForecast): Assessed {
+  const latest = { asOf: parseStamp(forecast.asOf), attribution: forecast.attribution, kept: false };
+  const parts = [
+    { ...forecast, source: latest },
+    ...(forecast.kept ?? []).map((part) => ({
+      ...part,
+      source: { asOf: parseStamp(part.asOf), attribution: part.attribution, kept: true },
+    })),
+  ];
+  const current = toHour(forecast.current, latest);
+  const hours = parts
+    .flatMap(({ hourly, source }) => hourly.map((point) => toHour(point, source)))
+    .sort((a, b) => a.at.ms - b.at.ms);
+  const estimates = parts.flatMap(({ daily, source }) =>
+    daily.map((day) => ({ ...day, ...assess(day.tempMinC, day.windMaxKmh), source })),
+  );
+  const last = (hours.at(-1) ?? current).at;
+  const lastDayMs = Math.max(Date.parse(localDate(last)), ...estimates.map(({ date }) => Date.parse(date)));
+  const midnightMs = lastDayMs + DAY_MS - last.offsetMin * MINUTE_MS;
+  return {
+    current,
+    hours,
+    byStart: new Map(hours.map((hour) => [hour.at.ms, hour])),
+    estimates: new Map(estimates.map((estimate) => [estimate.date, estimate])),
+    end: { ...last, ms: midnightMs },
+  };
+}
+
+const cache = new WeakMap<StoredForecast, Assessed>();
+
+/** Done once, however many screens ask. Screens read it through `viewOf`. */
+export function assessed(forecast: StoredForecast): Assessed {
+  const result = cache.get(forecast) ?? assessAll(forecast);
+  cache.set(forecast, result);
+  return result;
+}
+
+export function hoursOf(forecast: StoredForecast): readonly Hour[] {
+  return assessed(forecast).hours;
+}
+
+export function forecastEndMs(forecast: StoredForecast): number {
+  return assessed(forecast).end.ms;
 }
 
 /** An instant on the place's clock, by the offset of the last hour begun. */
-export function placeTime(forecast: Forecast, ms: number): LocalTime {
-  let { offsetMin } = parseStamp(forecast.asOf);
-  for (const { at } of hoursOf(forecast)) {
-    if (at.ms > ms) break;
-    offsetMin = at.offsetMin;
-  }
+export function placeTime(forecast: StoredForecast, ms: number): LocalTime {
+  const { hours, current } = assessed(forecast);
+  const { offsetMin } = hours.findLast(({ at }) => at.ms <= ms)?.at ?? current.source.asOf;
   return { ms, offsetMin };
 }
 
-/** `count` consecutive real hours, starting with the one that holds `fromMs`. */
-export function slotsFrom(forecast: Forecast, fromMs: number, count: number): Slot[] {
-  const hours = hoursOf(forecast);
-  const gridMs = hours[0]?.at.ms ?? 0;
-  const startMs = gridMs + Math.floor((fromMs - gridMs) / HOUR_MS) * HOUR_MS;
-  const byStart = new Map(hours.map((hour) => [hour.at.ms, hour]));
+/** When the real hour that holds `ms` began. */
+export function hourStartMs(forecast: StoredForecast, ms: number): number {
+  const gridMs = assessed(forecast).hours[0]?.at.ms ?? 0;
+  return gridMs + Math.floor((ms - gridMs) / HOUR_MS) * HOUR_MS;
+}
+
+/** `count` consecutive real hours as forecast, starting with the one that holds `fromMs`. */
+export function slotsFrom(forecast: StoredForecast, fromMs: number, count: number): Slot[] {
+  const { byStart } = assessed(forecast);
+  const startMs = hourStartMs(forecast, fromMs);
+  let at = placeTime(forecast, startMs);
   return Array.from({ length: count }, (_, index) => {
     const ms = startMs + index * HOUR_MS;
     const hour = byStart.get(ms) ?? null;
-    return { at: hour?.at ?? placeTime(forecast, ms), hour };
+    at = hour?.at ?? { ms, offsetMin: at.offsetMin };
+    return { at, hour };
   });
+}
+
+export function knownHours(slots: readonly Slot[]): Hour[] {
+  return slots.map(({ hour }) => hour).filter((hour) => hour !== null);
+}
+
+/** The worse exposure of the two and the lower air, each taken separately. Time and sky stay the hour's. */
+export function withReading(hour: Hour, reading: Hour): Hour {
+  const { kind, windKmh, gustKmh, windDirDeg, valueC, rankC } = reading.rankC < hour.rankC ? reading : hour;
+  const { category } = severity(reading.category) > severity(hour.category) ? reading : hour;
+  const tempC = Math.min(hour.tempC, reading.tempC);
+  const shownC = kind === 'windChill' ? valueC : tempC;
+  return { ...hour, kind, tempC, windKmh, gustKmh, windDirDeg, valueC: shownC, rankC, category };
 }

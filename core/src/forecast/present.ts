@@ -1,5 +1,5 @@
-import { type Hour, hoursOf, placeTime, toHour } from './hours';
-import { HOUR_MS, localDate, type LocalTime, MINUTE_MS, parseStamp } from './local-time';
+import { assessed, type Hour, hoursOf, placeTime } from './hours';
+import { HOUR_MS, type LocalTime, MINUTE_MS, parseStamp } from './local-time';
 import type { Forecast } from './schema';
 
 const STALE_AFTER_MS = 3 * HOUR_MS;
@@ -25,7 +25,7 @@ export interface Present {
 }
 
 function headlineAt(forecast: Forecast, nowMs: number): Headline | null {
-  const current = toHour(forecast.current);
+  const { current } = assessed(forecast);
   const sinceMs = nowMs - current.at.ms;
   if (sinceMs >= -CLOCK_SKEW_MS && sinceMs < HOUR_MS) return { source: 'current', hour: current };
   const covering = hoursOf(forecast).find(({ at }) => at.ms <= nowMs && nowMs < at.ms + HOUR_MS);
@@ -47,12 +47,4 @@ export function presentOf(forecast: Forecast, nowMs: number): Present {
   };
 }
 
-/** The end of the forecast's last local day, after which it is of no use. */
-export function forecastEndMs(forecast: Forecast): number {
-  const last = hoursOf(forecast).at(-1)?.at ?? parseStamp(forecast.current.time);
-  const lastDayMs = Math.max(
-    Date.parse(localDate(last)),
-    ...forecast.daily.map(({ date }) => Date.parse(date)),
-  );
-  return lastDayMs + 24 * HOUR_MS - last.offsetMin * MINUTE_MS;
-}
+export { forecastEndMs } from './hours';

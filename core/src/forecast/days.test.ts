@@ -3,12 +3,12 @@ import { expect, test } from 'vitest';
 
 import { hoursOf } from './hours';
 import { DAY_MS, formatStamp, HOUR_MS } from './local-time';
-import { outlookOf } from './outlook';
 import type { DayPoint } from './schema';
+import { viewOf } from './view';
 import { makeForecast, NOW_MS, type Scene } from '../../../test/forecasts';
 import { windChillC } from '../exposure/wind-chill';
 
-const outlook = (scene: Scene, nowMs = scene.asOfMs ?? NOW_MS) => outlookOf(makeForecast(scene), nowMs);
+const outlook = (scene: Scene, nowMs = scene.asOfMs ?? NOW_MS) => viewOf(makeForecast(scene), nowMs);
 const changingAt = (instant: string, before: number, after: number) => (ms: number) =>
   ms < Date.parse(instant) ? before : after;
 
@@ -16,7 +16,7 @@ const changingAt = (instant: string, before: number, after: number) => (ms: numb
 function weekend(summary: Partial<DayPoint>) {
   const base = makeForecast();
   const hourly = base.hourly.filter(({ time }) => time < '2027-01-09T12');
-  return outlookOf(
+  return viewOf(
     { ...base, hourly, daily: base.daily.map((day) => ({ ...day, ...summary })) },
     NOW_MS,
   ).days.slice(1, 4);
@@ -81,7 +81,7 @@ test('a day that the hours do not finish takes the worse of its hours and the es
 test.each([/09T[01]/, /09T1/])('so does a day that lacks its first hours, or some between: %s', (missing) => {
   const base = makeForecast({ readingAt: (time) => time.includes('09T12') && { tempC: -30 } });
   const hourly = base.hourly.filter(({ time }) => !missing.test(time));
-  expect(outlookOf({ ...base, hourly }, NOW_MS).days[2]).toMatchObject({
+  expect(viewOf({ ...base, hourly }, NOW_MS).days[2]).toMatchObject({
     estimated: true,
     category: 'veryHigh',
   });
