@@ -6,8 +6,6 @@ import type { Hour, Slot } from '../forecast/hours';
 import { DAY_MS, localDate, type LocalTime, MINUTE_MS } from '../forecast/local-time';
 import { FORECAST_DAYS } from '../forecast/schema';
 
-export const MAX_ROUTINES = 6;
-
 export interface Occurrence {
   /** The date that it starts on: yesterday's, for a night shift under way. */
   date: string;

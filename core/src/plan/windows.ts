@@ -37,8 +37,8 @@ function candidatesIn(slots: readonly PlanSlot[], search: WindowSearch): Window[
   const candidates: Window[] = [];
   let hours: Hour[] = [];
   for (const slot of slots) {
-    hours = slot.hour && isAllowed(search, slot) ? [...hours, slot.hour].slice(-search.lengthHours) : [];
-    const worst = hours.length === search.lengthHours && worstOf(hours);
+    hours = slot.hour && isAllowed(search, slot) ? [...hours, slot.hour].slice(-search.lengthMin / 60) : [];
+    const worst = hours.length === search.lengthMin / 60 && worstOf(hours);
     if (worst && hours[0]) candidates.push({ from: hours[0].at, to: slot.end, hours, worst });
   }
   return candidates;

@@ -1,5 +1,5 @@
+import { MAX_ROUTINES } from '@windchill/core/plan/choices';
 import type { Plan } from '@windchill/core/plan/plan';
-import { MAX_ROUTINES } from '@windchill/core/plan/routines';
 import type { ReactNode } from 'react';
 
 import { CardAction } from './card-action';

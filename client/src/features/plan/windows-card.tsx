@@ -19,7 +19,7 @@ export function WindowsCard({ plan, onEdit }: { plan: Plan; onEdit: () => void }
   const { windows, windowSearch, limit, now } = plan;
   const noWindow = noWindowAnswer(windows, windowSearch, format);
   const notes = [
-    !noWindow && windowSearch.lengthHours > 1 && text.worstHour,
+    !noWindow && windowSearch.lengthMin > 60 && text.worstHour,
     !windows.complete && text.gapsLeftOut,
   ].filter(Boolean);
   return (

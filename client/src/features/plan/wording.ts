@@ -53,7 +53,7 @@ export function horizonName(hours: number, { language }: Format): string {
 export function searchLine(search: WindowSearch, format: Format): string {
   const text = planText[format.language];
   return dotted(
-    text.hours(search.lengthHours),
+    text.hours(search.lengthMin / 60),
     search.allowed === 'span' ? spanLine(search, format) : text.allowed[search.allowed],
     text.within(horizonName(search.aheadHours, format)),
   );

@@ -1,4 +1,4 @@
-import { MAX_ROUTINES } from '@windchill/core/plan/routines';
+import { MAX_ROUTINES } from '@windchill/core/plan/choices';
 
 export const en = {
   plan: 'Plan',

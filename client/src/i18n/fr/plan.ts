@@ -1,4 +1,4 @@
-import { MAX_ROUTINES } from '@windchill/core/plan/routines';
+import { MAX_ROUTINES } from '@windchill/core/plan/choices';
 
 import type { en } from '../en/plan';
 

@@ -22,7 +22,7 @@ export function WindowForm({ onClose }: { onClose: () => void }): ReactNode {
 
   const { from, to, ...search } = form.draft;
   const span = readDailySpan(from, to);
-  const fits = span !== null && span.endMin - span.startMin >= search.lengthHours * 60;
+  const fits = span !== null && span.endMin - span.startMin >= search.lengthMin;
 
   function save(): void {
     const valid = fits || search.allowed !== 'span';
@@ -34,9 +34,9 @@ export function WindowForm({ onClose }: { onClose: () => void }): ReactNode {
       <Choice
         label={text.length}
         options={WINDOW_LENGTHS_HOURS}
-        value={search.lengthHours}
+        value={search.lengthMin / 60}
         nameOf={plan.hours}
-        onChange={(lengthHours) => form.edit({ lengthHours })}
+        onChange={(lengthHours) => form.edit({ lengthMin: lengthHours * 60 })}
       />
       <Choice
         label={text.ahead}
@@ -55,7 +55,7 @@ export function WindowForm({ onClose }: { onClose: () => void }): ReactNode {
       {search.allowed === 'span' && (
         <SpanFields
           form={form}
-          endError={span && !fits ? text.tooShort(plan.hours(search.lengthHours)) : undefined}
+          endError={span && !fits ? text.tooShort(plan.hours(search.lengthMin / 60)) : undefined}
           onSubmit={save}
         />
       )}
