@@ -21,11 +21,16 @@ function scatter(step: number): number {
 }
 
 /** Smooth noise from −1 to 1 that turns about once a period. */
-function drift(hours: number, periodHours: number): number {
+export function drift(hours: number, periodHours: number): number {
   const position = hours / periodHours + periodHours * 1000;
   const step = Math.floor(position);
   const blend = (1 - Math.cos((position - step) * Math.PI)) / 2;
   return scatter(step) * (1 - blend) + scatter(step + 1) * blend;
+}
+
+/** Systems travel east, so that neighbouring places get the same front a little apart. */
+export function systemHours({ lat, lon }: Coordinates, ms: number): number {
+  return ms / HOUR_MS - lon * 2 + lat;
 }
 
 /** Made-up weather at a point, as a pure function of time. It is always winter, in both hemispheres. */
@@ -43,8 +48,7 @@ export function sampleClimate(point: Coordinates): (ms: number) => Sample {
   }
 
   return (ms) => {
-    // Systems travel east, so that neighbouring places get the same front a little apart.
-    const hours = ms / HOUR_MS - point.lon * 2 + point.lat;
+    const hours = systemHours(point, ms);
     const solarDays = ms / DAY_MS + point.lon / 360;
     const afternoon = Math.cos(2 * Math.PI * (solarDays - 15 / 24));
     const airMass = drift(hours, 53);

@@ -70,3 +70,35 @@ test('every exposure category occurs somewhere', () => {
   const hours = latitudes.flatMap((lat) => hoursOf(sampleForecast({ lat, lon: -97 }, JANUARY_MS)));
   expect(new Set(hours.map(({ category }) => category))).toEqual(new Set([null, ...CATEGORIES]));
 });
+
+test('whenever Winnipeg is opened, it has snow and clear sky within two days', () => {
+  for (let step = 0; step < 60; step++) {
+    const { hourly } = sampleForecast(WINNIPEG, JANUARY_MS + step * 149 * HOUR_MS);
+    expect(hourly.slice(0, 48).map(({ sky }) => sky)).toEqual(expect.arrayContaining(['snow', 'clear']));
+  }
+});
+
+test('every sky occurs somewhere, with the amounts and the temperature that suit it', () => {
+  const latitudes = Array.from({ length: 19 }, (_, step) => step * 5);
+  const hours = latitudes.flatMap((lat) => sampleForecast({ lat, lon: 0 }, JANUARY_MS).hourly);
+  const skiesOf = (some: typeof hours) => new Set(some.map(({ sky }) => sky));
+  expect(skiesOf(hours.filter(({ precipMm }) => precipMm === 0))).toEqual(
+    new Set(['clear', 'partlyCloudy', 'cloudy', 'fog']),
+  );
+  expect(skiesOf(hours.filter(({ snowCm }) => snowCm))).toEqual(new Set(['snow']));
+  expect(skiesOf(hours.filter(({ precipMm, tempC }) => precipMm && tempC <= 0))).toEqual(
+    new Set(['snow', 'freezingRain']),
+  );
+  expect(skiesOf(hours.filter(({ precipMm, tempC }) => precipMm && tempC > 0))).toEqual(
+    new Set(['sleet', 'rain', 'thunder']),
+  );
+});
+
+test('1,000 m above the ground it is 6.5 °C colder, in the same wind', () => {
+  const ground = sampleForecast(WINNIPEG, JANUARY_MS);
+  expect(ground.elevationM).toBe(232);
+  expect(sampleForecast({ ...WINNIPEG, elevationM: 1232 }, JANUARY_MS)).toMatchObject({
+    elevationM: 1232,
+    current: { ...ground.current, tempC: expect.closeTo(ground.current.tempC - 6.5) },
+  });
+});

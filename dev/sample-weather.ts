@@ -1,29 +1,42 @@
+import { round } from '@windchill/core/exposure/units';
 import { HOUR_MS, MINUTE_MS, parseStamp } from '@windchill/core/forecast/local-time';
 import { type Forecast, FORECAST_DAYS } from '@windchill/core/forecast/schema';
-import { coarsen, type Coordinates } from '@windchill/core/places/place';
+import { coarsen } from '@windchill/core/places/place';
 import type { Clock } from '@windchill/server/clock';
 import { cutForecast } from '@windchill/server/weather/cut-forecast';
-import type { WeatherProvider } from '@windchill/server/weather/provider';
-import { checkSeries, type Series } from '@windchill/server/weather/series';
+import type { ForecastPoint, WeatherProvider } from '@windchill/server/weather/provider';
+import { checkSeries, type Sample, type Series } from '@windchill/server/weather/series';
 import { stamperFor, zoneAt } from '@windchill/server/zones';
 
 import { sampleClimate } from './sample-climate';
+import { withSampleSky } from './sample-sky';
+import { sampleElevationM } from './sample-terrain';
 
 const ATTRIBUTION = { text: 'Sample weather, not a forecast', url: 'https://example.org/' };
 const QUARTER_HOUR_MS = 15 * MINUTE_MS;
 const PAST_HOURS = 25;
+const COOLING_C_PER_M = 0.0065;
+const COLDEST_C = -89;
 
-function sampleSeries(point: Coordinates, nowMs: number): Series {
+function sampleSeries(point: ForecastPoint, nowMs: number): Series {
   const timezone = zoneAt(point);
-  const weatherAt = sampleClimate(point);
+  const climateAt = sampleClimate(point);
+  const groundM = sampleElevationM(point);
+  const { elevationM = groundM } = point;
+  function weatherAt(ms: number): Sample {
+    const sample = climateAt(ms);
+    const tempC = round(sample.tempC - (elevationM - groundM) * COOLING_C_PER_M, 1);
+    return { ...sample, tempC: Math.max(COLDEST_C, tempC) };
+  }
   const { offsetMin } = parseStamp(stamperFor(timezone)(nowMs));
   const thisHourMs = nowMs - ((nowMs + offsetMin * MINUTE_MS) % HOUR_MS);
   return checkSeries({
     timezone,
     asOfMs: nowMs,
+    elevationM,
     current: weatherAt(nowMs - (nowMs % QUARTER_HOUR_MS)),
     hours: Array.from({ length: (FORECAST_DAYS + 2) * 24 }, (_, row) =>
-      weatherAt(thisHourMs + (row - PAST_HOURS) * HOUR_MS),
+      withSampleSky(point, weatherAt(thisHourMs + (row - PAST_HOURS) * HOUR_MS)),
     ),
     sparse: [],
     attribution: ATTRIBUTION,
@@ -31,8 +44,8 @@ function sampleSeries(point: Coordinates, nowMs: number): Series {
 }
 
 /** What the dev server answers for this point at this instant. */
-export function sampleForecast(point: Coordinates, nowMs: number): Forecast {
-  return cutForecast(sampleSeries(coarsen(point), nowMs), nowMs, FORECAST_DAYS);
+export function sampleForecast(point: ForecastPoint, nowMs: number): Forecast {
+  return cutForecast(sampleSeries({ ...point, ...coarsen(point) }, nowMs), nowMs, FORECAST_DAYS);
 }
 
 export function createSampleWeather(now: Clock): WeatherProvider {

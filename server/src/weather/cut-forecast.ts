@@ -21,8 +21,8 @@ function dateOf(stamp: string): string {
 export function cutForecast(series: Series, nowMs: number, days: number): Forecast {
   const { timezone, elevationM, attribution } = series;
   const stamp = stamperFor(timezone);
-  function toPoint({ ms, tempC, windKmh, gustKmh, windDirDeg }: Sample): HourPoint {
-    return { time: stamp(ms), tempC, windKmh, gustKmh, windDirDeg };
+  function toPoint({ ms, ...values }: Sample): HourPoint {
+    return { time: stamp(ms), ...values };
   }
 
   const today = dateOf(stamp(nowMs));
