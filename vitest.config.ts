@@ -20,6 +20,7 @@ export default defineConfig({
         },
       },
       { test: { name: 'commands', include: ['test/commands/**/*.test.ts'], ...slow } },
+      { test: { name: 'live', include: ['test/live/**/*.test.ts'], ...slow } },
       { test: { name: 'reference', include: ['test/reference/**/*.test.ts'], ...slow } },
     ],
   },

@@ -4,16 +4,15 @@ import { createEccc } from './alerts/eccc';
 import { createNws } from './alerts/nws';
 import { type AppSettings, buildApp } from './app';
 import { connectSharedCache } from './cache/shared-cache';
+import { userAgentFor } from './upstream/request';
 import { createMetNorway } from './weather/met-norway';
 import { createOpenMeteo } from './weather/open-meteo';
-
-const PRODUCT = 'WindChillWeather/1.0';
 
 /** The app with the real providers and Redis, at the addresses in the settings. */
 export async function buildLiveApp(settings: AppSettings): Promise<FastifyInstance> {
   const { config, log, now } = settings;
   const shared = config.REDIS_URL ? await connectSharedCache(config.REDIS_URL, log) : undefined;
-  const userAgent = config.CONTACT ? `${PRODUCT} (${config.CONTACT})` : PRODUCT;
+  const userAgent = userAgentFor(config.CONTACT);
 
   const weatherProviders = [
     createOpenMeteo({ origin: config.OPEN_METEO_URL, apiKey: config.OPEN_METEO_API_KEY, userAgent, now }),

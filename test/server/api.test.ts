@@ -45,6 +45,7 @@ test.each([
   expect(statusCode).toBe(status);
   expect(headers).toMatchObject({
     'access-control-allow-origin': '*',
+    'access-control-expose-headers': 'Date, Age, Retry-After',
     'content-security-policy': expect.stringContaining("default-src 'none'"),
     'content-type': 'application/json; charset=utf-8',
     'x-content-type-options': 'nosniff',

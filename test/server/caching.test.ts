@@ -26,6 +26,13 @@ test('a forecast is fresh for ten minutes, and a CDN is told only the time that 
   expect(server.openMeteo.calls).toHaveLength(2);
 });
 
+test('a phone that asks for no-store is told no-store, and still shares the call', async () => {
+  const server = await startServer();
+  await server.get(PATH);
+  const { headers } = await server.get(PATH, { 'cache-control': 'no-store' });
+  expect([headers['cache-control'], server.openMeteo.calls.length]).toEqual(['no-store', 1]);
+});
+
 test('a cached forecast moves on at midnight to the new hour and ten new days, with no call', async () => {
   const server = await startServer({}, { nowMs: Date.parse('2027-01-14T23:58-05:00') });
   expect((await server.get(PATH)).headers['cache-control']).toBe('public, max-age=120');

@@ -29,7 +29,9 @@ export function prepareAnswer(document: unknown, encoding: Encoding, validUntilM
 export function sendAnswer(reply: FastifyReply, answer: Answer, nowMs: number): void {
   // The time that is left, so that a CDN does not add its own stay to ours.
   const maxAgeS = Math.max(0, Math.floor((answer.validUntilMs - nowMs) / 1000));
-  reply.header('cache-control', `public, max-age=${maxAgeS}`);
+  // iOS keeps a URL, and so its coordinates, on disk unless the response itself forbids it.
+  const noStore = reply.request.headers['cache-control']?.includes('no-store');
+  reply.header('cache-control', noStore ? 'no-store' : `public, max-age=${maxAgeS}`);
   reply.header('etag', answer.etag).header('vary', 'Accept-Encoding');
 
   const held = reply.request.headers['if-none-match'];

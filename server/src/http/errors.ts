@@ -44,8 +44,7 @@ export function createErrorHandler(
   return (error, request, reply) => {
     const { status, code, message, retryAfterS } = toApiError(error);
     if (code === 'internal') log.error({ fault: error, route: request.routeOptions.url }, 'A request failed');
-    if (retryAfterS)
-      reply.headers({ 'retry-after': retryAfterS, 'access-control-expose-headers': 'retry-after' });
+    if (retryAfterS) reply.header('retry-after', retryAfterS);
     // A URL that the router cannot read arrives here without passing any hook.
     reply.headers({ ...COMMON_HEADERS, 'cache-control': 'no-store' });
     reply.code(status).send({ error: { code, message } });

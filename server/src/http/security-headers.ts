@@ -4,6 +4,8 @@ import { DEFAULT_TILES_URL } from '@windchill/core/places/tiles';
 export const COMMON_HEADERS = {
   // Everything here is public, and there are no cookies.
   'access-control-allow-origin': '*',
+  // The app checks the device's clock against the first two.
+  'access-control-expose-headers': 'Date, Age, Retry-After',
   'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
   'referrer-policy': 'no-referrer',
   'x-content-type-options': 'nosniff',

@@ -22,7 +22,7 @@ import { FAILURE_KINDS, type FailureKind, UpstreamFailure } from './failure';
 /** An outside service. */
 export interface Upstream {
   name: string;
-  limits: { inFlight: number; queued: number };
+  limits: { inFlight: number; queued: number; deadlineMs?: number };
 }
 
 export const UpstreamHealthSchema = v.object({
@@ -46,14 +46,13 @@ export interface Guarded<Service extends Upstream> {
 
 /** Two providers in turn, and Redis, fit within the 8 s in which every request is answered. */
 const DEADLINE_MS = 3500;
-/** A call that starts later than this would time out through our delay. */
-const START_WITHIN_MS = 2500;
+/** A call that starts with less time left would time out through our delay. */
+const SHORTEST_CALL_MS = 1000;
 const DELAYED_FROM_MS = 1000;
 const RETRY_AFTER_MS = 150;
 const FAILURES_BEFORE_REST = 5;
 const REST_MS = 15_000;
 
-const deadline = timeout(DEADLINE_MS, { strategy: TimeoutStrategy.Aggressive, abortOnReturn: false });
 const retryOnce = retry(
   handleType(UpstreamFailure, ({ kind }) => kind === 'unreachable' || kind === 'server_error'),
   { maxAttempts: 1, backoff: new ConstantBackoff(RETRY_AFTER_MS) },
@@ -78,7 +77,7 @@ export function allResting(services: readonly Guarded<Upstream>[]): boolean {
 }
 
 /** A call that lost much of its time in our queue is not the provider's fault if it runs out. */
-function blamingQueue<Result>(call: Call<Result>): Call<Result> {
+function timeoutAsQueueFull<Result>(call: Call<Result>): Call<Result> {
   return (signal) =>
     call(signal).catch((error: unknown) => {
       throw signal.aborted ? new UpstreamFailure('queue_full') : error;
@@ -91,6 +90,8 @@ export function guard<Service extends Upstream>(service: Service, log: Logger): 
   const counts = { calls: 0, failures: 0, turnedAway: 0 };
   let lastFailure: FailureKind | undefined;
 
+  const { deadlineMs = DEADLINE_MS } = limits;
+  const deadline = timeout(deadlineMs, { strategy: TimeoutStrategy.Aggressive, abortOnReturn: false });
   const queue = bulkhead(limits.inFlight, limits.queued);
   const breaker = circuitBreaker(handleWhen(isProviderFault), {
     breaker: new ConsecutiveBreaker(FAILURES_BEFORE_REST),
@@ -135,8 +136,8 @@ export function guard<Service extends Upstream>(service: Service, log: Logger): 
     // The bulkhead gets no signal: it stops draining its queue when it meets an aborted entry.
     return queue.execute(() => {
       const waitedMs = performance.now() - queuedAtMs;
-      if (waitedMs > START_WITHIN_MS) throw new UpstreamFailure('queue_full');
-      const judged = waitedMs > DELAYED_FROM_MS ? blamingQueue(call) : call;
+      if (waitedMs > deadlineMs - SHORTEST_CALL_MS) throw new UpstreamFailure('queue_full');
+      const judged = waitedMs > DELAYED_FROM_MS ? timeoutAsQueueFull(call) : call;
       return breaker.execute(() => retryOnce.execute(() => attempt(judged, signal), signal));
     });
   }

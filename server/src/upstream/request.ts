@@ -6,8 +6,11 @@ import { UpstreamFailure } from './failure';
 export interface UpstreamResponse {
   status: number;
   headers: Headers;
-  text: string;
+  bytes: Buffer;
+  readonly text: string;
 }
+
+const PRODUCT = 'WindChillWeather/1.0';
 
 /** After decompression. The largest real answers, alerts with their outlines, are a few hundred kB. */
 const MAX_BODY_BYTES = 4_000_000;
@@ -15,7 +18,11 @@ const MAX_BODY_BYTES = 4_000_000;
 /** An ISO time with its offset, as epoch milliseconds. */
 export const InstantSchema = v.pipe(v.string(), v.isoTimestamp(), v.transform(Date.parse), v.finite());
 
-async function readText(response: Response): Promise<string> {
+export function userAgentFor(contact: string | undefined): string {
+  return contact ? `${PRODUCT} (${contact})` : PRODUCT;
+}
+
+async function readBytes(response: Response): Promise<Buffer> {
   const chunks: Uint8Array[] = [];
   let sizeBytes = 0;
   for await (const chunk of response.body ?? []) {
@@ -23,7 +30,7 @@ async function readText(response: Response): Promise<string> {
     if (sizeBytes > MAX_BODY_BYTES) throw new UpstreamFailure('malformed', response.status);
     chunks.push(chunk);
   }
-  return Buffer.concat(chunks).toString();
+  return Buffer.concat(chunks);
 }
 
 export async function get(
@@ -33,14 +40,23 @@ export async function get(
 ): Promise<UpstreamResponse> {
   try {
     const response = await fetch(url, { headers, signal });
-    return { status: response.status, headers: response.headers, text: await readText(response) };
+    const bytes = await readBytes(response);
+    return {
+      status: response.status,
+      headers: response.headers,
+      bytes,
+      get text() {
+        return bytes.toString();
+      },
+    };
   } catch (error) {
     if (error instanceof UpstreamFailure) throw error;
     throw new UpstreamFailure(signal.aborted ? 'timeout' : 'unreachable');
   }
 }
 
-function failureOf({ status, headers }: UpstreamResponse): UpstreamFailure {
+/** What a response that is no success means. */
+export function failureOf({ status, headers }: UpstreamResponse): UpstreamFailure {
   if (status !== 429) return new UpstreamFailure(status >= 500 ? 'server_error' : 'refused', status);
   const askedMs = Number(headers.get('retry-after')) * 1000;
   return new UpstreamFailure('throttled', status, askedMs > 0 ? askedMs : MINUTE_MS);
