@@ -13,6 +13,7 @@ const light = {
   line: '#DFE6EE',
   accent: '#1A5BC8',
   onAccent: WHITE,
+  precipitation: '#0B7A75',
   /** Amber is only for stale or offline data. */
   stale: '#8A5200',
   staleBackground: '#FFEFCB',
@@ -32,6 +33,7 @@ export const palettes: Record<Scheme, Palette> = {
     line: '#27384B',
     accent: '#7DB6FF',
     onAccent: INK,
+    precipitation: '#5FD4C8',
     stale: '#FFC561',
     staleBackground: '#3A2A08',
     danger: '#FFB4AB',

@@ -1,50 +1,40 @@
-import type { Verdict } from '@windchill/core/plan/limit';
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 
 import { briefText } from '../i18n/catalogues/plan-brief';
 import { Row } from '../ui/layout';
 import { useColors, useText } from '../ui/preferences';
 import { Text } from '../ui/text';
 
-/** Underlines its parent as the chart does: a bar when past the limit, and dots where that is unknown. */
-export function LimitMark({
-  verdict,
-  style = styles.under,
-}: {
-  verdict?: Verdict;
-  style?: ViewStyle;
-}): ReactNode {
-  const backgroundColor = useColors().text;
-  if (!verdict || verdict === 'notPast') return null;
+/** The one mark for "past the limit": a stop sign, rimmed in the card's colour so that it stands on any other. */
+export function LimitMark({ size = 20, style }: { size?: number; style?: StyleProp<ViewStyle> }): ReactNode {
+  const { text, card } = useColors();
   return (
-    <View testID={`mark-${verdict}`} style={[styles.mark, style]}>
-      {(verdict === 'past' ? (['100%'] as const) : [4, 4, 4]).map((width, index) => (
-        <View key={index} style={{ width, height: 4, borderRadius: 2, backgroundColor }} />
-      ))}
+    <View testID="mark-past" style={style}>
+      <Svg width={size} height={size} viewBox="0 0 20 20">
+        <Path
+          d="M6.3 1h7.4L19 6.3v7.4L13.7 19H6.3L1 13.7V6.3z"
+          fill={text}
+          stroke={card}
+          strokeWidth={1.5}
+          strokeLinejoin="round"
+        />
+        <Path d="M6.5 10h7" stroke={card} strokeWidth={2} strokeLinecap="round" />
+      </Svg>
     </View>
   );
 }
 
-/** Names the marks that are in use. */
-export function LimitKey({ verdicts }: { verdicts: readonly (Verdict | undefined)[] }): ReactNode {
-  const names = useText(briefText).verdict;
-  return (['past', 'unknown'] as const).map(
-    (verdict) =>
-      verdicts.includes(verdict) && (
-        <Row key={verdict} aria-hidden style={styles.key}>
-          <LimitMark verdict={verdict} style={styles.sample} />
-          <Text size="fine" tone="muted">
-            {names[verdict]}
-          </Text>
-        </Row>
-      ),
+/** Says what the mark means. */
+export function LimitKey(): ReactNode {
+  const { past } = useText(briefText).verdict;
+  return (
+    <Row aria-hidden gap="xs" style={{ maxWidth: '100%' }}>
+      <LimitMark size={16} />
+      <Text size="fine" tone="muted">
+        {past}
+      </Text>
+    </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  mark: { flexDirection: 'row', justifyContent: 'center', gap: 2 },
-  under: { position: 'absolute', left: 6, right: 6, bottom: -7 },
-  key: { columnGap: 6, maxWidth: '100%' },
-  sample: { width: 16 },
-});

@@ -2,13 +2,21 @@ import type { CategoryKey, Exposure } from '@windchill/core/exposure/exposure';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { LimitMark } from './limit-mark';
 import { weatherText } from '../i18n/catalogues/weather';
 import { useFormat, useScheme, useText } from '../ui/preferences';
 import { Text } from '../ui/text';
 import { radius, space, swatchOf } from '../ui/tokens';
 
+interface PillProps {
+  exposure: Exposure;
+  large?: boolean;
+  /** Past the limit. */
+  past?: boolean;
+}
+
 /** An exposure's number on its category's colour. One that is the air temperature says so. */
-export function Pill({ exposure, large }: { exposure: Exposure; large?: boolean }): ReactNode {
+export function Pill({ exposure, large, past }: PillProps): ReactNode {
   const { fill, text: ink, outline } = swatchOf(exposure.category, useScheme());
   const format = useFormat();
   const text = useText(weatherText);
@@ -22,6 +30,7 @@ export function Pill({ exposure, large }: { exposure: Exposure; large?: boolean 
       <Text size={large ? 'large' : 'body'} weight="semibold" color={ink}>
         {format.temp(exposure.valueC)}
       </Text>
+      {past && <LimitMark style={styles.mark} />}
     </View>
   );
 }
@@ -40,8 +49,8 @@ export function Chip({ category, label }: { category: CategoryKey | null; label:
 
 const styles = StyleSheet.create({
   pill: {
-    minWidth: 52,
-    minHeight: 31,
+    minWidth: 54,
+    minHeight: 35,
     paddingHorizontal: space.xs,
     alignItems: 'center',
     justifyContent: 'center',
@@ -49,6 +58,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   large: { minWidth: 72, minHeight: 52, paddingHorizontal: space.s, borderRadius: radius.control },
+  mark: { position: 'absolute', top: -9, right: -7 },
   air: { marginBottom: -3, marginTop: 1 },
   chip: {
     paddingHorizontal: 10,

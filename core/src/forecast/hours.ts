@@ -3,11 +3,13 @@ import type { StoredForecast } from './merge';
 import type { DayPoint, HourPoint } from './schema';
 import type { Source } from './source';
 import { assess, type Exposure, severity } from '../exposure/exposure';
+import { type Hazard, hazardsOf } from '../exposure/hazards';
 
 /** The weather at `at`, with its exposure. It covers the next 60 minutes, which need not be a whole UTC hour. */
 export interface Hour extends Exposure, Omit<HourPoint, 'time'> {
   at: LocalTime;
   date: string;
+  hazards: Hazard[];
   source: Source;
 }
 
@@ -35,7 +37,8 @@ export interface Assessed {
 
 function toHour({ time, ...point }: HourPoint, source: Source): Hour {
   const exposure = assess(point.tempC, point.windKmh);
-  return Object.assign(exposure, point, { at: parseStamp(time), date: time.slice(0, 10), source });
+  const hazards = hazardsOf(point);
+  return Object.assign(exposure, point, { at: parseStamp(time), date: time.slice(0, 10), hazards, source });
 }
 
 function assessAll(forecast: StoredForecast): Assessed {
@@ -119,5 +122,12 @@ export function withReading(hour: Hour, reading: Hour): Hour {
   const { category } = severity(reading.category) > severity(hour.category) ? reading : hour;
   const tempC = Math.min(hour.tempC, reading.tempC);
   const shownC = kind === 'windChill' ? valueC : tempC;
-  return { ...hour, kind, tempC, windKmh, gustKmh, windDirDeg, valueC: shownC, rankC, category };
+  const hazards = [...new Set([...hour.hazards, ...reading.hazards])];
+  return { ...hour, kind, tempC, windKmh, gustKmh, windDirDeg, valueC: shownC, rankC, category, hazards };
+}
+
+/** A current reading has only air and wind. All else is that of the hour under way. */
+export function withSkyOf(hour: Hour, current: Hour): Hour {
+  const merged = { ...hour, gustKmh: undefined, windDirDeg: undefined, ...current };
+  return { ...merged, hazards: [...new Set([...hour.hazards, ...hazardsOf(merged)])] };
 }

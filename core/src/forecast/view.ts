@@ -9,6 +9,7 @@ import {
   type Slot,
   slotsFrom,
   withReading,
+  withSkyOf,
 } from './hours';
 import { HOUR_MS, localDate, type LocalTime } from './local-time';
 import type { StoredForecast } from './merge';
@@ -51,8 +52,11 @@ export interface View extends Ahead, Age {
 function headlineAt({ current, byStart, end }: Assessed, nowMs: number, startMs: number): Headline | null {
   if (nowMs >= end.ms) return null;
   const sinceMs = nowMs - current.at.ms;
-  if (sinceMs >= -CLOCK_SKEW_MS && sinceMs < HOUR_MS) return { kind: 'current', hour: current };
-  const hour = byStart.get(startMs) ?? (sinceMs < 0 ? current : null);
+  const underWay = byStart.get(startMs);
+  if (sinceMs >= -CLOCK_SKEW_MS && sinceMs < HOUR_MS) {
+    return { kind: 'current', hour: underWay ? withSkyOf(underWay, current) : current };
+  }
+  const hour = underWay ?? (sinceMs < 0 ? current : null);
   return hour && { kind: 'forecast', hour };
 }
 
@@ -91,7 +95,7 @@ export function viewOf(forecast: StoredForecast, nowMs: number): View {
   const headline = headlineAt(all, nowMs, startMs);
   const unchanged =
     last?.timeline[0]?.at.ms === startMs &&
-    last.headline?.hour === headline?.hour &&
+    last.headline?.kind === headline?.kind &&
     localDate(last.now) === localDate(now);
   const ahead: Ahead = unchanged ? last : aheadOf(forecast, now, headline?.hour);
   const { source } = headline?.hour ?? all.current;

@@ -42,7 +42,7 @@ export function DayList({ outlook: { days, now }, verdictByDate }: DayListProps)
           <DayRow key={day.date} day={day} now={now} lowC={lowC} highC={highC} verdict={verdicts[index]} />
         ))}
       </View>
-      <LimitKey verdicts={verdicts} />
+      {verdicts.includes('past') && <LimitKey />}
       {notes.length > 0 && (
         <Text size="fine" tone="muted">
           {notes.join(' ')}

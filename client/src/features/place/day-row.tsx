@@ -15,7 +15,6 @@ import { StatementButton } from '../../ui/statement-button';
 import { Text } from '../../ui/text';
 import { useTextScale } from '../../ui/text-scale';
 import { radius, space } from '../../ui/tokens';
-import { LimitMark } from '../../weather/limit-mark';
 import { Pill } from '../../weather/pill';
 
 interface DayRowProps {
@@ -103,8 +102,7 @@ export function DayRow({ day, now, lowC, highC, verdict }: DayRowProps): ReactNo
               </Text>
             )}
           </View>
-          {lowest && <Pill exposure={{ ...lowest, category }} />}
-          <LimitMark verdict={verdict} style={styles.mark} />
+          {lowest && <Pill exposure={{ ...lowest, category }} past={verdict === 'past'} />}
         </Row>
       </Row>
       {note && (
@@ -125,6 +123,5 @@ const styles = StyleSheet.create({
   start: { flexShrink: 0, paddingLeft: 2 },
   end: { flexShrink: 0, textAlign: 'right', paddingRight: 2 },
   result: { justifyContent: 'flex-end', columnGap: 5, maxWidth: '100%' },
-  mark: { position: 'absolute', right: 6, bottom: -7, width: 40 },
   labels: { alignItems: 'flex-end', flexShrink: 1 },
 });

@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { useColors } from '../../ui/preferences';
 import { Text } from '../../ui/text';
 import { radius } from '../../ui/tokens';
-import { LimitMark } from '../../weather/limit-mark';
 import { Pill } from '../../weather/pill';
 
 interface MarkedPillProps {
@@ -20,10 +19,7 @@ interface MarkedPillProps {
 export function MarkedPill({ exposure, verdict, large }: MarkedPillProps): ReactNode {
   const colors = useColors();
   return exposure && verdict !== 'unknown' ? (
-    <View>
-      <Pill exposure={exposure} large={large} />
-      <LimitMark verdict={verdict} />
-    </View>
+    <Pill exposure={exposure} large={large} past={verdict === 'past'} />
   ) : (
     <View style={[styles.unknown, { borderColor: colors.muted }]}>
       <Text weight="semibold" tone="muted" center>

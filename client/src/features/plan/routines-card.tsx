@@ -30,7 +30,7 @@ export function RoutinesCard({ plan, onEdit }: { plan: Plan; onEdit: (id: string
       {schedules.map((schedule) => (
         <RoutineSchedule key={schedule.routine.id} {...schedule} limit={limit} now={now} onEdit={onEdit} />
       ))}
-      {anyPast && <LimitKey verdicts={['past']} />}
+      {anyPast && <LimitKey />}
     </Card>
   );
 }

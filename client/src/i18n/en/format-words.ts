@@ -18,4 +18,5 @@ export const en = {
   halfDays: ['AM', 'PM'],
   days: (count: number) => (count === 1 ? '1 day' : `${count} days`),
   near: (town: string) => `Near ${town}`,
+  inches: 'in',
 };

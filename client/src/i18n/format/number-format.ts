@@ -5,6 +5,8 @@ import type { Coordinates } from '@windchill/core/places/place';
 
 import { formatWords } from '../catalogues/format-words';
 
+const INCH_MM = 25.4;
+
 interface Wind {
   windKmh: number;
   windDirDeg?: number;
@@ -33,6 +35,10 @@ export interface NumberFormat {
   wind(wind: Wind): string;
   /** "northwest 30 km/h" */
   spokenWind(wind: Wind): string;
+  /** "6 mm", or with °F "0.24 in". */
+  water(mm: number): string;
+  /** "3 cm", or with °F "1.2 in". */
+  snow(cm: number): string;
   /** "50.06°N 122.96°W" */
   coordinates(point: Coordinates): string;
 }
@@ -57,6 +63,14 @@ export function createNumberFormat({ tempUnit, windUnit }: Units, language: Lang
       : `${points[Math.round(windDirDeg / 45) % 8]} ${size}`;
   }
 
+  /** Something that falls never rounds to nothing. */
+  function amount(value: number, decimals: number, unit: string): string {
+    const size =
+      round(value, decimals) > 0 ? number(value, decimals) : `<${number(10 ** -decimals, decimals)}`;
+    return `${size} ${unit}`;
+  }
+  const metricAmount = (value: number, unit: string): string => amount(value, value < 3 ? 1 : 0, unit);
+
   function angle(value: number, positivePoint: number): string {
     const size = Math.abs(round(value, 2)).toFixed(2).replace('.', words.decimalMark);
     return `${size}°${words.compass[round(value, 2) < 0 ? positivePoint + 4 : positivePoint]}`;
@@ -74,6 +88,8 @@ export function createNumberFormat({ tempUnit, windUnit }: Units, language: Lang
     speed,
     wind: (value) => wind(value, words.compass),
     spokenWind: (value) => wind(value, words.spokenCompass),
+    water: (mm) => (tempUnit === 'F' ? amount(mm / INCH_MM, 2, words.inches) : metricAmount(mm, 'mm')),
+    snow: (cm) => (tempUnit === 'F' ? amount((cm * 10) / INCH_MM, 1, words.inches) : metricAmount(cm, 'cm')),
     coordinates: ({ lat, lon }) => `${angle(lat, 0)} ${angle(lon, 2)}`,
   };
 }

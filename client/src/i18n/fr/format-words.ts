@@ -20,4 +20,5 @@ export const fr: typeof en = {
   halfDays: ['a.m.', 'p.m.'],
   days: (count) => (count === 1 ? '1 jour' : `${count} jours`),
   near: (town) => (/^[AÀÂEÉÈIÎOÔU]/.test(town) ? `Près d’${town}` : `Près de ${town}`),
+  inches: 'po',
 };

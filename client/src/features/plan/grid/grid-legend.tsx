@@ -58,7 +58,7 @@ export function GridLegend({ cells, anyPast }: { cells: readonly Cell[]; anyPast
         {entry(text.light.day, block({ backgroundColor: colors.muted, width: 7, height: 16 }))}
         {entry(text.light.night, block({ backgroundColor: colors.muted, width: 7, height: 8 }))}
         {entry(text.now, glyph({ d: caret({ ...SAMPLE, y: SAMPLE.height }), fill: colors.text }))}
-        {anyPast && <LimitKey verdicts={['past']} />}
+        {anyPast && <LimitKey />}
         {drawn.has(undefined) && entry(text.unknown, glyph({ d: cross(SAMPLE), stroke: colors.muted }))}
       </Row>
     </View>

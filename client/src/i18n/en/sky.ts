@@ -1,0 +1,20 @@
+export const en = {
+  sky: {
+    clear: 'Clear',
+    partlyCloudy: 'Partly cloudy',
+    cloudy: 'Cloudy',
+    fog: 'Fog',
+    rain: 'Rain',
+    freezingRain: 'Freezing rain',
+    sleet: 'Sleet',
+    snow: 'Snow',
+    thunder: 'Thunderstorm',
+  },
+  hazard: { freezingRain: 'Freezing rain', blowingSnow: 'Blowing snow', wetCold: 'Wet cold' },
+  amountOf: (amount: string, what: string) => `${amount} of ${what}`,
+  meltedSnow: 'snow, as water',
+  atLeast: (amounts: string) => `at least ${amounts}`,
+  percent: (value: string) => `${value}%`,
+  chance: (percent: string) => `${percent} chance`,
+  precipChance: (percent: string) => `${percent} chance of precipitation`,
+};

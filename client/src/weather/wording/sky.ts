@@ -1,0 +1,58 @@
+import type { Hour } from '@windchill/core/forecast/hours';
+import { type Amount, type SkySummary, summariseSky } from '@windchill/core/forecast/sky';
+
+import { skyText } from '../../i18n/catalogues/sky';
+import { type Format, listed } from '../../i18n/format/format';
+
+/** Under a dry sky, a smaller chance is not worth a line. */
+const NOTABLE_CHANCE = 20;
+
+function measure({ unit, value }: Omit<Amount, 'type'>, format: Format): string {
+  return unit === 'cm' ? format.snow(value) : format.water(value);
+}
+
+/** "3 cm", and "6 mm" too where both snow and rain fall. With hours missing, "3+ cm". */
+export function shortAmounts({ amounts, partial }: SkySummary, format: Format): string[] {
+  return (['cm', 'mm'] as const).flatMap((unit) => {
+    const value = amounts.reduce((sum, amount) => sum + (amount.unit === unit ? amount.value : 0), 0);
+    const size = measure({ unit, value }, format);
+    return value > 0 ? (partial ? size.replace(/^[\d.,]+/, '$&+') : size) : [];
+  });
+}
+
+/** "3 cm of snow, 6 mm of rain" */
+export function amountsLine({ amounts, partial }: SkySummary, format: Format): string {
+  const text = skyText[format.language];
+  const line = listed(
+    ...amounts.map((amount) => {
+      const melted = amount.type === 'snow' && amount.unit === 'mm';
+      return text.amountOf(
+        measure(amount, format),
+        melted ? text.meltedSnow : text.sky[amount.type].toLowerCase(),
+      );
+    }),
+  );
+  return line && partial ? text.atLeast(line) : line;
+}
+
+/** "80%" */
+export function shownChance({ amounts, precipChance }: SkySummary, format: Format): string | undefined {
+  if (!precipChance || (amounts.length === 0 && precipChance < NOTABLE_CHANCE)) return undefined;
+  return skyText[format.language].percent(format.number(precipChance));
+}
+
+/** "3 cm of snow, 80% chance", or "Cloudy". Empty where nothing is known. */
+export function skyLine(summary: SkySummary, format: Format): string {
+  const text = skyText[format.language];
+  const { sky, amounts } = summary;
+  const chance = shownChance(summary, format);
+  return listed(
+    sky && !amounts.some(({ type }) => type === sky) && text.sky[sky],
+    amountsLine(summary, format),
+    chance && (amounts.length > 0 ? text.chance : text.precipChance)(chance),
+  );
+}
+
+export function hourSkyLine(hour: Hour, format: Format): string {
+  return skyLine(summariseSky([hour]), format);
+}

@@ -1,0 +1,41 @@
+import type { Hour, Slot } from './hours';
+import { HOUR_MS, type LocalTime } from './local-time';
+import { type Hazard, HAZARDS } from '../exposure/hazards';
+
+/** Unbroken hours that have something in common. */
+export interface Spell {
+  from: LocalTime;
+  to: LocalTime;
+  hours: Hour[];
+  /** The hour that ends it. Where that is unknown, the spell may last longer. */
+  after: Hour | null;
+}
+
+export function spellsOf(slots: readonly Slot[], holds: (hour: Hour) => boolean): Spell[] {
+  const spells: Spell[] = [];
+  let open: Spell | null = null;
+  for (const { at, hour } of slots) {
+    if (hour && holds(hour)) {
+      if (!open) spells.push((open = { from: at, to: at, hours: [], after: null }));
+      open.hours.push(hour);
+      open.to = { ...at, ms: at.ms + HOUR_MS };
+    } else if (open) {
+      Object.assign(open, { to: at, after: hour });
+      open = null;
+    }
+  }
+  return spells;
+}
+
+export interface HazardSpells {
+  hazard: Hazard;
+  spells: Spell[];
+}
+
+/** Each hazard that these hours hold, gravest first, with its times. */
+export function hazardSpellsOf(slots: readonly Slot[]): HazardSpells[] {
+  return HAZARDS.map((hazard) => ({
+    hazard,
+    spells: spellsOf(slots, ({ hazards }) => hazards.includes(hazard)),
+  })).filter(({ spells }) => spells.length > 0);
+}
