@@ -5,11 +5,12 @@ import { createSampleAlerts } from './sample-alerts';
 
 const agency = createSampleAlerts(() => Date.parse('2027-01-14T12:20Z'));
 
-function alertsAt(lat: number, lon: number, lang: 'en' | 'fr') {
-  return agency.fetchAlerts(
+async function alertsAt(lat: number, lon: number, lang: 'en' | 'fr') {
+  const answer = await agency.fetchAlerts(
     { point: { lat, lon }, lang, stamp: stamperFor('UTC') },
     new AbortController().signal,
   );
+  return answer?.alerts;
 }
 
 test.each([

@@ -53,6 +53,6 @@ export function createSampleAlerts(now: Clock): AlertAgency {
     limits: { inFlight: 100, queued: 1000 },
     reach: (point) =>
       ['CA', 'US'].some((code) => countryReach(code, point) === 'inside') ? 'inside' : 'outside',
-    fetchAlerts: async (request) => sampleAlerts(request, now()),
+    fetchAlerts: async (request) => ({ alerts: sampleAlerts(request, now()), incomplete: false }),
   };
 }

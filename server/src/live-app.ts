@@ -22,7 +22,10 @@ export async function buildLiveApp(settings: AppSettings): Promise<FastifyInstan
   } else {
     log.warn('MET Norway is off, so forecasts have no second provider. Set CONTACT to turn it on.');
   }
-  const alertAgencies = [createNws(config.NWS_URL, userAgent), createEccc(config.ECCC_URL, userAgent)];
+  const alertAgencies = [
+    createNws({ origin: config.NWS_URL, userAgent, now, shared }),
+    createEccc(config.ECCC_URL, userAgent),
+  ];
 
   const app = await buildApp({ ...settings, weatherProviders, alertAgencies, shared });
   return app.addHook('onClose', async () => shared?.close());

@@ -1,3 +1,5 @@
+import { alertEvents } from '@windchill/core/forecast/alert-events';
+import { paragraphsOf } from '@windchill/core/forecast/alert-text';
 import { expect, test } from 'vitest';
 
 import { listRecordings, readRecording } from './recordings';
@@ -27,7 +29,7 @@ const ECCC = [
   ['annapolis-2026-08-heat-point.json', ANNAPOLIS, '2026-08-08T21:59Z', [0]],
   ['annapolis-2026-08-heat-point.json', ANNAPOLIS, '2026-08-08T22:00Z', []],
   ['ontario-2026-03-freezing-rain.json', TORONTO, '2026-03-06T02:00Z', [0, 1, 2, 3, 4, 5, 6]],
-  ['ontario-2026-03-freezing-rain.json', TORONTO, '2026-03-06T07:00Z', [6]],
+  ['ontario-2026-03-freezing-rain.json', TORONTO, '2026-03-06T08:05Z', [6]],
   ['toronto-2026-08-none.json', TORONTO, '2026-08-05T22:00Z', []],
 ] as const;
 
@@ -52,6 +54,7 @@ test.each(NWS)('%s for %s at %s gives the alerts %j unaltered', async (file, que
       .map(({ properties: message }) => ({
         id: message.id,
         event: message.event,
+        severity: message.severity === 'Unknown' ? undefined : message.severity?.toLowerCase(),
         issuer: message.senderName,
         cold: false,
         headline: message.headline,
@@ -97,3 +100,25 @@ test.each(ECCC)(
     }
   },
 );
+
+test("Ontario's continued warning is one entry, still in force after its estimated end", async () => {
+  const at = '2026-03-06T06:30Z';
+  const { report } = await replay('eccc', 'ontario-2026-03-freezing-rain.json', TORONTO, at);
+  expect(alertEvents(report.alerts, Date.parse(at)).map(({ event }) => event)).toEqual([
+    'freezing rain warning',
+    'special weather statement',
+  ]);
+  expect(paragraphsOf(report.alerts[0].text)[1].split('\n')).toHaveLength(3);
+});
+
+test("Seattle's four messages are two entries, whose paragraphs flow", async () => {
+  const at = '2026-08-05T22:00Z';
+  const { features, report } = await replay('nws', 'seattle-2026-08-four-alerts.json', SEATTLE, at);
+  const [heat, ...smoke] = features.map(({ properties }) => properties.description);
+  const events = alertEvents(report.alerts, Date.parse(at));
+  expect(events.map((event) => [event, ...event.earlier].map(({ text }) => text))).toEqual([[heat], smoke]);
+  const linesPerParagraph = (text) => paragraphsOf(text).map((paragraph) => paragraph.split('\n').length);
+  expect(linesPerParagraph(heat)).toEqual([1, 1, 1, 1, 1]);
+  // The second paragraph lists two agencies.
+  expect(linesPerParagraph(smoke[0])).toEqual([1, 2, 1]);
+});

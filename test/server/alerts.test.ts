@@ -7,6 +7,7 @@ import { ecccBody, nwsBody } from './provider-bodies';
 
 const WINDSOR = 'lat=42.3&lon=-83.02';
 const PAST = '2027-01-14T12:00:00Z';
+const ENDING_SOON = { event_end_datetime: '2027-01-14T12:22:00Z', expiration_datetime: PAST };
 
 describe('the United States', () => {
   async function alertsOf(...changes: object[]) {
@@ -42,15 +43,72 @@ describe('the United States', () => {
     expect(server.nws.calls[0]?.headers['user-agent']).toMatch(/^WindChillWeather/);
   });
 
-  test('cold alerts come first, under their new names and their old ones', async () => {
+  test('cold alerts, under their new names and their old ones, lead those as severe', async () => {
     const events = ['Blizzard Warning', 'Cold Weather Advisory', 'Wind Advisory', 'Wind Chill Warning'];
     const alerts = await alertsOf(...events.map((event) => ({ event })));
     expect(alerts.map(({ id, cold }) => [id, cold])).toEqual([
-      ['nws-1', true],
       ['nws-3', true],
       ['nws-0', false],
+      ['nws-1', true],
       ['nws-2', false],
     ]);
+  });
+
+  test("the agency's own severity decides the order", async () => {
+    const alerts = await alertsOf(
+      { event: 'Air Quality Alert', severity: 'Unknown' },
+      { severity: 'Severe' },
+      { event: 'Blizzard Warning', severity: 'Extreme' },
+    );
+    expect(alerts.map(({ severity }) => severity)).toEqual(['extreme', 'severe', undefined]);
+  });
+
+  test('what is called past, or is replaced by a later message, is dropped', async () => {
+    const alerts = await alertsOf(
+      { urgency: 'Past' },
+      {},
+      { messageType: 'Update', references: [{ identifier: 'nws-1' }] },
+      {},
+      { messageType: 'Cancel', references: [{ identifier: 'nws-3' }] },
+      { status: 'Test', messageType: 'Cancel', references: [{ identifier: 'nws-2' }] },
+    );
+    expect(alerts.map(({ id }) => id)).toEqual(['nws-2']);
+  });
+
+  test('a bad value costs that value, and a bad message that message', async () => {
+    const server = await startServer();
+    server.nws.respond = json(nwsBody({ expires: null, headline: 7 }, { event: null }));
+    expect(await server.alerts(MINNEAPOLIS)).toMatchObject({ alerts: [{ id: 'nws-0' }], incomplete: true });
+  });
+
+  test.each([
+    ['nothing', []],
+    ['a marine alert', [{ id: 'gale', event: 'Gale Warning' }]],
+  ])('a shore town keeps its warning where the rounded point is on a lake with %s', async (_, marine) => {
+    const server = await startServer();
+    server.nws.respond = (response, call) => {
+      const lon = Number(call.url.searchParams.get('point')?.split(',')[1]);
+      json(lon < -87.6215 ? nwsBody({}) : nwsBody(...marine))(response, call);
+    };
+    const { alerts } = await server.alerts('lat=41.91&lon=-87.62');
+    expect(alerts.map(({ id }) => id)).toEqual(['nws-0', ...marine.map(({ id }) => id)]);
+  });
+
+  test('on a shore, "no alerts" needs an answer for the land too', async () => {
+    const server = await startServer();
+    server.nws.respond = (...call) =>
+      (server.nws.calls.length > 1 ? text('<html>') : json(nwsBody()))(...call);
+    expect((await server.get('/alerts?lat=41.91&lon=-87.62')).statusCode).toBe(502);
+  });
+
+  test('five refused calls in a row slow the next ones, and do not rest the service', async () => {
+    const server = await startServer();
+    server.nws.respond = (...call) =>
+      (server.nws.calls.length > 5 ? json(nwsBody({})) : text('', 403))(...call);
+    const statuses = [];
+    for (const lat of [44, 45, 46])
+      statuses.push((await server.get(`/alerts?lat=${lat}&lon=-95`)).statusCode);
+    expect(statuses).toEqual([502, 502, 200]);
   });
 
   test('test, exercise, cancelled and ended alerts are dropped', async () => {
@@ -103,12 +161,12 @@ describe('Canada', () => {
     ]);
   });
 
-  test('the request is a box of no area, without the no-cache headers that ECCC forbids', async () => {
+  test('the request is the box that the rounded point stands for, without the no-cache headers that ECCC forbids', async () => {
     const server = await startServer();
     await server.alerts(WINNIPEG);
     const [call] = server.eccc.calls;
     expect(call?.url.href).toBe(
-      `${server.eccc.origin}/collections/weather-alerts/items?f=json&bbox=-97.14,49.9,-97.14,49.9`,
+      `${server.eccc.origin}/collections/weather-alerts/items?f=json&bbox=-97.145,49.895,-97.135,49.905`,
     );
     expect(JSON.stringify(call?.headers)).not.toContain('no-cache');
   });
@@ -124,6 +182,50 @@ describe('Canada', () => {
       'snowfall warning',
     ]);
   });
+
+  test('colour decides the order, and within yellow a warning leads', async () => {
+    const server = await startServer();
+    server.eccc.respond = json(
+      ecccBody(
+        { alert_name_en: 'cold advisory', risk_colour_en: 'yellow' },
+        { alert_name_en: 'snowfall warning', risk_colour_en: 'yellow' },
+        { risk_colour_en: 'orange' },
+        { alert_name_en: 'blizzard warning', risk_colour_en: 'red' },
+      ),
+    );
+    const { alerts } = await server.alerts(WINNIPEG);
+    expect(alerts.map(({ id }) => id)).toEqual(['eccc-3', 'eccc-2', 'eccc-1', 'eccc-0']);
+  });
+
+  test('a continued warning outlasts its estimated end, which is then left out, until it expires', async () => {
+    const server = await startServer();
+    server.eccc.respond = json(
+      ecccBody(
+        { status_en: 'continued', event_end_datetime: PAST },
+        { event_end_datetime: PAST, expiration_datetime: PAST },
+      ),
+    );
+    const { alerts } = await server.alerts(WINNIPEG);
+    expect(alerts.map(({ id, endsAt }) => [id, endsAt])).toEqual([['eccc-0', undefined]]);
+  });
+
+  test('an alert without an expiry lasts to its end, and one with neither marks the list incomplete', async () => {
+    const server = await startServer();
+    const advisory = { alert_name_en: 'fog advisory', expiration_datetime: null };
+    server.eccc.respond = json(ecccBody({}, advisory, { ...advisory, event_end_datetime: null }));
+    expect(await server.alerts(WINNIPEG)).toMatchObject({
+      alerts: [{ id: 'eccc-0' }, { id: 'eccc-1' }],
+      incomplete: true,
+    });
+  });
+
+  test('an incomplete list does not turn into "no alerts" when its last alert ends', async () => {
+    const server = await startServer();
+    server.eccc.respond = json(ecccBody(ENDING_SOON, { alert_name_en: null }));
+    await server.alerts(WINNIPEG);
+    server.clock.nowMs += 3 * MINUTE_MS;
+    expect((await server.get(`/alerts?${WINNIPEG}`)).statusCode).toBe(502);
+  });
 });
 
 test.each([
@@ -132,9 +234,9 @@ test.each([
   ['Alert', 'lat=82.5&lon=-62.35', { nws: 0, eccc: 1, covered: true }],
   ['Minneapolis', MINNEAPOLIS, { nws: 1, eccc: 0, covered: true }],
   ['Fairbanks', 'lat=64.84&lon=-147.72', { nws: 1, eccc: 0, covered: true }],
-  ['Guam', 'lat=13.47&lon=144.75', { nws: 1, eccc: 0, covered: true }],
-  ['Windsor, on the border,', WINDSOR, { nws: 1, eccc: 1, covered: true }],
-  ['Tijuana, just outside,', 'lat=32.51&lon=-117.04', { nws: 1, eccc: 0, covered: false }],
+  ['Guam', 'lat=13.47&lon=144.75', { nws: 5, eccc: 0, covered: true }],
+  ['Windsor, on the border,', WINDSOR, { nws: 5, eccc: 1, covered: true }],
+  ['Tijuana, just outside,', 'lat=32.51&lon=-117.04', { nws: 5, eccc: 0, covered: false }],
   ['Nuuk', 'lat=64.18&lon=-51.72', { nws: 0, eccc: 0, covered: false }],
   ['Saint-Pierre', 'lat=46.78&lon=-56.18', { nws: 0, eccc: 0, covered: false }],
   ['the North Pole', 'lat=90&lon=180', { nws: 0, eccc: 0, covered: false }],
@@ -148,7 +250,7 @@ test.each([
   ['a 500', text('', 500)],
   ['HTML', text('<html>')],
   ['JSON without a list', json({})],
-  ['an alert that cannot be read', json(ecccBody({ expiration_datetime: 'soon' }))],
+  ['an alert that cannot be read', json(ecccBody({ expiration_datetime: 'soon', event_end_datetime: null }))],
 ])(
   '%s from the agency is an error and never "no alerts", though its neighbour has none',
   async (_, fault) => {
@@ -177,12 +279,12 @@ test("a neighbour's failure does not hide the alerts of the point's own agency",
   const server = await startServer();
   server.nws.respond = text('', 403);
   server.eccc.respond = json(ecccBody({}));
-  expect((await server.alerts(WINDSOR)).alerts).toHaveLength(1);
+  expect(await server.alerts(WINDSOR)).toMatchObject({ alerts: [{ id: 'eccc-0' }], incomplete: true });
 });
 
 test('a report is reused for five minutes with its true time, but never outlives an alert in it', async () => {
   const server = await startServer();
-  server.eccc.respond = json(ecccBody({ event_end_datetime: '2027-01-14T12:22:00Z' }));
+  server.eccc.respond = json(ecccBody(ENDING_SOON));
   const [response] = await times(50, () => server.get(`/alerts?${WINNIPEG}`));
   expect([response?.json().alerts.length, response?.headers['cache-control']]).toEqual([
     1,

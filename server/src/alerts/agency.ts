@@ -1,10 +1,8 @@
 import type { Alert } from '@windchill/core/forecast/alerts';
+import type { Language } from '@windchill/core/languages';
 import type { Coordinates } from '@windchill/core/places/place';
 
 import type { Upstream } from '../upstream/guard';
-
-export const LANGUAGES = ['en', 'fr'] as const;
-export type Language = (typeof LANGUAGES)[number];
 
 /** `near` is just across a border, which is drawn too coarsely to rule the agency out. */
 export type Reach = 'inside' | 'near' | 'outside';
@@ -16,10 +14,16 @@ export interface AlertRequest {
   stamp: (ms: number) => string;
 }
 
+export interface AgencyAnswer {
+  alerts: Alert[];
+  /** Part of what the agency has for the point could not be read. */
+  incomplete: boolean;
+}
+
 export interface AlertAgency extends Upstream {
   reach: (point: Coordinates) => Reach;
   /** Resolves to null where the agency says that the point is not its own. */
-  fetchAlerts: (request: AlertRequest, signal: AbortSignal) => Promise<Alert[] | null>;
+  fetchAlerts: (request: AlertRequest, signal: AbortSignal) => Promise<AgencyAnswer | null>;
 }
 
 /** Both agencies have renamed their cold alerts lately, so this goes by words and not by codes. */

@@ -1,7 +1,10 @@
+import type { Alert } from '@windchill/core/forecast/alerts';
 import * as v from 'valibot';
 
-import { type AlertAgency, isColdEvent } from './agency';
+import { type AlertAgency, type AlertRequest, isColdEvent } from './agency';
 import { countryReach } from './country-reach';
+import { ifReadable } from './if-readable';
+import { roundingBox } from './rounding-box';
 import { bodyOf, get, InstantSchema } from '../upstream/request';
 
 const CREDITS = {
@@ -23,52 +26,78 @@ const CREDITS = {
 
 const MessageSchema = v.object({
   alert_name_en: v.string(),
-  alert_name_fr: v.nullish(v.string()),
-  alert_text_en: v.nullish(v.string(), ''),
-  alert_text_fr: v.nullish(v.string()),
-  risk_colour_en: v.nullish(v.string()),
-  risk_colour_fr: v.nullish(v.string()),
-  publication_datetime: InstantSchema,
-  validity_datetime: v.nullish(InstantSchema),
-  event_end_datetime: v.nullish(InstantSchema),
-  expiration_datetime: InstantSchema,
+  alert_name_fr: ifReadable(v.string()),
+  alert_text_en: ifReadable(v.string()),
+  alert_text_fr: ifReadable(v.string()),
+  risk_colour_en: ifReadable(v.string()),
+  risk_colour_fr: ifReadable(v.string()),
+  publication_datetime: ifReadable(InstantSchema),
+  validity_datetime: ifReadable(InstantSchema),
+  event_end_datetime: ifReadable(InstantSchema),
+  expiration_datetime: ifReadable(InstantSchema),
 });
 
-const NoWarningSchema = v.union([
-  v.object({ status_en: v.pipe(v.string(), v.regex(/^(?:ended|cancel)/i)) }),
-  v.object({ alert_name_en: v.pipe(v.string(), v.regex(/\btest\b/i)) }),
-]);
+const FeatureSchema = v.object({ id: v.string(), properties: MessageSchema });
 
-const BodySchema = v.object({
-  features: v.array(v.object({ id: v.string(), properties: v.union([NoWarningSchema, MessageSchema]) })),
+const NoWarningSchema = v.object({
+  properties: v.union([
+    v.object({ status_en: v.pipe(v.string(), v.regex(/^(?:ended|cancel)/i)) }),
+    v.object({ alert_name_en: v.pipe(v.string(), v.regex(/\btest\b/i)) }),
+  ]),
 });
+
+const BodySchema = v.object({ features: v.array(v.unknown()) });
+
+/** Most alerts are yellow, so its warnings are set above its advisories and watches. */
+function severityOf(message: v.InferOutput<typeof MessageSchema>): Alert['severity'] {
+  const colour = message.risk_colour_en?.toLowerCase();
+  if (colour === 'red') return 'extreme';
+  if (colour === 'orange') return 'severe';
+  return /\bwarning\b/i.test(message.alert_name_en) ? 'moderate' : 'minor';
+}
+
+/** Null where it lacks a name, any time of issue or any end. */
+function readAlert(feature: unknown, { lang, stamp }: AlertRequest): Alert | null {
+  const read = v.safeParse(FeatureSchema, feature);
+  if (!read.success) return null;
+  const { id, properties: message } = read.output;
+  const { validity_datetime: startsMs, event_end_datetime: endsMs } = message;
+  const issuedMs = message.publication_datetime ?? startsMs;
+  const expiresMs = message.expiration_datetime ?? endsMs;
+  if (!issuedMs || !expiresMs) return null;
+  return {
+    id,
+    event: message[`alert_name_${lang}`] || message.alert_name_en,
+    level: message[`risk_colour_${lang}`] || undefined,
+    severity: severityOf(message),
+    cold: isColdEvent(message.alert_name_en),
+    text: message[`alert_text_${lang}`] || message.alert_text_en || '',
+    issuedAt: stamp(issuedMs),
+    startsAt: startsMs ? stamp(startsMs) : undefined,
+    endsAt: endsMs ? stamp(endsMs) : undefined,
+    // A continued warning stays listed after the end that it gives.
+    endIsEstimate: true,
+    expiresAt: stamp(expiresMs),
+    ...CREDITS[lang],
+  };
+}
 
 export function createEccc(origin: string, userAgent: string): AlertAgency {
   return {
     name: 'eccc',
     limits: { inFlight: 16, queued: 200 },
     reach: (point) => countryReach('CA', point),
-    async fetchAlerts({ point: { lat, lon }, lang, stamp }, signal) {
+    async fetchAlerts(request, signal) {
+      const { west, south, east, north } = roundingBox(request.point);
       const url = new URL(
-        `/collections/weather-alerts/items?f=json&bbox=${lon},${lat},${lon},${lat}`,
+        `/collections/weather-alerts/items?f=json&bbox=${west},${south},${east},${north}`,
         origin,
       );
       const { features } = bodyOf(await get(url, { 'user-agent': userAgent }, signal), BodySchema);
-
-      return features
-        .flatMap(({ id, properties }) => ('publication_datetime' in properties ? { id, ...properties } : []))
-        .map((message) => ({
-          id: message.id,
-          event: message[`alert_name_${lang}`] || message.alert_name_en,
-          level: message[`risk_colour_${lang}`] || undefined,
-          cold: isColdEvent(message.alert_name_en),
-          text: message[`alert_text_${lang}`] || message.alert_text_en,
-          issuedAt: stamp(message.publication_datetime),
-          startsAt: message.validity_datetime ? stamp(message.validity_datetime) : undefined,
-          endsAt: message.event_end_datetime ? stamp(message.event_end_datetime) : undefined,
-          expiresAt: stamp(message.expiration_datetime),
-          ...CREDITS[lang],
-        }));
+      const alerts = features
+        .filter((feature) => !v.is(NoWarningSchema, feature))
+        .map((feature) => readAlert(feature, request));
+      return { alerts: alerts.filter((alert) => alert !== null), incomplete: alerts.includes(null) };
     },
   };
 }

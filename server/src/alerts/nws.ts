@@ -1,62 +1,82 @@
-import * as v from 'valibot';
+import { MINUTE_MS } from '@windchill/core/forecast/local-time';
+import type { Coordinates } from '@windchill/core/places/place';
 
-import { type AlertAgency, isColdEvent } from './agency';
+import type { AgencyAnswer, AlertAgency, AlertRequest } from './agency';
 import { countryReach } from './country-reach';
-import { bodyOf, get, InstantSchema } from '../upstream/request';
+import { NwsBodySchema, readNwsFeatures } from './nws-messages';
+import { roundingBox } from './rounding-box';
+import { isNearUsShore } from './us-shore';
+import type { StoreParts } from '../cache/store';
+import { createPace } from '../upstream/pace';
+import { bodyOf, get, type UpstreamResponse } from '../upstream/request';
 
-const AGENCY = 'US National Weather Service';
-const ATTRIBUTION = { text: AGENCY, url: 'https://www.weather.gov/' };
+interface NwsSettings extends StoreParts {
+  origin: string;
+  userAgent: string;
+}
 
-const MessageSchema = v.object({
-  id: v.string(),
-  status: v.literal('Actual'),
-  event: v.string(),
-  senderName: v.nullish(v.string(), AGENCY),
-  headline: v.nullish(v.string()),
-  description: v.nullish(v.string(), ''),
-  instruction: v.nullish(v.string()),
-  sent: InstantSchema,
-  onset: v.nullish(InstantSchema),
-  ends: v.nullish(InstantSchema),
-  expires: InstantSchema,
-});
+// The service blocks a caller for a few seconds, at a rate that it does not publish.
+const GAP_MS = 100;
+const GAP_AFTER_BLOCK_MS = 600;
+const WARY_FOR_MS = 10 * MINUTE_MS;
 
-/** The Common Alerting Protocol's kinds of message that warn of nothing. */
-const NoWarningSchema = v.union([
-  v.object({ status: v.picklist(['Test', 'Exercise', 'System', 'Draft']) }),
-  v.object({ messageType: v.picklist(['Cancel', 'Ack', 'Error']) }),
-]);
+function isBlock({ status, headers }: UpstreamResponse): boolean {
+  return status === 403 || (status === 429 && !headers.has('retry-after'));
+}
 
-const BodySchema = v.object({
-  features: v.array(v.object({ properties: v.union([NoWarningSchema, MessageSchema]) })),
-});
+function cornersOf(point: Coordinates): Coordinates[] {
+  const { west, south, east, north } = roundingBox(point);
+  return [south, north].flatMap((lat) => [west, east].map((lon) => ({ lat, lon })));
+}
 
-export function createNws(origin: string, userAgent: string): AlertAgency {
+export function createNws({ origin, userAgent, now, shared }: NwsSettings): AlertAgency {
+  const awaitTurn = createPace('nws', GAP_MS, shared);
+  const awaitSlowTurn = createPace('nws-after-block', GAP_AFTER_BLOCK_MS, shared);
+  let waryUntilMs = 0;
+
+  async function send(url: URL, signal: AbortSignal): Promise<UpstreamResponse> {
+    await awaitTurn(signal);
+    if (now() < waryUntilMs) await awaitSlowTurn(signal);
+    return get(url, { 'user-agent': userAgent, accept: 'application/geo+json' }, signal);
+  }
+
+  async function askAt({ point, stamp }: AlertRequest, signal: AbortSignal): Promise<AgencyAnswer | null> {
+    const url = new URL(`/alerts/active?point=${point.lat},${point.lon}`, origin);
+    let response = await send(url, signal);
+    if (isBlock(response)) {
+      waryUntilMs = now() + WARY_FOR_MS;
+      // A turn is left unused, so that the block has time to lift.
+      await awaitSlowTurn(signal);
+      response = await send(url, signal);
+    }
+    if (response.status === 400 && response.text.includes('out of bounds')) return null;
+    return readNwsFeatures(bodyOf(response, NwsBodySchema).features, stamp);
+  }
+
   return {
     name: 'nws',
-    limits: { inFlight: 16, queued: 200 },
+    // Few, so that a crowd waits in the guard's queue, where a delay is not blamed on the service.
+    limits: { inFlight: 4, queued: 200 },
     reach: (point) => countryReach('US', point),
-    async fetchAlerts({ point, stamp }, signal) {
-      const url = new URL(`/alerts/active?point=${point.lat},${point.lon}`, origin);
-      const response = await get(url, { 'user-agent': userAgent, accept: 'application/geo+json' }, signal);
-      if (response.status === 400 && response.text.includes('out of bounds')) return null;
+    async fetchAlerts(request, signal) {
+      const own = await askAt(request, signal);
+      if (!own || !isNearUsShore(request.point)) return own;
 
-      return bodyOf(response, BodySchema)
-        .features.flatMap(({ properties }) => ('event' in properties ? properties : []))
-        .map((message) => ({
-          id: message.id,
-          event: message.event,
-          issuer: message.senderName,
-          cold: isColdEvent(message.event),
-          headline: message.headline ?? undefined,
-          text: message.description,
-          instruction: message.instruction ?? undefined,
-          issuedAt: stamp(message.sent),
-          startsAt: message.onset ? stamp(message.onset) : undefined,
-          endsAt: message.ends ? stamp(message.ends) : undefined,
-          expiresAt: stamp(message.expires),
-          attribution: ATTRIBUTION,
-        }));
+      // Rounding can move a town onto the water, where only marine alerts apply. A corner is then still on land.
+      const corners = await Promise.allSettled(
+        cornersOf(request.point).map((point) => askAt({ ...request, point }, signal)),
+      );
+      const answers = [
+        own,
+        ...corners.flatMap((corner) => (corner.status === 'fulfilled' && corner.value) || []),
+      ];
+      const byId = new Map(answers.flatMap(({ alerts }) => alerts).map((alert) => [alert.id, alert]));
+      const failed = corners.find((corner) => corner.status === 'rejected');
+      if (failed && byId.size === 0) throw failed.reason;
+      return {
+        alerts: [...byId.values()],
+        incomplete: failed !== undefined || answers.some(({ incomplete }) => incomplete),
+      };
     },
   };
 }

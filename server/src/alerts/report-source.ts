@@ -1,5 +1,11 @@
-import { activeAlerts, type AlertReport, AlertReportSchema } from '@windchill/core/forecast/alerts';
+import {
+  activeAlerts,
+  type AlertReport,
+  AlertReportSchema,
+  nextChangeMs,
+} from '@windchill/core/forecast/alerts';
 import { MINUTE_MS } from '@windchill/core/forecast/local-time';
+import type { Language } from '@windchill/core/languages';
 import { type Coordinates, placeKey } from '@windchill/core/places/place';
 import * as v from 'valibot';
 
@@ -9,7 +15,7 @@ import type { Client } from '../http/rate-limit';
 import { explainFailures, UpstreamFailure } from '../upstream/failure';
 import { allResting, type Guarded } from '../upstream/guard';
 import { stamperFor, zoneAt } from '../zones';
-import type { AlertAgency, AlertRequest, Language, Reach } from './agency';
+import type { AlertAgency, AlertRequest, Reach } from './agency';
 
 type ReportSource = (point: Coordinates, lang: Language, client: Client) => Promise<Kept<AlertReport>>;
 type Candidate = Guarded<AlertAgency> & { reach: Reach };
@@ -17,8 +23,8 @@ type Candidate = Guarded<AlertAgency> & { reach: Reach };
 const FRESH_MS = 5 * MINUTE_MS;
 
 /**
- * The point's own agency must answer. A neighbour can add alerts, and must answer before "none" is said,
- * because the outline puts some border towns on the wrong side.
+ * Any alert that could be read is passed on. "None" needs a whole answer from every candidate, because the outline
+ * puts some border towns on the wrong side.
  */
 async function ask(
   candidates: readonly Candidate[],
@@ -29,14 +35,21 @@ async function ask(
   const answers = await Promise.all(
     candidates.map(async ({ service, run, reach }) => {
       const outcome = await run((signal) => service.fetchAlerts(request, signal));
-      if (outcome instanceof UpstreamFailure && reach === 'inside') throw explainFailures([outcome]);
-      if (outcome instanceof UpstreamFailure) failures.push(outcome);
-      return Array.isArray(outcome) && (reach === 'inside' || outcome.length > 0) ? outcome : null;
+      if (outcome instanceof UpstreamFailure) {
+        failures.push(outcome);
+        return null;
+      }
+      if (outcome?.incomplete) failures.push(new UpstreamFailure('malformed'));
+      return outcome && (reach === 'inside' || outcome.alerts.length > 0) ? outcome.alerts : null;
     }),
   );
   const alerts = answers.flatMap((answer) => answer ?? []);
   if (failures.length > 0 && activeAlerts(alerts, nowMs).length === 0) throw explainFailures(failures);
-  return { covered: answers.some((answer) => answer !== null), alerts };
+  return {
+    covered: answers.some((answer) => answer !== null),
+    alerts,
+    incomplete: failures.length > 0 || undefined,
+  };
 }
 
 /** There is no last good report: an old list would hide the alerts issued since. */
@@ -60,10 +73,12 @@ export function createReportSource(
       .filter(({ reach }) => reach !== 'outside');
 
     async function check(): Promise<Kept<AlertReport>> {
-      const { covered, alerts } = await ask(candidates, { point, lang, stamp }, now());
+      const found = await ask(candidates, { point, lang, stamp }, now());
       // Parsing fixes the order of the fields, so that every server derives the same ETag.
-      const value = v.parse(AlertReportSchema, { covered, checkedAt: stamp(now()), alerts });
-      return { value, freshUntilMs: now() + FRESH_MS };
+      const value = v.parse(AlertReportSchema, { ...found, checkedAt: stamp(now()) });
+      // An incomplete list must not be served once it has emptied.
+      const changesMs = value.incomplete ? nextChangeMs(value.alerts, now()) : Infinity;
+      return { value, freshUntilMs: Math.min(now() + FRESH_MS, changesMs) };
     }
     if (candidates.length === 0) return check();
 

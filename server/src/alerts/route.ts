@@ -1,9 +1,10 @@
-import { activeAlerts } from '@windchill/core/forecast/alerts';
+import { activeAlerts, nextChangeMs } from '@windchill/core/forecast/alerts';
+import { LANGUAGES } from '@windchill/core/languages';
 import { coarsen, placeKey } from '@windchill/core/places/place';
 import type { FastifyInstance } from 'fastify';
 import * as v from 'valibot';
 
-import { type AlertAgency, LANGUAGES } from './agency';
+import type { AlertAgency } from './agency';
 import { createReportSource } from './report-source';
 import { cachedHandler, type RelayParts } from '../http/cached-handler';
 import { POINT_PARAMETERS } from '../http/query';
@@ -33,8 +34,10 @@ export function addAlertsRoute(
     load: (query, client) => reportAt(coarsen(query), query.lang, client),
     present({ value: report, freshUntilMs }, _query, nowMs) {
       const alerts = activeAlerts(report.alerts, nowMs);
-      const endsMs = alerts.map(({ endsAt, expiresAt }) => Date.parse(endsAt ?? expiresAt));
-      return { document: { ...report, alerts }, validUntilMs: Math.min(freshUntilMs, ...endsMs) };
+      return {
+        document: { ...report, alerts },
+        validUntilMs: Math.min(freshUntilMs, nextChangeMs(alerts, nowMs)),
+      };
     },
   });
   app.get('/alerts', handler);

@@ -1,0 +1,24 @@
+import { activeAlerts, type Alert, hasStarted } from './alerts';
+
+/** The newest issue of an alert. Agencies leave the earlier ones listed beside it. */
+export interface AlertEvent extends Alert {
+  /** Those whose words differ, newest first. */
+  earlier: Alert[];
+}
+
+function eventOf(issues: [Alert, ...Alert[]]): AlertEvent {
+  const [newest] = issues.sort((a, b) => Date.parse(b.issuedAt) - Date.parse(a.issuedAt));
+  const words = issues.map(({ text, instruction = '' }) => `${text} ${instruction}`.replace(/\s+/g, ' '));
+  const differing = issues.filter((_, index) => words.indexOf(words[index] ?? '') === index);
+  return { ...newest, earlier: differing.slice(1) };
+}
+
+/** One entry for each event, in the order of `activeAlerts`. An issue for later never hides one in force. */
+export function alertEvents(alerts: readonly Alert[], nowMs: number): AlertEvent[] {
+  const events = new Map<string, [Alert, ...Alert[]]>();
+  for (const alert of activeAlerts(alerts, nowMs)) {
+    const key = [alert.event, alert.level, alert.attribution.url, hasStarted(alert, nowMs)].join();
+    if (!events.get(key)?.push(alert)) events.set(key, [alert]);
+  }
+  return [...events.values()].map(eventOf);
+}
