@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { COLD_WEEK } from '../cold-week';
 import { WINNIPEG } from '../forecasts';
-import { button, closeDialog, expect, goOffline, openPlace, shown, stage, test } from './app';
+import { button, closeDialog, expect, goOffline, openPlace, openTab, shown, stage, test } from './app';
 
 const choose = (page: Page, name: string) => page.getByRole('radio', { name, exact: true }).click();
 const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
@@ -20,7 +20,7 @@ async function addHours(page: Page, name: string, from: string, to: string) {
 
 /** Returns to Place, cuts the network, and gives the function that counts the taps from there. */
 async function startAsking(page: Page) {
-  await button(page, 'Back').click();
+  await openTab(page, 'Place');
   await goOffline(page);
   await expect(shown(page, 'Offline – data from 18:04')).toBeVisible();
   const taps = await page.evaluateHandle(() => {

@@ -13,7 +13,7 @@ test('acceptance check 7, unit switch: −33 °C shows as −27 °F, and every s
   page,
 }) => {
   await savePlaces(page, 'A');
-  await openTab(page, 'Settings');
+  await button(page, 'Settings').click();
   for (const name of ['°F', 'mph', '12-hour', 'Dark']) await radio(page, name).click();
   await openTab(page, 'Place');
   await expect(headline(page)).toHaveText('−27°');
@@ -23,7 +23,7 @@ test('acceptance check 7, unit switch: −33 °C shows as −27 °F, and every s
   await openTab(page, 'Saved');
   await expect(row(page, 'A')).toContainText(/6:0\d\sPM.*−27°/);
 
-  await openTab(page, 'Settings');
+  await button(page, 'Settings').click();
   await radio(page, 'Français').click();
   // Writes are stored in order, so this one's report covers the settings too.
   await button(page, 'Vider le cache').click();
@@ -44,7 +44,7 @@ test('acceptance check 11, delete all data: after the confirmation Saved is empt
   page,
 }) => {
   await savePlaces(page, 'A', 'B', 'C');
-  await openTab(page, 'Settings');
+  await button(page, 'Settings').click();
   await button(page, 'Delete all saved places').press('Enter');
   await expect(page.getByRole('dialog')).toContainText('the last viewed place, the cache and the widget');
   await expect(button(page, 'Cancel')).toBeFocused();
@@ -67,7 +67,7 @@ test('each page opens from Settings with its title, breaks no accessibility rule
   page,
 }) => {
   await openPlace(page, WINNIPEG);
-  await openTab(page, 'Settings');
+  await button(page, 'Settings').click();
   for (const [title, says] of Object.entries({
     Method: /derives the wind chill/,
     'Exposure guide': '−28 °C to −39 °C',
@@ -109,7 +109,7 @@ test.describe('in the dark at 320 points', () => {
       expect(await violations(page)).toEqual([]);
     }
     await button(page, 'Cancel').click();
-    await openTab(page, 'Settings');
+    await button(page, 'Settings').click();
     await expect(radio(page, '°C')).toBeVisible();
     expect(await violations(page)).toEqual([]);
     await button(page, 'Delete all saved places').click();

@@ -9,7 +9,7 @@ const tiles = (page: Page) => page.getByTestId(/^(small|medium)-widget$/);
 const onBoth = (text: RegExp) => [text, text];
 
 async function openSetUp(page: Page) {
-  await openTab(page, 'Settings');
+  await button(page, 'Settings').click();
   await shown(page, 'Widget').click();
 }
 
@@ -78,7 +78,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
         readingAt: (_, index) => ({ tempC: -58, windKmh: index % 2 ? 60 : 3 }),
       });
       await openPlace(page, WINNIPEG);
-      await openTab(page, 'Réglages');
+      await button(page, 'Réglages').click();
       await shown(page, 'Widget').click();
       await expect(tiles(page)).toHaveText(onBoth(/−72°F.*Il y a 10\+ h/));
 

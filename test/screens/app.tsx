@@ -2,6 +2,7 @@ import { act, cleanupAsync, fireEvent, screen } from '@testing-library/react-nat
 import type { Place } from '@windchill/core/places/place';
 import type { UserData } from '@windchill/core/user/user-data';
 import { renderRouter } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
 
 import type { Ports } from '../../client/src/ports';
 import { createStore } from '../../client/src/state/store';
@@ -41,8 +42,15 @@ export async function startApp({ url = '/', nowMs = NOW_MS, stored, ports, ...wo
   return { ...standIns, store, pathname: getPathname };
 }
 
+/** On iOS a tab is a button that says what it is, such as "Map, tab, 3 of 5". */
+export function tab(name: string | RegExp) {
+  return Platform.OS === 'ios'
+    ? screen.getByRole('button', { name: new RegExp(`^${name}, (tab|onglet), \\d`) })
+    : screen.getByRole('tab', { name });
+}
+
 export async function press(name: string | RegExp, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
+  fireEvent.press(role === 'tab' ? tab(name) : screen.getByRole(role, { name }));
   await pass();
 }
 

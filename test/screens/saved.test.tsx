@@ -155,7 +155,7 @@ describe('refreshing', () => {
     await weather.answer();
     expect(weather.getForecast).toHaveBeenCalledTimes(6);
 
-    await press('Settings', 'tab');
+    await press('Settings');
     await weather.answer();
     expect(weather.getForecast).toHaveBeenCalledTimes(6);
     await press('Saved', 'tab');
@@ -197,7 +197,7 @@ describe('refreshing', () => {
     const weather = slowWeather();
     const { ports } = await openSaved({ stored: { saved: many(6) }, ports: { weather } });
     await press('Refresh all');
-    await press('Settings', 'tab');
+    await press('Settings');
     await press('Delete all saved places');
     await press('Delete all');
     await weather.answer();
@@ -217,7 +217,7 @@ describe('editing', () => {
     await press('Undo');
     await openSaved({ disk });
     expect(names()).toEqual(ORDER);
-    await press('Settings', 'tab');
+    await press('Settings');
     expect(screen.getByRole('button', { name: /^Widget/ })).toHaveTextContent(/Yellowknife/);
   });
 

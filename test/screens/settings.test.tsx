@@ -22,7 +22,7 @@ function expectChosen(...names: string[]) {
 }
 
 async function choose(...names: string[]) {
-  await press('Settings', 'tab');
+  await press('Settings');
   for (const name of names) await press(name, 'radio');
 }
 

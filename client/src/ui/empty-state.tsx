@@ -5,8 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from './icon';
 import { useColors } from './preferences';
 import { Frame, Page } from './screen';
+import { SettingsGear } from './settings-gear';
 import { Text } from './text';
-import { radius, space } from './tokens';
+import { radius, space, TARGET } from './tokens';
 
 interface EmptyStateProps {
   icon: LucideIcon;
@@ -44,10 +45,14 @@ export function EmptyState({ icon, title, body, heading = 2, children }: EmptySt
 }
 
 /** An empty state that is the whole screen. */
-export function MessageScreen(props: Omit<EmptyStateProps, 'heading'>): ReactNode {
+export function MessageScreen({
+  gear,
+  ...props
+}: Omit<EmptyStateProps, 'heading'> & { gear?: boolean }): ReactNode {
   return (
     <Frame>
       <Page>
+        {gear && <SettingsGear style={styles.gear} />}
         <EmptyState {...props} heading={1} />
       </Page>
     </Frame>
@@ -64,6 +69,7 @@ const styles = StyleSheet.create({
     gap: space.s,
     paddingVertical: space.xl,
   },
+  gear: { alignSelf: 'flex-end', marginTop: space.xs, marginBottom: -TARGET, zIndex: 1 },
   badge: { alignSelf: 'center', padding: space.xl, marginBottom: space.s, borderRadius: radius.hero },
   actions: { gap: space.s, marginTop: space.m },
 });

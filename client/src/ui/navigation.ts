@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 /** Shows a tab, closing whatever lies over the tabs. */
-export function goTo(tab: '/' | '/map' | '/calculator' | '/settings'): void {
+export function goTo(tab: '/' | '/plan' | '/map' | '/saved' | '/calculator' | '/settings'): void {
   if (router.canDismiss()) router.dismissTo(tab);
   else router.navigate(tab);
 }

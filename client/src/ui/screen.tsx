@@ -15,6 +15,7 @@ import { Row, useWide } from './layout';
 import { goBack } from './navigation';
 import { usePageTitle } from './page-title';
 import { useColors, useText } from './preferences';
+import { SettingsGear } from './settings-gear';
 import { Text } from './text';
 import { useTextScale } from './text-scale';
 import { PAGE_WIDTH, space } from './tokens';
@@ -72,13 +73,15 @@ interface HeaderProps {
   title: string;
   subtitle?: string;
   back?: boolean;
+  /** A screen without a back button is a tab, and has the way to Settings. */
+  gear?: boolean;
   actions?: ReactNode;
 }
 
 const LONG_TITLE = 24;
 
 /** Names the screen, in a browser's tab too. */
-export function Header({ title, subtitle, back, actions }: HeaderProps): ReactNode {
+export function Header({ title, subtitle, back, gear = !back, actions }: HeaderProps): ReactNode {
   usePageTitle(title);
   const scale = useTextScale();
   return (
@@ -100,7 +103,12 @@ export function Header({ title, subtitle, back, actions }: HeaderProps): ReactNo
           </Text>
         )}
       </View>
-      {actions && <Row>{actions}</Row>}
+      {(actions || gear) && (
+        <Row>
+          {actions}
+          {gear && <SettingsGear />}
+        </Row>
+      )}
     </Row>
   );
 }

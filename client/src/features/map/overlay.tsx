@@ -19,10 +19,11 @@ import { IconButton } from '../../ui/button';
 import { LocationNotice } from '../../ui/location-notice';
 import { goTo } from '../../ui/navigation';
 import { useText } from '../../ui/preferences';
+import { SettingsGear } from '../../ui/settings-gear';
 import { useTextScale } from '../../ui/text-scale';
 import { radius, space, TARGET } from '../../ui/tokens';
 
-const COLUMN_HEIGHT = 4 * TARGET + 4 * space.m;
+const COLUMN_HEIGHT = 5 * TARGET + 5 * space.m;
 const CREDITS_HEIGHT = 48;
 
 interface OverlayProps {
@@ -60,6 +61,7 @@ export function Overlay({
     <View style={[styles.overlay, { top, left, right, bottom: coveredHeight }]}>
       <View style={[styles.top, !low && styles.sideBySide]}>
         <View style={[styles.buttons, low && styles.row]}>
+          <SettingsGear style={round} />
           <IconButton
             label={text.myLocation}
             icon={LocateFixed}

@@ -27,7 +27,7 @@ export function FirstLaunch(): ReactNode {
   const locating = useLocate((point) => store.places.viewPoint(point, namePoint));
   usePageTitle(text.choose);
   return (
-    <MessageScreen icon={ThermometerSnowflake} title={text.choose} body={text.chooseBody}>
+    <MessageScreen gear icon={ThermometerSnowflake} title={text.choose} body={text.chooseBody}>
       <Button icon={Search} label={common.search} onPress={() => router.navigate('/search')} />
       <Button kind="raised" icon={MapIcon} label={common.map} onPress={() => goTo('/map')} />
       <Button kind="raised" icon={LocateFixed} label={common.useMyLocation} onPress={locating.locate} />

@@ -15,6 +15,7 @@ import { StaleBanner } from '../../weather/stale-banner';
 interface ForecastScreenProps {
   weather: Weather;
   title: string;
+  back?: boolean;
   actions?: ReactNode;
   children: ReactNode;
 }

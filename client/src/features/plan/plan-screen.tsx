@@ -34,6 +34,7 @@ function PlanCards({ weather, onEdit }: { weather: Weather; onEdit: (editing: Ed
     <ForecastScreen
       weather={weather}
       title={text.plan}
+      back={false}
       actions={<ShareButton label={text.sharePlan} weather={weather} body={planBody(plan)} />}
     >
       <Columns

@@ -7,7 +7,7 @@ import { StoredData } from './stored-data';
 import { commonText } from '../../i18n/catalogues/common';
 import { settingsText } from '../../i18n/catalogues/settings';
 import { useStore } from '../../state/store-context';
-import { Card, Columns } from '../../ui/layout';
+import { Card, Columns, useWide } from '../../ui/layout';
 import { useText } from '../../ui/preferences';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
@@ -18,7 +18,7 @@ export function SettingsScreen(): ReactNode {
   const text = useText(settingsText);
   const common = useText(commonText);
   return (
-    <Screen columns title={common.settings}>
+    <Screen columns back={!useWide()} gear={false} title={common.settings}>
       <Columns
         first={
           <>

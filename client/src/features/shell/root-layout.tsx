@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 
 import { Preferences } from './preferences';
 import { ScreenFocus } from './screen-focus';
+import { BesideRail } from './side-rail';
 import { StorageGate } from './storage-gate';
 import { commonText } from '../../i18n/catalogues/common';
 import { shellText } from '../../i18n/catalogues/shell';
@@ -19,12 +20,15 @@ export function RootLayout(): ReactNode {
     <Preferences>
       <ToastProvider>
         <StorageGate>
-          <Stack
-            screenOptions={{ headerShown: false }}
-            screenLayout={({ children }) => <ScreenFocus>{children}</ScreenFocus>}
-          >
-            <Stack.Screen name="(tabs)" />
-          </Stack>
+          <BesideRail>
+            {' '}
+            <Stack
+              screenOptions={{ headerShown: false }}
+              screenLayout={({ children }) => <ScreenFocus>{children}</ScreenFocus>}
+            >
+              <Stack.Screen name="(tabs)" />
+            </Stack>
+          </BesideRail>
         </StorageGate>
       </ToastProvider>
     </Preferences>

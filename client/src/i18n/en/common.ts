@@ -3,10 +3,12 @@ import { MAX_NAME_LENGTH, MAX_SAVED_PLACES } from '@windchill/core/places/place'
 export const en = {
   appName: 'Wind Chill Weather',
   place: 'Place',
+  plan: 'Plan',
   map: 'Map',
   saved: 'Saved',
   calculator: 'Calculator',
   settings: 'Settings',
+  tab: (name: string, position: number, count: number) => `${name}, tab, ${position} of ${count}`,
   search: 'Search',
   back: 'Back',
   close: 'Close',

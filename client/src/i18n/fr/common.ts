@@ -5,10 +5,12 @@ import type { en } from '../en/common';
 export const fr: typeof en = {
   appName: 'Wind Chill Weather',
   place: 'Lieu',
+  plan: 'Planifier',
   map: 'Carte',
   saved: 'Favoris',
   calculator: 'Calculateur',
   settings: 'Réglages',
+  tab: (name, position, count) => `${name}, onglet, ${position} sur ${count}`,
   search: 'Rechercher',
   back: 'Retour',
   close: 'Fermer',

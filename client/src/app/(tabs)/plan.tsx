@@ -1,3 +1,3 @@
-import { lazy } from '../lazy';
+import { lazy } from '../../lazy';
 
 export default lazy('PlanScreen');
