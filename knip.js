@@ -9,6 +9,7 @@ export default {
     '.': {
       entry: [
         'dev/server.ts',
+        'dev/typescript-in-threads.js',
         'scripts/icons.ts',
         'bench/{app,plan,search,server,server-bare}.ts',
         'test/commands/loopback-only.js',

@@ -1,6 +1,7 @@
 import { defineConfig } from 'vitest/config';
 
-const slow = { testTimeout: 600_000, hookTimeout: 600_000, fileParallelism: false };
+const execArgv = ['--import', './dev/typescript-in-threads.js'];
+const slow = { testTimeout: 600_000, hookTimeout: 600_000, fileParallelism: false, execArgv };
 
 export default defineConfig({
   test: {
@@ -14,6 +15,7 @@ export default defineConfig({
             '{core,gazetteer,server,dev,scripts,client/src}/**/*.test.ts',
             'test/server/**/*.test.ts',
           ],
+          execArgv,
           setupFiles: ['test/seed-properties.ts'],
           testTimeout: 60_000,
           hookTimeout: 60_000,

@@ -11,6 +11,7 @@ const APP_PORT = 8081;
 const BACKEND_PORT = 8787;
 const APP = `http://127.0.0.1:${APP_PORT}`;
 const FORCE_AFTER_MS = 3_000;
+const TYPESCRIPT = ['--import', 'tsx', '--import', './dev/typescript-in-threads.js'];
 
 const { live, lan } = parseArgs({ options: { live: { type: 'boolean' }, lan: { type: 'boolean' } } }).values;
 const env = { ...process.env, ...(!live && { EXPO_PUBLIC_TILES_URL: '', EXPO_PUBLIC_API_URL: '' }) };
@@ -68,7 +69,7 @@ console.log('Starting the backend and bundling the app (a minute or two the firs
 announce().catch((error: unknown) => stopping || console.error(`Open http://localhost:${APP_PORT}.`, error));
 await stop(
   await Promise.race([
-    run(['--import', 'tsx', live ? 'server/src/main.ts' : 'dev/server.ts'], ROOT, {
+    run([...TYPESCRIPT, live ? 'server/src/main.ts' : 'dev/server.ts'], ROOT, {
       PORT: String(BACKEND_PORT),
       HOST: lan ? '0.0.0.0' : '127.0.0.1',
     }),

@@ -12,7 +12,7 @@ import { sampleClimate } from './sample-climate';
 import { withSampleSky } from './sample-sky';
 import { sampleElevationM } from './sample-terrain';
 
-const ATTRIBUTION = { text: 'Sample weather, not a forecast', url: 'https://example.org/' };
+export const ATTRIBUTION = { text: 'Sample weather, not a forecast', url: 'https://example.org/' };
 const QUARTER_HOUR_MS = 15 * MINUTE_MS;
 const PAST_HOURS = 25;
 const COOLING_C_PER_M = 0.0065;

@@ -4,6 +4,7 @@ import { buildApp } from '@windchill/server/app';
 import { serve } from '@windchill/server/serve';
 
 import { createSampleAlerts } from './sample-alerts';
+import { createSampleLayer } from './sample-layer';
 import { createSampleWeather } from './sample-weather';
 
 // Only the address is taken from the environment. Samples cost nothing, so there is no rate limit.
@@ -18,5 +19,6 @@ await serve({ HOST, PORT, RATE_LIMIT_PER_MINUTE: '0' }, (config, log) =>
     tilesUrl: EXPO_PUBLIC_TILES_URL,
     weatherProviders: [createSampleWeather(Date.now)],
     alertAgencies: [createSampleAlerts(Date.now)],
+    gridModel: createSampleLayer(),
   }),
 );

@@ -27,8 +27,12 @@ await precompress(web);
 
 console.log('Building the server');
 await build({
-  entryPoints: [join(ROOT, 'server/src/main.ts')],
-  outfile: join(dist, 'server.mjs'),
+  entryPoints: {
+    server: join(ROOT, 'server/src/main.ts'),
+    'painter-thread': join(ROOT, 'server/src/layer/painter-thread.ts'),
+  },
+  outdir: dist,
+  outExtension: { '.js': '.mjs' },
   bundle: true,
   platform: 'node',
   format: 'esm',

@@ -11,6 +11,8 @@ import { createErrorHandler } from './http/errors';
 import { limitClients } from './http/rate-limit';
 import { COMMON_HEADERS } from './http/security-headers';
 import { addWebApp } from './http/web-app';
+import type { GridModel } from './layer/model';
+import { addLayerRoutes } from './layer/route';
 import { addOpenApiRoute } from './openapi';
 import { guard } from './upstream/guard';
 import type { WeatherProvider } from './weather/provider';
@@ -30,6 +32,7 @@ interface AppParts extends AppSettings {
   /** In the order in which they are tried. */
   weatherProviders: WeatherProvider[];
   alertAgencies: AlertAgency[];
+  gridModel: GridModel;
   shared?: SharedCache;
 }
 
@@ -66,11 +69,13 @@ export async function buildApp(parts: AppParts): Promise<FastifyInstance> {
 
   const providers = parts.weatherProviders.map((provider) => guard(provider, log));
   const agencies = parts.alertAgencies.map((agency) => guard(agency, log));
+  const gridModel = guard(parts.gridModel, log);
   const relay = { now, shared, clientOf: await limitClients(app, config.RATE_LIMIT_PER_MINUTE) };
 
   addWeatherRoute(app, providers, relay);
   addAlertsRoute(app, agencies, relay);
-  addHealthRoute(app, [...providers, ...agencies], shared);
+  addLayerRoutes(app, gridModel, parts);
+  addHealthRoute(app, [...providers, ...agencies, gridModel], shared);
   addOpenApiRoute(app);
   await addWebApp(app, parts.webRoot, parts.tilesUrl);
   return app;

@@ -4,6 +4,7 @@ import { createEccc } from './alerts/eccc';
 import { createNws } from './alerts/nws';
 import { type AppSettings, buildApp } from './app';
 import { connectSharedCache } from './cache/shared-cache';
+import { createGfs } from './layer/gfs';
 import { userAgentFor } from './upstream/request';
 import { createMetNorway } from './weather/met-norway';
 import { createOpenMeteo } from './weather/open-meteo';
@@ -26,7 +27,8 @@ export async function buildLiveApp(settings: AppSettings): Promise<FastifyInstan
     createNws({ origin: config.NWS_URL, userAgent, now, shared }),
     createEccc(config.ECCC_URL, userAgent),
   ];
+  const gridModel = createGfs(config.GFS_URL, userAgent);
 
-  const app = await buildApp({ ...settings, weatherProviders, alertAgencies, shared });
+  const app = await buildApp({ ...settings, weatherProviders, alertAgencies, gridModel, shared });
   return app.addHook('onClose', async () => shared?.close());
 }

@@ -1,12 +1,14 @@
 import { toJsonSchema } from '@valibot/to-json-schema';
 import { AlertReportSchema } from '@windchill/core/forecast/alerts';
 import { ForecastSchema } from '@windchill/core/forecast/schema';
+import { LayerSchema } from '@windchill/core/layer/schema';
 import type { FastifyInstance } from 'fastify';
 import * as v from 'valibot';
 
 import { AlertsQuerySchema } from './alerts/route';
 import { HealthSchema } from './health';
 import { ErrorSchema } from './http/errors';
+import { TileAddressSchema, TILES_PATH } from './layer/route';
 import { WeatherQuerySchema } from './weather/route';
 
 function jsonSchema(schema: v.GenericSchema): object {
@@ -28,22 +30,41 @@ function parameter([name, schema]: [string, v.GenericSchema]): object {
   };
 }
 
+const headers = { 'Retry-After': { description: 'Seconds to wait.', schema: { type: 'integer' } } };
+const PROVIDER_ERRORS = {
+  502: json('The providers failed.', ErrorSchema),
+  503: { ...json('Too many provider calls are waiting.', ErrorSchema), headers },
+  504: json('The providers did not answer in time.', ErrorSchema),
+};
+
 function relayed(summary: string, query: Record<string, v.GenericSchema>, answer: v.GenericSchema): object {
-  const headers = { 'Retry-After': { description: 'Seconds to wait.', schema: { type: 'integer' } } };
   const responses = {
     200: json(summary, answer),
     304: { description: 'The answer still has the ETag given in If-None-Match.' },
     400: json('A parameter is missing or wrong. The message names it.', ErrorSchema),
     429: { ...json('This client has started too many provider calls.', ErrorSchema), headers },
-    502: json('The providers failed.', ErrorSchema),
-    503: { ...json('Too many provider calls are waiting.', ErrorSchema), headers },
-    504: json('The providers did not answer in time.', ErrorSchema),
+    ...PROVIDER_ERRORS,
   };
   return { get: { summary, parameters: Object.entries(query).map(parameter), responses } };
 }
 
-function plain(summary: string, answer: v.GenericSchema): object {
-  return { get: { summary, responses: { 200: json(summary, answer) } } };
+function plain(summary: string, answer: v.GenericSchema, errors = {}): object {
+  return { get: { summary, responses: { 200: json(summary, answer), ...errors } } };
+}
+
+function tile(): object {
+  const summary = 'A Web Mercator tile of one frame, coloured by category. It never changes.';
+  const parameters = Object.entries(TileAddressSchema.entries).map((entry) => ({
+    ...parameter(entry),
+    in: 'path',
+  }));
+  const responses = {
+    200: { description: summary, content: { 'image/png': {} } },
+    400: json('A part of the address is not a whole number.', ErrorSchema),
+    404: json('There is no such frame or tile.', ErrorSchema),
+    ...PROVIDER_ERRORS,
+  };
+  return { get: { summary, parameters, responses } };
 }
 
 export function addOpenApiRoute(app: FastifyInstance): void {
@@ -57,6 +78,8 @@ export function addOpenApiRoute(app: FastifyInstance): void {
         AlertsQuerySchema.entries,
         AlertReportSchema,
       ),
+      '/layer': plain("The frames of the map's layer.", LayerSchema, PROVIDER_ERRORS),
+      [`${TILES_PATH}/{run}/{step}/{z}/{x}/{y}.png`]: tile(),
       '/health': plain('The state of this server and its providers.', HealthSchema),
       '/openapi.json': plain('This description.', v.looseObject({ openapi: v.string() })),
     },

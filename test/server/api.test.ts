@@ -56,7 +56,14 @@ test.each([
 test('the OpenAPI description has every endpoint, its parameters and the fields that are really sent', async () => {
   const server = await startServer();
   const { paths } = (await server.get('/openapi.json')).json();
-  expect(Object.keys(paths)).toEqual(['/weather', '/alerts', '/health', '/openapi.json']);
+  expect(Object.keys(paths)).toEqual([
+    '/weather',
+    '/alerts',
+    '/layer',
+    '/layer/v1/{run}/{step}/{z}/{x}/{y}.png',
+    '/health',
+    '/openapi.json',
+  ]);
   expect(paths['/weather'].get.parameters).toMatchObject([
     { name: 'lat', required: true, schema: { type: 'number', minimum: -90, maximum: 90 } },
     { name: 'lon', required: true },
@@ -98,5 +105,6 @@ test('faults are logged and counted without any coordinate, client address or ke
     { name: 'met-norway', state: 'ready', calls: 1, failures: 0 },
     { name: 'nws', state: 'ready', calls: 0 },
     { name: 'eccc', state: 'failing' },
+    { name: 'gfs', state: 'ready', calls: 0 },
   ]);
 });

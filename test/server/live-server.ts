@@ -9,7 +9,7 @@ import { createLog } from '@windchill/server/log';
 import * as v from 'valibot';
 import { expect, onTestFinished } from 'vitest';
 
-import { json, type Responder, startLoopback } from './loopback';
+import { json, type Responder, startLoopback, text } from './loopback';
 import { ecccBody, metNorwayBody, NOW_MS, nwsBody, openMeteoBody } from './provider-bodies';
 
 export const WINNIPEG = 'lat=49.9&lon=-97.14';
@@ -43,12 +43,14 @@ export async function startServer(
   const metNorway = await loopbackForTest(json(metNorwayBody()));
   const nws = await loopbackForTest(json(nwsBody()));
   const eccc = await loopbackForTest(json(ecccBody()));
+  const gfs = await loopbackForTest(text('', 404));
   const app = await buildLiveApp({
     config: readConfig({
       OPEN_METEO_URL: openMeteo.origin,
       MET_NORWAY_URL: metNorway.origin,
       NWS_URL: nws.origin,
       ECCC_URL: eccc.origin,
+      GFS_URL: gfs.origin,
       ...env,
     }),
     log: createLog({ write: (line) => logLines.push(line) }),
@@ -76,6 +78,7 @@ export async function startServer(
     metNorway,
     nws,
     eccc,
+    gfs,
     get,
     forecast: (query = WINNIPEG) => read(`/weather?${query}`, ForecastSchema),
     weatherStatus: async (query = WINNIPEG) => (await get(`/weather?${query}`)).statusCode,

@@ -57,5 +57,11 @@ export async function startLoopback(respond: Responder): Promise<Loopback> {
 
 /** Settings that send every provider's calls to one origin, so that none can reach a real service. */
 export function allProvidersAt(origin: string): Record<string, string> {
-  return { OPEN_METEO_URL: origin, MET_NORWAY_URL: origin, NWS_URL: origin, ECCC_URL: origin };
+  return {
+    OPEN_METEO_URL: origin,
+    MET_NORWAY_URL: origin,
+    NWS_URL: origin,
+    ECCC_URL: origin,
+    GFS_URL: origin,
+  };
 }

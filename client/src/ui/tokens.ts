@@ -1,3 +1,4 @@
+import { CATEGORY_FILLS } from '@windchill/core/exposure/colors';
 import type { CategoryKey } from '@windchill/core/exposure/exposure';
 
 export type Scheme = 'light' | 'dark';
@@ -47,20 +48,21 @@ export interface Swatch {
   outline: string;
 }
 
-const categoryColors: Record<CategoryKey, { fill: string; text: string; darkOutline?: string }> = {
-  low: { fill: '#D3ECF6', text: INK },
-  moderate: { fill: '#86C3EF', text: INK },
-  high: { fill: '#2563D0', text: WHITE },
-  veryHigh: { fill: '#6236C9', text: WHITE },
+const categoryColors: Record<CategoryKey, { text: string; darkOutline?: string }> = {
+  low: { text: INK },
+  moderate: { text: INK },
+  high: { text: WHITE },
+  veryHigh: { text: WHITE },
   // Outlined on a dark ground, so that the worst risk is never the faintest.
-  severe: { fill: '#8F1680', text: WHITE, darkOutline: '#E9A6DF' },
-  extreme: { fill: '#6B0A2A', text: WHITE, darkOutline: '#FFC2D2' },
+  severe: { text: WHITE, darkOutline: '#E9A6DF' },
+  extreme: { text: WHITE, darkOutline: '#FFC2D2' },
 };
 
 export function swatchOf(category: CategoryKey | null, scheme: Scheme): Swatch {
   const { card, text: plainText, line } = palettes[scheme];
   if (!category) return { fill: card, text: plainText, outline: line };
-  const { fill, text, darkOutline = fill } = categoryColors[category];
+  const fill = CATEGORY_FILLS[category];
+  const { text, darkOutline = fill } = categoryColors[category];
   return { fill, text, outline: scheme === 'dark' ? darkOutline : fill };
 }
 

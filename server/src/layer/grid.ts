@@ -1,0 +1,118 @@
+import { constants, deflateRawSync, inflateRawSync } from 'node:zlib';
+
+import { toKmh } from '@windchill/core/exposure/units';
+import { MAX_TEMP_C } from '@windchill/core/exposure/wind-chill';
+
+import { decodeField, type Field } from './grib/message';
+import { insist } from './grib/refusal';
+import type { Quantity, Step, StepMessages } from './model';
+
+/** Air and wind over the globe, laid out as a `Field` is, in tenths of a °C and of a km/h. */
+export interface Grid {
+  columns: number;
+  rows: number;
+  temps: Int16Array;
+  winds: Int16Array;
+}
+
+/** A sixth of a grid's size, so that every frame of a run stays in memory and is downloaded only once. */
+export interface PackedGrid {
+  columns: number;
+  rows: number;
+  bytes: Uint8Array;
+}
+
+const FREEZING_K = 273.15;
+
+// GRIB has no checksum, but damage to differences piles up, and soon passes any weather on record.
+const EXPECTED: Record<Quantity, { parameter: string; heightM: number; least: number; most: number }> = {
+  temp: { parameter: '0.0.0', heightM: 2, least: 170, most: 340 },
+  eastward: { parameter: '0.2.2', heightM: 10, least: -120, most: 120 },
+  northward: { parameter: '0.2.3', heightM: 10, least: -120, most: 120 },
+};
+
+function isWithin(values: Float64Array, least: number, most: number): boolean {
+  for (let at = 0; at < values.length; at++) {
+    const value = values[at] ?? NaN;
+    if (!(value >= least && value <= most)) return false;
+  }
+  return true;
+}
+
+function readQuantity(messages: StepMessages, quantity: Quantity, step: Step): Field {
+  const field = decodeField(messages[quantity]);
+  const { parameter, heightM, least, most } = EXPECTED[quantity];
+  insist(field.parameter === parameter && field.heightM === heightM, 'the quantity that was asked for');
+  insist(field.runMs === step.runMs && field.stepHours === step.stepHours, 'the time that was asked for');
+  insist(isWithin(field.values, least, most), 'values that weather can have');
+  return field;
+}
+
+/** Wind becomes a speed here: between opposed winds, interpolated components would invent a calm. */
+export function readGrid(messages: StepMessages, step: Step): Grid {
+  const { columns, rows, values: kelvins } = readQuantity(messages, 'temp', step);
+  const eastward = readQuantity(messages, 'eastward', step).values;
+  const northward = readQuantity(messages, 'northward', step).values;
+  insist(eastward.length === kelvins.length && northward.length === kelvins.length, 'one grid for all');
+
+  const temps = new Int16Array(kelvins.length);
+  const winds = new Int16Array(kelvins.length);
+  const tenthsPerMs = toKmh(10, 'ms');
+  for (let at = 0; at < temps.length; at++) {
+    temps[at] = Math.round(10 * ((kelvins[at] ?? 0) - FREEZING_K));
+    const [east, north] = [eastward[at] ?? 0, northward[at] ?? 0];
+    winds[at] = Math.round(tenthsPerMs * Math.sqrt(east * east + north * north));
+  }
+  return { columns, rows, temps, winds };
+}
+
+/** 1 for each point that is a corner of a cell in which something may be cold. No other point shows. */
+function nearCold({ columns, temps }: Grid): Uint8Array {
+  const marks = new Uint8Array(temps.length);
+  for (let at = 0; at < temps.length; at++) {
+    if ((temps[at] ?? 0) > 10 * MAX_TEMP_C) continue;
+    const column = at % columns;
+    const west = column === 0 ? columns - 1 : -1;
+    const east = column === columns - 1 ? 1 - columns : 1;
+    const end = Math.min(at + columns, temps.length - 1);
+    for (let near = at < columns ? at : at - columns; near <= end; near += columns) {
+      marks[near + west] = marks[near] = marks[near + east] = 1;
+    }
+  }
+  return marks;
+}
+
+/** Deflates each point's difference from the last. Where all around is warm, a point repeats a warm one. */
+export function packGrid(grid: Grid): PackedGrid {
+  const { columns, rows, temps, winds } = grid;
+  const count = temps.length;
+  const matters = nearCold(grid);
+  // Low and high bytes lie apart, and the bias leaves nearly every high byte 0.
+  const planes = new Uint8Array(4 * count);
+  [temps, winds].forEach((values, plane) => {
+    let last = 0;
+    for (let at = 0; at < count; at++) {
+      const value = matters[at] || at % columns === 0 ? (values[at] ?? 0) : last;
+      const biased = value - last + 128;
+      planes[2 * plane * count + at] = biased;
+      planes[(2 * plane + 1) * count + at] = biased >> 8;
+      last = value;
+    }
+  });
+  return { columns, rows, bytes: deflateRawSync(planes, { strategy: constants.Z_RLE }) };
+}
+
+export function unpackGrid({ columns, rows, bytes }: PackedGrid): Grid {
+  const count = columns * rows;
+  const planes = inflateRawSync(bytes, { chunkSize: 4 * count + 64 });
+  function restore(plane: number): Int16Array {
+    const values = new Int16Array(count);
+    const lows = planes.subarray(2 * plane * count);
+    const highs = lows.subarray(count);
+    for (let at = 0, last = 0; at < count; at++) {
+      values[at] = last = (last + (lows[at] ?? 0) + ((highs[at] ?? 0) << 8) - 128) & 0xffff;
+    }
+    return values;
+  }
+  return { columns, rows, temps: restore(0), winds: restore(1) };
+}
