@@ -1,12 +1,18 @@
 import getPort from 'get-port';
 
 import { startChild } from '../server/child-process';
-import { allProvidersAt, json, startLoopback } from '../server/loopback';
+import { allProvidersAt, json, startLoopback, text } from '../server/loopback';
 import { nwsBody, openMeteoBody } from '../server/provider-bodies';
 
 /** The production build, as `npm start` runs it, with providers on loopback: by default −20 °C at 30 km/h. */
-export async function startProduction({ dist = 'dist', port: wanted = 0, weather = {} } = {}) {
+export async function startProduction({
+  dist = 'dist',
+  port: wanted = 0,
+  weather = {},
+  gfs = text('', 404),
+} = {}) {
   const providers = await startLoopback((response, call) => {
+    if (call.url.pathname.startsWith('/gfs.')) return gfs(response, call);
     const body =
       call.url.pathname === '/v1/forecast' ? openMeteoBody({ nowMs: Date.now(), ...weather }) : nwsBody();
     json(body)(response, call);
@@ -18,5 +24,9 @@ export async function startProduction({ dist = 'dist', port: wanted = 0, weather
     RATE_LIMIT_PER_MINUTE: '0',
   });
   await server.prints(new RegExp(`:${port}`));
-  return { origin: `http://127.0.0.1:${port}`, stop: () => Promise.all([server.kill(), providers.close()]) };
+  return {
+    origin: `http://127.0.0.1:${port}`,
+    pid: server.process.pid,
+    stop: () => Promise.all([server.kill(), providers.close()]),
+  };
 }

@@ -9,7 +9,7 @@ interface ByteRange {
 }
 
 /** NOAA has announced other paths for version 17 of the model. This is the only place that knows them. */
-export function gfsPath({ runMs, stepHours }: Step): string {
+function gfsPath({ runMs, stepHours }: Step): string {
   const [date, hour] = [runName(runMs).slice(0, 8), runName(runMs).slice(8)];
   return `/gfs.${date}/${hour}/atmos/gfs.t${hour}z.pgrb2.0p25.f${String(stepHours).padStart(3, '0')}`;
 }
