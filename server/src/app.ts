@@ -13,6 +13,8 @@ import { COMMON_HEADERS } from './http/security-headers';
 import { addWebApp } from './http/web-app';
 import type { GridModel } from './layer/model';
 import { addLayerRoutes } from './layer/route';
+import type { StationNetwork } from './observations/network';
+import { addObservationsRoute } from './observations/route';
 import { addOpenApiRoute } from './openapi';
 import { guard } from './upstream/guard';
 import type { WeatherProvider } from './weather/provider';
@@ -32,6 +34,7 @@ interface AppParts extends AppSettings {
   /** In the order in which they are tried. */
   weatherProviders: WeatherProvider[];
   alertAgencies: AlertAgency[];
+  stations: StationNetwork;
   gridModel: GridModel;
   shared?: SharedCache;
 }
@@ -74,8 +77,9 @@ export async function buildApp(parts: AppParts): Promise<FastifyInstance> {
 
   addWeatherRoute(app, providers, relay);
   addAlertsRoute(app, agencies, relay);
+  addObservationsRoute(app, parts.stations, relay);
   addLayerRoutes(app, gridModel, parts);
-  addHealthRoute(app, [...providers, ...agencies, gridModel], shared);
+  addHealthRoute(app, [...providers, ...agencies, ...parts.stations.upstreams, gridModel], shared);
   addOpenApiRoute(app);
   await addWebApp(app, parts.webRoot, parts.tilesUrl);
   return app;

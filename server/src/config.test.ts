@@ -9,6 +9,8 @@ test('unset and empty settings take their defaults', () => {
     MET_NORWAY_URL: 'https://api.met.no',
     NWS_URL: 'https://api.weather.gov',
     ECCC_URL: 'https://api.weather.gc.ca',
+    METAR_URL: 'https://aviationweather.gov',
+    GFS_URL: 'https://noaa-gfs-bdp-pds.s3.amazonaws.com',
     RATE_LIMIT_PER_MINUTE: 120,
     TRUST_PROXY: false,
   });

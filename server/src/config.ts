@@ -43,6 +43,7 @@ const ConfigSchema = v.object({
   MET_NORWAY_URL: v.optional(OriginSchema, 'https://api.met.no'),
   NWS_URL: v.optional(OriginSchema, 'https://api.weather.gov'),
   ECCC_URL: v.optional(OriginSchema, 'https://api.weather.gc.ca'),
+  METAR_URL: v.optional(OriginSchema, 'https://aviationweather.gov'),
   GFS_URL: v.optional(OriginSchema, 'https://noaa-gfs-bdp-pds.s3.amazonaws.com'),
   CONTACT: v.optional(
     v.pipe(v.string(), v.regex(/^[ -~]+[.@][ -~]+$/, 'must be an email address or a website, in ASCII')),

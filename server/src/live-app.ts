@@ -5,6 +5,8 @@ import { createNws } from './alerts/nws';
 import { type AppSettings, buildApp } from './app';
 import { connectSharedCache } from './cache/shared-cache';
 import { createGfs } from './layer/gfs';
+import { createAirports } from './observations/airports';
+import { createMetarFiles } from './observations/metar-files';
 import { userAgentFor } from './upstream/request';
 import { createMetNorway } from './weather/met-norway';
 import { createOpenMeteo } from './weather/open-meteo';
@@ -28,7 +30,8 @@ export async function buildLiveApp(settings: AppSettings): Promise<FastifyInstan
     createEccc(config.ECCC_URL, userAgent),
   ];
   const gridModel = createGfs(config.GFS_URL, userAgent);
+  const stations = createAirports(createMetarFiles(config.METAR_URL, userAgent), now, log);
 
-  const app = await buildApp({ ...settings, weatherProviders, alertAgencies, gridModel, shared });
+  const app = await buildApp({ ...settings, weatherProviders, alertAgencies, stations, gridModel, shared });
   return app.addHook('onClose', async () => shared?.close());
 }

@@ -1,5 +1,6 @@
 import { toJsonSchema } from '@valibot/to-json-schema';
 import { AlertReportSchema } from '@windchill/core/forecast/alerts';
+import { ObservationsSchema } from '@windchill/core/forecast/observations';
 import { ForecastSchema } from '@windchill/core/forecast/schema';
 import { LayerSchema } from '@windchill/core/layer/schema';
 import type { FastifyInstance } from 'fastify';
@@ -9,6 +10,7 @@ import { AlertsQuerySchema } from './alerts/route';
 import { HealthSchema } from './health';
 import { ErrorSchema } from './http/errors';
 import { TileAddressSchema, TILES_PATH } from './layer/route';
+import { ObservationsQuerySchema } from './observations/route';
 import { WeatherQuerySchema } from './weather/route';
 
 function jsonSchema(schema: v.GenericSchema): object {
@@ -77,6 +79,11 @@ export function addOpenApiRoute(app: FastifyInstance): void {
         'Official alerts in force at a point.',
         AlertsQuerySchema.entries,
         AlertReportSchema,
+      ),
+      '/observations': relayed(
+        'The three nearest stations with a report under 90 minutes old.',
+        ObservationsQuerySchema.entries,
+        ObservationsSchema,
       ),
       '/layer': plain("The frames of the map's layer.", LayerSchema, PROVIDER_ERRORS),
       [`${TILES_PATH}/{run}/{step}/{z}/{x}/{y}.png`]: tile(),

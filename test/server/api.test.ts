@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 
 import { startServer, WINNIPEG, WITH_MET_NORWAY } from './live-server';
 import { json } from './loopback';
+import { ecccBody } from './provider-bodies';
 
 test.each([
   ['/weather?lon=1', 'lat'],
@@ -59,6 +60,7 @@ test('the OpenAPI description has every endpoint, its parameters and the fields 
   expect(Object.keys(paths)).toEqual([
     '/weather',
     '/alerts',
+    '/observations',
     '/layer',
     '/layer/v1/{run}/{step}/{z}/{x}/{y}.png',
     '/health',
@@ -70,7 +72,8 @@ test('the OpenAPI description has every endpoint, its parameters and the fields 
     { name: 'days', required: false, schema: { type: 'integer', minimum: 1, maximum: 10, default: 10 } },
     { name: 'background', required: false, schema: { type: 'boolean', default: false } },
   ]);
-  for (const path of ['/weather', '/alerts', '/health']) {
+  server.eccc.respond = json(ecccBody({}, { alert_name_en: null }));
+  for (const path of ['/weather', '/alerts', '/observations', '/health']) {
     const { properties } = paths[path].get.responses[200].content['application/json'].schema;
     expect(Object.keys(properties)).toEqual(Object.keys((await server.get(`${path}?${WINNIPEG}`)).json()));
   }
@@ -85,10 +88,10 @@ test('faults are logged and counted without any coordinate, client address or ke
     json({ error: true, reason: `Cannot serve ${call.url}` }, 500)(response, call);
 
   const responses = [];
-  for (const path of ['/weather', '/alerts', '/broken', '/health'])
+  for (const path of ['/weather', '/alerts', '/observations', '/broken', '/health'])
     responses.push(await server.get(`${path}?${WINNIPEG}`, {}, '192.0.2.77'));
 
-  expect(responses.map(({ statusCode }) => statusCode)).toEqual([200, 502, 500, 200]);
+  expect(responses.map(({ statusCode }) => statusCode)).toEqual([200, 502, 200, 500, 200]);
   expect([...server.logLines, ...responses.map(({ body }) => body)].join()).not.toMatch(
     /49\.9|97\.14|192\.0\.2|secret-key/,
   );

@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 
 import { AlertReportSchema } from '@windchill/core/forecast/alerts';
+import { ObservationsSchema } from '@windchill/core/forecast/observations';
 import { ForecastSchema } from '@windchill/core/forecast/schema';
 import { readConfig } from '@windchill/server/config';
 import { HealthSchema } from '@windchill/server/health';
@@ -10,6 +11,7 @@ import * as v from 'valibot';
 import { expect, onTestFinished } from 'vitest';
 
 import { json, type Responder, startLoopback, text } from './loopback';
+import { metarFiles } from './metar-bodies';
 import { ecccBody, metNorwayBody, NOW_MS, nwsBody, openMeteoBody } from './provider-bodies';
 
 export const WINNIPEG = 'lat=49.9&lon=-97.14';
@@ -43,6 +45,7 @@ export async function startServer(
   const metNorway = await loopbackForTest(json(metNorwayBody()));
   const nws = await loopbackForTest(json(nwsBody()));
   const eccc = await loopbackForTest(json(ecccBody()));
+  const metar = await loopbackForTest(metarFiles());
   const gfs = await loopbackForTest(text('', 404));
   const app = await buildLiveApp({
     config: readConfig({
@@ -50,6 +53,7 @@ export async function startServer(
       MET_NORWAY_URL: metNorway.origin,
       NWS_URL: nws.origin,
       ECCC_URL: eccc.origin,
+      METAR_URL: metar.origin,
       GFS_URL: gfs.origin,
       ...env,
     }),
@@ -78,11 +82,13 @@ export async function startServer(
     metNorway,
     nws,
     eccc,
+    metar,
     gfs,
     get,
     forecast: (query = WINNIPEG) => read(`/weather?${query}`, ForecastSchema),
     weatherStatus: async (query = WINNIPEG) => (await get(`/weather?${query}`)).statusCode,
     alerts: (query: string) => read(`/alerts?${query}`, AlertReportSchema),
+    stations: async (query = WINNIPEG) => (await read(`/observations?${query}`, ObservationsSchema)).stations,
     health: () => read('/health', HealthSchema),
   };
 }

@@ -62,6 +62,7 @@ export function allProvidersAt(origin: string): Record<string, string> {
     MET_NORWAY_URL: origin,
     NWS_URL: origin,
     ECCC_URL: origin,
+    METAR_URL: origin,
     GFS_URL: origin,
   };
 }

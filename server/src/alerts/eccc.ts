@@ -3,8 +3,8 @@ import * as v from 'valibot';
 
 import { type AlertAgency, type AlertRequest, isColdEvent } from './agency';
 import { countryReach } from './country-reach';
-import { ifReadable } from './if-readable';
 import { roundingBox } from './rounding-box';
+import { ifReadable } from '../upstream/if-readable';
 import { bodyOf, get, InstantSchema } from '../upstream/request';
 
 const CREDITS = {

@@ -2,7 +2,7 @@ import { type Alert, SEVERITIES } from '@windchill/core/forecast/alerts';
 import * as v from 'valibot';
 
 import { type AgencyAnswer, type AlertRequest, isColdEvent } from './agency';
-import { ifReadable } from './if-readable';
+import { ifReadable } from '../upstream/if-readable';
 import { InstantSchema } from '../upstream/request';
 
 const AGENCY = 'US National Weather Service';

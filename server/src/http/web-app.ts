@@ -5,7 +5,7 @@ import { ApiError } from './errors';
 import { webAppHeaders } from './security-headers';
 
 const HASHED_PATH = /^\/(?:_expo\/static|assets)\//;
-const RESERVED_PATH = /^\/(?:weather|alerts|layer|health|_expo|assets)(?:[/?]|$)/;
+const RESERVED_PATH = /^\/(?:weather|alerts|observations|layer|health|_expo|assets)(?:[/?]|$)/;
 const FILE_PATH = /^[^?]*\.[a-z]\w*(?:\?|$)/i;
 
 function asksForPage({ method, url, headers }: FastifyRequest): boolean {
