@@ -5,14 +5,17 @@ import { makeForecast, NOW_MS } from './forecasts';
 
 // Few distinct values, so that ties are common.
 const reading = fc.option(
-  fc.record({
-    tempC: fc.constantFrom(-40, -26, -20, -5, 3, 14),
-    windKmh: fc.constantFrom(0, 3, 4.7, 10, 30),
-  }),
+  fc
+    .record({
+      tempC: fc.constantFrom(-40, -26, -20, -5, 3, 14),
+      windKmh: fc.constantFrom(0, 3, 4.7, 10, 30, 45),
+      sky: fc.constantFrom('clear', 'cloudy', 'snow', 'rain', 'freezingRain'),
+    })
+    .map((hour) => ({ ...hour, precipMm: hour.sky === 'clear' || hour.sky === 'cloudy' ? 0 : 1 })),
   { freq: 12 },
 );
 
-/** A forecast with gaps, calm hours and mostly a clock change, somewhere on Earth, up to two days old. */
+/** A forecast with gaps, calm hours, hazards and mostly a clock change, somewhere on Earth, up to two days old. */
 export const randomWeather = fc
   .record({
     readings: fc.array(reading, { minLength: 241, maxLength: 241 }),

@@ -13,3 +13,9 @@ export function holdsHour({ startMin, endMin }: DailySpan, at: LocalTime): boole
   const lengthMin = endMin - startMin;
   return lengthMin >= DAY_MIN || ((wallMinutes(at) - startMin) % DAY_MIN) + 60 <= lengthMin;
 }
+
+/** Whether all of these minutes from `at` lie in the span. */
+export function holds({ startMin, endMin }: DailySpan, at: LocalTime, minutes: number): boolean {
+  const lengthMin = endMin - startMin;
+  return lengthMin >= DAY_MIN || ((wallMinutes(at) - startMin) % DAY_MIN) + minutes <= lengthMin;
+}
