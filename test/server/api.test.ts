@@ -108,6 +108,8 @@ test('faults are logged and counted without any coordinate, client address or ke
     { name: 'met-norway', state: 'ready', calls: 1, failures: 0 },
     { name: 'nws', state: 'ready', calls: 0 },
     { name: 'eccc', state: 'failing' },
+    { name: 'metar', state: 'ready', calls: 1 },
+    { name: 'metar-names', state: 'ready', calls: 1 },
     { name: 'gfs', state: 'ready', calls: 0 },
   ]);
 });
