@@ -38,7 +38,7 @@ await build({
   format: 'esm',
   target: 'node20',
   banner: {
-    js: "import { createRequire } from 'node:module'; const require = createRequire(import.meta.url);",
+    js: "const require = (await import('node:module')).createRequire(import.meta.url);",
   },
   // The content security policy must name the tile host that the web app was built with.
   define: {
