@@ -19,6 +19,7 @@ const backend = createBackend(backendUrl);
 const store = createStore({
   weather: backend,
   alerts: backend,
+  serverClock: backend,
   places: createPlaceSearch(openGazetteer),
   storage: createStorage(openUserDatabase),
   locator,

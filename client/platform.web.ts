@@ -7,7 +7,7 @@ import type { Store } from './src/state/store';
 import { isFirstVisit } from './src/ui/system-look.web';
 
 /** Someone who saves a place or installs the app will expect search to work offline. */
-function keepSearchReady({ client, user, ports }: Store): void {
+function keepSearchReady({ user, ports }: Store): void {
   let installed = matchMedia('(display-mode: standalone)').matches;
   function prepare(): void {
     // A failure needs no message here: Search reports it, and offers a retry.
@@ -18,9 +18,7 @@ function keepSearchReady({ client, user, ports }: Store): void {
     prepare();
   });
   addEventListener('online', prepare);
-  client.getQueryCache().subscribe(({ type, query }) => {
-    if (type === 'updated' && query.queryKey[0] === user.query.queryKey[0]) prepare();
-  });
+  user.subscribe(prepare);
   prepare();
 }
 
@@ -41,7 +39,7 @@ export function startPlatform(store: Store): void {
 
   void store.user.load().then(({ status }) => (status === 'elsewhere' ? undefined : takeWaitingRelease()));
   // The rest waits until the first screen has all that it needs.
-  void whenChunkLoaded(store.client).then(() => {
+  void whenChunkLoaded().then(() => {
     installServiceWorker();
     keepSearchReady(store);
     void drawTabsAhead();

@@ -10,9 +10,29 @@ import type { WidgetTimeline } from '@windchill/core/widget/snapshot';
 /** No connection was made. Any other rejection means that something answered badly, or too late. */
 export class UnreachableError extends Error {}
 
+/** The backend answered 429 or 503. */
+export class BusyError extends Error {
+  /** When it will take the request again, on the device's clock, where it says. */
+  readonly retryAtMs: number | undefined;
+
+  constructor(retryAtMs?: number) {
+    super('The backend is busy');
+    this.retryAtMs = retryAtMs;
+  }
+}
+
+export interface ServerClock {
+  /** Hears the backend's time from each response that proves it, before that response is handed on. */
+  watchTime(listener: (serverMs: number) => void): void;
+}
+
 export interface WeatherSource {
   /** `background` says that nobody is using the app: one provider's terms forbid such requests. */
-  getForecast(lat: number, lon: number, options?: { background?: boolean }): Promise<Forecast>;
+  getForecast(
+    lat: number,
+    lon: number,
+    options?: { background?: boolean; elevationM?: number },
+  ): Promise<Forecast>;
 }
 
 export interface AlertSource {
@@ -37,13 +57,13 @@ export interface Locator {
   getPosition(): Promise<Coordinates>;
 }
 
-export interface CachedAnswer extends CacheEntry {
+export interface CachedResponse extends CacheEntry {
   body: string;
 }
 
-export interface AnswerCache {
-  getItem(key: string): Promise<CachedAnswer | undefined>;
-  setItem(key: string, answer: CachedAnswer): Promise<void>;
+export interface ResponseCache {
+  getItem(key: string): Promise<CachedResponse | undefined>;
+  setItem(key: string, response: CachedResponse): Promise<void>;
   removeItem(key: string): Promise<void>;
   list(): Promise<(CacheEntry & { key: string })[]>;
 }
@@ -56,7 +76,12 @@ export interface Storage {
   read(): Promise<Partial<UserData>>;
   /** All of it or none. */
   write(change: Partial<UserData>, options?: { clearCache?: boolean }): Promise<void>;
-  cache: AnswerCache;
+  cache: ResponseCache;
+  /** What the app notes about this device, as JSON. It is no part of a backup. */
+  deviceState: {
+    get(name: string): Promise<unknown>;
+    set(name: string, value: unknown): Promise<void>;
+  };
 }
 
 type Watch = (listener: (value: boolean) => void) => () => void;
@@ -77,6 +102,7 @@ export interface WidgetHost {
 export interface Ports {
   weather: WeatherSource;
   alerts: AlertSource;
+  serverClock: ServerClock;
   places: PlaceSearch;
   storage: Storage;
   locator: Locator;

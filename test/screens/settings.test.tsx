@@ -53,12 +53,12 @@ describe('controls', () => {
   });
 
   test.each([
-    ['US', '°F', 'mph'],
-    ['GB', '°C', 'mph'],
-    ['NO', '°C', 'km/h'],
-  ])('in region %s the units start as %s and %s, with a 24-hour clock', async (regionCode, temp, wind) => {
+    ['US', '°F', 'mph', '12-hour'],
+    ['GB', '°C', 'mph', '24-hour'],
+    ['NO', '°C', 'km/h', '24-hour'],
+  ])('in region %s the units start as %s and %s, with a %s clock', async (regionCode, temp, wind, clock) => {
     await startApp({ url: '/settings', locale: { regionCode, languageCodes: ['en'] } });
-    expectChosen(temp, wind, '24-hour');
+    expectChosen(temp, wind, clock);
   });
 
   test('the language follows the device until one is chosen, the disclaimer included', async () => {

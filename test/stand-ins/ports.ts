@@ -45,6 +45,10 @@ export interface World {
   locale?: DeviceLocale;
   /** The weather of every place. */
   scene?: Scene;
+  /** How far the device's clock is ahead of the backend's. */
+  clockErrorMs?: number;
+  /** Launched by the system, to run a task. */
+  inBackground?: boolean;
 }
 
 /** Everything outside the process. Each method of the weather, alerts, places and locator is a Jest mock. */
@@ -53,22 +57,28 @@ export function createStandIns({
   online: startsOnline = true,
   locale,
   scene,
+  clockErrorMs = 0,
+  inBackground = false,
 }: World = {}) {
   const online = signal(startsOnline);
-  const foreground = signal(true);
+  const foreground = signal(!inBackground);
+  const serverMs = () => Date.now() - clockErrorMs;
+  let tellTime: ((serverMs: number) => void) | undefined;
   async function reached<Answer>(answer: Answer) {
     if (!online.get()) throw new UnreachableError();
+    tellTime?.(serverMs());
     return answer;
   }
 
   const ports = {
     weather: spied<WeatherSource>({
-      getForecast: () => reached(makeForecast({ asOfMs: Date.now(), ...scene })),
+      getForecast: () => reached(makeForecast({ asOfMs: serverMs(), ...scene })),
     }),
     alerts: spied<AlertSource>({
       getAlerts: () =>
-        reached({ covered: true, checkedAt: formatStamp({ ms: Date.now(), offsetMin: -300 }), alerts: [] }),
+        reached({ covered: true, checkedAt: formatStamp({ ms: serverMs(), offsetMin: -300 }), alerts: [] }),
     }),
+    serverClock: { watchTime: (listener: (serverMs: number) => void) => void (tellTime = listener) },
     places: spied<PlaceSearch>({
       prepare: async () => undefined,
       search: async (text) => TOWNS.filter(({ name }) => name.toLowerCase().startsWith(text.toLowerCase())),

@@ -4,11 +4,14 @@ import { AppState } from 'react-native';
 
 import type { Device } from '../ports';
 
+const TEMP_UNIT = { celsius: 'C', fahrenheit: 'F' } as const;
+
 export const device: Device = {
   locale() {
     const locales = getLocales();
     return {
       regionCode: locales[0].regionCode,
+      tempUnit: locales[0].temperatureUnit ? TEMP_UNIT[locales[0].temperatureUnit] : undefined,
       languageCodes: locales.flatMap(({ languageCode }) => languageCode ?? []),
     };
   },

@@ -1,46 +1,69 @@
 import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
-import type { Settings } from '@windchill/core/user/settings';
+import { languageOf, type Settings } from '@windchill/core/user/settings';
+import { viewedPlace } from '@windchill/core/user/user-data';
 
 import type { Ports } from '../ports';
-import { ANSWERS } from './forecasts/answer-cache';
+import { type Clock, createClock } from './clock';
+import { ALERTS } from './forecasts/resources';
 import { createWeatherStore, type WeatherStore } from './forecasts/weather-store';
+import { createLoader, type Loader } from './loader';
 import { createPlaceStore, type PlaceStore } from './user/place-store';
 import { createUserStore, type UserStore } from './user/user-store';
 
 /** All that the app knows and can do, without React, so that background tasks run the same code as screens. */
 export interface Store {
   ports: Ports;
+  /** Holds what the network sends, and nothing else. */
   client: QueryClient;
+  clock: Clock;
   user: UserStore;
   places: PlaceStore;
   weather: WeatherStore;
+  /** The settings and the viewed place's stored weather, so that one drawing shows it all. */
+  firstScreen: Loader<void>;
+  /** What was typed into forms that a browser's back button took away, by the form's name. */
+  drafts: Map<string, unknown>;
   changeSettings(change: Partial<Settings>): void;
   clearCache(): Promise<boolean>;
 }
 
 export function createStore(ports: Ports): Store {
-  // Queries run even when the device claims to be offline: many are local, and the claim can be wrong.
+  // Requests go out even when the device claims to be offline, because the claim can be wrong.
   const client = new QueryClient({
-    defaultOptions: {
-      queries: { networkMode: 'always', retry: false, gcTime: Infinity },
-      mutations: { networkMode: 'always' },
-    },
+    defaultOptions: { queries: { networkMode: 'always', retry: false, gcTime: Infinity } },
   });
   onlineManager.setEventListener(ports.device.watchOnline);
   focusManager.setEventListener(ports.device.watchForeground);
 
-  const user = createUserStore(client, ports);
+  const user = createUserStore(ports);
+  const clock = createClock(ports, user);
+  const weather = createWeatherStore(client, ports, user, clock);
+
+  async function readFirstScreen(): Promise<void> {
+    const { data } = await user.load();
+    const place = viewedPlace(data);
+    const language = languageOf(data.settings.language, ports.device.locale());
+    await Promise.all([
+      clock.load(),
+      place && weather.cachedForecast(place),
+      place && weather.cached(ALERTS, { ...place, language }),
+    ]);
+  }
+
   return {
     ports,
     client,
+    clock,
     user,
-    places: createPlaceStore(client, ports, user),
-    weather: createWeatherStore(client, ports, user),
+    places: createPlaceStore(ports, user, weather, clock),
+    weather,
+    firstScreen: createLoader(readFirstScreen),
+    drafts: new Map(),
     changeSettings: (change) =>
       void user.change({ settings: { ...user.current().data.settings, ...change } }),
     async clearCache() {
       const cleared = await user.change({}, { clearCache: true });
-      if (cleared) void client.resetQueries({ queryKey: [ANSWERS] });
+      if (cleared) weather.forget({ refetch: true });
       return cleared;
     },
   };

@@ -1,6 +1,9 @@
 import { focusManager } from '@tanstack/react-query';
 import { MINUTE_MS } from '@windchill/core/forecast/local-time';
-import { useSyncExternalStore } from 'react';
+import { useCallback, useSyncExternalStore } from 'react';
+
+import type { Clock } from './clock';
+import { useStore } from './store-context';
 
 // Short, because timers stand still while a device sleeps. Only a new minute draws anything.
 const CHECK_EVERY_MS = 1_000;
@@ -27,11 +30,24 @@ function subscribe(listener: () => void): () => void {
   };
 }
 
-function thisMinuteMs(): number {
-  return Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS;
+function useClock(read: (clock: Clock) => number): number {
+  const { clock } = useStore();
+  const watch = useCallback(
+    (listener: () => void) => {
+      const stops = [subscribe(listener), clock.subscribe(listener)];
+      return () => stops.forEach((each) => each());
+    },
+    [clock],
+  );
+  return useSyncExternalStore(watch, () => read(clock));
 }
 
-/** The present, to the minute. It moves while a screen stays open. */
+/** The true present, to the minute. It moves while a screen stays open. */
 export function useNow(): number {
-  return useSyncExternalStore(subscribe, thisMinuteMs);
+  return useClock(({ now }) => Math.floor(now() / MINUTE_MS) * MINUTE_MS);
+}
+
+/** How far the device's clock is ahead of the backend's. Zero unless that is over five minutes, either way. */
+export function useClockErrorMs(): number {
+  return useClock(({ errorMs }) => errorMs());
 }

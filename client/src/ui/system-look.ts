@@ -14,7 +14,7 @@ export interface SystemLook {
 }
 
 /** Matches what the system draws around the app to the app's own look, and then uncovers it. */
-export function dressSystem({ appearance, scheme }: SystemLook): void {
+export function applySystemLook({ appearance, scheme }: SystemLook): void {
   Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
   setStatusBarStyle(scheme === 'dark' ? 'light' : 'dark');
   void setBackgroundColorAsync(palettes[scheme].background);

@@ -1,7 +1,7 @@
 import type { SystemLook } from './system-look';
 import { palettes } from './tokens';
 
-export function dressSystem({ appearance, scheme, language }: SystemLook): void {
+export function applySystemLook({ appearance, scheme, language }: SystemLook): void {
   const { background, text } = palettes[scheme];
   const page = document.documentElement;
   page.lang = language;

@@ -4,7 +4,6 @@ import pLimit from 'p-limit';
 
 import { createFormat } from '../i18n/format/format';
 import type { WidgetHost } from '../ports';
-import { ANSWERS } from '../state/forecasts/answer-cache';
 import type { Store } from '../state/store';
 import { type WidgetSubject, widgetTimeline } from '../weather/wording/widget-timeline';
 
@@ -14,7 +13,7 @@ export interface WidgetSync {
 }
 
 /** The one writer of the widgets' timeline. It follows the store, so that no screen has to remember to. */
-export function syncWidgets({ client, ports, user, weather }: Store, host: WidgetHost): WidgetSync {
+export function syncWidgets({ clock, ports, user, weather }: Store, host: WidgetHost): WidgetSync {
   // In turn, so that a slow read of one place cannot finish after, and draw over, a later choice.
   const inTurn = pLimit(1);
   let shown: { choices: string; forecast: WidgetSubject['forecast'] } | undefined;
@@ -27,11 +26,14 @@ export function syncWidgets({ client, ports, user, weather }: Store, host: Widge
 
     const place = unreadable ? null : widgetPlace(data);
     const forecast = place ? await weather.cachedForecast(place) : undefined;
-    const choices = JSON.stringify([unreadable, place, data.settings]);
+    const choices = JSON.stringify([unreadable, place, data.settings, clock.errorMs()]);
     if (!always && shown?.choices === choices && shown.forecast === forecast) return;
 
     const format = createFormat(data.settings, languageOf(data.settings.language, ports.device.locale()));
-    await host.show(widgetTimeline({ place, forecast, unreadable }, format, Date.now()));
+    const timeline = widgetTimeline({ place, forecast, unreadable }, format, clock.now());
+    // The system plays it by the device's clock.
+    for (const entry of timeline) entry.fromMs = clock.toDeviceMs(entry.fromMs);
+    await host.show(timeline);
     shown = { choices, forecast };
   }
 
@@ -45,7 +47,7 @@ export function syncWidgets({ client, ports, user, weather }: Store, host: Widge
   async function refresh(options: { background: boolean }): Promise<boolean> {
     // A process that only runs tasks has no "Try again" button.
     if (options.background && (await user.load()).status === 'unreadable') {
-      await client.refetchQueries({ queryKey: user.query.queryKey }, { cancelRefetch: false });
+      await user.reload();
     }
     await draw({ always: true });
     const { status, data } = user.current();
@@ -54,15 +56,11 @@ export function syncWidgets({ client, ports, user, weather }: Store, host: Widge
     const place = widgetPlace(data);
     const fetched = !place || (await succeeds(weather.freshForecast(place, options)));
     const drawn = await draw();
-    // Storage works in order, so this waits for the forecast's write. The system may end the process right after.
-    const stored = await succeeds(ports.storage.cache.list());
-    return fetched && drawn && stored;
+    await weather.whenStored();
+    return fetched && drawn;
   }
 
-  client.getQueryCache().subscribe(({ type, query: { queryKey } }) => {
-    const followed = queryKey[0] === ANSWERS || queryKey[0] === user.query.queryKey[0];
-    if (followed && (type === 'updated' || type === 'removed')) void draw();
-  });
+  for (const source of [user, weather, clock]) source.subscribe(() => void draw());
   ports.device.watchForeground((inFront) => {
     // Time has passed since the last visit, and the device's language or zone may have changed.
     if (inFront) void refresh({ background: false });

@@ -9,7 +9,9 @@ export interface Units {
   windUnit: WindUnit;
 }
 
-const KMH_PER: Record<WindUnit, number> = { kmh: 1, mph: 1.609344, ms: 3.6, kn: 1.852 };
+const FOOT_M = 0.3048;
+const MILE_KM = 1.609344;
+const KMH_PER: Record<WindUnit, number> = { kmh: 1, mph: MILE_KM, ms: 3.6, kn: 1.852 };
 
 export function fromCelsius(tempC: number, unit: TempUnit): number {
   return unit === 'F' ? (tempC * 9) / 5 + 32 : tempC;
@@ -25,6 +27,20 @@ export function fromKmh(speedKmh: number, unit: WindUnit): number {
 
 export function toKmh(value: number, unit: WindUnit): number {
   return value * KMH_PER[unit];
+}
+
+/** With °F, heights are in feet. */
+export function fromMetres(heightM: number, unit: TempUnit): number {
+  return unit === 'F' ? heightM / FOOT_M : heightM;
+}
+
+export function toMetres(value: number, unit: TempUnit): number {
+  return unit === 'F' ? value * FOOT_M : value;
+}
+
+/** With °F, distances are in miles. */
+export function fromKm(distanceKm: number, unit: TempUnit): number {
+  return unit === 'F' ? distanceKm / MILE_KM : distanceKm;
 }
 
 /** Rounds halves away from zero, and never gives negative zero. */

@@ -1,26 +1,36 @@
-import { checkName, type Coordinates } from './place';
+import { checkName, MAX_ELEVATION_M, MIN_ELEVATION_M, type Site } from './place';
 import { readNumber } from '../input/number-text';
 
 type Param = string | string[] | undefined;
 
 export type PlaceLink =
   | { kind: 'none' }
-  | { kind: 'point'; point: Coordinates; name?: string }
-  | { kind: 'badCoordinates' | 'badName' };
+  | { kind: 'point'; point: Site; name?: string }
+  | { kind: 'badCoordinates' | 'badName' | 'badElevation' };
 
-function readDegrees(param: Param, limit: number): number | null {
+function readWithin(param: Param, min: number, max: number): number | null {
   const read = typeof param === 'string' && param.length <= 32 ? readNumber(param) : null;
-  return read?.kind === 'number' && Math.abs(read.value) <= limit ? read.value : null;
+  return read?.kind === 'number' && read.value >= min && read.value <= max ? read.value : null;
 }
 
-/** Reads the query of `/?lat=&lon=&name=`. */
-export function readPlaceLink(params: { lat?: Param; lon?: Param; name?: Param }): PlaceLink {
+/** Reads the query of `/?lat=&lon=&name=&elevation=`. */
+export function readPlaceLink(params: {
+  lat?: Param;
+  lon?: Param;
+  name?: Param;
+  elevation?: Param;
+}): PlaceLink {
   if (params.lat === undefined && params.lon === undefined && params.name === undefined)
     return { kind: 'none' };
-  const lat = readDegrees(params.lat, 90);
-  const lon = readDegrees(params.lon, 180);
+  const lat = readWithin(params.lat, -90, 90);
+  const lon = readWithin(params.lon, -180, 180);
   if (lat === null || lon === null) return { kind: 'badCoordinates' };
   const checked = checkName(String(params.name ?? ''));
   if (checked.kind === 'tooLong') return { kind: 'badName' };
-  return { kind: 'point', point: { lat, lon }, name: checked.kind === 'ok' ? checked.name : undefined };
+  const elevationM = params.elevation
+    ? readWithin(params.elevation, MIN_ELEVATION_M, MAX_ELEVATION_M)
+    : undefined;
+  if (elevationM === null) return { kind: 'badElevation' };
+  const point = elevationM === undefined ? { lat, lon } : { lat, lon, elevationM };
+  return { kind: 'point', point, name: checked.kind === 'ok' ? checked.name : undefined };
 }

@@ -1,14 +1,25 @@
 import { round } from '../exposure/units';
+import type { Language } from '../languages';
 
 export interface Coordinates {
   lat: number;
   lon: number;
 }
 
-export interface Place extends Coordinates {
+/** What a forecast is for. */
+export interface Site extends Coordinates {
+  /** Typed, or a summit's. Without it the provider takes the height of its terrain model. */
+  elevationM?: number;
+}
+
+export interface Place extends Site {
   name: string;
+  /** A typed name is final. Every other label follows the language. */
+  nameTyped?: boolean;
   region?: string;
   country?: string;
+  /** The language in which the gazetteer gave the labels. Unknown until it has. */
+  labelLanguage?: Language;
   /** Unknown for a point until a forecast has told it. */
   timezone?: string;
 }
@@ -32,6 +43,8 @@ export interface NearbyTown extends Town {
 
 export const MAX_SAVED_PLACES = 50;
 export const MAX_NAME_LENGTH = 60;
+export const MIN_ELEVATION_M = -500;
+export const MAX_ELEVATION_M = 9_000;
 /** A point this close to a town takes its name. */
 export const IN_TOWN_KM = 5;
 /** A point farther than this from any town goes by its coordinates. */
@@ -50,12 +63,22 @@ export function coarsen({ lat, lon }: Coordinates): Coordinates {
   return { lat: round(lat, 2), lon: round(wrapLongitude(lon), 2) };
 }
 
-/** Points with one key share one forecast. */
-export function placeKey(point: Coordinates): string {
+/** To ten metres, as it leaves the device. */
+export function coarseElevation(elevationM: number): number {
+  return round(elevationM / 10) * 10;
+}
+
+export function coordinatesKey(point: Coordinates): string {
   const { lat, lon } = coarsen(point);
   return `${lat.toFixed(2)},${lon.toFixed(2)}`;
 }
 
+/** Sites with one key share one forecast. */
+export function placeKey({ elevationM, ...point }: Site): string {
+  return coordinatesKey(point) + (elevationM === undefined ? '' : `,${coarseElevation(elevationM)}m`);
+}
+
+/** The one rule for the star, the name, the map's sheet and the check for duplicates. */
 export function isSamePlace(a: Coordinates, b: Coordinates): boolean {
   const apartDeg = Math.max(Math.abs(a.lat - b.lat), Math.abs(wrapLongitude(a.lon - b.lon)));
   return round(apartDeg, 8) <= SAME_PLACE_DEG;
@@ -71,9 +94,17 @@ export function distanceKm(a: Coordinates, b: Coordinates): number {
 
 export type NameCheck = { kind: 'ok'; name: string } | { kind: 'empty' } | { kind: 'tooLong' };
 
+/** They would also turn round the app's own words after the name. */
+const DIRECTION_OVERRIDES = /[\u202a-\u202e\u2066-\u2069]/g;
+/** The last five are the Hangul fillers and the blank Braille pattern. */
+const VISIBLE = /[^\s\p{Cf}\p{M}\u115f\u1160\u3164\uffa0\u2800]/u;
+
 /** A name is any one line of text. Length counts code points, so that an emoji is not two characters. */
 export function checkName(text: string): NameCheck {
-  const name = text.replace(/[\s\0]+/g, ' ').trim();
-  if (name === '') return { kind: 'empty' };
+  const name = text
+    .replace(DIRECTION_OVERRIDES, '')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
+  if (!VISIBLE.test(name)) return { kind: 'empty' };
   return [...name].length > MAX_NAME_LENGTH ? { kind: 'tooLong' } : { kind: 'ok', name };
 }

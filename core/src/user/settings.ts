@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { TEMP_UNITS, unitsOfRegion, WIND_UNITS } from '../exposure/units';
+import { TEMP_UNITS, type TempUnit, unitsOfRegion, WIND_UNITS } from '../exposure/units';
 import { type Language, LANGUAGES } from '../languages';
 
 export const SettingsSchema = v.object({
@@ -21,15 +21,27 @@ export type Settings = v.InferOutput<typeof SettingsSchema>;
 export interface DeviceLocale {
   regionCode: string | null;
   languageCodes: string[];
+  /** Where the person has chosen one in the system's settings. */
+  tempUnit?: TempUnit;
 }
 
-export function defaultSettings({ regionCode }: DeviceLocale): Settings {
+export function regionalSettings({ regionCode }: DeviceLocale): Settings {
   return {
     ...unitsOfRegion(regionCode),
     appearance: 'system',
     clock: '24h',
     language: 'system',
     widgetSource: { type: 'last' },
+  };
+}
+
+/** What a new user starts with. */
+export function defaultSettings(locale: DeviceLocale): Settings {
+  const regional = regionalSettings(locale);
+  return {
+    ...regional,
+    tempUnit: locale.tempUnit ?? regional.tempUnit,
+    clock: locale.regionCode === 'US' ? '12h' : '24h',
   };
 }
 

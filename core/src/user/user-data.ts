@@ -1,6 +1,7 @@
 import type { Settings } from './settings';
 import {
   type Coordinates,
+  distanceKm,
   isSamePlace,
   MAX_SAVED_PLACES,
   type Place,
@@ -8,24 +9,64 @@ import {
 } from '../places/place';
 import { MILDEST_HOUR, type PlanChoices } from '../plan/choices';
 
+const MAX_RECENT_PLACES = 8;
+
 /** Everything a person has chosen. Unlike a forecast, none of it can be fetched again. */
 export interface UserData extends PlanChoices {
   settings: Settings;
   saved: SavedPlace[];
   lastViewed: Place | null;
+  /** The places viewed lately, newest first. */
+  recent: Place[];
 }
 
 export function emptyUserData(settings: Settings): UserData {
-  return { settings, saved: [], lastViewed: null, limit: null, routines: [], windowSearch: MILDEST_HOUR };
+  return {
+    settings,
+    saved: [],
+    lastViewed: null,
+    recent: [],
+    limit: null,
+    routines: [],
+    windowSearch: MILDEST_HOUR,
+  };
 }
 
 export function isAt(place: Coordinates, point: Coordinates): boolean {
   return place.lat === point.lat && place.lon === point.lon;
 }
 
-/** The last viewed place, under its saved name if it has one. */
+/** The saved place that a point counts as. Between two, it is the nearer. */
+export function savedAt(saved: readonly SavedPlace[], point: Coordinates): SavedPlace | undefined {
+  return saved
+    .filter((place) => isSamePlace(place, point))
+    .sort((a, b) => distanceKm(a, point) - distanceKm(b, point))[0];
+}
+
+/** The saved place that it counts as, or itself. Its own height stands: a summit is colder than the hut below it. */
+export function asSaved(saved: readonly SavedPlace[], place: Place): Place {
+  const known = savedAt(saved, place) ?? place;
+  const { elevationM = known.elevationM } = place;
+  return elevationM === known.elevationM ? known : { ...known, elevationM };
+}
+
 export function viewedPlace({ saved, lastViewed }: UserData): Place | null {
-  return lastViewed && (saved.find((place) => isAt(place, lastViewed)) ?? lastViewed);
+  return lastViewed && asSaved(saved, lastViewed);
+}
+
+export function withViewed({ recent }: UserData, place: Place): Partial<UserData> {
+  const earlier = recent.filter((each) => !isSamePlace(each, place));
+  return { lastViewed: place, recent: [place, ...earlier].slice(0, MAX_RECENT_PLACES) };
+}
+
+export function withViewedElevation(data: UserData, elevationM: number | undefined): Partial<UserData> {
+  const { saved, lastViewed } = data;
+  if (!lastViewed) return {};
+  const known = savedAt(saved, lastViewed);
+  return {
+    ...withViewed(data, { ...lastViewed, elevationM }),
+    ...(known && { saved: saved.map((place) => (place === known ? { ...place, elevationM } : place)) }),
+  };
 }
 
 function isWidgetSource({ widgetSource }: Settings, id: string): boolean {
@@ -39,7 +80,7 @@ export function widgetPlace(data: UserData): Place | null {
 export type SaveRefusal = 'duplicate' | 'full';
 
 export function saveRefusal(saved: readonly SavedPlace[], point: Coordinates): SaveRefusal | null {
-  if (saved.some((place) => isSamePlace(place, point))) return 'duplicate';
+  if (savedAt(saved, point)) return 'duplicate';
   return saved.length >= MAX_SAVED_PLACES ? 'full' : null;
 }
 

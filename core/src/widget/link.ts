@@ -3,7 +3,7 @@ import { MAX_NAME_LENGTH, type Place } from '../places/place';
 const APP_LINK = 'windchill:///';
 
 /** Every digit, and never an exponent, which `readPlaceLink` refuses. */
-function degrees(value: number): string {
+function digits(value: number): string {
   return String(value).includes('e') ? value.toFixed(29) : String(value);
 }
 
@@ -11,5 +11,7 @@ function degrees(value: number): string {
 export function widgetLink(place: Place | null): string {
   if (!place) return APP_LINK;
   const name = [...place.name].slice(0, MAX_NAME_LENGTH).join('');
-  return `${APP_LINK}?${new URLSearchParams({ lat: degrees(place.lat), lon: degrees(place.lon), name })}`;
+  const query = new URLSearchParams({ lat: digits(place.lat), lon: digits(place.lon), name });
+  if (place.elevationM !== undefined) query.set('elevation', digits(place.elevationM));
+  return `${APP_LINK}?${query}`;
 }

@@ -7,6 +7,9 @@ const place = {
   lat: real('lat').notNull(),
   lon: real('lon').notNull(),
   timezone: text('timezone'),
+  elevationM: real('elevation_m'),
+  nameTyped: integer('name_typed', { mode: 'boolean' }),
+  labelLanguage: text('label_language'),
 };
 
 export const savedPlaces = sqliteTable('saved_places', {
@@ -20,6 +23,11 @@ export const savedPlaces = sqliteTable('saved_places', {
 export const lastViewed = sqliteTable('last_viewed', {
   ...place,
   viewedAt: text('viewed_at').notNull(),
+});
+
+export const recentPlaces = sqliteTable('recent_places', {
+  ...place,
+  sortIndex: integer('sort_index').notNull(),
 });
 
 /** At most one row. */
@@ -38,8 +46,13 @@ export const planChoices = sqliteTable('plan_choices', {
   value: text('value', { mode: 'json' }),
 });
 
+export const deviceState = sqliteTable('device_state', {
+  name: text('name').primaryKey(),
+  value: text('value', { mode: 'json' }),
+});
+
 /** Forecasts and alert reports. */
-export const cachedAnswers = sqliteTable('cached_answers', {
+export const cachedResponses = sqliteTable('cached_responses', {
   key: text('key').primaryKey(),
   placeKey: text('place_key').notNull(),
   fetchedAtMs: integer('fetched_at_ms').notNull(),

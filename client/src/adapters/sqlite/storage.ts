@@ -5,7 +5,7 @@ import pLimit from 'p-limit';
 
 import type { Storage } from '../../ports';
 import migrations from './migrations/migrations';
-import { cachedAnswers } from './schema';
+import { cachedResponses, deviceState } from './schema';
 import { readUserData, writeUserData } from './user-tables';
 
 /** Runs one statement and gives its rows as arrays of values. */
@@ -32,31 +32,44 @@ export function createStorage(open: (queue: Queue) => Promise<Sql>): Storage {
     return queue(async () => job((database ??= await connect())));
   }
 
-  const { key, placeKey, fetchedAtMs, endsAtMs } = cachedAnswers;
+  const { key, placeKey, fetchedAtMs, endsAtMs } = cachedResponses;
   return {
     read: () => inTurn(readUserData),
     write: (change, { clearCache } = {}) =>
       inTurn((db) =>
         db.transaction(async (transaction) => {
           await writeUserData(transaction, change);
-          if (clearCache) await transaction.delete(cachedAnswers);
+          if (clearCache) await transaction.delete(cachedResponses);
         }),
       ),
-    cache: {
-      getItem: (wanted) =>
-        inTurn(async (db) => (await db.select().from(cachedAnswers).where(eq(key, wanted)))[0]),
-      setItem: (wanted, answer) =>
+    deviceState: {
+      get: (name) =>
+        inTurn(
+          async (db) => (await db.select().from(deviceState).where(eq(deviceState.name, name)))[0]?.value,
+        ),
+      set: (name, value) =>
         inTurn(async (db) => {
           await db
-            .insert(cachedAnswers)
-            .values({ ...answer, key: wanted })
-            .onConflictDoUpdate({ target: key, set: answer });
+            .insert(deviceState)
+            .values({ name, value })
+            .onConflictDoUpdate({ target: deviceState.name, set: { value } });
+        }),
+    },
+    cache: {
+      getItem: (wanted) =>
+        inTurn(async (db) => (await db.select().from(cachedResponses).where(eq(key, wanted)))[0]),
+      setItem: (wanted, response) =>
+        inTurn(async (db) => {
+          await db
+            .insert(cachedResponses)
+            .values({ ...response, key: wanted })
+            .onConflictDoUpdate({ target: key, set: response });
         }),
       removeItem: (wanted) =>
         inTurn(async (db) => {
-          await db.delete(cachedAnswers).where(eq(key, wanted));
+          await db.delete(cachedResponses).where(eq(key, wanted));
         }),
-      list: () => inTurn((db) => db.select({ key, placeKey, fetchedAtMs, endsAtMs }).from(cachedAnswers)),
+      list: () => inTurn((db) => db.select({ key, placeKey, fetchedAtMs, endsAtMs }).from(cachedResponses)),
     },
   };
 }

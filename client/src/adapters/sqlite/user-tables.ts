@@ -1,3 +1,4 @@
+import { PlaceSchema, SavedPlaceSchema } from '@windchill/core/places/place-schema';
 import { PlanChoicesSchema } from '@windchill/core/plan/choices';
 import { SettingsSchema } from '@windchill/core/user/settings';
 import type { UserData } from '@windchill/core/user/user-data';
@@ -8,31 +9,26 @@ import * as tables from './schema';
 
 type Database = BaseSQLiteDatabase<'async', unknown>;
 
-const optionalText = v.pipe(
-  v.nullable(v.string()),
-  v.transform((text) => text ?? undefined),
-);
+function withoutNulls(row: object): object {
+  return Object.fromEntries(Object.entries(row).filter(([, value]) => value !== null));
+}
 
-const PlaceRow = v.object({
-  name: v.string(),
-  region: optionalText,
-  country: optionalText,
-  lat: v.pipe(v.number(), v.minValue(-90), v.maxValue(90)),
-  lon: v.number(),
-  timezone: optionalText,
-});
-const SavedRows = v.array(v.object({ ...PlaceRow.entries, id: v.string(), createdAt: v.string() }));
+function numbered<Row>(rows: Row[]): (Row & { sortIndex: number })[] {
+  return rows.map((row, sortIndex) => ({ ...row, sortIndex }));
+}
 
 export async function readUserData(db: Database): Promise<Partial<UserData>> {
-  const [saved, [lastViewed], [settings], choices] = await Promise.all([
+  const [saved, recent, [lastViewed], [settings], choices] = await Promise.all([
     db.select().from(tables.savedPlaces).orderBy(tables.savedPlaces.sortIndex),
+    db.select().from(tables.recentPlaces).orderBy(tables.recentPlaces.sortIndex),
     db.select().from(tables.lastViewed),
     db.select().from(tables.settings),
     db.select().from(tables.planChoices),
   ]);
   return {
-    saved: v.parse(SavedRows, saved),
-    ...(lastViewed && { lastViewed: v.parse(PlaceRow, lastViewed) }),
+    saved: saved.map((row) => v.parse(SavedPlaceSchema, withoutNulls(row))),
+    recent: recent.map((row) => v.parse(PlaceSchema, withoutNulls(row))),
+    ...(lastViewed && { lastViewed: v.parse(PlaceSchema, withoutNulls(lastViewed)) }),
     ...(settings && { settings: v.parse(SettingsSchema, settings) }),
     ...v.parse(
       v.partial(PlanChoicesSchema),
@@ -48,13 +44,9 @@ export async function writeUserData(db: Database, change: Partial<UserData>): Pr
     if (rows.length > 0) await db.insert(table).values(rows);
   }
 
-  const { saved, lastViewed, settings, ...choices } = change;
-  if (saved) {
-    await replace(
-      tables.savedPlaces,
-      saved.map((place, sortIndex) => ({ ...place, sortIndex })),
-    );
-  }
+  const { saved, recent, lastViewed, settings, ...choices } = change;
+  if (saved) await replace(tables.savedPlaces, numbered(saved));
+  if (recent) await replace(tables.recentPlaces, numbered(recent));
   if (lastViewed !== undefined) {
     await replace(
       tables.lastViewed,

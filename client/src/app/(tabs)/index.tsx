@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { PlaceScreen } from '../../features/place/place-screen';
-import { lazy, usePreload } from '../../lazy';
+import { lazy, preloadChunk } from '../../lazy';
 
 const parts = { Chart: lazy('HourlyChart'), Share: lazy('ShareReading', { quiet: true }) };
 
 export default function PlaceRoute(): ReactNode {
-  return <PlaceScreen parts={parts} onSettled={usePreload()} />;
+  return <PlaceScreen parts={parts} onSettled={preloadChunk} />;
 }

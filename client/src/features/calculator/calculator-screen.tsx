@@ -12,13 +12,13 @@ import { guidanceText } from '../../i18n/catalogues/guidance';
 import { weatherText } from '../../i18n/catalogues/weather';
 import { useStore } from '../../state/store-context';
 import { Card, Columns, Row } from '../../ui/layout';
+import { LowPriority } from '../../ui/low-priority';
 import { NumberField } from '../../ui/number-field';
 import { useFormat, useText } from '../../ui/preferences';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useTextScale } from '../../ui/text-scale';
 import { radius, space } from '../../ui/tokens';
-import { Unhurried } from '../../ui/unhurried';
 import { UnitChoices } from '../../ui/unit-choices';
 import { HeroCard } from '../../weather/hero-card';
 
@@ -90,7 +90,7 @@ export function CalculatorScreen(): ReactNode {
         }
         second={
           <>
-            <Unhurried>
+            <LowPriority>
               <ChillTable
                 chosen={exposure}
                 onChoose={(degrees, windSpeed) => {
@@ -98,7 +98,7 @@ export function CalculatorScreen(): ReactNode {
                   setWind(windSpeed);
                 }}
               />
-            </Unhurried>
+            </LowPriority>
             <Text size="fine" tone="muted" style={styles.note}>
               {general}
             </Text>

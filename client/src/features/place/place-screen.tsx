@@ -27,7 +27,7 @@ export function PlaceScreen({ parts, onSettled }: PlaceScreenProps): ReactNode {
     if (!place) onSettled();
   }, [place, onSettled]);
 
-  if (link.kind === 'badCoordinates' || link.kind === 'badName') {
+  if (link.kind !== 'none' && link.kind !== 'point') {
     return (
       <MessageScreen icon={Unlink} title={text.badLink} body={text[link.kind]}>
         <Button label={common.goToStart} onPress={dropLink} />

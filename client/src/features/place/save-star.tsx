@@ -1,5 +1,5 @@
 import type { Place } from '@windchill/core/places/place';
-import { isAt } from '@windchill/core/user/user-data';
+import { savedAt } from '@windchill/core/user/user-data';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 
@@ -14,7 +14,7 @@ export function SaveStar({ place }: { place: Place }): ReactNode {
   const { places } = useStore();
   const text = useText(placeText);
   const toasts = useSaveToasts();
-  const saved = useUserData((data) => data.saved.find((each) => isAt(each, place)));
+  const saved = useUserData((data) => savedAt(data.saved, place));
   return (
     <IconButton
       label={saved ? text.unsavePlace : text.savePlace}

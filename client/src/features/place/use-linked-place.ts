@@ -1,6 +1,6 @@
-import type { Place } from '@windchill/core/places/place';
+import type { Place, Site } from '@windchill/core/places/place';
 import { type PlaceLink, readPlaceLink } from '@windchill/core/places/place-link';
-import { isAt, viewedPlace } from '@windchill/core/user/user-data';
+import { asSaved, isAt, viewedPlace } from '@windchill/core/user/user-data';
 import { useNavigation, useRoute } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
@@ -18,22 +18,26 @@ interface LinkedPlace {
 /** A link's place becomes the last viewed one, and the link is then spent, so that it cannot undo a later choice. */
 export function useLinkedPlace(): LinkedPlace {
   const { places } = useStore();
-  const { namePoint } = useFormat();
+  const { namePoint, language } = useFormat();
   const navigation = useNavigation<{ setParams(params: object): void }>();
   const viewed = useUserData(viewedPlace);
   const saved = useUserData((data) => data.saved);
   // useLocalSearchParams would decode a second time, and spoil a name with a percent sign.
   const link = readPlaceLink(useRoute().params ?? {});
 
+  function labelsOf({ point, name }: { point: Site; name?: string }): Place {
+    if (viewed && isAt(viewed, point)) return viewed;
+    return name ? { ...point, name, nameTyped: true, labelLanguage: language } : namePoint(point, null);
+  }
+
   const target = link.kind === 'point' ? link : null;
-  const known = target && [...saved, viewed].find((place) => place && isAt(place, target.point));
-  const named = known ?? (target?.name ? { ...target.point, name: target.name } : null);
-  const dropLink = (): void => navigation.setParams({ lat: undefined, lon: undefined, name: undefined });
+  const linked = target && asSaved(saved, { ...labelsOf(target), ...target.point });
+  const dropLink = (): void =>
+    navigation.setParams({ lat: undefined, lon: undefined, name: undefined, elevation: undefined });
 
   const follow = useEffectEvent(() => {
-    if (!target) return undefined;
-    if (named) places.view(named);
-    else places.viewPoint(target.point, namePoint);
+    if (!linked) return undefined;
+    places.view(linked);
     // Navigators store their first state after their screens' effects, which would bring the link back.
     const timer = setTimeout(dropLink);
     return () => clearTimeout(timer);
@@ -41,5 +45,5 @@ export function useLinkedPlace(): LinkedPlace {
   const targetId = JSON.stringify(target);
   useEffect(() => follow(), [targetId]);
 
-  return { link, dropLink, place: target ? (named ?? namePoint(target.point, null)) : viewed };
+  return { link, dropLink, place: linked ?? viewed };
 }

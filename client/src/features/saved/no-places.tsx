@@ -16,15 +16,12 @@ import { useText } from '../../ui/preferences';
 
 /** Places that could not be read must never pass for having none. */
 export function NoPlaces(): ReactNode {
-  const { client, user } = useStore();
+  const { user } = useStore();
   const text = useText(savedText);
   const common = useText(commonText);
   return useStorageStatus() === 'detached' ? (
     <EmptyState icon={Database} title={text.unreadable} body={text.unreadableBody}>
-      <Button
-        label={common.retry}
-        onPress={() => void client.refetchQueries({ queryKey: user.query.queryKey })}
-      />
+      <Button label={common.retry} onPress={() => void user.reload()} />
     </EmptyState>
   ) : (
     <EmptyState icon={Star} title={text.empty} body={text.emptyBody}>

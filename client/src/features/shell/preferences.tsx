@@ -4,11 +4,11 @@ import { type ReactNode, useLayoutEffect, useMemo } from 'react';
 import { useColorScheme } from 'react-native';
 
 import { createFormat } from '../../i18n/format/format';
+import { useLoader } from '../../state/loader';
 import { useStore } from '../../state/store-context';
-import { useStarted } from '../../state/use-started';
 import { useUserData } from '../../state/user/use-user-data';
 import { FormatContext, SchemeContext } from '../../ui/preferences';
-import { dressSystem } from '../../ui/system-look';
+import { applySystemLook } from '../../ui/system-look';
 import { palettes } from '../../ui/tokens';
 
 function Loaded({ children }: { children: ReactNode }): ReactNode {
@@ -21,7 +21,7 @@ function Loaded({ children }: { children: ReactNode }): ReactNode {
     [tempUnit, windUnit, clock, language],
   );
 
-  useLayoutEffect(() => dressSystem({ appearance, scheme, language }), [appearance, scheme, language]);
+  useLayoutEffect(() => applySystemLook({ appearance, scheme, language }), [appearance, scheme, language]);
 
   const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
   return (
@@ -39,5 +39,5 @@ function Loaded({ children }: { children: ReactNode }): ReactNode {
 
 /** Draws nothing until the settings are known, so that no wrong theme or unit ever shows. */
 export function Preferences({ children }: { children: ReactNode }): ReactNode {
-  return useStarted() && <Loaded>{children}</Loaded>;
+  return useLoader(useStore().firstScreen).status === 'loaded' && <Loaded>{children}</Loaded>;
 }

@@ -2,6 +2,7 @@ import AppWindow from 'lucide-react-native/icons/app-window';
 import Database from 'lucide-react-native/icons/database';
 import { type ReactNode, useEffect } from 'react';
 
+import { PlaceLabels } from './place-labels';
 import { commonText } from '../../i18n/catalogues/common';
 import { shellText } from '../../i18n/catalogues/shell';
 import { useStore } from '../../state/store-context';
@@ -13,7 +14,7 @@ import { useToast } from '../../ui/toast';
 
 /** Says when stored data is out of reach or a write fails, so that neither can pass for having none. */
 export function StorageGate({ children }: { children: ReactNode }): ReactNode {
-  const { user, client } = useStore();
+  const { user } = useStore();
   const status = useStorageStatus();
   const text = useText(shellText);
   const message = useText(commonText).saveOutcome.notStored;
@@ -21,16 +22,17 @@ export function StorageGate({ children }: { children: ReactNode }): ReactNode {
 
   useEffect(() => user.onWriteFailure(() => toast({ message })), [user, toast, message]);
 
-  if (status !== 'elsewhere' && status !== 'unreadable') return children;
+  if (status !== 'elsewhere' && status !== 'unreadable')
+    return (
+      <>
+        {children}
+        <PlaceLabels />
+      </>
+    );
   const { title, body, retry } = text[status];
   return (
     <MessageScreen icon={status === 'elsewhere' ? AppWindow : Database} title={title} body={body}>
-      <Button
-        label={retry}
-        onPress={() =>
-          void client.refetchQueries({ queryKey: user.query.queryKey }, { cancelRefetch: false })
-        }
-      />
+      <Button label={retry} onPress={() => void user.reload()} />
       {status === 'unreadable' && <Button kind="raised" label={text.goOnWithout} onPress={user.detach} />}
     </MessageScreen>
   );

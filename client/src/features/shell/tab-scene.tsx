@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 
 import { ScreenFocus } from './screen-focus';
 import { Fill } from '../../ui/layout';
-import { Unhurried } from '../../ui/unhurried';
+import { LowPriority } from '../../ui/low-priority';
 
 // Out of reach of keyboard and screen reader like `display: none`, but its layout is kept for a quick return.
 const outOfSight = Platform.select<object>({ web: { contentVisibility: 'hidden' } });
@@ -12,10 +12,10 @@ const outOfSight = Platform.select<object>({ web: { contentVisibility: 'hidden' 
 export function TabScene({ children }: { children: ReactNode }): ReactNode {
   const focused = useIsFocused();
   return (
-    <Unhurried urgent={focused}>
+    <LowPriority when={!focused}>
       <Fill style={!focused && outOfSight}>
         <ScreenFocus>{children}</ScreenFocus>
       </Fill>
-    </Unhurried>
+    </LowPriority>
   );
 }

@@ -2,6 +2,8 @@ import { twoDigits } from '@windchill/core/forecast/local-time';
 
 export const en = {
   decimalMark: '.',
+  thousandsMark: ',',
+  feet: 'ft',
   minus: 'minus',
   tempUnit: { C: 'degrees Celsius', F: 'degrees Fahrenheit' },
   windUnit: { kmh: 'km/h', mph: 'mph', ms: 'm/s', kn: 'knots' },

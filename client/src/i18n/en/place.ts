@@ -34,5 +34,6 @@ export const en = {
   notAnAlert: 'General guidance, not an official alert.',
   badLink: 'This link cannot be opened',
   badCoordinates: 'It needs a latitude from −90 to 90 and a longitude from −180 to 180.',
+  badElevation: 'Its height must be a number of metres from −500 to 9,000.',
   badName: `Its place name is longer than ${MAX_NAME_LENGTH} characters.`,
 };

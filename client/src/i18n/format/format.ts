@@ -1,11 +1,12 @@
 import type { Units } from '@windchill/core/exposure/units';
 import type { Language } from '@windchill/core/languages';
-import { type Coordinates, IN_TOWN_KM, type NearbyTown, type Place } from '@windchill/core/places/place';
+import { namePoint } from '@windchill/core/places/labels';
+import type { Coordinates, NearbyTown, Place } from '@windchill/core/places/place';
 import type { Settings } from '@windchill/core/user/settings';
 
 import { createNumberFormat, type NumberFormat } from './number-format';
+import { pointWords } from './point-words';
 import { createTimeFormat, type TimeFormat } from './time-format';
-import { formatWords } from '../catalogues/format-words';
 
 /** Turns metric values and instants into words, in one person's units and language. Free of React, for widgets. */
 export interface Format extends NumberFormat, TimeFormat, Units {
@@ -28,11 +29,7 @@ export function createFormat(
     windUnit,
     language,
     area: ({ region, country }) => [region, country].filter(Boolean).join(', '),
-    namePoint({ lat, lon }, town) {
-      if (!town) return { lat, lon, name: numbers.coordinates({ lat, lon }) };
-      const name = town.distanceKm <= IN_TOWN_KM ? town.name : formatWords[language].near(town.name);
-      return { lat, lon, name, region: town.region, country: town.country };
-    },
+    namePoint: (point, town) => namePoint(point, town, pointWords(language)),
   };
 }
 

@@ -1,8 +1,18 @@
-import { fromKmh, round, shownSpeed, shownTemp, toKmh, type Units } from '@windchill/core/exposure/units';
+import {
+  fromKm,
+  fromKmh,
+  fromMetres,
+  round,
+  shownSpeed,
+  shownTemp,
+  toKmh,
+  type Units,
+} from '@windchill/core/exposure/units';
 import { MIN_WIND_KMH } from '@windchill/core/exposure/wind-chill';
 import type { Language } from '@windchill/core/languages';
 import type { Coordinates } from '@windchill/core/places/place';
 
+import { pointWords } from './point-words';
 import { formatWords } from '../catalogues/format-words';
 
 const INCH_MM = 25.4;
@@ -41,12 +51,19 @@ export interface NumberFormat {
   snow(cm: number): string;
   /** "50.06°N 122.96°W" */
   coordinates(point: Coordinates): string;
+  /** "m", or "ft" with °F. */
+  heightSymbol: string;
+  /** "1,917 m" */
+  height(heightM: number): string;
+  /** "7 km", or miles with °F. */
+  distance(distanceKm: number): string;
 }
 
 export function createNumberFormat({ tempUnit, windUnit }: Units, language: Language): NumberFormat {
   const words = formatWords[language];
   const tempSymbol = `°${tempUnit}`;
   const windSymbol = words.windUnit[windUnit];
+  const heightSymbol = tempUnit === 'F' ? words.feet : 'm';
 
   const number = (value: number, decimals = 0): string =>
     String(round(value, decimals)).replace('-', '\u2212').replace('.', words.decimalMark);
@@ -71,11 +88,6 @@ export function createNumberFormat({ tempUnit, windUnit }: Units, language: Lang
   }
   const metricAmount = (value: number, unit: string): string => amount(value, value < 3 ? 1 : 0, unit);
 
-  function angle(value: number, positivePoint: number): string {
-    const size = Math.abs(round(value, 2)).toFixed(2).replace('.', words.decimalMark);
-    return `${size}°${words.compass[round(value, 2) < 0 ? positivePoint + 4 : positivePoint]}`;
-  }
-
   return {
     number,
     tempSymbol,
@@ -90,6 +102,13 @@ export function createNumberFormat({ tempUnit, windUnit }: Units, language: Lang
     spokenWind: (value) => wind(value, words.spokenCompass),
     water: (mm) => (tempUnit === 'F' ? amount(mm / INCH_MM, 2, words.inches) : metricAmount(mm, 'mm')),
     snow: (cm) => (tempUnit === 'F' ? amount((cm * 10) / INCH_MM, 1, words.inches) : metricAmount(cm, 'cm')),
-    coordinates: ({ lat, lon }) => `${angle(lat, 0)} ${angle(lon, 2)}`,
+    coordinates: pointWords(language).coordinates,
+    heightSymbol,
+    height: (heightM) =>
+      `${number(fromMetres(heightM, tempUnit)).replace(/\B(?=\d{3}$)/, words.thousandsMark)}\u00a0${heightSymbol}`,
+    distance(distanceKm) {
+      const size = fromKm(distanceKm, tempUnit);
+      return `${number(size, size < 1 ? 1 : 0)}\u00a0${tempUnit === 'F' ? 'mi' : 'km'}`;
+    },
   };
 }

@@ -4,6 +4,8 @@ import type { en } from '../en/format-words';
 
 export const fr: typeof en = {
   decimalMark: ',',
+  thousandsMark: '\u00a0',
+  feet: 'pi',
   minus: 'moins',
   tempUnit: { C: 'degrés Celsius', F: 'degrés Fahrenheit' },
   windUnit: { kmh: 'km/h', mph: 'mi/h', ms: 'm/s', kn: 'nœuds' },

@@ -37,5 +37,6 @@ export const fr: typeof en = {
   notAnAlert: 'Conseils généraux, et non une alerte officielle.',
   badLink: 'Impossible d’ouvrir ce lien',
   badCoordinates: 'Il lui faut une latitude de −90 à 90 et une longitude de −180 à 180.',
+  badElevation: 'Son altitude doit être un nombre de mètres de −500 à 9\u00a0000.',
   badName: `Le nom du lieu dépasse ${MAX_NAME_LENGTH} caractères.`,
 };

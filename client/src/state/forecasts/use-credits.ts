@@ -1,29 +1,25 @@
-import { useQuery } from '@tanstack/react-query';
-import type { AlertReport } from '@windchill/core/forecast/alerts';
 import { creditsOf } from '@windchill/core/forecast/credits';
-import type { Attribution, Forecast } from '@windchill/core/forecast/schema';
-import { LANGUAGES } from '@windchill/core/languages';
+import type { Attribution } from '@windchill/core/forecast/schema';
+import { useState } from 'react';
 
-import { ANSWERS } from './answer-cache';
-import type { Store } from '../store';
+import { ALERTS, FORECAST } from './resources';
+import type { WeatherStore } from './weather-store';
+import { createLoader, useLoader } from '../loader';
 import { useStore } from '../store-context';
 
-async function readCredits({ client, ports, user, weather }: Store): Promise<Attribution[]> {
-  const stored = user.current().status === 'ready' ? await ports.storage.cache.list().catch(() => []) : [];
-  for (const place of new Set(stored.map(({ placeKey }) => placeKey))) {
-    await weather.restore([ANSWERS, 'forecast', place]);
-    for (const language of LANGUAGES) await weather.restore([ANSWERS, 'alerts', place, language]);
-  }
-  const forecasts = client.getQueriesData<Forecast>({ queryKey: [ANSWERS, 'forecast'] });
-  const reports = client.getQueriesData<AlertReport>({ queryKey: [ANSWERS, 'alerts'] });
+async function readCredits(weather: WeatherStore): Promise<Attribution[]> {
+  const forecasts = await weather.allCached(FORECAST);
+  const reports = await weather.allCached(ALERTS);
   return creditsOf([
-    ...forecasts.map(([, forecast]) => forecast),
-    ...reports.flatMap(([, report]) => report?.alerts ?? []),
+    ...forecasts.flatMap((forecast) => [forecast, ...(forecast.kept ?? [])]),
+    ...reports.flatMap(({ alerts }) => alerts),
   ]);
 }
 
 /** The credits that the backend sent with the forecasts and alerts on this device. Undefined while reading. */
 export function useCredits(): Attribution[] | undefined {
-  const store = useStore();
-  return useQuery({ queryKey: ['credits'], queryFn: () => readCredits(store), gcTime: 0 }).data;
+  const { weather } = useStore();
+  const [loader] = useState(() => createLoader(() => readCredits(weather)));
+  const credits = useLoader(loader);
+  return credits.status === 'loaded' ? credits.value : undefined;
 }

@@ -1,6 +1,6 @@
 import { useQueries, useQuery } from '@tanstack/react-query';
 import type { Forecast } from '@windchill/core/forecast/schema';
-import type { Coordinates } from '@windchill/core/places/place';
+import type { Site } from '@windchill/core/places/place';
 
 import { useStore } from '../store-context';
 import { useUserData } from '../user/use-user-data';
@@ -25,6 +25,6 @@ export function useSavedForecasts(): SavedForecasts {
   };
 }
 
-export function useFetchFailed(point: Coordinates): boolean {
+export function useFetchFailed(point: Site): boolean {
   return useQuery({ ...useStore().weather.forecastQuery(point), enabled: false }).isError;
 }

@@ -1,4 +1,4 @@
-import { focusManager, onlineManager, useMutation } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { MINUTE_MS } from '@windchill/core/forecast/local-time';
 import pLimit from 'p-limit';
 import { useEffect, useState } from 'react';
@@ -35,7 +35,7 @@ export function useSavedRefresh(inSight: boolean): SavedRefresh {
   const store = useStore();
   const [round] = useState(() => createRound(store));
   const count = useUserData(({ saved }) => saved.length);
-  const { mutate, reset, isPending, isSuccess } = useMutation({ mutationFn: () => round(() => true) });
+  const [status, setStatus] = useState<SavedRefresh['status']>('idle');
 
   useEffect(() => {
     if (!inSight || count === 0) return undefined;
@@ -56,8 +56,12 @@ export function useSavedRefresh(inSight: boolean): SavedRefresh {
   }, [inSight, count, round]);
 
   return {
-    status: isPending ? 'refreshing' : isSuccess ? 'done' : 'idle',
-    refreshAll: () => void (isPending || mutate()),
-    dismiss: reset,
+    status,
+    refreshAll() {
+      if (status === 'refreshing') return;
+      setStatus('refreshing');
+      void round(() => true).then(() => setStatus((last) => (last === 'refreshing' ? 'done' : last)));
+    },
+    dismiss: () => setStatus('idle'),
   };
 }

@@ -1,72 +1,128 @@
-import { focusManager, onlineManager, type QueryClient, type UseQueryOptions } from '@tanstack/react-query';
-import type { AlertReport } from '@windchill/core/forecast/alerts';
-import { MINUTE_MS } from '@windchill/core/forecast/local-time';
-import type { Forecast } from '@windchill/core/forecast/schema';
-import type { Language } from '@windchill/core/languages';
-import { type Coordinates, placeKey } from '@windchill/core/places/place';
+import {
+  onlineManager,
+  type QueryClient,
+  type QueryState,
+  type UseQueryOptions,
+} from '@tanstack/react-query';
+import { HOUR_MS, MINUTE_MS } from '@windchill/core/forecast/local-time';
+import type { StoredForecast } from '@windchill/core/forecast/merge';
+import type { Site } from '@windchill/core/places/place';
 
-import { type AnswerKey, ANSWERS, persistAnswers } from './answer-cache';
-import { type Ports, UnreachableError } from '../../ports';
+import { type FetchOptions, FORECAST, type Resource } from './resources';
+import { BACKEND, type ResourceKey, storeResponses } from './stored-responses';
+import { OfflineError } from './trouble';
+import { BusyError, type Ports, UnreachableError } from '../../ports';
+import type { Clock } from '../clock';
 import type { UserStore } from '../user/user-store';
 
-const FORECAST_FRESH_MS = 15 * MINUTE_MS;
-const ALERTS_FRESH_MS = 5 * MINUTE_MS;
+const SOONEST_RETRY_MS = 1_000;
 
-export type AnswerQuery<T> = UseQueryOptions<T, Error, T, AnswerKey>;
+type ResourceQuery<Data> = UseQueryOptions<Data, Error, Data, ResourceKey>;
 
 export interface WeatherStore {
-  forecastQuery(point: Coordinates): AnswerQuery<Forecast>;
-  alertsQuery(point: Coordinates, language: Language): AnswerQuery<AlertReport>;
-  /** Brings a stored answer into memory. Never rejects. */
-  restore(key: AnswerKey): Promise<void>;
-  /** What the device has, however old, with no request. */
-  cachedForecast(point: Coordinates): Promise<Forecast | undefined>;
-  /** Reuses a forecast fetched in the last 15 minutes, and otherwise fetches. A failure rejects and loses nothing. */
-  freshForecast(point: Coordinates, options?: { background?: boolean }): Promise<Forecast>;
+  query<Data, Params>(
+    resource: Resource<Data, Params>,
+    params: Params,
+    options?: FetchOptions,
+  ): ResourceQuery<Data>;
+  forecastQuery(site: Site): ResourceQuery<StoredForecast>;
+  isFresh<Data, Params>(resource: Resource<Data, Params>, params: Params): boolean;
+  /** What the device has, however old, with no request. Never rejects. */
+  cached<Data, Params>(resource: Resource<Data, Params>, params: Params): Promise<Data | undefined>;
+  cachedForecast(site: Site): Promise<StoredForecast | undefined>;
+  allCached<Data>(resource: Resource<Data, never>): Promise<Data[]>;
+  /** Reuses a forecast that is still fresh, and otherwise fetches. A failure rejects and loses nothing. */
+  freshForecast(site: Site, options?: FetchOptions): Promise<StoredForecast>;
+  /** Hears of every response that arrives, is restored or is dropped. */
+  subscribe(listener: () => void): () => void;
+  /** Waits for the writes of all that has been fetched. A background task may be ended right after. */
+  whenStored(): Promise<void>;
+  /** Empties the memory. With `refetch`, what is on screen is asked for again. */
+  forget(options?: { refetch: boolean }): void;
 }
 
-function answerQuery<T>(queryKey: AnswerKey, freshMs: number, queryFn: () => Promise<T>): AnswerQuery<T> {
-  return {
-    queryKey,
-    queryFn,
+/** Reuse goes by the device's clock, as TanStack Query does: an error in it cancels out. */
+function nextFetchInMs({ error, dataUpdatedAt }: QueryState, freshMs: number): number {
+  if (error instanceof BusyError && error.retryAtMs)
+    return Math.max(SOONEST_RETRY_MS, error.retryAtMs - Date.now());
+  return Math.min(freshMs, Math.max(MINUTE_MS, dataUpdatedAt + freshMs - Date.now()));
+}
+
+export function createWeatherStore(
+  client: QueryClient,
+  ports: Ports,
+  user: UserStore,
+  clock: Clock,
+): WeatherStore {
+  const responses = storeResponses(client, ports.storage.cache, user, clock);
+
+  function freshForMs<Data>(
+    resource: Resource<Data, never>,
+    { data, dataUpdatedAt }: QueryState<Data>,
+  ): number {
+    const old = data !== undefined && clock.now() - (resource.asOfMs?.(data) ?? Infinity) > HOUR_MS;
     // After the clock is set back, a fetch "in the future" would otherwise stay fresh until then.
-    staleTime: ({ state }) => (state.dataUpdatedAt > Date.now() ? 0 : freshMs),
-    refetchInterval: ({ state }) =>
-      Math.min(freshMs, Math.max(MINUTE_MS, state.dataUpdatedAt + freshMs - Date.now())),
-    // One provider forbids requests from an app that is not in use.
-    refetchOnReconnect: () => focusManager.isFocused(),
+    return old || dataUpdatedAt > Date.now() ? 0 : resource.freshMs;
+  }
+
+  const query: WeatherStore['query'] = (resource, params, options) => ({
+    queryKey: [BACKEND, resource.name, ...resource.keyOf(params)],
+    meta: { resource },
+    async queryFn({ queryKey }) {
+      const fresh = await resource.fetch(ports, params, options).catch((error: unknown) => {
+        throw error instanceof UnreachableError && !onlineManager.isOnline() ? new OfflineError() : error;
+      });
+      return resource.merge?.(client.getQueryData(queryKey), fresh) ?? fresh;
+    },
+    staleTime: ({ state }) => freshForMs(resource, state),
+    refetchInterval: ({ state }) => nextFetchInMs(state, resource.freshMs),
+    refetchOnReconnect: true,
     // The backend has already retried its providers, so only a dropped connection is worth a second try.
-    retry: (failures, error) => failures < 1 && error instanceof UnreachableError && onlineManager.isOnline(),
+    retry: (failures, error) => failures < 1 && error instanceof UnreachableError,
     structuralSharing: false,
-  };
-}
+  });
 
-export function createWeatherStore(client: QueryClient, ports: Ports, user: UserStore): WeatherStore {
-  const restore = persistAnswers(client, ports.storage.cache, user);
-
-  function forecastQuery(point: Coordinates, options?: { background?: boolean }): AnswerQuery<Forecast> {
-    return answerQuery([ANSWERS, 'forecast', placeKey(point)], FORECAST_FRESH_MS, () =>
-      ports.weather.getForecast(point.lat, point.lon, options),
-    );
+  async function cached<Data, Params>(
+    resource: Resource<Data, Params>,
+    params: Params,
+  ): Promise<Data | undefined> {
+    const { queryKey } = query(resource, params);
+    await responses.restore(resource, queryKey);
+    return client.getQueryData<Data>(queryKey);
   }
 
   return {
-    restore,
-    forecastQuery,
-    alertsQuery: (point, language) =>
-      answerQuery([ANSWERS, 'alerts', placeKey(point), language], ALERTS_FRESH_MS, () =>
-        ports.alerts.getAlerts(point.lat, point.lon, language),
-      ),
-    async cachedForecast(point) {
-      const { queryKey } = forecastQuery(point);
-      await restore(queryKey);
-      return client.getQueryData<Forecast>(queryKey);
+    query,
+    forecastQuery: (site) => query(FORECAST, site),
+    isFresh<Data, Params>(resource: Resource<Data, Params>, params: Params) {
+      const held = client.getQueryCache().find<Data>({ queryKey: query(resource, params).queryKey });
+      return held !== undefined && !held.isStaleByTime(freshForMs(resource, held.state));
     },
-    async freshForecast(point, options) {
-      const query = forecastQuery(point, options);
-      await restore(query.queryKey);
+    cached,
+    cachedForecast: (site) => cached(FORECAST, site),
+    async allCached<Data>(resource: Resource<Data, never>) {
+      await responses.restoreAll(resource);
+      return client
+        .getQueriesData<Data>({ queryKey: [BACKEND, resource.name] })
+        .flatMap(([, data]) => (data === undefined ? [] : [data]));
+    },
+    async freshForecast(site, options) {
+      await cached(FORECAST, site);
       // A retry waits for the foreground, which a background task never reaches.
-      return client.fetchQuery({ ...query, retry: false });
+      return client.fetchQuery({ ...query(FORECAST, site, options), retry: false });
+    },
+    subscribe: (listener) =>
+      client.getQueryCache().subscribe((event) => {
+        const changed =
+          event.type === 'updated'
+            ? ['success', 'setState'].includes(event.action.type)
+            : event.type === 'removed';
+        if (changed && event.query.queryKey[0] === BACKEND) listener();
+      }),
+    whenStored: responses.whenStored,
+    forget(options) {
+      if (options?.refetch) void client.resetQueries({ queryKey: [BACKEND] });
+      else client.removeQueries({ queryKey: [BACKEND] });
     },
   };
 }

@@ -1,19 +1,24 @@
-import type { QueryClient } from '@tanstack/react-query';
+import type { Language } from '@windchill/core/languages';
+import { labelsIn, type LabelSources } from '@windchill/core/places/labels';
 import type { Coordinates, NearbyTown, Place } from '@windchill/core/places/place';
+import { plainPlace } from '@windchill/core/places/place-schema';
 import { languageOf } from '@windchill/core/user/settings';
 import {
-  isAt,
   type SaveRefusal,
   saveRefusal,
   type UserData,
   withoutPlace,
   withPlaceBack,
   withPlaceMoved,
+  withViewed,
+  withViewedElevation,
 } from '@windchill/core/user/user-data';
+import pLimit from 'p-limit';
 
 import type { UserStore } from './user-store';
 import type { Ports } from '../../ports';
-import { ANSWERS } from '../forecasts/answer-cache';
+import type { Clock } from '../clock';
+import type { WeatherStore } from '../forecasts/weather-store';
 
 /** Puts a point into words, given the town nearest to it. */
 export type PointNamer = (point: Coordinates, town: NearbyTown | null) => Place;
@@ -22,7 +27,7 @@ export type SaveOutcome = 'saved' | 'notStored' | SaveRefusal;
 
 export interface PlaceStore {
   view(place: Place): void;
-  /** Opens a point at once under its coordinates, and names it when the gazetteer has answered. */
+  /** Opens a point at once under its coordinates, which `relabel` then turns into a name. */
   viewPoint(point: Coordinates, namer: PointNamer): void;
   /** Grows with every place opened, so that slow work can tell whether it was overtaken. */
   viewCount(): number;
@@ -35,23 +40,37 @@ export interface PlaceStore {
   remove(id: string): () => Promise<SaveOutcome>;
   rename(id: string, name: string): Promise<boolean>;
   move(id: string, toIndex: number): void;
-  /** Also forgets the last viewed place and the cache, which leaves the widget with no place. */
+  /** Sets or clears the height of the viewed place, also where it is saved. */
+  setElevation(elevationM: number | undefined): Promise<boolean>;
+  /** Names the points that go by their coordinates, and puts every label that nobody typed in the app's language. */
+  relabel(words: LabelSources['words']): Promise<void>;
+  clearRecent(): void;
+  /** Also forgets the viewed places and the cache, which leaves the widget with no place. */
   removeAll(): Promise<boolean>;
 }
 
-export function createPlaceStore(client: QueryClient, ports: Ports, user: UserStore): PlaceStore {
+export function createPlaceStore(
+  ports: Ports,
+  user: UserStore,
+  weather: WeatherStore,
+  clock: Clock,
+): PlaceStore {
   const data = (): UserData => user.current().data;
+  const language = (): Language => languageOf(data().settings.language, ports.device.locale());
+  const inTurn = pLimit(1);
   let viewCount = 0;
 
-  function view({ name, region, country, lat, lon, timezone }: Place): void {
-    viewCount += 1;
-    void user.change({ lastViewed: { name, region, country, lat, lon, timezone } });
+  /** A place with a country and no mark has just come from the gazetteer, in the app's language. */
+  function toKeep(place: Place): Place {
+    return {
+      ...plainPlace(place),
+      labelLanguage: place.labelLanguage ?? (place.country ? language() : undefined),
+    };
   }
 
-  function nearestTown(point: Coordinates): Promise<NearbyTown | null> {
-    return ports.places
-      .nearest(point, languageOf(data().settings.language, ports.device.locale()))
-      .catch(() => null);
+  function view(place: Place): void {
+    viewCount += 1;
+    void user.change(withViewed(data(), toKeep(place)));
   }
 
   async function add(point: Coordinates, change: () => Partial<UserData>): Promise<SaveOutcome> {
@@ -59,32 +78,40 @@ export function createPlaceStore(client: QueryClient, ports: Ports, user: UserSt
     return saveRefusal(data().saved, point) ?? ((await user.change(change())) ? 'saved' : 'notStored');
   }
 
-  function save({ name, region, country, lat, lon, timezone }: Place): Promise<SaveOutcome> {
-    const createdAt = new Date().toISOString();
-    return add({ lat, lon }, () => ({
-      saved: [...data().saved, { id: ports.newId(), name, region, country, lat, lon, timezone, createdAt }],
+  function save(place: Place): Promise<SaveOutcome> {
+    const createdAt = new Date(clock.now()).toISOString();
+    return add(place, () => ({
+      saved: [...data().saved, { id: ports.newId(), ...toKeep(place), createdAt }],
     }));
   }
 
-  /** Gives the point under its coordinates, and renames it wherever it stands when the gazetteer has answered. */
-  function namedLater(point: Coordinates, namer: PointNamer): Place {
-    const bare = namer(point, null);
-    void nearestTown(point).then((town) => {
-      const { saved, lastViewed } = data();
-      const named = <T extends Place>(place: T): T =>
-        isAt(place, bare) && place.name === bare.name ? { ...place, ...namer(point, town) } : place;
-      if (town) void user.change({ saved: saved.map(named), lastViewed: lastViewed && named(lastViewed) });
-    });
-    return bare;
+  async function relabel(words: LabelSources['words']): Promise<void> {
+    const wanted = language();
+    const relabelled = new Map<Place, Partial<Place>>();
+    for (const place of new Set([data().lastViewed, ...data().saved, ...data().recent])) {
+      if (!place || place.labelLanguage === wanted) continue;
+      const labels = await labelsIn(place, wanted, { ...ports.places, words });
+      if (labels.labelLanguage || labels.name !== place.name) relabelled.set(place, labels);
+    }
+    // By identity: a place that was changed meanwhile waits for the next turn.
+    const { saved, recent, lastViewed } = data();
+    const fresh = <T extends Place>(place: T): T =>
+      relabelled.has(place) ? { ...place, ...relabelled.get(place) } : place;
+    const change = {
+      ...(saved.some((place) => relabelled.has(place)) && { saved: saved.map(fresh) }),
+      ...(recent.some((place) => relabelled.has(place)) && { recent: recent.map(fresh) }),
+      ...(lastViewed && relabelled.has(lastViewed) && { lastViewed: fresh(lastViewed) }),
+    };
+    if (Object.keys(change).length > 0) await user.change(change, { derived: true });
   }
 
   return {
     view,
-    viewPoint: (point, namer) => view(namedLater(point, namer)),
+    viewPoint: (point, namer) => view(namer(point, null)),
     viewCount: () => viewCount,
-    nearestTown,
+    nearestTown: (point) => ports.places.nearest(point, language()).catch(() => null),
     save,
-    savePoint: (point, namer) => save(namedLater(point, namer)),
+    savePoint: (point, namer) => save(namer(point, null)),
     remove(id) {
       const before = data();
       const place = before.saved.find((each) => each.id === id);
@@ -92,12 +119,22 @@ export function createPlaceStore(client: QueryClient, ports: Ports, user: UserSt
       return async () => (place ? add(place, () => withPlaceBack(data(), before, place)) : 'notStored');
     },
     rename: (id, name) =>
-      user.change({ saved: data().saved.map((place) => (place.id === id ? { ...place, name } : place)) }),
+      user.change({
+        saved: data().saved.map((place) =>
+          place.id === id && place.name !== name ? { ...place, name, nameTyped: true } : place,
+        ),
+      }),
     move: (id, toIndex) => void user.change(withPlaceMoved(data(), id, toIndex)),
+    setElevation: (elevationM) => user.change(withViewedElevation(data(), elevationM)),
+    relabel: (words) => inTurn(relabel, words),
+    clearRecent: () => void user.change({ recent: [] }),
     removeAll() {
       const settings = { ...data().settings, widgetSource: { type: 'last' } as const };
-      const removal = user.change({ saved: [], lastViewed: null, settings }, { clearCache: true });
-      client.removeQueries({ queryKey: [ANSWERS] });
+      const removal = user.change(
+        { saved: [], lastViewed: null, recent: [], settings },
+        { clearCache: true },
+      );
+      weather.forget();
       return removal;
     },
   };

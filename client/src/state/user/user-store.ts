@@ -1,65 +1,89 @@
-import type { QueryClient } from '@tanstack/react-query';
-import { defaultSettings } from '@windchill/core/user/settings';
+import { defaultSettings, regionalSettings } from '@windchill/core/user/settings';
 import { emptyUserData, type UserData } from '@windchill/core/user/user-data';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { OpenElsewhereError, type Ports } from '../../ports';
 
 export interface UserState {
   /** `detached`: the person goes on without their unreadable data, which is left untouched. */
-  status: 'ready' | 'elsewhere' | 'unreadable' | 'detached';
+  status: 'loading' | 'ready' | 'elsewhere' | 'unreadable' | 'detached';
   data: UserData;
 }
 
+interface ChangeOptions {
+  clearCache?: boolean;
+  /** The app worked it out and can do so again, so it stands even if it cannot be stored. */
+  derived?: boolean;
+}
+
 export interface UserStore {
-  query: { queryKey: string[]; queryFn: () => Promise<UserState>; staleTime: number };
-  load(): Promise<UserState>;
+  state: Omit<StoreApi<UserState>, 'setState'>;
   current(): UserState;
+  subscribe: StoreApi<UserState>['subscribe'];
+  /** Reads the stored data once. Never rejects. */
+  load(): Promise<UserState>;
+  /** Tries again to read what was out of reach. */
+  reload(): Promise<UserState>;
   /** Shows the change at once, and takes it back if it cannot be stored. Resolves to whether it stands. */
-  change(change: Partial<UserData>, options?: { clearCache?: boolean }): Promise<boolean>;
+  change(change: Partial<UserData>, options?: ChangeOptions): Promise<boolean>;
   detach(): void;
   reportWriteFailure(): void;
   onWriteFailure(listener: () => void): () => void;
 }
 
-export function createUserStore(client: QueryClient, { storage, device }: Ports): UserStore {
+export function createUserStore({ storage, device }: Ports): UserStore {
   const blank = emptyUserData(defaultSettings(device.locale()));
+  const state = createStore<UserState>(() => ({ status: 'loading', data: blank }));
+  const { getState: current, setState: show } = state;
   const failureListeners = new Set<() => void>();
   let settled = blank;
+  let hasSettings = false;
   let pendingWrites = 0;
+  let reading: Promise<void> | undefined;
 
-  async function read(): Promise<UserState> {
+  async function read(): Promise<void> {
     try {
-      settled = { ...blank, ...(await storage.read()) };
-      return { status: 'ready', data: settled };
+      const stored = await storage.read();
+      hasSettings = stored.settings !== undefined;
+      // Release 1.0.0 stored no settings until one was changed, and its users keep the defaults that they had.
+      const used = stored.lastViewed || stored.saved?.length;
+      settled = { ...blank, ...(used && { settings: regionalSettings(device.locale()) }), ...stored };
+      show({ status: 'ready', data: settled });
     } catch (error) {
-      return { status: error instanceof OpenElsewhereError ? 'elsewhere' : 'unreadable', data: blank };
+      show({ status: error instanceof OpenElsewhereError ? 'elsewhere' : 'unreadable', data: blank });
     }
   }
 
-  const query = { queryKey: ['user'], queryFn: read, staleTime: Infinity };
-  const current = (): UserState =>
-    client.getQueryData(query.queryKey) ?? { status: 'unreadable', data: blank };
-  const show = (state: Partial<UserState>): void => {
-    client.setQueryData(query.queryKey, { ...current(), ...state });
-  };
+  function reload(): Promise<UserState> {
+    reading ??= read().finally(() => (reading = undefined));
+    return reading.then(current);
+  }
 
   const reportWriteFailure = (): void => failureListeners.forEach((listener) => listener());
 
   return {
-    query,
+    state,
     current,
-    load: () => client.fetchQuery(query),
+    subscribe: state.subscribe,
+    load: async () => (current().status === 'loading' ? reload() : current()),
+    reload,
     async change(change, options) {
+      if (current().status === 'loading') await reload();
       show({ data: { ...current().data, ...change } });
       if (current().status !== 'ready') return true;
       pendingWrites += 1;
       try {
-        await storage.write(change, options);
+        await storage.write(hasSettings ? change : { settings: current().data.settings, ...change }, options);
+        hasSettings = true;
         settled = { ...settled, ...change };
         return true;
       } catch {
+        if (options?.derived) {
+          settled = { ...settled, ...change };
+          return true;
+        }
         // A full disk must not keep anyone from looking at a place.
-        if (change.lastViewed) settled = { ...settled, lastViewed: change.lastViewed };
+        if (change.lastViewed && !change.saved) settled = { ...settled, lastViewed: change.lastViewed };
         reportWriteFailure();
         return false;
       } finally {

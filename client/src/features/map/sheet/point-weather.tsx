@@ -69,7 +69,7 @@ export function PointWeather({ point }: { point: Coordinates }): ReactNode {
         <Banner
           stale={trouble === 'offline' || present?.stale}
           icon={trouble === 'offline' ? WifiOff : CloudOff}
-          message={messages[trouble]}
+          message={messages[trouble === 'offline' ? trouble : 'failed']}
           action={
             online
               ? { label: retry, onPress: () => void refresh() }

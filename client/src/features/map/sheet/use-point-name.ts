@@ -1,7 +1,7 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { shownSpeed } from '@windchill/core/exposure/units';
 import { type Coordinates, type Place } from '@windchill/core/places/place';
-import { isAt } from '@windchill/core/user/user-data';
+import { savedAt } from '@windchill/core/user/user-data';
 
 import { mapText } from '../../../i18n/catalogues/map';
 import { dotted, type Format } from '../../../i18n/format/format';
@@ -28,7 +28,7 @@ export function usePointName(point: Coordinates): PointName {
   const { places } = useStore();
   const format = useFormat();
   const text = useText(mapText);
-  const saved = useUserData((data) => data.saved.find((place) => isAt(place, point)));
+  const saved = useUserData((data) => savedAt(data.saved, point));
   const { data: town, isLoading } = useQuery({
     queryKey: ['nearest-town', point.lat, point.lon, format.language],
     queryFn: saved ? skipToken : () => places.nearestTown(point),

@@ -20,14 +20,13 @@ export interface Form<Draft> {
  * its draft also waits under `name` for the next time that it opens.
  */
 export function useForm<Draft>(name: string, start: Draft, onClose: () => void): Form<Draft> {
-  const { client, user } = useStore();
-  const queryKey = ['draft', name];
+  const { drafts, user } = useStore();
   const [initial] = useState(start);
-  const [draft, setDraft] = useState(() => client.getQueryData<Draft>(queryKey) ?? start);
+  const [draft, setDraft] = useState(() => (drafts.get(name) as Draft | undefined) ?? start);
   const [outcome, setOutcome] = useState<'untried' | 'tried' | 'notStored'>('untried');
 
   function close(): void {
-    client.removeQueries({ queryKey });
+    drafts.delete(name);
     onClose();
   }
 
@@ -35,7 +34,7 @@ export function useForm<Draft>(name: string, start: Draft, onClose: () => void):
     draft,
     edit(change) {
       const edited = { ...draft, ...change };
-      client.setQueryData(queryKey, edited);
+      drafts.set(name, edited);
       setDraft(edited);
     },
     dirty: JSON.stringify(draft) !== JSON.stringify(initial),

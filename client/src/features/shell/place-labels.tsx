@@ -1,0 +1,22 @@
+import { useEffect } from 'react';
+
+import { pointWords } from '../../i18n/format/point-words';
+import { useStore } from '../../state/store-context';
+import { useInFront } from '../../state/use-in-front';
+import { useOnline } from '../../state/use-online';
+import { useUserData } from '../../state/user/use-user-data';
+import { useFormat } from '../../ui/preferences';
+
+/** Keeps the places' labels in the app's language. Whatever may have brought the gazetteer within reach is a new try. */
+export function PlaceLabels(): null {
+  const { places } = useStore();
+  const { language } = useFormat();
+  const kept = useUserData(({ saved, lastViewed }) => [saved, lastViewed]);
+  const online = useOnline();
+  const inFront = useInFront();
+
+  useEffect(() => {
+    if (inFront) void places.relabel(pointWords);
+  }, [places, kept, language, online, inFront]);
+  return null;
+}
