@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { rm } from 'node:fs/promises';
+import { copyFile, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { build } from 'esbuild';
@@ -7,6 +7,8 @@ import { build } from 'esbuild';
 import { CLIENT, EXPO_CLI, EXPO_ENV, ROOT } from './expo';
 import { finishWeb } from './finish-web';
 import { precompress } from './precompress';
+
+const ZONE_MAP = 'timezones.geojson.geo.dat';
 
 const dist = join(ROOT, 'dist');
 const web = join(dist, 'web');
@@ -45,5 +47,6 @@ await build({
     'process.env.EXPO_PUBLIC_TILES_URL': JSON.stringify(process.env.EXPO_PUBLIC_TILES_URL) ?? 'undefined',
   },
 });
+await copyFile(join(ROOT, 'node_modules/geo-tz/data', ZONE_MAP), join(dist, ZONE_MAP));
 
 console.log('Built dist/. Run it with: npm start');

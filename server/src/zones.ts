@@ -1,6 +1,7 @@
-import tzLookup from '@photostructure/tz-lookup';
 import { formatStamp } from '@windchill/core/forecast/local-time';
 import type { Coordinates } from '@windchill/core/places/place';
+import { find, setCache } from 'geo-tz/all';
+import { LRUCache } from 'lru-cache';
 import moment from 'moment-timezone';
 
 // Zone rules come from moment-timezone's data: Node's own are an hour wrong for much of western Canada.
@@ -9,8 +10,12 @@ export function isKnownZone(timezone: string): boolean {
   return moment.tz.zone(timezone) !== null;
 }
 
+// By default geo-tz keeps every part of its map that it has read, which comes to hundreds of megabytes.
+setCache({ store: new LRUCache<string, object>({ max: 100 }) });
+
+/** By the exact borders: compact maps give towns such as Williston the neighbour's clock. */
 export function zoneAt({ lat, lon }: Coordinates): string {
-  return tzLookup(lat, lon);
+  return find(lat, lon).find(isKnownZone) ?? 'Etc/GMT';
 }
 
 /** Writes instants on a zone's clock. */
