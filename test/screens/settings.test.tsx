@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { windChillC } from '@windchill/core/exposure/wind-chill';
 import { MINUTE_MS } from '@windchill/core/forecast/local-time';
-import { Platform } from 'react-native';
 
 import { pass, press, savedPlaces, startApp } from './app';
 import { palettes } from '../../client/src/ui/tokens';
@@ -9,7 +8,6 @@ import { IQALUIT, makeAlert, makeForecast, WINNIPEG, YELLOWKNIFE } from '../fore
 import { createDisk } from '../stand-ins/sqlite';
 
 const stored = { saved: savedPlaces(WINNIPEG, YELLOWKNIFE, IQALUIT), lastViewed: WINNIPEG };
-const onApple = Platform.OS === 'ios';
 
 const link = (name: string) => screen.queryByRole('link', { name });
 
@@ -193,31 +191,6 @@ describe('pages', () => {
     expect(link(attribution.text)).toHaveProp('href', attribution.url);
     expect(link(makeAlert().attribution.text)).toBeVisible();
     expect(link('Weather data by Open-Meteo.com')).toBeNull();
-  });
-
-  test('Attribution credits the place data and this platform’s map', async () => {
-    await startApp({ url: '/settings/attribution' });
-    expectShown('GeoNames', 'city-timezones', 'CC BY 4.0');
-    const open = ['OpenFreeMap', '© OpenMapTiles', '© OpenStreetMap', 'Natural Earth'];
-    expect(['Apple Maps', ...open].filter(link)).toEqual(onApple ? ['Apple Maps'] : open);
-  });
-
-  test('Privacy names every party that receives a request', async () => {
-    await startApp({ url: '/settings/privacy' });
-    expectShown(/backend receives the coordinates rounded to two decimals/, /Open-Meteo, or to MET Norway/);
-    expectShown(/National Weather Service.*Environment and Climate Change Canada/, /location service/);
-    expectShown(/about every 30 minutes/, onApple ? /Apple Maps receives/ : /from tiles\.openfreemap\.org/);
-    expect(screen.queryAllByText(/other apps on the phone can read/)).toHaveLength(onApple ? 0 : 1);
-  });
-
-  test.each([
-    ['https://maps.example.org/v1', /tiles come from maps\.example\.org,/],
-    ['', /No map tiles are requested/],
-  ])('Privacy follows the tile setting “%s”', async (url, says) => {
-    process.env.EXPO_PUBLIC_TILES_URL = url;
-    await startApp({ url: '/settings/privacy' });
-    expectShown(onApple ? /Apple Maps receives/ : says);
-    expect(screen.queryByText(/openfreemap/)).toBeNull();
   });
 
   test('Official sources links to both agencies, and leads back to Settings', async () => {

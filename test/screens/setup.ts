@@ -10,3 +10,6 @@ jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   performAndroidHapticsAsync: jest.fn(),
 }));
+
+// React records a stack for every element that it makes, and Jest has raised this to 100.
+Error.stackTraceLimit = 10;

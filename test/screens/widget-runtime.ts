@@ -1,6 +1,6 @@
 // The JavaScript runtime that expo-widgets puts in the iOS widget, apart from the app.
 import { execFileSync } from 'node:child_process';
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { existsSync, readFileSync, renameSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { createContext, runInContext } from 'node:vm';
@@ -20,20 +20,22 @@ export const FAMILIES = [
 
 const runtime = createContext();
 
-/** Builds it with the script that Xcode runs. */
+const versionOf = (name: string) =>
+  JSON.parse(readFileSync(`node_modules/${name}/package.json`, 'utf8')).version;
+
+/** Builds it with the script that Xcode runs, once for each version of its libraries: it holds none of our code. */
 export function loadRuntime() {
-  const folder = mkdtempSync(join(tmpdir(), 'widget-runtime-'));
-  const bundle = join(folder, 'runtime.js');
-  try {
+  const bundle = join(tmpdir(), `widget-runtime-${['expo-widgets', '@expo/ui'].map(versionOf).join('-')}.js`);
+  if (!existsSync(bundle)) {
+    const draft = `${bundle}.${process.pid}`;
     execFileSync(
       process.execPath,
-      ['node_modules/expo-widgets/scripts/build-bundle.mjs', resolve('client'), '--bundle-output', bundle],
+      ['node_modules/expo-widgets/scripts/build-bundle.mjs', resolve('client'), '--bundle-output', draft],
       { env: { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' } },
     );
-    runInContext(readFileSync(bundle, 'utf8'), runtime);
-  } finally {
-    rmSync(folder, { recursive: true });
+    renameSync(draft, bundle);
   }
+  runInContext(readFileSync(bundle, 'utf8'), runtime);
 }
 
 function flatten(node: unknown): Node[] {

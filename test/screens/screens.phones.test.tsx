@@ -1,0 +1,76 @@
+// A short pass of each screen under both presets. What is the same on both is tested in depth under one.
+import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import { pass, press, savedPlaces, startApp, type } from './app';
+import { WINNIPEG, YELLOWKNIFE } from '../forecasts';
+
+const onApple = Platform.OS === 'ios';
+const stored = { saved: savedPlaces(WINNIPEG, YELLOWKNIFE), lastViewed: WINNIPEG };
+
+const link = (name: string) => screen.queryByRole('link', { name });
+
+function expectShown(...texts: (string | RegExp)[]) {
+  for (const text of texts) expect(screen.getAllByText(text)[0]).toBeVisible();
+}
+
+beforeEach(() => {
+  delete process.env.EXPO_PUBLIC_TILES_URL;
+});
+
+test('a first launch leads through Search to Place, whose star puts it in Saved', async () => {
+  await startApp();
+  await press('Search');
+  await type('Search places', 'win');
+  await pass(300);
+  await press(/^Winnipeg/);
+  expect(screen.getByTestId('headline')).toHaveTextContent('−33°');
+  await press('Save place');
+  await press('Saved', 'tab');
+  expectShown('Winnipeg', '−33°');
+});
+
+test('the Calculator answers', async () => {
+  await startApp({ url: '/calculator' });
+  await type('Temperature', '-20');
+  await type('Wind speed', '30');
+  expect(screen.getByTestId('headline')).toHaveTextContent('−33°');
+});
+
+test.each([
+  ['/plan', '−33°'],
+  ['/day/2027-01-08', '−33°'],
+  ['/settings', 'Official sources'],
+  ['/settings/method', /13\.12/],
+  ['/settings/exposure', /^Very high/],
+  ['/settings/sources', 'US forecasts and alerts'],
+  ['/settings/widget', onApple ? /Tap Edit, then Add Widget/ : /Tap Widgets and find Wind Chill/],
+])('%s shows %s', async (url, text) => {
+  await startApp({ url, stored });
+  expectShown(text);
+});
+
+test('Attribution credits the place data and this platform’s map', async () => {
+  await startApp({ url: '/settings/attribution' });
+  expectShown('GeoNames', 'city-timezones', 'CC BY 4.0');
+  const open = ['OpenFreeMap', '© OpenMapTiles', '© OpenStreetMap', 'Natural Earth'];
+  expect(['Apple Maps', ...open].filter(link)).toEqual(onApple ? ['Apple Maps'] : open);
+});
+
+test('Privacy names every party that receives a request', async () => {
+  await startApp({ url: '/settings/privacy' });
+  expectShown(/backend receives the coordinates rounded to two decimals/, /Open-Meteo, or to MET Norway/);
+  expectShown(/National Weather Service.*Environment and Climate Change Canada/, /location service/);
+  expectShown(/about every 30 minutes/, onApple ? /Apple Maps receives/ : /from tiles\.openfreemap\.org/);
+  expect(screen.queryAllByText(/other apps on the phone can read/)).toHaveLength(onApple ? 0 : 1);
+});
+
+test.each([
+  ['https://maps.example.org/v1', /tiles come from maps\.example\.org,/],
+  ['', /No map tiles are requested/],
+])('Privacy follows the tile setting “%s”', async (url, says) => {
+  process.env.EXPO_PUBLIC_TILES_URL = url;
+  await startApp({ url: '/settings/privacy' });
+  expectShown(onApple ? /Apple Maps receives/ : says);
+  expect(screen.queryByText(/openfreemap/)).toBeNull();
+});

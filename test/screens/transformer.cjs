@@ -1,0 +1,46 @@
+const { createHash } = require('node:crypto');
+const { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } = require('node:fs');
+const { join, relative } = require('node:path');
+
+const { createTransformer } = require('babel-jest');
+
+const BABEL_CONFIG = require.resolve('../../client/babel.config.js');
+const TOOLS = [
+  require.resolve('./transformer.cjs'),
+  BABEL_CONFIG,
+  require.resolve('expo/package.json'),
+  require.resolve('react-native-worklets/package.json'),
+].reduce((hash, file) => hash.update(readFileSync(file)), createHash('sha1'));
+
+/** Babel writes the platform, the routes' folder or another file's text into these. */
+const HAS_INLINES = /EXPO_(OS|ROUTER)|\.sql'/;
+
+/** babel-jest, with one cache for both presets. Jest keeps one for each, so every file would be compiled twice. */
+exports.createTransformer = ({ platform }) => {
+  const babel = createTransformer({
+    configFile: BABEL_CONFIG,
+    plugins: ['@babel/plugin-transform-dynamic-import'],
+    caller: { name: 'metro', bundler: 'metro', engine: 'hermes', platform },
+  });
+
+  function getCacheKey(source, path, options) {
+    if (options.instrument || HAS_INLINES.test(source)) return babel.getCacheKey(source, path, options);
+    return TOOLS.copy().update(relative(options.config.rootDir, path)).update(source).digest('hex');
+  }
+
+  function compile(source, path, options) {
+    const folder = join(options.config.cacheDirectory, 'both-presets');
+    const file = join(folder, getCacheKey(source, path, options));
+    if (options.config.cache && existsSync(file)) return JSON.parse(readFileSync(file, 'utf8'));
+
+    const { code, map } = babel.process(source, path, options);
+    // Stack traces use the map beside the code. The copy inside it would only be parsed again by every test file.
+    const compiled = { code: code.replace(/\n\/\/# sourceMappingURL=data:.*$/, ''), map };
+    mkdirSync(folder, { recursive: true });
+    writeFileSync(`${file}.${process.pid}`, JSON.stringify(compiled));
+    renameSync(`${file}.${process.pid}`, file);
+    return compiled;
+  }
+
+  return { canInstrument: true, getCacheKey, process: compile };
+};
