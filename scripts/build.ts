@@ -40,7 +40,11 @@ await build({
   format: 'esm',
   target: 'node20',
   banner: {
-    js: "const require = (await import('node:module')).createRequire(import.meta.url);",
+    js: [
+      "const require = (await import('node:module')).createRequire(import.meta.url);",
+      // geo-tz reads its map from this folder, and looks at the setting as it loads.
+      'process.env.GEO_TZ_DATA_PATH = import.meta.dirname;',
+    ].join('\n'),
   },
   // The content security policy must name the tile host that the web app was built with.
   define: {
