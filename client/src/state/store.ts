@@ -3,6 +3,7 @@ import { languageOf, type Settings } from '@windchill/core/user/settings';
 import { viewedPlace } from '@windchill/core/user/user-data';
 
 import type { Ports } from '../ports';
+import { type ChosenTime, createChosenTime } from './chosen-time';
 import { type Clock, createClock } from './clock';
 import { ALERTS } from './forecasts/resources';
 import { createWeatherStore, type WeatherStore } from './forecasts/weather-store';
@@ -16,6 +17,7 @@ export interface Store {
   /** Holds what the network sends, and nothing else. */
   client: QueryClient;
   clock: Clock;
+  chosenTime: ChosenTime;
   user: UserStore;
   places: PlaceStore;
   weather: WeatherStore;
@@ -54,6 +56,7 @@ export function createStore(ports: Ports): Store {
     ports,
     client,
     clock,
+    chosenTime: createChosenTime(clock),
     user,
     places: createPlaceStore(ports, user, weather, clock),
     weather,

@@ -17,6 +17,8 @@ export interface TimeFormat {
   timeOfDay(minutes: number): string;
   /** The same, on the place's clock. */
   time(at: LocalTime): string;
+  /** "06" or "6 AM", for a scale. */
+  hourOfDay(hour: number): string;
   /** "Thu 18:04" */
   weekdayTime(at: LocalTime): string;
   /** "06:00" today, "Fri 06:00" within a week, then with its date; and with its offset across a clock change. */
@@ -70,6 +72,8 @@ export function createTimeFormat(clock: Settings['clock'], language: Language): 
     timeOfDay,
     time,
     offset,
+    hourOfDay: (hour) =>
+      clock === '24h' ? twoDigits(hour) : `${hour % 12 || 12}\u00a0${words.halfDays[hour % 24 < 12 ? 0 : 1]}`,
     weekdayTime: (at) => `${words.shortWeekdays[weekdayOf(localDate(at))]} ${time(at)}`,
     moment: (at, now) =>
       dayPrefix(localDate(at), localDate(now)) +

@@ -1,0 +1,67 @@
+import { placeTime } from '@windchill/core/forecast/hours';
+import { type TimeStop, timeStops } from '@windchill/core/forecast/time-stops';
+import { viewedPlace } from '@windchill/core/user/user-data';
+import { useIsFocused } from 'expo-router';
+import { useMemo, useSyncExternalStore } from 'react';
+
+import { timeControlText } from '../../i18n/catalogues/time-control';
+import { useCachedForecasts } from '../../state/forecasts/use-cached-forecasts';
+import { useStore } from '../../state/store-context';
+import { useNow } from '../../state/use-now';
+import { useUserData } from '../../state/user/use-user-data';
+import { useFormat, useText } from '../../ui/preferences';
+
+const ignoreChanges = () => (): void => undefined;
+
+/** The chosen instant, or null for now, which it becomes when it arrives. A screen out of sight does not follow. */
+export function useChosenMs(): number | null {
+  const { subscribe, getState } = useStore().chosenTime;
+  const chosenMs = useSyncExternalStore(useIsFocused() ? subscribe : ignoreChanges, getState);
+  const nowMs = useNow();
+  return chosenMs !== null && chosenMs > nowMs ? chosenMs : null;
+}
+
+export interface TimeChoice {
+  /** The first stands for now. */
+  stops: [TimeStop, ...TimeStop[]];
+  index: number;
+  /** "Now", or "Sat 06:00, Winnipeg time". */
+  label: string;
+  choose(index: number): void;
+}
+
+/** The clock is the viewed place's, whose forecast knows its zone rules. Without one it is the device's. */
+export function useTimeChoice(): TimeChoice {
+  const { chosenTime } = useStore();
+  const format = useFormat();
+  const text = useText(timeControlText);
+  const nowMs = useNow();
+  const chosenMs = useChosenMs();
+  const place = useUserData((data) => viewedPlace(data) ?? data.saved[0] ?? null);
+  const forecast = useCachedForecasts(place ? [place] : [])[0]?.forecast;
+
+  const [stops, clockAt] = useMemo(() => {
+    const onClock = (ms: number): TimeStop['at'] =>
+      forecast ? placeTime(forecast, ms) : { ms, offsetMin: -new Date(ms).getTimezoneOffset() };
+    return [timeStops(nowMs, onClock), onClock] as const;
+  }, [forecast, nowMs]);
+
+  function labelOf(ms: number): string {
+    const time = format.moment(clockAt(ms), stops[0].at);
+    return place && forecast ? text.onPlaceClock(time, place.name) : text.onDeviceClock(time);
+  }
+
+  return {
+    stops,
+    // After a change of clock the choice can lie between two stops, or past the last. It is still not now.
+    index:
+      chosenMs === null
+        ? 0
+        : Math.max(
+            1,
+            stops.findLastIndex(({ at }) => at.ms <= chosenMs),
+          ),
+    label: chosenMs === null ? text.now : labelOf(chosenMs),
+    choose: (index) => chosenTime.setState(index > 0 ? (stops[index]?.at.ms ?? chosenMs) : null),
+  };
+}
