@@ -49,8 +49,17 @@ export function tab(name: string | RegExp) {
     : screen.getByRole('tab', { name });
 }
 
+/** The one button of this name that is not a tab. */
+export function button(name: string | RegExp) {
+  const found = screen
+    .getAllByRole('button', { name })
+    .filter(({ props }) => !/, (tab|onglet), /.test(props.accessibilityLabel));
+  expect(found.length).toBe(1);
+  return found[0];
+}
+
 export async function press(name: string | RegExp, role = 'button') {
-  fireEvent.press(role === 'tab' ? tab(name) : screen.getByRole(role, { name }));
+  fireEvent.press({ tab, button }[role]?.(name) ?? screen.getByRole(role, { name }));
   await pass();
 }
 

@@ -5,7 +5,7 @@ import { RefreshControl } from 'react-native';
 import { createBackend } from '../../client/src/adapters/backend';
 import { palettes } from '../../client/src/ui/tokens';
 import { makeForecast, NOW_MS, WINNIPEG } from '../forecasts';
-import { pass, press, savedPlaces, type Start, startApp } from './app';
+import { button, pass, press, savedPlaces, type Start, startApp } from './app';
 
 const TOAST = 'Could not update the weather. Showing the last forecast.';
 const LATER_MS = NOW_MS + 20 * MINUTE_MS;
@@ -54,7 +54,7 @@ describe('offline', () => {
     const { online } = await visit({ online: false });
     expect(screen.getByText(/^There is no connection/)).toBeVisible();
     expect(screen.getByText('Search')).toBeVisible();
-    expect(screen.getByRole('button', { name: 'Calculator' })).toBeVisible();
+    expect(button('Calculator')).toBeVisible();
     await pass(0, () => online.set(true));
     expect(headline()).toHaveTextContent('−33°');
   });

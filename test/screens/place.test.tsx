@@ -3,7 +3,7 @@ import { DAY_MS, HOUR_MS } from '@windchill/core/forecast/local-time';
 import { defaultSettings } from '@windchill/core/user/settings';
 
 import { makeAlert, makeForecast, NOW_MS, type Scene, WINNIPEG } from '../forecasts';
-import { pass, press, type Start, startApp, type } from './app';
+import { button, pass, press, type Start, startApp, type } from './app';
 
 const headline = () => screen.queryByTestId('headline');
 const hero = () => within(screen.getByTestId('hero'));
@@ -17,8 +17,7 @@ describe('finding a place', () => {
   test('acceptance check 1, empty first launch: "Choose a place", with no location prompt', async () => {
     const { ports } = await startApp();
     shows('Choose a place');
-    for (const name of ['Search', 'Map', 'Use my location'])
-      expect(screen.getByRole('button', { name })).toBeVisible();
+    for (const name of ['Search', 'Map', 'Use my location']) expect(button(name)).toBeVisible();
     expect(ports.locator.requestAccess).not.toHaveBeenCalled();
     expect(ports.weather.getForecast).not.toHaveBeenCalled();
   });

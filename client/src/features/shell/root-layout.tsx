@@ -21,7 +21,6 @@ export function RootLayout(): ReactNode {
       <ToastProvider>
         <StorageGate>
           <BesideRail>
-            {' '}
             <Stack
               screenOptions={{ headerShown: false }}
               screenLayout={({ children }) => <ScreenFocus>{children}</ScreenFocus>}
