@@ -1,7 +1,7 @@
 import { CATEGORIES } from '@windchill/core/exposure/exposure';
 import { hoursOf } from '@windchill/core/forecast/hours';
 import { addDays, HOUR_MS } from '@windchill/core/forecast/local-time';
-import { presentOf } from '@windchill/core/forecast/present';
+import { viewOf } from '@windchill/core/forecast/view';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
@@ -24,7 +24,7 @@ test('any point at any time gets a current reading, unbroken hours and ten days 
       const hours = hoursOf(forecast);
       const date = addDays(forecast.asOf.slice(0, 10), 9);
       const lastTemps = hours.filter((hour) => hour.date === date).map(({ tempC }) => tempC);
-      expect(presentOf(forecast, nowMs).headline?.source).toBe('current');
+      expect(viewOf(forecast, nowMs).headline?.kind).toBe('current');
       expect(hours.every(({ at }, row) => Math.floor((nowMs - at.ms) / HOUR_MS) + row === 0)).toBe(true);
       expect(forecast.daily.slice(9)).toMatchObject([{ date, tempMinC: Math.min(...lastTemps) }]);
       expect(lastTemps.length).toBeGreaterThanOrEqual(22);

@@ -1,5 +1,5 @@
 import { addDays, HOUR_MS, MINUTE_MS } from '@windchill/core/forecast/local-time';
-import { outlookOf } from '@windchill/core/forecast/outlook';
+import { viewOf } from '@windchill/core/forecast/view';
 import { describe, expect, test } from 'vitest';
 
 import { listRecordings, readRecording } from './recordings';
@@ -87,7 +87,7 @@ describe.each(Object.entries(ZONES))('%s', (file, timeZone) => {
       })),
     );
     expect(
-      outlookOf(forecast, server.clock.nowMs)
+      viewOf(forecast, server.clock.nowMs)
         .days.slice(4)
         .every(({ estimated }) => estimated),
     ).toBe(true);

@@ -151,7 +151,7 @@ describe('the forecast', () => {
   test('too warm is a plain card with the air temperature and the reason', async () => {
     await openPlace({ readingAt: () => ({ tempC: 15, windKmh: 20 }) });
     expect(headline()).toHaveTextContent('15°');
-    shows('Wind chill not applicable: too warm', 'Not applicable: above 10 °C', 'No wind chill expected');
+    shows('Wind chill not applicable: above 10 °C', 'No wind chill expected');
     expect(hero().queryByText(/risk/)).toBeNull();
   });
 
@@ -181,7 +181,7 @@ describe('the forecast', () => {
     const chart = screen.getByLabelText(/^Hourly chart from 18:00 to Fri 17:00, Wind chill between minus 33/);
     fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
     expect(chart).toHaveAccessibilityValue({
-      text: '19:00, air temperature minus 10, light wind, moderate risk',
+      text: '19:00, air temperature minus 10, light wind, moderate risk, It will feel colder in the gusts.',
     });
   });
 

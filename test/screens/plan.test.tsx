@@ -68,7 +68,7 @@ describe('on Place', () => {
 
   test('light wind is named where it puts an hour past the limit', async () => {
     await open('/', { scene: { readingAt: () => ({ tempC: -24, windKmh: 4 }) }, stored: { limit } });
-    sees('Air temperature −24° · light wind · High risk');
+    sees('Air temperature −24° · light wind · High risk · It will feel colder in the gusts.');
     sees('Limit: wind chill −27 °C · light wind · may last longer');
   });
 
@@ -270,7 +270,8 @@ describe.each(['/plan', '/day/2027-01-08'])('%s opened directly', (url) => {
     sees('This forecast has run out');
     expect(screen.queryByText(/\d°/)).toBeNull();
     await press('Back');
-    expect(screen.getByRole('button', { name: /^Mildest hour: unknown/ })).toBeVisible();
+    expect(screen.getByRole('heading', { name: 'Winnipeg' })).toBeVisible();
+    sees('This forecast has run out');
   });
 });
 

@@ -92,13 +92,13 @@ describe('a row', () => {
       makeForecast({ asOfMs: Date.now(), current: { tempC: 15, windKmh: 20 } }),
     );
     await pass(20 * MINUTE_MS);
-    expect(row('Winnipeg')).toHaveTextContent(/^WinnipegNot applicable: above 10 °C[^−]*Air15°$/);
+    expect(row('Winnipeg')).toHaveTextContent(/^WinnipegWind chill not applicable: above 10 °C[^−]*Air15°$/);
   });
 
   test('in calm air it labels the air temperature, keeps the risk and shows another zone’s offset', async () => {
     await openSaved({ scene: { current: { tempC: -45, windKmh: 3 }, offsetAt: () => 540 } });
     expect(row('Winnipeg')).toHaveTextContent(
-      'WinnipegSevere risk · Wind chill not applicable: too calm08:04 (UTC+9) · Updated just nowAir−45°',
+      'WinnipegSevere risk · Wind chill not applicable: too calm · It will feel colder in the gusts.08:04 (UTC+9) · Updated just nowAir−45°',
     );
   });
 

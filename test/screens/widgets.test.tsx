@@ -51,7 +51,7 @@ describe('what a widget shows', () => {
         CREDIT,
       ],
       fill: '#2563D0',
-      spoken: `Winnipeg, Wind chill minus 33 degrees Celsius, High risk, Air minus 20, Wind northwest 30 km/h, Updated Thu 18:04, ${CREDIT}`,
+      spoken: `Winnipeg, Wind chill minus 33 degrees Celsius, High risk, Air minus 20, northwest 30 km/h, Gusts 46 km/h, Updated Thu 18:04, ${CREDIT}`,
     });
   });
 
@@ -120,7 +120,7 @@ describe('what a widget shows', () => {
       'No wind chill above 10 °C',
       'Wind 20 km/h',
     ]);
-    expect(look('small').spoken).toContain('Not applicable: above 10 °C');
+    expect(look('small').spoken).toContain('Wind chill not applicable: above 10 degrees Celsius');
     expect(look('medium').texts.join()).not.toMatch(/−2°|Low/);
   });
 });

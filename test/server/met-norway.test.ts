@@ -1,7 +1,7 @@
 import { gzipSync } from 'node:zlib';
 
 import { MINUTE_MS } from '@windchill/core/forecast/local-time';
-import { outlookOf } from '@windchill/core/forecast/outlook';
+import { viewOf } from '@windchill/core/forecast/view';
 import { expect, test } from 'vitest';
 
 import { place, startServer, times, WINNIPEG, WITH_MET_NORWAY } from './live-server';
@@ -67,7 +67,7 @@ test('the six-hourly stretch feeds only the days, which the app then marks as es
   expect(forecast.daily[4]).toEqual({ date: '2027-01-18', tempMinC: -38, tempMaxC: -25, windMaxKmh: 36 });
   // The tenth day has two samples, and is left out.
   expect(
-    outlookOf(forecast, NOW_MS)
+    viewOf(forecast, NOW_MS)
       .days.slice(3)
       .map(({ estimated }) => estimated),
   ).toEqual(Array(6).fill(true));

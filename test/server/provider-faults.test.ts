@@ -1,7 +1,7 @@
 import { gzipSync } from 'node:zlib';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@windchill/core/forecast/local-time';
-import { presentOf } from '@windchill/core/forecast/present';
+import { viewOf } from '@windchill/core/forecast/view';
 import { describe, expect, test } from 'vitest';
 
 import { PATIENTLY, place, startServer, times, WINNIPEG, WITH_MET_NORWAY } from './live-server';
@@ -145,9 +145,9 @@ describe('when every provider fails', () => {
       current: { time: '2027-01-14T07:15:00-05:00' },
     });
     expect(forecast.hourly[0]?.time).toBe('2027-01-14T12:00:00-05:00');
-    expect(presentOf(forecast, server.clock.nowMs)).toMatchObject({
+    expect(viewOf(forecast, server.clock.nowMs)).toMatchObject({
       stale: true,
-      headline: { source: 'forecast' },
+      headline: { kind: 'forecast' },
     });
   });
 

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { Chip } from './pill';
 import { placeText } from '../i18n/catalogues/place';
 import { weatherText } from '../i18n/catalogues/weather';
-import { dotted, listed } from '../i18n/format/format';
+import { dotted } from '../i18n/format/format';
 import { useFormat, useText } from '../ui/preferences';
 import { Statement } from '../ui/statement';
 
@@ -28,7 +28,7 @@ export function ColdestChips({ coldest: { windChill, calm }, now, complete }: Co
     const riskName = hour.category && risk[hour.category];
     return (
       <Statement
-        says={listed(phrase(time, format.spokenTemp(hour.valueC)), riskName)}
+        says={format.aloud(phrase(time, format.temp(hour.valueC)), riskName)}
         style={{ maxWidth: '100%' }}
       >
         <Chip

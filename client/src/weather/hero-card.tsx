@@ -1,11 +1,4 @@
-import {
-  degreesColderThanAir,
-  type Exposure,
-  freezesSooner,
-  gustsFeelColder,
-  STRONG_WIND_KMH,
-} from '@windchill/core/exposure/exposure';
-import { MAX_TEMP_C } from '@windchill/core/exposure/wind-chill';
+import { degreesColderThanAir } from '@windchill/core/exposure/exposure';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -18,11 +11,11 @@ import { useFormat, useScheme, useText } from '../ui/preferences';
 import { Statement } from '../ui/statement';
 import { Text } from '../ui/text';
 import { fontSize, radius, space, swatchOf } from '../ui/tokens';
-import { valueName } from './wording/reading';
+import { describeReading, type Reading, shownValue } from './wording/reading';
 import { weatherText } from '../i18n/catalogues/weather';
 
 interface HeroCardProps {
-  exposure: Exposure & { gustKmh?: number };
+  exposure: Reading;
   /** Follows the number's name, such as "forecast for 09:00". */
   qualifier?: string;
   remark?: string;
@@ -37,35 +30,23 @@ const SIDE_ROOM = 2 * (space.l + space.xl);
 
 /** The answer: one large number, its risk and how long bare skin lasts, with the advice one tap away. */
 export function HeroCard({ exposure, qualifier, remark, compact, footer }: HeroCardProps): ReactNode {
-  const { category, kind, valueC } = exposure;
+  const { category } = exposure;
   const { fill, text: ink, outline } = swatchOf(category, useScheme());
   const format = useFormat();
   const text = useText(weatherText);
   const guidance = useText(guidanceText);
   const [advised, setAdvised] = useState(false);
 
-  const name = valueName(exposure, format);
-  const number = format.temp(valueC);
+  const { name, risk, reason, notes } = describeReading(exposure, format);
+  const number = shownValue(exposure, format);
   const fitting = (useWindowDimensions().width - SIDE_ROOM) / (number.length * DIGIT_EM + 0.2);
   const size = Math.max(
     fontSize.title,
     Math.min(compact ? COMPACT_SIZE : fontSize.headline, Math.floor(fitting)),
   );
-  const summary =
-    kind === 'windChill' ? text.colderThanAir(degreesColderThanAir(exposure, format.tempUnit)) : text[kind];
-  const note = listed(
-    remark,
-    kind === 'tooWarm' && text.above(format.tempWithUnit(MAX_TEMP_C)),
-    gustsFeelColder(exposure) && text.gustsFeelColder,
-    freezesSooner(exposure) && guidance.strongWind(format.speed(STRONG_WIND_KMH)),
-  );
-  const spoken = listed(
-    `${name} ${format.spokenTempWithUnit(valueC)}`,
-    qualifier,
-    category && text.risk[category],
-    summary,
-    note,
-  );
+  const summary = reason ?? text.colderThanAir(degreesColderThanAir(exposure, format.tempUnit));
+  const note = listed(remark, ...notes);
+  const spoken = listed(format.aloud(`${name} ${number}${format.tempUnit}`, qualifier, risk), summary, note);
 
   return (
     <>

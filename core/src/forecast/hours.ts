@@ -116,6 +116,10 @@ export function knownHours(slots: readonly Slot[]): Hour[] {
   return slots.map(({ hour }) => hour).filter((hour) => hour !== null);
 }
 
+export function clocksChangeIn(slots: readonly Slot[]): boolean {
+  return slots[0]?.at.offsetMin !== slots.at(-1)?.at.offsetMin;
+}
+
 /** The worse exposure of the two and the lower air, each taken separately. Time and sky stay the hour's. */
 export function withReading(hour: Hour, reading: Hour): Hour {
   const { kind, windKmh, gustKmh, windDirDeg, valueC, rankC } = reading.rankC < hour.rankC ? reading : hour;

@@ -13,7 +13,7 @@ import {
 } from './hours';
 import { HOUR_MS, localDate, type LocalTime } from './local-time';
 import type { StoredForecast } from './merge';
-import { type Age, ageOf, CLOCK_SKEW_MS, type Source } from './source';
+import { type Age, ageOf, CLOCK_SKEW_MS, type Source, STALE_AFTER_MS } from './source';
 import { assess, type Coldest, coldestOf } from '../exposure/exposure';
 
 export interface Headline {
@@ -112,6 +112,13 @@ export function viewOf(forecast: StoredForecast, nowMs: number): View {
   };
   lastViews.set(forecast, view);
   return view;
+}
+
+/** Besides the start of each hour, the instants at which a view's headline or staleness can change. */
+export function turningPointsMs({ forecast, sources, end }: View): number[] {
+  const { at } = assessed(forecast).current;
+  const ofAge = sources.flatMap(({ asOf }) => [asOf.ms - CLOCK_SKEW_MS, asOf.ms + STALE_AFTER_MS + 1]);
+  return [at.ms - CLOCK_SKEW_MS, at.ms + HOUR_MS, end.ms, ...ofAge];
 }
 
 /** The first `count` hours of the timeline, with missing ones where that ends sooner. */

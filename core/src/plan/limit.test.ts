@@ -5,7 +5,7 @@ import { makeForecast, NOW_MS, type Scene } from '../../../test/forecasts';
 import { assess } from '../exposure/exposure';
 import { shownTemp, toCelsius } from '../exposure/units';
 import { DAY_MS, parseStamp } from '../forecast/local-time';
-import { presentOf } from '../forecast/present';
+import { viewOf } from '../forecast/view';
 
 const limit: ShownLimit = { measure: 'windChill', valueC: -27, unit: 'C' };
 const at = (time: string) => parseStamp(`2027-01-${time}:00:00-05:00`);
@@ -21,7 +21,7 @@ function outlook(
     ...scene,
     readingAt: (_, index) => (index in hours ? hours[index] : { tempC: -5 }),
   });
-  return limitOutlookOf(forecast, presentOf(forecast, nowMs), limit);
+  return limitOutlookOf(viewOf(forecast, nowMs), limit);
 }
 
 test('an hour is past the limit when the displayed numbers say so', () => {

@@ -1,11 +1,10 @@
 import type { Limit } from './choices';
-import { mindingHeadline } from './hour-under-way';
 import type { Exposure } from '../exposure/exposure';
 import { shownTemp, type TempUnit } from '../exposure/units';
-import { type Slot, slotsFrom } from '../forecast/hours';
-import { HOUR_MS, localDate, type LocalTime } from '../forecast/local-time';
-import { forecastEndMs, type Present } from '../forecast/present';
-import type { Forecast } from '../forecast/schema';
+import type { Day } from '../forecast/days';
+import type { Slot } from '../forecast/hours';
+import { HOUR_MS, type LocalTime } from '../forecast/local-time';
+import type { View } from '../forecast/view';
 
 /** A limit with the unit that it is displayed in, since it is compared as displayed. */
 export interface ShownLimit extends Limit {
@@ -43,16 +42,6 @@ export interface LimitOutlook {
   days: Map<string, Verdict>;
 }
 
-/** A slot belongs to the date that it starts on. */
-export function slotsByDate<T extends Slot>(slots: readonly T[]): Map<string, T[]> {
-  const days = new Map<string, T[]>();
-  for (const slot of slots) {
-    const date = slot.hour?.date ?? localDate(slot.at);
-    if (!days.get(date)?.push(slot)) days.set(date, [slot]);
-  }
-  return days;
-}
-
 function nextSpell(slots: readonly Slot[], now: LocalTime, limit: ShownLimit): Omit<LimitOutlook, 'days'> {
   let next: Spell | null = null;
   let firstUnknown = slots.length > 0 ? null : now;
@@ -67,14 +56,15 @@ function nextSpell(slots: readonly Slot[], now: LocalTime, limit: ShownLimit): O
   return { next, firstUnknown };
 }
 
-export function limitOutlookOf(
-  forecast: Forecast,
-  { now, headline }: Present,
-  limit: ShownLimit,
-): LimitOutlook {
-  const endMs = forecastEndMs(forecast);
-  const enough = slotsFrom(forecast, now.ms, Math.ceil((endMs - now.ms) / HOUR_MS) + 1);
-  const slots = mindingHeadline(enough, headline).filter(({ at }) => at.ms < endMs);
-  const days = [...slotsByDate(slots)].map(([date, hours]) => [date, verdictOf(hours, limit)] as const);
-  return { ...nextSpell(slots, now, limit), days: new Map(days) };
+/** A day's estimate cannot put it past the limit, having no hour. It can only keep the day from being cleared. */
+function dayVerdict({ slots, estimate }: Day, limit: ShownLimit): Verdict {
+  const verdict = verdictOf(slots, limit);
+  return verdict === 'notPast' && estimate && isPast(limit, estimate) ? 'unknown' : verdict;
+}
+
+export function limitOutlookOf({ timeline, days, now }: View, limit: ShownLimit): LimitOutlook {
+  return {
+    ...nextSpell(timeline, now, limit),
+    days: new Map(days.map((day) => [day.date, dayVerdict(day, limit)])),
+  };
 }

@@ -8,6 +8,7 @@ import { makeForecast, NOW_MS, WINNIPEG } from '../../../test/forecasts';
 import { randomWeather } from '../../../test/random-forecasts';
 import { DAY_MS, formatStamp, HOUR_MS } from '../forecast/local-time';
 import type { Forecast } from '../forecast/schema';
+import { viewOf } from '../forecast/view';
 
 const choices = {
   limit: { measure: 'windChill', valueC: -60, unit: 'C' } as const,
@@ -15,7 +16,7 @@ const choices = {
   windowSearch: MILDEST_HOUR,
 };
 const plan = (forecast: Forecast, nowMs = Date.parse(forecast.asOf)) =>
-  planOf(forecast, WINNIPEG, nowMs, choices);
+  planOf(viewOf(forecast, nowMs), WINNIPEG, choices);
 
 test('the days on which the clocks change have 23 and 25 hours', () => {
   const lengths = (forecast: Forecast) => plan(forecast).days.map(({ slots }) => slots.length);
@@ -60,7 +61,11 @@ test('the hour under way is never milder than the headline, in the grid or as a 
     readingAt: (_, index) => index === 0 && { tempC: -5 },
     current: { tempC: -24 },
   });
-  const plan = planOf(forecast, WINNIPEG, NOW_MS, { limit: null, routines: [], windowSearch: MILDEST_HOUR });
+  const plan = planOf(viewOf(forecast, NOW_MS), WINNIPEG, {
+    limit: null,
+    routines: [],
+    windowSearch: MILDEST_HOUR,
+  });
   expect(plan.days[0].slots[0].hour?.tempC).toBe(-24);
   expect(plan.windows.best[0].worst.tempC).toBe(-20);
 });

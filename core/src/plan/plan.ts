@@ -1,18 +1,12 @@
 import type { PlanChoices, Routine } from './choices';
-import {
-  type LimitOutlook,
-  limitOutlookOf,
-  type ShownLimit,
-  slotsByDate,
-  type Verdict,
-  verdictOf,
-} from './limit';
+import { type LimitOutlook, limitOutlookOf, type ShownLimit, type Verdict, verdictOf } from './limit';
 import { type Occurrence, occurrencesOf } from './routines';
 import { type PlanSlot, timelineOf } from './timeline';
 import { bestWindows, type Windows } from './windows';
-import { addDays, localDate } from '../forecast/local-time';
-import { type Present, presentOf } from '../forecast/present';
-import { type Forecast, FORECAST_DAYS } from '../forecast/schema';
+import { slotsByDate } from '../forecast/days';
+import { addDays, localDate, type LocalTime } from '../forecast/local-time';
+import { FORECAST_DAYS } from '../forecast/schema';
+import type { View } from '../forecast/view';
 import type { Coordinates } from '../places/place';
 
 export interface PlanDay {
@@ -31,7 +25,8 @@ interface ShownChoices extends PlanChoices {
   limit: ShownLimit | null;
 }
 
-export interface Plan extends Present, ShownChoices {
+export interface Plan extends ShownChoices {
+  now: LocalTime;
   days: PlanDay[];
   limitOutlook: LimitOutlook | null;
   schedules: Schedule[];
@@ -44,22 +39,22 @@ export function daysOf(timeline: readonly PlanSlot[], today: string): Omit<PlanD
   return [...slotsByDate(timeline)].flatMap(([date, slots]) => (date <= lastDate ? { date, slots } : []));
 }
 
-export function planOf(forecast: Forecast, point: Coordinates, nowMs: number, choices: ShownChoices): Plan {
+export function planOf(view: View, point: Coordinates, choices: ShownChoices): Plan {
   const { limit, routines, windowSearch } = choices;
-  const present = presentOf(forecast, nowMs);
-  const timeline = timelineOf(forecast, point, nowMs);
-  const limitOutlook = limit && limitOutlookOf(forecast, present, limit);
+  const { now } = view;
+  const timeline = timelineOf(view, point);
+  const limitOutlook = limit && limitOutlookOf(view, limit);
   return {
-    ...present,
+    now,
     ...choices,
     limitOutlook,
-    days: daysOf(timeline, localDate(present.now)).map((day) => ({
+    days: daysOf(timeline, localDate(now)).map((day) => ({
       ...day,
       verdict: verdictOf(day.slots, limit),
     })),
     schedules: routines.map((routine) => ({
       routine,
-      occurrences: occurrencesOf(routine, timeline, present.now, limit),
+      occurrences: occurrencesOf(routine, timeline, now, limit),
     })),
     windows: bestWindows(timeline, windowSearch),
   };

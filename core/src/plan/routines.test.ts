@@ -7,6 +7,7 @@ import { AUTUMN, SPRING } from '../../../test/clock-changes';
 import { makeForecast, NOW_MS, type Scene, WINNIPEG } from '../../../test/forecasts';
 import { placeTime } from '../forecast/hours';
 import { formatStamp } from '../forecast/local-time';
+import { viewOf } from '../forecast/view';
 
 const named = (id: string, startMin = 0, endMin = startMin, weekdays = [0, 1, 2, 3, 4, 5, 6]) => ({
   id,
@@ -23,7 +24,12 @@ const friday = (time: string) => Date.parse(`2027-01-08T${time}:00-05:00`);
 
 function occurrences(routine: typeof SCHOOL, scene: Scene, nowMs = scene.asOfMs ?? NOW_MS, limit = LIMIT) {
   const forecast = makeForecast(scene);
-  return occurrencesOf(routine, timelineOf(forecast, WINNIPEG, nowMs), placeTime(forecast, nowMs), limit);
+  return occurrencesOf(
+    routine,
+    timelineOf(viewOf(forecast, nowMs), WINNIPEG),
+    placeTime(forecast, nowMs),
+    limit,
+  );
 }
 
 test('a routine comes round on its weekdays, and today’s is gone once it is over', () => {

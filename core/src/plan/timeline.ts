@@ -1,9 +1,8 @@
-import { mindingHeadline } from './hour-under-way';
-import { type Slot, slotsFrom } from '../forecast/hours';
+import type { Slot } from '../forecast/hours';
 import { HOUR_MS, type LocalTime } from '../forecast/local-time';
-import { presentOf } from '../forecast/present';
-import { type Forecast, FORECAST_DAYS } from '../forecast/schema';
+import { FORECAST_DAYS } from '../forecast/schema';
 import { isSunUp } from '../forecast/sun';
+import { nextSlots, type View } from '../forecast/view';
 import type { Coordinates } from '../places/place';
 
 /** `day` and `night` last the whole hour. */
@@ -24,20 +23,13 @@ function lightOf(upAtStart: boolean, upAtEnd: boolean): Light {
 }
 
 /** Every real hour that a plan can touch, known or not, from the one under way. */
-export function timelineOf(forecast: Forecast, point: Coordinates, nowMs: number): PlanSlot[] {
+export function timelineOf(view: View, point: Coordinates): PlanSlot[] {
   let upAtEnd: boolean | undefined;
-  const slots = mindingHeadline(
-    slotsFrom(forecast, nowMs, TIMELINE_HOURS),
-    presentOf(forecast, nowMs).headline,
-  );
+  const slots = nextSlots(view, TIMELINE_HOURS);
   return slots.map(({ at, hour }, index) => {
     const end = slots[index + 1]?.at ?? { ...at, ms: at.ms + HOUR_MS };
     const upAtStart = upAtEnd ?? isSunUp(point, at.ms);
     upAtEnd = isSunUp(point, end.ms);
     return { at, hour, end, light: lightOf(upAtStart, upAtEnd) };
   });
-}
-
-export function clocksChangeIn(slots: readonly Slot[]): boolean {
-  return slots[0]?.at.offsetMin !== slots.at(-1)?.at.offsetMin;
 }

@@ -9,10 +9,10 @@ import { AUTUMN } from '../../../test/clock-changes';
 import { makeForecast, NOW_MS, type Scene, WINNIPEG } from '../../../test/forecasts';
 import { randomWeather } from '../../../test/random-forecasts';
 import { assess } from '../exposure/exposure';
-import { slotsFrom } from '../forecast/hours';
 import { formatStamp, HOUR_MS } from '../forecast/local-time';
 import type { Forecast } from '../forecast/schema';
 import { isSunUp } from '../forecast/sun';
+import { viewOf } from '../forecast/view';
 import type { Coordinates } from '../places/place';
 
 /** Works from the forecast's own text, minute by minute, and rescans every start for each pick. */
@@ -55,7 +55,7 @@ const randomSearch = fc
   .map(({ spanMin, ...search }) => ({ ...search, endMin: search.startMin + spanMin }));
 
 function find(scene: Scene, search: Partial<WindowSearch>, point: Coordinates = WINNIPEG) {
-  const found = bestWindows(timelineOf(makeForecast(scene), point, scene.asOfMs ?? NOW_MS), {
+  const found = bestWindows(timelineOf(viewOf(makeForecast(scene), scene.asOfMs ?? NOW_MS), point), {
     ...MILDEST_HOUR,
     ...search,
   });
@@ -69,7 +69,7 @@ test('best windows equal a brute-force search on random forecasts with gaps, cal
   let offered = 0;
   fc.assert(
     fc.property(randomWeather, randomSearch, ({ forecast, point, nowMs }, search) => {
-      const { best } = bestWindows(timelineOf(forecast, point, nowMs), search);
+      const { best } = bestWindows(timelineOf(viewOf(forecast, nowMs), point), search);
       offered += best.length;
       expect(
         best.map(({ from, to, worst }) => ({ fromMs: from.ms, toMs: to.ms, worstC: worst.rankC })),
@@ -82,8 +82,11 @@ test('best windows equal a brute-force search on random forecasts with gaps, cal
 test('Place’s mildest hour is the first window of the plan’s first search', () => {
   fc.assert(
     fc.property(randomWeather, ({ forecast, point, nowMs }) => {
-      const { best, complete, nothingCold } = bestWindows(timelineOf(forecast, point, nowMs), MILDEST_HOUR);
-      expect(mildestOf(slotsFrom(forecast, nowMs, 24))).toEqual({
+      const { best, complete, nothingCold } = bestWindows(
+        timelineOf(viewOf(forecast, nowMs), point),
+        MILDEST_HOUR,
+      );
+      expect(mildestOf(viewOf(forecast, nowMs).next24)).toEqual({
         hour: best[0]?.worst ?? null,
         complete,
         nothingCold,

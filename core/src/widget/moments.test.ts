@@ -4,10 +4,10 @@ import { expect, test } from 'vitest';
 import { widgetMoments } from './moments';
 import { makeForecast, NOW_MS } from '../../../test/forecasts';
 import { HOUR_MS, MINUTE_MS } from '../forecast/local-time';
-import { type Present, presentOf } from '../forecast/present';
+import { type View, viewOf } from '../forecast/view';
 
 const HOUR_START_MS = NOW_MS - 4 * MINUTE_MS;
-const verdict = ({ headline, stale, fromFuture }: Present) => ({ headline, stale, fromFuture });
+const verdict = ({ headline, stale, fromFuture }: View) => ({ headline, stale, fromFuture });
 
 test('a widget has a moment for now and for each of the next 48 hours', () => {
   const { moments, endMs } = widgetMoments(makeForecast(), NOW_MS);
@@ -20,8 +20,8 @@ test('a widget has a moment for now and for each of the next 48 hours', () => {
 test('a current reading from 17:45 gives way to the forecast at 18:45, not at 19:00', () => {
   const forecast = makeForecast({ current: { time: '2027-01-07T17:45:00-05:00' } });
   expect(widgetMoments(forecast, NOW_MS).moments.slice(0, 2)).toMatchObject([
-    { headline: { source: 'current' } },
-    { headline: { source: 'forecast' }, now: { ms: Date.parse('2027-01-07T18:45:00-05:00') } },
+    { headline: { kind: 'current' } },
+    { headline: { kind: 'forecast' }, now: { ms: Date.parse('2027-01-07T18:45:00-05:00') } },
   ]);
 });
 
@@ -48,7 +48,7 @@ test('at any instant a widget says what the app would, through gaps, odd zones a
         moments.forEach((moment, index) => {
           const lastMs = (moments[index + 1]?.now.ms ?? endMs) - 1;
           expect(lastMs).toBeGreaterThanOrEqual(moment.now.ms);
-          expect(verdict(presentOf(forecast, lastMs))).toEqual(verdict(moment));
+          expect(verdict(viewOf(forecast, lastMs))).toEqual(verdict(moment));
         });
         expect(moments[0]?.now.ms).toBe(NOW_MS + laterMs);
       },

@@ -17,7 +17,7 @@ export const placeFromSearch: Leg = async ({ page, text: { common, weather }, at
   const warm = makeForecast({ readingAt: () => ({ tempC: 41 }) });
   await page.route('**/weather?*', (route) => route.fulfill({ json: warm }), { times: 1 });
   await button(page, common.retry).click();
-  await at('Place, too warm', weather.tooWarm);
+  await at('Place, too warm', new RegExp(weather.tooWarm('')));
 };
 
 export const place: Leg = async ({ page, text: { common, guidance, place }, at }) => {

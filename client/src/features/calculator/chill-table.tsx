@@ -10,7 +10,7 @@ import { useColors, useFormat, useScheme, useText } from '../../ui/preferences';
 import { Text } from '../../ui/text';
 import { radius, space, swatchOf, TARGET } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
-import { spokenExposure } from '../../weather/wording/reading';
+import { describeReading } from '../../weather/wording/reading';
 
 const COLUMNS: Record<TempUnit, number[]> = { C: [0, -10, -20, -30, -40], F: [30, 15, 0, -20, -40] };
 const ROWS: Record<WindUnit, number[]> = {
@@ -43,9 +43,9 @@ function Cell({
   return (
     <Touchable
       aria-label={text.cell(
-        format.spokenTemp(exposure.tempC),
+        format.aloud(format.temp(exposure.tempC)),
         format.speed(exposure.windKmh),
-        spokenExposure(exposure, format),
+        describeReading(exposure, format).spoken,
       )}
       onPress={() =>
         onChoose(

@@ -9,8 +9,6 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { calculatorText } from '../../i18n/catalogues/calculator';
-import { guidanceText } from '../../i18n/catalogues/guidance';
-import { weatherText } from '../../i18n/catalogues/weather';
 import { dotted, listed } from '../../i18n/format/format';
 import { Choice } from '../../ui/choice';
 import { Icon } from '../../ui/icon';
@@ -22,28 +20,23 @@ import { Statement } from '../../ui/statement';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/tokens';
 import { Pill } from '../../weather/pill';
-import { spokenExposure, valueName } from '../../weather/wording/reading';
+import { describeReading } from '../../weather/wording/reading';
 
 function Estimate({ standard, ownSpeedKmh }: { standard: Exposure; ownSpeedKmh: number }): ReactNode {
   const format = useFormat();
   const text = useText(calculatorText);
-  const words = useText(weatherText);
-  const guidance = useText(guidanceText);
   const moving = withHeadwind(standard, ownSpeedKmh);
   const title = text.estimate(format.speed(ownSpeedKmh));
-  const freezeTime = moving.category && guidance.freezeTime[moving.category];
+  const { name, risk, freezing, notes, spoken } = describeReading(moving, format);
   return (
-    <Statement live says={listed(title, spokenExposure(moving, format))} style={styles.estimate}>
+    <Statement live says={listed(title, spoken)} style={styles.estimate}>
       <Fill>
         <Text weight="semibold">{title}</Text>
-        <Text size="secondary">
-          {dotted(
-            moving.category ? words.risk[moving.category] : valueName(moving, format),
-            freezeTime && guidance.skinFreezes(freezeTime),
-          )}
-        </Text>
+        <Text size="secondary">{dotted(risk ?? name, freezing, ...notes)}</Text>
         <Text size="secondary" tone="muted">
-          {text.standard(`${valueName(standard, format).toLowerCase()} ${format.temp(standard.valueC)}`)}
+          {text.standard(
+            `${describeReading(standard, format).name.toLowerCase()} ${format.temp(standard.valueC)}`,
+          )}
         </Text>
       </Fill>
       <Pill large exposure={moving} />

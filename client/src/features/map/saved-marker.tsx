@@ -1,4 +1,3 @@
-import { presentOf } from '@windchill/core/forecast/present';
 import type { Place } from '@windchill/core/places/place';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
@@ -7,15 +6,15 @@ import { StyleSheet, View } from 'react-native';
 import { useFloating } from './use-floating';
 import { mapText } from '../../i18n/catalogues/map';
 import { listed } from '../../i18n/format/format';
-import { useCachedForecast } from '../../state/forecasts/use-forecast';
-import { useNow } from '../../state/use-now';
 import { Icon } from '../../ui/icon';
 import { useColors, useFormat, useText } from '../../ui/preferences';
 import { StatementButton } from '../../ui/statement-button';
 import { Text } from '../../ui/text';
 import { radius, space, TARGET } from '../../ui/tokens';
 import { Pill } from '../../weather/pill';
-import { forecastLabel, spokenExposure, updatedLine } from '../../weather/wording/reading';
+import { useStoredView } from '../../weather/use-weather';
+import { describeReading } from '../../weather/wording/reading';
+import { forecastLabel, updatedLine } from '../../weather/wording/source';
 
 const RIM = 2;
 
@@ -32,14 +31,12 @@ export function SavedMarker({ place, picked, onPress }: SavedMarkerProps): React
   const floating = useFloating();
   const format = useFormat();
   const text = useText(mapText);
-  const nowMs = useNow();
-  const forecast = useCachedForecast(place);
-  const present = forecast && presentOf(forecast, nowMs);
-  const hour = present?.headline?.hour;
-  const qualifier = hour && forecastLabel(present, format);
-  const stale = hour && present.stale;
+  const view = useStoredView(place);
+  const hour = view?.headline?.hour;
+  const qualifier = hour && forecastLabel(view, format);
+  const stale = hour && view.stale;
   const weather = hour
-    ? listed(spokenExposure(hour, format), qualifier, updatedLine(present, format))
+    ? listed(describeReading(hour, format).spoken, qualifier, updatedLine(view.source, view.now.ms, format))
     : text.noWeather;
 
   return (

@@ -1,5 +1,5 @@
 import { addDays, localDate } from '@windchill/core/forecast/local-time';
-import type { Outlook } from '@windchill/core/forecast/outlook';
+import type { View as ForecastView } from '@windchill/core/forecast/view';
 import type { Verdict } from '@windchill/core/plan/limit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -13,12 +13,12 @@ import { space } from '../../ui/tokens';
 import { LimitKey } from '../../weather/limit-mark';
 
 interface DayListProps {
-  outlook: Outlook;
+  view: ForecastView;
   /** Given where there is a limit. */
   verdictByDate?: Map<string, Verdict>;
 }
 
-export function DayList({ outlook: { days, now }, verdictByDate }: DayListProps): ReactNode {
+export function DayList({ view: { days, now }, verdictByDate }: DayListProps): ReactNode {
   const text = useText(placeText);
   if (days.length === 0) return null;
   const lowC = Math.min(...days.map(({ tempMinC }) => tempMinC));

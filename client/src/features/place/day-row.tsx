@@ -1,5 +1,5 @@
+import type { Day } from '@windchill/core/forecast/days';
 import type { LocalTime } from '@windchill/core/forecast/local-time';
-import type { Day } from '@windchill/core/forecast/outlook';
 import type { Verdict } from '@windchill/core/plan/limit';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -54,15 +54,15 @@ export function DayRow({ day, now, lowC, highC, verdict }: DayRowProps): ReactNo
   const { windChill, calm } = day.coldest;
   const lowest = windChill ?? calm;
   const note = windChill && calm && text.calmDay(format.temp(calm.tempC));
-  const spoken = listed(
+  const spoken = format.aloud(
     format.longDay(date, now),
     listed(
-      windChill ? `${words.windChill} ${format.spokenTemp(windChill.valueC)}` : text.noWindChill,
-      calm && text.calmDay(format.spokenTemp(calm.tempC)),
+      windChill ? `${words.windChill} ${format.temp(windChill.valueC)}` : text.noWindChill,
+      calm && text.calmDay(format.temp(calm.tempC)),
       category && words.risk[category],
       estimated && text.estimated,
     ).toLowerCase(),
-    text.airRange(format.spokenTemp(day.tempMinC), format.spokenTemp(day.tempMaxC)),
+    text.airRange(format.temp(day.tempMinC), format.temp(day.tempMaxC)),
     text.windUpTo(format.wind({ windKmh: day.windMaxKmh })),
     verdict && verdicts[verdict].toLowerCase(),
   );

@@ -1,5 +1,4 @@
-import type { Present } from '@windchill/core/forecast/present';
-import type { Forecast } from '@windchill/core/forecast/schema';
+import type { View as ForecastView } from '@windchill/core/forecast/view';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
@@ -17,8 +16,7 @@ import { Credit } from '../../weather/credit';
 const FOOT_M = 0.3048;
 
 interface ProvenanceProps {
-  forecast: Forecast;
-  present: Present;
+  view: ForecastView;
   refreshing: boolean;
   onRefresh: () => void;
   /** A button that loads later. Its room is kept. */
@@ -26,12 +24,12 @@ interface ProvenanceProps {
 }
 
 /** How old the data is and whose, right under the number. */
-export function Provenance({ forecast, present, refreshing, onRefresh, share }: ProvenanceProps): ReactNode {
+export function Provenance({ view, refreshing, onRefresh, share }: ProvenanceProps): ReactNode {
   const text = useText(placeText);
   return (
     <Row style={styles.provenance}>
       <Fill>
-        <Credit attribution={forecast.attribution} present={present} />
+        <Credit view={view} />
       </Fill>
       <View style={styles.share}>{share}</View>
       <IconButton

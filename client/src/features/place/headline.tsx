@@ -1,12 +1,11 @@
 import type { Hour } from '@windchill/core/forecast/hours';
-import type { Outlook } from '@windchill/core/forecast/outlook';
+import type { View as ForecastView } from '@windchill/core/forecast/view';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { commonText } from '../../i18n/catalogues/common';
 import { placeText } from '../../i18n/catalogues/place';
 import { weatherText } from '../../i18n/catalogues/weather';
-import { listed } from '../../i18n/format/format';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/layout';
 import { goTo } from '../../ui/navigation';
@@ -15,7 +14,7 @@ import { Statement } from '../../ui/statement';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/tokens';
 import { HeroCard } from '../../weather/hero-card';
-import { forecastLabel } from '../../weather/wording/reading';
+import { forecastLabel } from '../../weather/wording/source';
 
 function Conditions({ hour, ink }: { hour: Hour; ink: string }): ReactNode {
   const format = useFormat();
@@ -25,13 +24,15 @@ function Conditions({ hour, ink }: { hour: Hour; ink: string }): ReactNode {
     hour.kind === 'windChill' && {
       name: text.air,
       shown: format.temp(hour.tempC),
-      spoken: format.spokenTemp(hour.tempC),
     },
-    { name: text.wind, shown: format.wind(hour), spoken: format.spokenWind(hour) },
-    gusts !== false && { name: text.gusts, shown: gusts, spoken: gusts },
+    { name: text.wind, shown: format.wind(hour) },
+    gusts !== false && { name: text.gusts, shown: gusts },
   ].filter((fact) => fact !== false);
   return (
-    <Statement says={listed(...facts.map(({ name, spoken }) => `${name} ${spoken}`))} style={styles.facts}>
+    <Statement
+      says={format.aloud(...facts.map(({ name, shown }) => `${name} ${shown}`))}
+      style={styles.facts}
+    >
       {facts.map(({ name, shown }) => (
         <View key={name} style={styles.fact}>
           <Text size="fine" color={ink}>
@@ -46,23 +47,23 @@ function Conditions({ hour, ink }: { hour: Hour; ink: string }): ReactNode {
   );
 }
 
-export function Headline({ outlook }: { outlook: Outlook }): ReactNode {
+export function Headline({ view }: { view: ForecastView }): ReactNode {
   const format = useFormat();
   const text = useText(weatherText);
   const { runOutBody } = useText(placeText);
   const { calculator } = useText(commonText);
-  const hour = outlook.headline?.hour;
+  const hour = view.headline?.hour;
   if (hour) {
     return (
       <HeroCard
         exposure={hour}
-        qualifier={forecastLabel(outlook, format)}
+        qualifier={forecastLabel(view, format)}
         footer={(ink) => <Conditions hour={hour} ink={ink} />}
       />
     );
   }
   return (
-    <Card title={outlook.days.length > 0 ? text.noForecastThisHour : text.runOut}>
+    <Card title={text.noForecastThisHour}>
       <Text tone="muted">{runOutBody}</Text>
       <Button kind="secondary" label={calculator} onPress={() => goTo('/calculator')} />
     </Card>

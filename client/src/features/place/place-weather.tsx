@@ -1,9 +1,8 @@
-import { outlookOf } from '@windchill/core/forecast/outlook';
 import type { Place } from '@windchill/core/places/place';
 import { limitOutlookOf } from '@windchill/core/plan/limit';
 import { router, useNavigation } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
-import { type ReactNode, useDeferredValue, useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { type ReactNode, useDeferredValue, useEffect, useEffectEvent, useState } from 'react';
 import { Platform, RefreshControl } from 'react-native';
 
 import { AlertCards, alertStatus } from './alerts';
@@ -17,7 +16,7 @@ import { SaveStar } from './save-star';
 import { commonText } from '../../i18n/catalogues/common';
 import { placeText } from '../../i18n/catalogues/place';
 import { dotted } from '../../i18n/format/format';
-import { useAlerts, useForecast } from '../../state/forecasts/use-forecast';
+import { useAlerts } from '../../state/forecasts/use-forecast';
 import { useNow } from '../../state/use-now';
 import { useLimit } from '../../state/user/use-limit';
 import { IconButton } from '../../ui/button';
@@ -25,10 +24,10 @@ import { Columns } from '../../ui/layout';
 import { useColors, useFormat, useText } from '../../ui/preferences';
 import { Screen } from '../../ui/screen';
 import { useToast } from '../../ui/toast';
+import { WeatherGate } from '../../weather/gate/weather-gate';
 import { HoursCard } from '../../weather/hours-card';
-import { StaleBanner } from '../../weather/stale-banner';
-import { Unavailable } from '../../weather/unavailable';
-import { limitAnswer } from '../../weather/wording/limit';
+import { useWeather } from '../../weather/use-weather';
+import { limitSummary } from '../../weather/wording/limit';
 
 interface PlaceWeatherProps {
   place: Place;
@@ -44,18 +43,17 @@ export function PlaceWeather({ place, parts, onSettled }: PlaceWeatherProps): Re
   const toast = useToast();
   const navigation = useNavigation();
   const nowMs = useNow();
-  const weather = useForecast(place);
+  const weather = useWeather(place);
   const alerts = useAlerts(place, format.language);
   const limit = useLimit();
   // The days are below the fold on a phone, so the number does not wait for them.
-  const pastFirstFrame = useDeferredValue(weather.forecast !== undefined, false);
+  const pastFirstFrame = useDeferredValue(weather.view !== undefined, false);
   const [pulled, setPulled] = useState(false);
 
-  const { forecast, fetching, trouble } = weather;
-  const outlook = useMemo(() => forecast && outlookOf(forecast, nowMs), [forecast, nowMs]);
-  const limitOutlook = limit && forecast && outlook && limitOutlookOf(forecast, outlook, limit);
-  const now = outlook?.now;
-  const loading = !forecast && (fetching || !trouble);
+  const { fetching, trouble } = weather;
+  const forecast = weather.view?.forecast;
+  const now = weather.view?.now;
+  const loading = weather.kind === 'loading';
 
   useEffect(() => {
     if (!loading) onSettled();
@@ -102,48 +100,46 @@ export function PlaceWeather({ place, parts, onSettled }: PlaceWeatherProps): Re
         )
       }
     >
-      {outlook && <StaleBanner present={outlook} offline={trouble === 'offline'} />}
       <AlertCards report={alerts.report} forecast={forecast} nowMs={nowMs} />
-      {loading && <Skeleton />}
-      {!loading && !forecast && <Unavailable offline={trouble === 'offline'} onRetry={onRefresh} />}
-      {!loading && !forecast && disclaimer}
-      {forecast && outlook && (
-        <Columns
-          first={
-            <>
-              <Headline outlook={outlook} />
-              <Provenance
-                forecast={forecast}
-                present={outlook}
-                refreshing={fetching}
-                onRefresh={onRefresh}
-                share={<parts.Share place={place} forecast={forecast} present={outlook} />}
-              />
-              <HoursCard
-                title={text.next24}
-                slots={outlook.next24}
-                coldest={outlook.coldest}
-                now={outlook.now}
-                limit={limit}
-                Chart={parts.Chart}
-              />
-              <PlanCard
-                outlook={outlook}
-                limit={limitOutlook && limitAnswer(limit, limitOutlook, outlook.now, format)}
-              />
-              <GuidanceNote />
-            </>
-          }
-          second={
-            pastFirstFrame && (
+      <WeatherGate weather={weather} skeleton={<Skeleton />}>
+        {(view) => (
+          <Columns
+            first={
               <>
-                <DayList outlook={outlook} verdictByDate={limitOutlook?.days} />
-                {disclaimer}
+                <Headline view={view} />
+                <Provenance
+                  view={view}
+                  refreshing={fetching}
+                  onRefresh={onRefresh}
+                  share={<parts.Share place={place} view={view} />}
+                />
+                <HoursCard
+                  title={text.next24}
+                  slots={view.next24}
+                  coldest={view.coldest}
+                  now={view.now}
+                  limit={limit}
+                  Chart={parts.Chart}
+                />
+                <PlanCard
+                  view={view}
+                  limit={limit && limitSummary(limit, limitOutlookOf(view, limit), view.now, format)}
+                />
+                <GuidanceNote />
               </>
-            )
-          }
-        />
-      )}
+            }
+            second={
+              pastFirstFrame && (
+                <>
+                  <DayList view={view} verdictByDate={limit ? limitOutlookOf(view, limit).days : undefined} />
+                  {disclaimer}
+                </>
+              )
+            }
+          />
+        )}
+      </WeatherGate>
+      {(weather.kind === 'unavailable' || weather.view?.status === 'runOut') && disclaimer}
     </Screen>
   );
 }

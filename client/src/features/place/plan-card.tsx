@@ -1,6 +1,5 @@
-import type { Outlook } from '@windchill/core/forecast/outlook';
+import type { View } from '@windchill/core/forecast/view';
 import { MILDEST_HOUR } from '@windchill/core/plan/choices';
-import { mindingHeadline } from '@windchill/core/plan/hour-under-way';
 import { mildestOf } from '@windchill/core/plan/mildest-hour';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -19,11 +18,12 @@ import { StatementButton } from '../../ui/statement-button';
 import { Text } from '../../ui/text';
 import { useTextScale } from '../../ui/text-scale';
 import { radius, space } from '../../ui/tokens';
-import { aloud, type Answer, exposureLine } from '../../weather/wording/limit';
+import type { Summary } from '../../weather/wording/limit';
+import { describeReading } from '../../weather/wording/reading';
 
-function mildestAnswer({ next24, headline, now }: Outlook, format: Format): Answer {
+function mildestAnswer({ next24, now }: View, format: Format): Summary {
   const text = briefText[format.language];
-  const { hour, complete, nothingCold } = mildestOf(mindingHeadline(next24, headline));
+  const { hour, complete, nothingCold } = mildestOf(next24);
   if (nothingCold) {
     const span = [MILDEST_HOUR.startMin, MILDEST_HOUR.endMin].map(format.timeOfDay).join('–');
     return {
@@ -33,21 +33,21 @@ function mildestAnswer({ next24, headline, now }: Outlook, format: Format): Answ
   }
   return {
     title: text.mildest(hour ? format.moment(hour.at, now) : text.unknown),
-    detail: dotted(hour && exposureLine(hour, format), !complete && text.verdict.unknown),
+    detail: dotted(hour && describeReading(hour, format).line, !complete && text.verdict.unknown),
   };
 }
 
 /** The mildest hour, and when the limit is next reached. It always leads to the plan. */
-export function PlanCard({ outlook, limit }: { outlook: Outlook; limit?: Answer | null }): ReactNode {
+export function PlanCard({ view, limit }: { view: View; limit?: Summary | null }): ReactNode {
   const format = useFormat();
   const text = useText(briefText);
   const colors = useColors();
   const roomy = useTextScale() < 1.5;
-  const mildest = mildestAnswer(outlook, format);
+  const mildest = mildestAnswer(view, format);
   const answers = limit ? [mildest, limit] : [mildest];
   return (
     <StatementButton
-      says={aloud(format, ...answers.flatMap(({ title, detail }) => [title, detail]), text.title)}
+      says={format.aloud(...answers.flatMap(({ title, detail }) => [title, detail]), text.title)}
       onPress={() => router.navigate('/plan')}
       style={[styles.card, { backgroundColor: colors.card }]}
     >

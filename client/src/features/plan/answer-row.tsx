@@ -6,10 +6,10 @@ import { Statement } from '../../ui/statement';
 import { Text } from '../../ui/text';
 import { useTextScale } from '../../ui/text-scale';
 import { space } from '../../ui/tokens';
-import { aloud, type Answer } from '../../weather/wording/limit';
+import type { Summary } from '../../weather/wording/limit';
 
 interface AnswerRowProps {
-  answer: Answer;
+  answer: Summary;
   /** Spoken before the answer. */
   subject?: string;
   /** Not the card's main answer. */
@@ -26,7 +26,7 @@ export function AnswerRow({
 }: AnswerRowProps): ReactNode {
   const format = useFormat();
   const scale = useTextScale();
-  const says = aloud(format, subject, title, detail);
+  const says = format.aloud(subject, title, detail);
   // A browser announces only changes. A phone would also read out every card on arrival.
   const [saidFirst] = useState(says);
   return (

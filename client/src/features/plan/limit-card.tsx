@@ -8,7 +8,7 @@ import { planText } from '../../i18n/catalogues/plan';
 import { Card } from '../../ui/layout';
 import { useFormat, useText } from '../../ui/preferences';
 import { Text } from '../../ui/text';
-import { limitAnswer } from '../../weather/wording/limit';
+import { limitSummary } from '../../weather/wording/limit';
 
 export function LimitCard({ plan, onEdit }: { plan: Plan; onEdit: () => void }): ReactNode {
   const format = useFormat();
@@ -21,7 +21,7 @@ export function LimitCard({ plan, onEdit }: { plan: Plan; onEdit: () => void }):
     <Card title={text.myLimit} aside={<CardAction {...action} onPress={onEdit} />}>
       {limit && limitOutlook ? (
         <>
-          <AnswerRow answer={limitAnswer(limit, limitOutlook, now, format)} />
+          <AnswerRow answer={limitSummary(limit, limitOutlook, now, format)} />
           <DayLines days={days} now={now} />
           {plan.routines.length === 0 && (
             <Text size="fine" tone="muted">

@@ -1,12 +1,13 @@
 import type { Plan } from '@windchill/core/plan/plan';
 
-import type { ShareBody } from './share-message';
 import { dayLines, noWindowAnswer, occurrenceAnswer, routineLine, searchLine, windowAnswer } from './wording';
 import { planText } from '../../i18n/catalogues/plan';
+import { briefText } from '../../i18n/catalogues/plan-brief';
 import { dotted } from '../../i18n/format/format';
-import { type Answer, limitAnswer } from '../../weather/wording/limit';
+import { type Summary, limitSummary } from '../../weather/wording/limit';
+import type { ShareBody } from '../../weather/wording/shared-text';
 
-function line({ title, detail }: Answer): string {
+function line({ title, detail }: Summary): string {
   return dotted(title, detail);
 }
 
@@ -16,7 +17,10 @@ export function planBody({ limit, limitOutlook, days, schedules, windows, window
     const noWindow = noWindowAnswer(windows, windowSearch, format);
     const sections = [
       limit &&
-        limitOutlook && [line(limitAnswer(limit, limitOutlook, now, format)), ...dayLines(days, now, format)],
+        limitOutlook && [
+          line(limitSummary(limit, limitOutlook, now, format)),
+          ...dayLines(days, now, format),
+        ],
       ...schedules.map(({ routine, occurrences }) => [
         `${routine.name} (${routineLine(routine, format)})`,
         ...occurrences.map((each) => line(occurrenceAnswer(each, limit, now, format))),
@@ -30,7 +34,7 @@ export function planBody({ limit, limitOutlook, days, schedules, windows, window
             )),
         ...(windows.complete ? [] : [text.gapsLeftOut]),
       ],
-      limit && [text.note],
+      limit && [briefText[format.language].note],
     ];
     return sections.flatMap((lines) => lines?.join('\n') ?? []).join('\n\n');
   };

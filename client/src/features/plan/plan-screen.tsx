@@ -1,8 +1,8 @@
+import type { Place } from '@windchill/core/places/place';
 import { planOf } from '@windchill/core/plan/plan';
+import { viewedPlace } from '@windchill/core/user/user-data';
 import { type ReactNode, useDeferredValue, useState } from 'react';
 
-import { ForecastGate, type Weather } from './forecast-gate';
-import { ForecastScreen } from './forecast-screen';
 import { LimitForm } from './forms/limit-form';
 import { RoutineForm } from './forms/routine-form';
 import { WindowForm } from './forms/window-form';
@@ -10,17 +10,19 @@ import { GridCard } from './grid/grid-card';
 import { LimitCard } from './limit-card';
 import { planBody } from './plan-message';
 import { RoutinesCard } from './routines-card';
-import { ShareButton } from './share-button';
 import { WindowsCard } from './windows-card';
 import { planText } from '../../i18n/catalogues/plan';
 import { useLimit } from '../../state/user/use-limit';
 import { useUserData } from '../../state/user/use-user-data';
 import { Columns, useWide } from '../../ui/layout';
 import { useText } from '../../ui/preferences';
+import { ForecastScreen, NoPlaceScreen } from '../../weather/forecast-screen';
+import { ShareButton } from '../../weather/share/share-button';
+import { useWeather } from '../../weather/use-weather';
 
 type Editing = { form: 'limit' | 'window' } | { form: 'routine'; id: string };
 
-function PlanCards({ weather, onEdit }: { weather: Weather; onEdit: (editing: Editing) => void }): ReactNode {
+function PlanCards({ place, onEdit }: { place: Place; onEdit: (editing: Editing) => void }): ReactNode {
   const text = useText(planText);
   const limit = useLimit();
   const routines = useUserData((data) => data.routines);
@@ -28,41 +30,45 @@ function PlanCards({ weather, onEdit }: { weather: Weather; onEdit: (editing: Ed
   // Cards that the routines push out of sight wait for the second frame, so that the answers show sooner.
   const settled = useDeferredValue(true, false);
   const wide = useWide();
-  const { place, forecast, present } = weather;
-  const plan = planOf(forecast, place, present.now.ms, { limit, routines, windowSearch });
+  const weather = useWeather(place);
+  const { view } = weather;
+  const plan = view && planOf(view, place, { limit, routines, windowSearch });
   return (
     <ForecastScreen
+      place={place}
       weather={weather}
       title={text.plan}
-      back={false}
-      actions={<ShareButton label={text.sharePlan} weather={weather} body={planBody(plan)} />}
+      actions={plan && <ShareButton label={text.sharePlan} place={place} view={view} body={planBody(plan)} />}
     >
-      <Columns
-        first={
-          <>
-            <LimitCard plan={plan} onEdit={() => onEdit({ form: 'limit' })} />
-            <RoutinesCard plan={plan} onEdit={(id) => onEdit({ form: 'routine', id })} />
-            {(settled || routines.length < 2) && (
-              <WindowsCard plan={plan} onEdit={() => onEdit({ form: 'window' })} />
-            )}
-          </>
-        }
-        second={(settled || wide || routines.length === 0) && <GridCard plan={plan} />}
-      />
+      {() =>
+        plan && (
+          <Columns
+            first={
+              <>
+                <LimitCard plan={plan} onEdit={() => onEdit({ form: 'limit' })} />
+                <RoutinesCard plan={plan} onEdit={(id) => onEdit({ form: 'routine', id })} />
+                {(settled || routines.length < 2) && (
+                  <WindowsCard plan={plan} onEdit={() => onEdit({ form: 'window' })} />
+                )}
+              </>
+            }
+            second={(settled || wide || routines.length === 0) && <GridCard plan={plan} />}
+          />
+        )
+      }
     </ForecastScreen>
   );
 }
 
 export function PlanScreen(): ReactNode {
   const { plan } = useText(planText);
+  const place = useUserData(viewedPlace);
   // Forms stand outside the gate, so that nothing typed is lost when the forecast changes under them.
   const [editing, setEditing] = useState<Editing | null>(null);
   const close = (): void => setEditing(null);
   return (
     <>
-      <ForecastGate title={plan}>
-        {(weather) => <PlanCards weather={weather} onEdit={setEditing} />}
-      </ForecastGate>
+      {place ? <PlanCards place={place} onEdit={setEditing} /> : <NoPlaceScreen title={plan} />}
       {editing?.form === 'limit' && <LimitForm onClose={close} />}
       {editing?.form === 'routine' && <RoutineForm id={editing.id} onClose={close} />}
       {editing?.form === 'window' && <WindowForm onClose={close} />}

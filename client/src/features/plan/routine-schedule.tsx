@@ -17,7 +17,6 @@ import { Statement } from '../../ui/statement';
 import { Text } from '../../ui/text';
 import { useTextScale } from '../../ui/text-scale';
 import { space } from '../../ui/tokens';
-import { aloud } from '../../weather/wording/limit';
 
 interface RoutineScheduleProps extends Schedule {
   limit: Limit | null;
@@ -70,7 +69,7 @@ export function RoutineSchedule({
         {later.map(({ date, title, detail, caption, worst, verdict }) => (
           <Statement
             key={date}
-            says={aloud(format, routine.name, title, detail)}
+            says={format.aloud(routine.name, title, detail)}
             style={[styles.day, { minWidth: 54 * scale }]}
           >
             <Text size="fine" tone="muted" center>

@@ -1,5 +1,3 @@
-import { gustsFeelColder } from '@windchill/core/exposure/exposure';
-import type { Hour } from '@windchill/core/forecast/hours';
 import { addDays, localDate, type LocalTime } from '@windchill/core/forecast/local-time';
 import type { DailySpan, Limit, Routine, WindowSearch } from '@windchill/core/plan/choices';
 import { DAY_MIN } from '@windchill/core/plan/daily-span';
@@ -12,20 +10,10 @@ import { planText } from '../../i18n/catalogues/plan';
 import { briefText } from '../../i18n/catalogues/plan-brief';
 import { weatherText } from '../../i18n/catalogues/weather';
 import { capitalised, dotted, type Format, listed } from '../../i18n/format/format';
-import { type Answer, exposureLine, timeRange } from '../../weather/wording/limit';
+import { type Summary, timeRange } from '../../weather/wording/limit';
+import { describeReading } from '../../weather/wording/reading';
 
 export const WEEK_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
-
-/** "Air −20° · NW 30 km/h · Gusts 46 km/h" */
-export function conditionsLine(hour: Hour, format: Format): string {
-  const words = weatherText[format.language];
-  return dotted(
-    hour.kind === 'windChill' && `${words.air} ${format.temp(hour.tempC)}`,
-    format.wind(hour),
-    hour.gustKmh !== undefined && `${words.gusts} ${format.speed(hour.gustKmh)}`,
-    gustsFeelColder(hour) && words.gustsFeelColder,
-  );
-}
 
 /** "08:00", "07:45–08:15" or "22:00–06:00 next day" */
 export function spanLine({ startMin, endMin }: DailySpan, format: Format): string {
@@ -77,7 +65,7 @@ export function dayLines(
 }
 
 /** French weekdays have no capital of their own. */
-export function dayTitle(date: string, now: LocalTime, format: Format): string {
+function dayTitle(date: string, now: LocalTime, format: Format): string {
   return capitalised(format.longDay(date, now));
 }
 
@@ -94,7 +82,7 @@ export function occurrenceAnswer(
   limit: Limit | null,
   now: LocalTime,
   format: Format,
-): Answer {
+): Summary {
   const text = planText[format.language];
   const verdicts = briefText[format.language].verdict;
   const day = dayName(date, now, format);
@@ -102,7 +90,7 @@ export function occurrenceAnswer(
   return {
     title: limit || !complete ? text.labelled(day, verdicts[verdict].toLowerCase()) : day,
     detail: dotted(
-      exposureLine(worst, format),
+      describeReading(worst, format).line,
       limit?.measure === 'air' && lowestAirC !== null && text.lowestAir(format.temp(lowestAirC)),
       verdict === 'past' && !complete && verdicts.unknown,
     ),
@@ -124,13 +112,13 @@ export function windowAnswer(
   limit: ShownLimit | null,
   now: LocalTime,
   format: Format,
-): Answer {
+): Summary {
   const past = limit && window.hours.some((hour) => isPast(limit, hour));
   return {
     title: timeRange(window, now, format),
     detail: dotted(
       window.from.ms < now.ms && planText[format.language].underWay,
-      exposureLine(window.worst, format),
+      describeReading(window.worst, format).line,
       past && briefText[format.language].verdict.past,
     ),
   };
@@ -141,7 +129,7 @@ export function noWindowAnswer(
   windows: Windows,
   { allowed }: WindowSearch,
   { language }: Format,
-): Answer | null {
+): Summary | null {
   const text = planText[language];
   const { nothingCold, nothingColdKnown } = briefText[language];
   if (windows.nothingCold)

@@ -1,16 +1,11 @@
-import { MAX_TEMP_C } from '@windchill/core/exposure/wind-chill';
-import { forecastEndMs, presentOf } from '@windchill/core/forecast/present';
 import type { SavedPlace } from '@windchill/core/places/place';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { commonText } from '../../i18n/catalogues/common';
 import { savedText } from '../../i18n/catalogues/saved';
-import { weatherText } from '../../i18n/catalogues/weather';
 import { dotted, listed } from '../../i18n/format/format';
-import { useCachedForecast } from '../../state/forecasts/use-forecast';
 import { useFetchFailed } from '../../state/forecasts/use-saved-forecasts';
-import { useNow } from '../../state/use-now';
 import { useFormat, useText } from '../../ui/preferences';
 import { Statement } from '../../ui/statement';
 import { Text } from '../../ui/text';
@@ -18,7 +13,9 @@ import { useTextScale } from '../../ui/text-scale';
 import { radius, space } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { Pill } from '../../weather/pill';
-import { forecastLabel, spokenExposure, updatedLine } from '../../weather/wording/reading';
+import { useStoredView } from '../../weather/use-weather';
+import { describeReading } from '../../weather/wording/reading';
+import { forecastLabel, noReadingLine, updatedLine } from '../../weather/wording/source';
 
 interface PlaceSummaryProps {
   place: SavedPlace;
@@ -29,31 +26,24 @@ interface PlaceSummaryProps {
 /** A place's number for this minute, with what it is and how old. Where there is none, it says why. */
 export function PlaceSummary({ place, ...presses }: PlaceSummaryProps): ReactNode {
   const format = useFormat();
-  const words = useText(weatherText);
   const { noForecast } = useText(savedText);
   const { loading } = useText(commonText);
   const scale = useTextScale();
-  const nowMs = useNow();
-  const forecast = useCachedForecast(place);
+  const view = useStoredView(place);
   const failed = useFetchFailed(place);
 
-  const present = forecast && presentOf(forecast, nowMs);
-  const hour = present?.headline?.hour;
-  const qualifier = present && forecastLabel(present, format);
-  const provenance = present
-    ? [format.zoned(format.time(present.now), present.now), updatedLine(present, format)]
+  const hour = view?.headline?.hour;
+  const qualifier = view && forecastLabel(view, format);
+  const provenance = view
+    ? [format.zoned(format.time(view.now), view.now), updatedLine(view.source, view.now.ms, format)]
     : [format.area(place)];
 
-  function whyNoWindChill(): string | undefined {
-    if (!forecast) return failed ? noForecast : loading;
-    if (!hour) return nowMs < forecastEndMs(forecast) ? words.noForecastThisHour : words.runOut;
-    if (hour.kind === 'tooWarm') return words.above(format.tempWithUnit(MAX_TEMP_C));
-    return hour.kind === 'tooCalm' ? words.tooCalm : undefined;
-  }
-  const reason = whyNoWindChill();
-  const verdict = dotted(hour?.category && words.risk[hour.category], reason) || words.windChill;
+  const words = hour && describeReading(hour, format);
+  const absence = view ? noReadingLine(view, format) : failed ? noForecast : loading;
+  const reason = words ? words.reason : absence;
+  const verdict = dotted(dotted(words?.risk, reason) || words?.name, ...(words?.notes ?? []));
 
-  const spoken = listed(place.name, hour && spokenExposure(hour, format), reason, qualifier, ...provenance);
+  const spoken = listed(place.name, words?.spoken, reason, qualifier, ...provenance);
 
   const shown = (
     <>
@@ -62,7 +52,7 @@ export function PlaceSummary({ place, ...presses }: PlaceSummaryProps): ReactNod
           {place.name}
         </Text>
         <Text size="secondary">{dotted(verdict, qualifier)}</Text>
-        <Text size="fine" tone={present?.stale ? 'stale' : 'muted'}>
+        <Text size="fine" tone={view?.stale ? 'stale' : 'muted'}>
           {dotted(...provenance)}
         </Text>
       </View>

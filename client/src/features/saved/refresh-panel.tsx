@@ -4,7 +4,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { ReachBanner } from './reach-banner';
+import { CoverageBanner } from './coverage-banner';
 import { savedText } from '../../i18n/catalogues/saved';
 import { useSavedForecasts } from '../../state/forecasts/use-saved-forecasts';
 import { useSavedRefresh } from '../../state/forecasts/use-saved-refresh';
@@ -57,7 +57,7 @@ export function RefreshPanel(): ReactNode {
       )}
       {status === 'done' && (
         <View style={styles.outcome}>
-          <ReachBanner forecasts={forecasts} failed={failed} onClose={dismiss} />
+          <CoverageBanner forecasts={forecasts} failed={failed} onClose={dismiss} />
         </View>
       )}
       <Row wrap style={styles.line}>

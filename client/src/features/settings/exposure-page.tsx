@@ -35,8 +35,8 @@ function Band({ category }: { category: CategoryKey }): ReactNode {
 
   const startC = CATEGORY_STARTS_C[category];
   const endC = coldEndC(category, format.tempUnit);
-  const range = (write: (tempC: number) => string): string =>
-    endC === undefined ? text.orColder(write(startC)) : text.range(write(startC), write(endC));
+  const start = format.tempWithUnit(startC);
+  const range = endC === undefined ? text.orColder(start) : text.range(start, format.tempWithUnit(endC));
   const freezeTime = guidance.freezeTime[category];
 
   return (
@@ -46,9 +46,9 @@ function Band({ category }: { category: CategoryKey }): ReactNode {
           <Text heading={2} size="heading" weight="bold" color={ink}>
             {risk[category]}
           </Text>
-          <Statement says={range(format.spokenTempWithUnit)} style={styles.range}>
+          <Statement says={format.aloud(range)} style={styles.range}>
             <Text weight="semibold" color={ink}>
-              {range(format.tempWithUnit)}
+              {range}
             </Text>
           </Statement>
         </Row>

@@ -6,8 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Section } from './section';
 import { commonText } from '../../i18n/catalogues/common';
 import { methodText } from '../../i18n/catalogues/settings-method';
-import { weatherText } from '../../i18n/catalogues/weather';
-import { dotted, listed } from '../../i18n/format/format';
+import { dotted } from '../../i18n/format/format';
 import { Columns } from '../../ui/layout';
 import { useColors, useFormat, useText } from '../../ui/preferences';
 import { Statement } from '../../ui/statement';
@@ -15,26 +14,26 @@ import { Text } from '../../ui/text';
 import { useTextScale } from '../../ui/text-scale';
 import { radius, space } from '../../ui/tokens';
 import { Pill } from '../../weather/pill';
-import { spokenExposure, valueName } from '../../weather/wording/reading';
+import { describeReading } from '../../weather/wording/reading';
 
 /** Worked out by the function behind every screen. */
 function Example({ tempC, windKmh }: { tempC: number; windKmh: number }): ReactNode {
   const colors = useColors();
   const format = useFormat();
   const { example } = useText(methodText);
-  const { risk } = useText(weatherText);
   const scale = useTextScale();
   const exposure = assess(tempC, windKmh);
   const wind = format.wind(exposure);
+  const { name, risk, notes, spoken } = describeReading(exposure, format);
   return (
     <Statement
-      says={listed(example(format.spokenTemp(tempC), wind), spokenExposure(exposure, format))}
+      says={format.aloud(example(format.temp(tempC), wind), spoken)}
       style={[styles.inset, styles.example, { backgroundColor: colors.background }]}
     >
       <View style={[styles.lines, { flexBasis: 130 * scale }]}>
         <Text weight="semibold">{example(format.tempWithUnit(tempC), wind)}</Text>
         <Text size="secondary" tone="muted">
-          {dotted(valueName(exposure, format), exposure.category && risk[exposure.category])}
+          {dotted(name, risk, ...notes)}
         </Text>
       </View>
       <Pill large exposure={exposure} />

@@ -1,17 +1,17 @@
-import { presentOf } from '@windchill/core/forecast/present';
+import { viewOf } from '@windchill/core/forecast/view';
 import type { Place } from '@windchill/core/places/place';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Tile, TILE_HEIGHT } from './tile';
 import { widgetSetupText } from '../../i18n/catalogues/widget-setup';
-import { useForecast } from '../../state/forecasts/use-forecast';
 import { useNow } from '../../state/use-now';
 import { useFormat, useText } from '../../ui/preferences';
 import { Text } from '../../ui/text';
 import { useTextScale } from '../../ui/text-scale';
 import { PAGE_WIDTH, space } from '../../ui/tokens';
 import { Credit } from '../../weather/credit';
+import { useWeather } from '../../weather/use-weather';
 import { type WidgetSubject, widgetTimeline } from '../../weather/wording/widget-timeline';
 
 const LEAST_MEDIUM_WIDTH = 330;
@@ -39,13 +39,13 @@ export function Preview({ place, forecast }: WidgetSubject): ReactNode {
         )}
         <Tile size="medium" width={oneRow ? LEAST_MEDIUM_WIDTH : room} snapshot={snapshot} />
       </View>
-      {forecast && <Credit attribution={forecast.attribution} present={presentOf(forecast, nowMs)} />}
+      {forecast && <Credit view={viewOf(forecast, nowMs)} />}
     </>
   );
 }
 
 export function PlacePreview({ place }: { place: Place }): ReactNode {
-  return <Preview place={place} forecast={useForecast(place).forecast} />;
+  return <Preview place={place} forecast={useWeather(place).view?.forecast} />;
 }
 
 const styles = StyleSheet.create({

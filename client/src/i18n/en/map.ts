@@ -6,7 +6,6 @@ export const en = {
   pickCentre: 'Pin the centre of the map',
   keys: 'World map. Arrow keys move it, and Enter pins its centre.',
   offline: 'Offline – new places have no weather. The Calculator still works.',
-  noConnection: 'No connection, and no forecast for this place on this device.',
   notLoaded: { title: 'The map could not be loaded', body: 'Check your connection.' },
   noGraphics: {
     title: 'This browser cannot draw the map',

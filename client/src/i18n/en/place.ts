@@ -13,6 +13,8 @@ export const en = {
   offlineBody:
     'There is no connection, and no forecast for this place on this device. The Calculator works offline.',
   failedBody: 'The weather service did not answer properly.',
+  busyBody: 'It has too many requests at the moment.',
+  refreshBusy: 'The weather service is busy, try again. Showing the last forecast.',
   runOutBody: 'Connect and refresh to see how cold it is now.',
   next24: 'Next 24 hours',
   coldest: (time: string, temp: string) => `Coldest: ${time}, ${temp}`,

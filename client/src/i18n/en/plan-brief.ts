@@ -10,4 +10,5 @@ export const en = {
   notBefore: (time: string) => `Limit not reached before ${time}`,
   mayLast: 'may last longer',
   earlierUnknown: 'some earlier hours unknown',
+  note: 'A forecast cannot announce a closure: schools and organisers decide from a station reading. Cold can do harm before any limit is reached.',
 };

@@ -3,13 +3,11 @@ import { MAX_ROUTINES } from '@windchill/core/plan/choices';
 export const en = {
   plan: 'Plan',
   sharePlan: 'Share the plan',
-  noPlaceBody: 'A plan is made from the forecast for one place.',
   labelled: (label: string, value: string) => `${label}: ${value}`,
   tomorrow: 'Tomorrow',
   underWay: 'Under way',
   unknown: 'Unknown',
   change: 'Change',
-  note: 'A forecast cannot announce a closure: schools and organisers decide from a station reading. Cold can do harm before any limit is reached.',
 
   myLimit: 'My limit',
   set: 'Set',
@@ -49,17 +47,4 @@ export const en = {
   now: 'Now',
   noRisk: 'No category',
   light: { day: 'Daylight', night: 'Night', sunrise: 'Sunrise', sunset: 'Sunset' },
-
-  previousDay: 'Previous day',
-  followingDay: 'Next day',
-  wholeDay: 'Through the day',
-  restOfToday: 'Rest of today',
-  hourList: 'Hour by hour',
-  polarNight: 'Polar night: the sun does not rise',
-  midnightSun: 'Midnight sun: the sun does not set',
-  clocksChange: 'The clocks change on this day.',
-  noDayHours: 'No hourly forecast for this day',
-  noSuchDay: 'This day is not in the forecast',
-  noSuchDayBody: 'The forecast covers today and the nine days after it.',
-  seeToday: 'See today',
 };

@@ -22,4 +22,6 @@ export const en = {
   lacking: (count: number) => `${count} ${count === 1 ? 'place has' : 'places have'} no forecast.`,
   reach: (time: string) => `Forecasts reach until ${time}.`,
   othersReach: (time: string) => `The other forecasts reach until ${time}.`,
+  estimated: (count: number) =>
+    `${count} ${count === 1 ? 'place has' : 'places have'} only daily estimates left.`,
 };

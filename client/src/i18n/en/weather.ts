@@ -23,8 +23,7 @@ export const en = {
   },
   colderThanAir: (degrees: number) => (degrees > 0 ? `${degrees}° colder than the air` : 'Same as the air'),
   tooCalm: 'Wind chill not applicable: too calm',
-  tooWarm: 'Wind chill not applicable: too warm',
-  above: (limit: string) => `Not applicable: above ${limit}`,
+  tooWarm: (limit: string) => `Wind chill not applicable: above ${limit}`,
   needsWind: (limit: string) => `Wind chill needs a wind of at least ${limit}.`,
   gustsFeelColder: 'It will feel colder in the gusts.',
   forecastFor: (time: string) => `forecast for ${time}`,
@@ -34,4 +33,8 @@ export const en = {
   runOut: 'This forecast has run out',
   noForecastThisHour: 'No forecast for this hour',
   unavailable: 'Weather unavailable, try again',
+  busy: 'The weather service is busy, try again',
+  noConnection: 'No connection, and no forecast for this place on this device.',
+  hoursFrom: (time: string) => `From ${time}`,
+  estimatedDays: 'Estimated days',
 };

@@ -19,4 +19,5 @@ export const en = {
   daysOld: (count: number) => `${count}+ days old`,
   spokenAge: (age: string) => `at least ${age} old`,
   checkClock: 'Check clock',
+  strongWind: 'Skin freezes sooner',
 };

@@ -6,11 +6,14 @@ import type { Settings } from '@windchill/core/user/settings';
 
 import { createNumberFormat, type NumberFormat } from './number-format';
 import { pointWords } from './point-words';
+import { createSpeech } from './speech';
 import { createTimeFormat, type TimeFormat } from './time-format';
 
 /** Turns metric values and instants into words, in one person's units and language. Free of React, for widgets. */
 export interface Format extends NumberFormat, TimeFormat, Units {
   language: Language;
+  /** Lines written for the eye, as one statement for a screen reader: "wind chill minus 33, northwest 30 km/h". */
+  aloud(...parts: Part[]): string;
   /** "Manitoba, Canada" */
   area(place: Place): string;
   /** The point keeps its own coordinates, and takes the town's name, "Near" it, or those coordinates. */
@@ -22,12 +25,14 @@ export function createFormat(
   language: Language,
 ): Format {
   const numbers = createNumberFormat({ tempUnit, windUnit }, language);
+  const speak = createSpeech(language);
   return {
     ...numbers,
     ...createTimeFormat(clock, language),
     tempUnit,
     windUnit,
     language,
+    aloud: (...parts) => speak(listed(...parts)),
     area: ({ region, country }) => [region, country].filter(Boolean).join(', '),
     namePoint: (point, town) => namePoint(point, town, pointWords(language)),
   };

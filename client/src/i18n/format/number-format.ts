@@ -33,18 +33,12 @@ export interface NumberFormat {
   temp(tempC: number): string;
   /** "−33 °C" */
   tempWithUnit(tempC: number): string;
-  /** "minus 33": screen readers skip a minus sign. */
-  spokenTemp(tempC: number): string;
-  /** "minus 33 degrees Celsius" */
-  spokenTempWithUnit(tempC: number): string;
   /** "4.8 km/h": the least wind of the standard, rounded up so that the stated figure is inside it. */
   leastWind: string;
   /** "46 km/h" */
   speed(speedKmh: number): string;
   /** "NW 30 km/h", or "under 5 km/h" where rounding would hide why the air counts as calm. */
   wind(wind: Wind): string;
-  /** "northwest 30 km/h" */
-  spokenWind(wind: Wind): string;
   /** "6 mm", or with °F "0.24 in". */
   water(mm: number): string;
   /** "3 cm", or with °F "1.2 in". */
@@ -68,16 +62,15 @@ export function createNumberFormat({ tempUnit, windUnit }: Units, language: Lang
   const number = (value: number, decimals = 0): string =>
     String(round(value, decimals)).replace('-', '\u2212').replace('.', words.decimalMark);
   const degrees = (tempC: number): string => number(shownTemp(tempC, tempUnit));
-  const spokenTemp = (tempC: number): string => degrees(tempC).replace('\u2212', `${words.minus} `);
   const speed = (speedKmh: number): string => `${shownSpeed(speedKmh, windUnit)} ${windSymbol}`;
 
-  function wind({ windKmh, windDirDeg }: Wind, points: string[]): string {
+  function wind({ windKmh, windDirDeg }: Wind): string {
     const shownKmh = toKmh(shownSpeed(windKmh, windUnit), windUnit);
     const size =
       windKmh < MIN_WIND_KMH && shownKmh >= MIN_WIND_KMH ? words.under(speed(windKmh)) : speed(windKmh);
     return windDirDeg === undefined || shownKmh === 0
       ? size
-      : `${points[Math.round(windDirDeg / 45) % 8]} ${size}`;
+      : `${words.compass[Math.round(windDirDeg / 45) % 8]} ${size}`;
   }
 
   /** Something that falls never rounds to nothing. */
@@ -94,12 +87,9 @@ export function createNumberFormat({ tempUnit, windUnit }: Units, language: Lang
     windSymbol,
     temp: (tempC) => `${degrees(tempC)}°`,
     tempWithUnit: (tempC) => `${degrees(tempC)} ${tempSymbol}`,
-    spokenTemp,
-    spokenTempWithUnit: (tempC) => `${spokenTemp(tempC)} ${words.tempUnit[tempUnit]}`,
     leastWind: `${number(Math.ceil(fromKmh(MIN_WIND_KMH, windUnit) * 10) / 10, 1)} ${windSymbol}`,
     speed,
-    wind: (value) => wind(value, words.compass),
-    spokenWind: (value) => wind(value, words.spokenCompass),
+    wind,
     water: (mm) => (tempUnit === 'F' ? amount(mm / INCH_MM, 2, words.inches) : metricAmount(mm, 'mm')),
     snow: (cm) => (tempUnit === 'F' ? amount((cm * 10) / INCH_MM, 1, words.inches) : metricAmount(cm, 'cm')),
     coordinates: pointWords(language).coordinates,

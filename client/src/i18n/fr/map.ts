@@ -8,7 +8,6 @@ export const fr: typeof en = {
   pickCentre: 'Épingler le centre de la carte',
   keys: 'Carte du monde. Les flèches la déplacent, et Entrée épingle son centre.',
   offline: 'Hors ligne – pas de météo pour un nouveau lieu. Le calculateur fonctionne.',
-  noConnection: 'Ni connexion, ni prévision pour ce lieu sur cet appareil.',
   notLoaded: { title: 'La carte n’a pas pu être chargée', body: 'Vérifiez votre connexion.' },
   noGraphics: {
     title: 'Ce navigateur ne peut pas afficher la carte',

@@ -15,6 +15,8 @@ export const fr: typeof en = {
   offlineBody:
     'Il n’y a ni connexion, ni prévision pour ce lieu sur cet appareil. Le calculateur fonctionne hors ligne.',
   failedBody: 'Le service météo n’a pas répondu correctement.',
+  busyBody: 'Il reçoit trop de demandes en ce moment.',
+  refreshBusy: 'Le service météo est occupé, réessayez. Voici la dernière prévision.',
   runOutBody: 'Connectez-vous et actualisez pour voir le froid actuel.',
   next24: '24 prochaines heures',
   coldest: (time, temp) => `Plus froid\u00a0: ${time}, ${temp}`,

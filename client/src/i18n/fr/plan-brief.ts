@@ -16,4 +16,5 @@ export const fr: typeof en = {
   notBefore: (time) => `Limite non atteinte avant ${time}`,
   mayLast: 'peut durer plus longtemps',
   earlierUnknown: 'certaines heures inconnues avant',
+  note: 'Une prévision ne peut pas annoncer une fermeture\u00a0: écoles et organisateurs décident d’après le relevé d’une station. Le froid peut nuire avant qu’une limite soit atteinte.',
 };

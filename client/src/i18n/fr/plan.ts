@@ -5,13 +5,11 @@ import type { en } from '../en/plan';
 export const fr: typeof en = {
   plan: 'Planifier',
   sharePlan: 'Partager le plan',
-  noPlaceBody: 'Un plan se fonde sur la prévision d’un lieu.',
   labelled: (label, value) => `${label}\u00a0: ${value}`,
   tomorrow: 'Demain',
   underWay: 'En cours',
   unknown: 'Inconnu',
   change: 'Modifier',
-  note: 'Une prévision ne peut pas annoncer une fermeture\u00a0: écoles et organisateurs décident d’après le relevé d’une station. Le froid peut nuire avant qu’une limite soit atteinte.',
 
   myLimit: 'Ma limite',
   set: 'Fixer',
@@ -52,17 +50,4 @@ export const fr: typeof en = {
   now: 'Maintenant',
   noRisk: 'Sans catégorie',
   light: { day: 'Jour', night: 'Nuit', sunrise: 'Lever du soleil', sunset: 'Coucher du soleil' },
-
-  previousDay: 'Jour précédent',
-  followingDay: 'Jour suivant',
-  wholeDay: 'Au fil du jour',
-  restOfToday: 'Reste de la journée',
-  hourList: 'Heure par heure',
-  polarNight: 'Nuit polaire\u00a0: le soleil ne se lève pas',
-  midnightSun: 'Soleil de minuit\u00a0: le soleil ne se couche pas',
-  clocksChange: 'On change d’heure ce jour-là.',
-  noDayHours: 'Aucune prévision horaire pour ce jour',
-  noSuchDay: 'Ce jour n’est pas dans la prévision',
-  noSuchDayBody: 'La prévision couvre aujourd’hui et les neuf jours suivants.',
-  seeToday: 'Voir aujourd’hui',
 };

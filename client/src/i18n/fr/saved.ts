@@ -25,4 +25,6 @@ export const fr: typeof en = {
   lacking: (count) => `${count} ${count === 1 ? 'lieu n’a' : 'lieux n’ont'} aucune prévision.`,
   reach: (time) => `Les prévisions vont jusqu’à ${time} inclusivement.`,
   othersReach: (time) => `Les autres prévisions vont jusqu’à ${time} inclusivement.`,
+  estimated: (count) =>
+    `${count} ${count === 1 ? 'lieu n’a' : 'lieux n’ont'} plus que des estimations par jour.`,
 };

@@ -26,8 +26,7 @@ export const fr: typeof en = {
   colderThanAir: (degrees) =>
     degrees > 0 ? `${degrees}° de moins que l’air` : 'Comme la température de l’air',
   tooCalm: 'Refroidissement éolien sans objet\u00a0: vent trop faible',
-  tooWarm: 'Refroidissement éolien sans objet\u00a0: temps trop doux',
-  above: (limit) => `Sans objet\u00a0: au-dessus de ${limit}`,
+  tooWarm: (limit) => `Refroidissement éolien sans objet\u00a0: au-dessus de ${limit}`,
   needsWind: (limit) => `Le calcul demande un vent d’au moins ${limit}.`,
   gustsFeelColder: 'Le froid sera plus vif dans les rafales.',
   forecastFor: (time) => `prévision pour ${time}`,
@@ -37,4 +36,8 @@ export const fr: typeof en = {
   runOut: 'Cette prévision est échue',
   noForecastThisHour: 'Aucune prévision pour cette heure',
   unavailable: 'Météo indisponible, réessayez',
+  busy: 'Le service météo est occupé, réessayez',
+  noConnection: 'Ni connexion, ni prévision pour ce lieu sur cet appareil.',
+  hoursFrom: (time) => `Dès ${time}`,
+  estimatedDays: 'Jours estimés',
 };

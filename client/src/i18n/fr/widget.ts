@@ -21,4 +21,5 @@ export const fr: typeof en = {
   daysOld: (count) => `Il y a ${count}+ jours`,
   spokenAge: (age) => `il y a au moins ${age}`,
   checkClock: 'Vérifiez l’heure',
+  strongWind: 'La peau gèle plus vite',
 };

@@ -12,7 +12,7 @@ import { Scrubber } from './scrubber';
 import { AXIS_WIDTH, CHART_HEIGHT, PLOT_HEIGHT } from './size';
 import { chartText } from '../../i18n/catalogues/chart';
 import { weatherText } from '../../i18n/catalogues/weather';
-import { type Format, listed } from '../../i18n/format/format';
+import type { Format } from '../../i18n/format/format';
 import { useColors, useFormat, useScheme } from '../../ui/preferences';
 import { space, swatchOf } from '../../ui/tokens';
 
@@ -31,10 +31,10 @@ function summaryOf(slots: readonly Slot[], now: LocalTime, format: Format): stri
   const hours = slots.flatMap(({ hour }) => hour ?? []);
   const range = (name: string, valuesC: number[]): string | false =>
     valuesC.length > 0 &&
-    text.range(name, format.spokenTemp(Math.min(...valuesC)), format.spokenTemp(Math.max(...valuesC)));
+    text.range(name, format.temp(Math.min(...valuesC)), format.temp(Math.max(...valuesC)));
   const windChillsC = hours.filter(({ kind }) => kind === 'windChill').map(({ valueC }) => valueC);
   const tempsC = hours.map(({ tempC }) => tempC);
-  return listed(
+  return format.aloud(
     text.hourly(format.moment(slots[0]?.at ?? now, now), format.moment(slots.at(-1)?.at ?? now, now)),
     range(names.windChill, windChillsC),
     range(names.air, tempsC),

@@ -12,7 +12,7 @@ import { dotted, listed } from '../../i18n/format/format';
 import { useColors, useFormat, useText } from '../../ui/preferences';
 import { Text } from '../../ui/text';
 import { radius, space } from '../../ui/tokens';
-import { spokenExposure, valueName } from '../wording/reading';
+import { describeReading } from '../wording/reading';
 
 interface ScrubberProps {
   geometry: Geometry;
@@ -60,6 +60,7 @@ export function Scrubber({ geometry, slots, now, summary, noteOf }: ScrubberProp
   const slot = slots[index];
   if (!slot) return null;
   const { at, hour } = slot;
+  const words = hour && describeReading(hour, format);
   const clocksChange =
     slots.some((each) => each.at.offsetMin !== now.offsetMin) && at.offsetMin === now.offsetMin;
   const time = format.moment(at, now) + (clocksChange ? ` (${format.offset(at)})` : '');
@@ -88,20 +89,11 @@ export function Scrubber({ geometry, slots, now, summary, noteOf }: ScrubberProp
           <Dot geometry={geometry} series="windChill" index={index} ring />
           <View testID="chart-readout" style={[styles.readout, { backgroundColor: colors.text }]}>
             <Text size="secondary" weight="semibold" tone="card">
-              {dotted(
-                time,
-                hour ? `${valueName(hour, format)} ${format.temp(hour.valueC)}` : text.noForecastThisHour,
-              )}
+              {dotted(time, words ? words.line : text.noForecastThisHour)}
             </Text>
-            {hour && (
+            {words && (
               <Text size="fine" tone="card">
-                {dotted(
-                  hour.category && text.risk[hour.category],
-                  hour.kind === 'windChill' && `${text.air} ${format.temp(hour.tempC)}`,
-                  hour.kind === 'tooCalm' && text.lightWind,
-                  format.wind(hour),
-                  noteOf(slot),
-                )}
+                {dotted(words.conditions, noteOf(slot))}
               </Text>
             )}
           </View>
@@ -117,11 +109,7 @@ export function Scrubber({ geometry, slots, now, summary, noteOf }: ScrubberProp
           aria-valuemin={0}
           aria-valuemax={last}
           aria-valuenow={index}
-          aria-valuetext={listed(
-            time,
-            hour ? spokenExposure(hour, format) : text.noForecastThisHour,
-            noteOf(slot),
-          )}
+          aria-valuetext={listed(time, words ? words.spoken : text.noForecastThisHour, noteOf(slot))}
           accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
           onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName === 'increment' ? 1 : -1)}
           style={StyleSheet.absoluteFill}

@@ -1,15 +1,17 @@
-import { gustsFeelColder } from '@windchill/core/exposure/exposure';
+import { freezesSooner, gustsFeelColder } from '@windchill/core/exposure/exposure';
 import { shownTemp } from '@windchill/core/exposure/units';
 import { MAX_TEMP_C } from '@windchill/core/exposure/wind-chill';
-import { type Hour, type Slot, slotsFrom } from '@windchill/core/forecast/hours';
+import { creditsOf } from '@windchill/core/forecast/credits';
+import { type Hour, knownHours, type Slot } from '@windchill/core/forecast/hours';
 import { HOUR_MS } from '@windchill/core/forecast/local-time';
-import type { Headline, Present } from '@windchill/core/forecast/present';
-import type { Forecast } from '@windchill/core/forecast/schema';
+import { sourcesOf } from '@windchill/core/forecast/source';
+import { type Headline, nextSlots, type View } from '@windchill/core/forecast/view';
 import type { Place } from '@windchill/core/places/place';
 import { widgetLink } from '@windchill/core/widget/link';
 import type { WidgetHour, WidgetReading } from '@windchill/core/widget/snapshot';
 
-import { spokenExposure, valueName } from './reading';
+import { describeReading, shownValue } from './reading';
+import { skyText } from '../../i18n/catalogues/sky';
 import { weatherText } from '../../i18n/catalogues/weather';
 import { widgetText } from '../../i18n/catalogues/widget';
 import { dotted, type Format, listed } from '../../i18n/format/format';
@@ -38,37 +40,26 @@ function nextHours(slots: Slot[], format: Format): WidgetHour[] {
   });
 }
 
-function conditions(hour: Hour, format: Format): { lines: string[]; spoken: string } {
+/** The description's facts and notes, in the few letters that a widget has room for. */
+function conditionLines(hour: Hour, format: Format): string[] {
   const text = widgetText[format.language];
   const weather = weatherText[format.language];
   const wind = format.wind({ windKmh: hour.windKmh });
-  const spokenWind = `${weather.wind} ${format.spokenWind(hour)}`;
+  const [hazard] = hour.hazards.map((each) => skyText[format.language].hazard[each]);
   if (hour.kind === 'windChill') {
-    return {
-      lines: [dotted(`${weather.air} ${format.temp(hour.tempC)}`, wind)],
-      spoken: listed(`${weather.air} ${format.spokenTemp(hour.tempC)}`, spokenWind),
-    };
+    const note = hazard ?? (freezesSooner(hour) ? text.strongWind : []);
+    return [dotted(`${weather.air} ${format.temp(hour.tempC)}`, wind), note].flat();
   }
-  const limit = hour.kind === 'tooWarm' && format.tempWithUnit(MAX_TEMP_C);
   const gusts = gustsFeelColder(hour) && `${weather.gusts} ${format.speed(hour.gustKmh ?? 0)}`;
-  return {
-    lines: [
-      limit ? text.tooWarm(limit) : text.tooCalm,
-      gusts ? dotted(wind, gusts) : `${weather.wind} ${wind}`,
-    ],
-    spoken: listed(
-      weather[hour.kind],
-      limit && weather.above(limit),
-      spokenWind,
-      gusts,
-      gusts && weather.gustsFeelColder,
-    ),
-  };
+  return [
+    hour.kind === 'tooWarm' ? text.tooWarm(format.tempWithUnit(MAX_TEMP_C)) : text.tooCalm,
+    hazard ?? (gusts ? dotted(wind, gusts) : `${weather.wind} ${wind}`),
+  ];
 }
 
 /** The age is a lower bound, which stays true however long the widget goes undrawn. */
 function staleness(
-  { stale, fromFuture, ageMs }: Present,
+  { stale, fromFuture, ageMs }: View,
   format: Format,
 ): { line: string; spoken: string } | null {
   const text = widgetText[format.language];
@@ -87,33 +78,37 @@ function staleness(
  */
 export function widgetReading(
   place: Place,
-  forecast: Forecast,
-  present: Present & { headline: Headline },
+  view: View & { headline: Headline },
   format: Format,
 ): WidgetReading {
   const text = widgetText[format.language];
   const weather = weatherText[format.language];
-  const { hour, source } = present.headline;
+  const { hour, kind } = view.headline;
+  const { name, risk, reason, notes, conditions } = describeReading(hour, format);
   const isChill = hour.kind === 'windChill';
   const category = hour.category ? weather.category[hour.category] : '';
-  const forecastFor = source === 'forecast' ? [text.forecastFor(format.weekdayTime(hour.at))] : [];
-  const asOf = format.zoned(format.weekdayTime(present.asOf), present.asOf);
-  const air = conditions(hour, format);
-  const details = [...air.lines, ...forecastFor];
-  const age = staleness(present, format);
-  const slots = slotsFrom(forecast, present.now.ms + HOUR_MS, NEXT_HOURS);
+  const forecastFor = kind === 'forecast' ? [text.forecastFor(format.weekdayTime(hour.at))] : [];
+  const asOf = format.zoned(format.weekdayTime(hour.source.asOf), hour.source.asOf);
+  const details = [...conditionLines(hour, format), ...forecastFor];
+  const age = staleness(view, format);
+  const slots = nextSlots(view, NEXT_HOURS + 1).slice(1);
+  const credit = dotted(...creditsOf(sourcesOf([hour, ...knownHours(slots)])).map((each) => each.text));
   const spoken = listed(
     place.name,
-    `${valueName(hour, format)} ${format.spokenTempWithUnit(hour.valueC)}`,
-    hour.category && weather.risk[hour.category],
-    ...forecastFor,
-    air.spoken,
+    format.aloud(
+      `${name} ${shownValue(hour, format)}${format.tempUnit}`,
+      risk,
+      ...forecastFor,
+      reason,
+      conditions,
+      ...notes,
+    ),
     text.updated(asOf),
     age?.spoken,
-    forecast.attribution.text,
+    credit,
   );
   const spokenHours = slots.map(({ at, hour: next }) =>
-    listed(format.time(at), next ? spokenExposure(next, format) : weather.noForecastThisHour),
+    listed(format.time(at), next ? describeReading(next, format).spoken : weather.noForecastThisHour),
   );
 
   return {
@@ -121,18 +116,18 @@ export function widgetReading(
     place: place.name,
     link: widgetLink(place),
     category: hour.category,
-    number: format.temp(hour.valueC),
+    number: shownValue(hour, format),
     unit: format.tempUnit,
-    label: category ? dotted(isChill ? text.windChill : text.air, category) : valueName(hour, format),
+    label: category ? dotted(isChill ? text.windChill : text.air, category) : name,
     details: { small: details, medium: [dotted(...details.slice(0, 2)), ...details.slice(2)] },
     age: age?.line ?? '',
     updated: age ? asOf : text.updated(asOf),
-    credit: forecast.attribution.text,
+    credit: credit,
     hours: nextHours(slots, format),
     brief: {
       name: isChill ? text.chill : weather.air,
       category,
-      caveat: age?.line ?? (source === 'forecast' ? text.forecast : ''),
+      caveat: age?.line ?? (kind === 'forecast' ? text.forecast : ''),
     },
     spoken: { small: spoken, medium: [spoken, ...spokenHours].join('. ') },
   };

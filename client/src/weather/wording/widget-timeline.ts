@@ -44,7 +44,7 @@ export function widgetTimeline(
   timeline.unshift(
     ...moments.map(({ headline, ...moment }) =>
       headline
-        ? { fromMs: moment.now.ms, snapshot: widgetReading(place, forecast, { ...moment, headline }, format) }
+        ? { fromMs: moment.now.ms, snapshot: widgetReading(place, { ...moment, headline }, format) }
         : notice(text.notice.gap, moment.now.ms),
     ),
   );

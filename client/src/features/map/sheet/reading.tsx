@@ -1,6 +1,5 @@
-import { gustsFeelColder } from '@windchill/core/exposure/exposure';
 import type { Hour } from '@windchill/core/forecast/hours';
-import type { Present } from '@windchill/core/forecast/present';
+import type { View as ForecastView } from '@windchill/core/forecast/view';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,36 +11,34 @@ import { Statement } from '../../../ui/statement';
 import { Text } from '../../../ui/text';
 import { useTextScale } from '../../../ui/text-scale';
 import { Pill } from '../../../weather/pill';
-import { forecastLabel, spokenExposure, updatedLine, valueName } from '../../../weather/wording/reading';
+import { describeReading } from '../../../weather/wording/reading';
+import { forecastLabel, updatedLine } from '../../../weather/wording/source';
 
 /** The number, what it is, and its risk. */
-export function Reading({ present, hour }: { present: Present; hour: Hour }): ReactNode {
+export function PointReading({ view, hour }: { view: ForecastView; hour: Hour }): ReactNode {
   const format = useFormat();
   const text = useText(weatherText);
   const scale = useTextScale();
 
-  const { kind, category, tempC } = hour;
-  const label = forecastLabel(present, format);
-  const qualifier = label && format.zoned(label, present.now);
-  const air = (temp: string): string | false => kind === 'windChill' && `${text.air} ${temp}`;
-  const facts = dotted(category && text.risk[category], air(format.temp(tempC)));
-  const notes = [kind !== 'windChill' && text[kind], gustsFeelColder(hour) && text.gustsFeelColder].filter(
-    (note) => note !== false,
-  );
+  const words = describeReading(hour, format);
+  const label = forecastLabel(view, format);
+  const qualifier = label && format.zoned(label, view.now);
+  const air = hour.kind === 'windChill' && `${text.air} ${format.temp(hour.tempC)}`;
+  const facts = dotted(words.risk, air);
+  const notes = words.reason ? [words.reason, ...words.notes] : words.notes;
   const spoken = listed(
-    spokenExposure(hour, format),
+    words.spoken,
     qualifier,
-    air(format.spokenTemp(tempC)),
-    ...notes,
-    present.stale && updatedLine(present, format),
+    format.aloud(air, words.reason),
+    view.stale && updatedLine(view.source, view.now.ms, format),
   );
 
   return (
     <Statement live says={spoken}>
       <Row gap="m" style={styles.numberFirst}>
         <View style={[styles.words, { flexBasis: 120 * scale }]}>
-          <Text size="secondary" tone={present.stale ? 'stale' : 'muted'}>
-            {dotted(valueName(hour, format), qualifier)}
+          <Text size="secondary" tone={view.stale ? 'stale' : 'muted'}>
+            {dotted(words.name, qualifier)}
           </Text>
           {facts !== '' && <Text weight="semibold">{facts}</Text>}
           {notes.map((note) => (

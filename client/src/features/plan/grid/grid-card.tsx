@@ -15,7 +15,6 @@ import { Card } from '../../../ui/layout';
 import { useFormat, useText } from '../../../ui/preferences';
 import { useTextScale } from '../../../ui/text-scale';
 import { LABEL_SCALE } from '../../../weather/chart/size';
-import { aloud } from '../../../weather/wording/limit';
 
 const DAY_LABEL_WIDTH = 50;
 /** That of a common phone. The picture is stretched from it until it has been measured, so it shows at once. */
@@ -33,7 +32,7 @@ export function GridCard({ plan }: { plan: Plan }): ReactNode {
   const chosen = cells.find(({ slot }) => slot.at.ms === chosenMs) ?? cells[0];
   if (!chosen) return null;
   const answer = cellAnswer(chosen, plan, format);
-  const says = aloud(format, answer.title, answer.detail);
+  const says = format.aloud(answer.title, answer.detail);
   const height = HEADROOM + days.length * ROW_HEIGHT;
 
   return (

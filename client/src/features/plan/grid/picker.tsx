@@ -4,7 +4,7 @@ import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-g
 
 import { type Cell, cellAfter, cellNear, COLUMNS, type Move, MOVES } from './cells';
 import { boxOf, HEADROOM, ROW_HEIGHT } from './shapes';
-import { planText } from '../../../i18n/catalogues/plan';
+import { dayText } from '../../../i18n/catalogues/day';
 import { useColors, useText } from '../../../ui/preferences';
 
 interface PickerProps {
@@ -30,7 +30,7 @@ const FOCUS_OUTSIDE = { outlineOffset: 2, boxShadow: 'none' };
 /** Lies over the picture, and chooses a cell by finger, pointer, arrow keys or a screen reader's actions. */
 export function Picker({ cells, chosen, onChoose, width, summary, says }: PickerProps): ReactNode {
   const colors = useColors();
-  const text = useText(planText);
+  const text = useText(dayText);
   const box = boxOf(chosen, width);
 
   const step = (move: Move | undefined): void => onChoose((move && cellAfter(cells, chosen, move)) ?? chosen);

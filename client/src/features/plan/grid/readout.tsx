@@ -5,7 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Cell } from './cells';
-import { planText } from '../../../i18n/catalogues/plan';
+import { dayText } from '../../../i18n/catalogues/day';
 import { Icon } from '../../../ui/icon';
 import { Fill } from '../../../ui/layout';
 import { useColors, useFormat, useText } from '../../../ui/preferences';
@@ -13,7 +13,7 @@ import { StatementButton } from '../../../ui/statement-button';
 import { Text } from '../../../ui/text';
 import { useTextScale } from '../../../ui/text-scale';
 import { radius, space } from '../../../ui/tokens';
-import { aloud, type Answer } from '../../../weather/wording/limit';
+import type { Summary } from '../../../weather/wording/limit';
 import { MarkedPill } from '../marked-pill';
 
 /** From this text size the words need the pill's room. */
@@ -25,19 +25,19 @@ export function Readout({
   limit,
 }: {
   cell: Cell;
-  answer: Answer;
+  answer: Summary;
   limit: ShownLimit | null;
 }): ReactNode {
   const colors = useColors();
   const format = useFormat();
-  const { hourList } = useText(planText);
+  const { hourList } = useText(dayText);
   const scale = useTextScale();
   // It never shrinks, or the picture under it would jump to and fro as its lines wrap.
   const [minHeight, setMinHeight] = useState(72);
   return (
     <StatementButton
       testID="grid-readout"
-      says={aloud(format, answer.title, answer.detail, hourList)}
+      says={format.aloud(answer.title, answer.detail, hourList)}
       onPress={() => router.navigate(`/day/${cell.date}`)}
       onLayout={({ nativeEvent }) => setMinHeight(Math.max(minHeight, Math.floor(nativeEvent.layout.height)))}
       style={[styles.readout, { minHeight, backgroundColor: colors.background }]}

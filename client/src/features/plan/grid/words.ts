@@ -1,7 +1,7 @@
 import { worstOf } from '@windchill/core/exposure/exposure';
+import { clocksChangeIn } from '@windchill/core/forecast/hours';
 import { verdictOf } from '@windchill/core/plan/limit';
 import type { Plan } from '@windchill/core/plan/plan';
-import { clocksChangeIn } from '@windchill/core/plan/timeline';
 
 import type { Cell } from './cells';
 import { placeText } from '../../../i18n/catalogues/place';
@@ -9,16 +9,17 @@ import { planText } from '../../../i18n/catalogues/plan';
 import { briefText } from '../../../i18n/catalogues/plan-brief';
 import { weatherText } from '../../../i18n/catalogues/weather';
 import { dotted, type Format } from '../../../i18n/format/format';
-import { aloud, type Answer, exposureLine } from '../../../weather/wording/limit';
+import type { Summary } from '../../../weather/wording/limit';
+import { describeReading } from '../../../weather/wording/reading';
 import { dayLines } from '../wording';
 
-export function cellAnswer({ slot, date, row }: Cell, { days, limit, now }: Plan, format: Format): Answer {
+export function cellAnswer({ slot, date, row }: Cell, { days, limit, now }: Plan, format: Format): Summary {
   const { at, hour, light } = slot;
   const offset = clocksChangeIn(days[row]?.slots ?? []) ? ` (${format.offset(at)})` : '';
   return {
     title: `${format.day(date, now)}, ${format.time(at)}${offset}`,
     detail: dotted(
-      hour ? exposureLine(hour, format) : weatherText[format.language].noForecastThisHour,
+      hour ? describeReading(hour, format).line : weatherText[format.language].noForecastThisHour,
       verdictOf([slot], limit) === 'past' && briefText[format.language].verdict.past,
       planText[format.language].light[light],
     ),
@@ -29,10 +30,10 @@ export function cellAnswer({ slot, date, row }: Cell, { days, limit, now }: Plan
 export function gridSummary({ days, limit, now }: Plan, format: Format): string {
   const worst = worstOf(days.flatMap(({ slots }) => slots.flatMap(({ hour }) => hour ?? [])));
   const [notPast, unknown] = dayLines(days, now, format);
-  return aloud(
-    format,
+  return format.aloud(
     planText[format.language].gridName,
-    worst && placeText[format.language].coldest(format.moment(worst.at, now), exposureLine(worst, format)),
+    worst &&
+      placeText[format.language].coldest(format.moment(worst.at, now), describeReading(worst, format).line),
     limit && notPast,
     unknown,
   );

@@ -4,12 +4,12 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { planText } from '../../../i18n/catalogues/plan';
-import { listed } from '../../../i18n/format/format';
-import { Button } from '../../../ui/button';
-import { Row } from '../../../ui/layout';
-import { useFormat, useText } from '../../../ui/preferences';
-import { space } from '../../../ui/tokens';
+import { dayText } from '../../i18n/catalogues/day';
+import { listed } from '../../i18n/format/format';
+import { Button } from '../../ui/button';
+import { Row } from '../../ui/layout';
+import { useFormat, useText } from '../../ui/preferences';
+import { space } from '../../ui/tokens';
 
 interface DayStepsProps {
   before?: string;
@@ -20,7 +20,7 @@ interface DayStepsProps {
 
 export function DaySteps({ before, after, now, onStep }: DayStepsProps): ReactNode {
   const format = useFormat();
-  const text = useText(planText);
+  const text = useText(dayText);
   const steps = [
     { date: before, name: text.previousDay, icon: ChevronLeft },
     { date: after, name: text.followingDay, icon: ChevronRight, style: styles.after },

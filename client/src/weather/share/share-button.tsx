@@ -1,38 +1,32 @@
-import type { Present } from '@windchill/core/forecast/present';
-import type { Forecast } from '@windchill/core/forecast/schema';
+import type { View } from '@windchill/core/forecast/view';
 import type { Place } from '@windchill/core/places/place';
 import Share from 'lucide-react-native/icons/share';
 import type { ComponentProps, ReactNode } from 'react';
 
 import { share } from './share';
-import { readingBody, type ShareBody, shareMessage } from './share-message';
 import { shareText } from '../../i18n/catalogues/plan-share';
 import { IconButton } from '../../ui/button';
 import { useFormat, useText } from '../../ui/preferences';
 import { useToast } from '../../ui/toast';
+import { readingBody, type ShareBody, sharedText } from '../wording/shared-text';
 
 interface Shared {
   place: Place;
-  forecast: Forecast;
-  present: Present;
+  view: View;
 }
 
-interface ShareButtonProps extends Pick<ComponentProps<typeof IconButton>, 'label' | 'tone' | 'style'> {
-  weather: Shared;
+interface ShareButtonProps
+  extends Shared, Pick<ComponentProps<typeof IconButton>, 'label' | 'tone' | 'style'> {
   body: ShareBody;
 }
 
 /** Says so where the text was copied instead, or could not be. */
-export function ShareButton({
-  weather: { place, forecast, present },
-  body,
-  ...look
-}: ShareButtonProps): ReactNode {
+export function ShareButton({ place, view, body, ...look }: ShareButtonProps): ReactNode {
   const format = useFormat();
   const text = useText(shareText);
   const toast = useToast();
   const onPress = (): void =>
-    void share(shareMessage(place, forecast, present, format, body)).then(
+    void share(sharedText(place, view, format, body)).then(
       (outcome) => outcome === 'copied' && toast({ message: text.copied }),
       () => toast({ message: text.failed }),
     );
@@ -41,12 +35,12 @@ export function ShareButton({
 
 export function ShareReading(weather: Shared): ReactNode {
   const { shareReading } = useText(shareText);
-  const { headline } = weather.present;
+  const { headline } = weather.view;
   return (
     headline && (
       <ShareButton
         label={shareReading}
-        weather={weather}
+        {...weather}
         body={readingBody(headline)}
         tone="muted"
         style={{ backgroundColor: 'transparent' }}

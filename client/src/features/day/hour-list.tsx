@@ -1,23 +1,22 @@
-import type { Slot } from '@windchill/core/forecast/hours';
+import { clocksChangeIn, type Slot } from '@windchill/core/forecast/hours';
 import { type ShownLimit, verdictOf } from '@windchill/core/plan/limit';
-import { clocksChangeIn } from '@windchill/core/plan/timeline';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { HourRow } from './hour-row';
-import { planText } from '../../../i18n/catalogues/plan';
-import { briefText } from '../../../i18n/catalogues/plan-brief';
-import { weatherText } from '../../../i18n/catalogues/weather';
-import { dotted } from '../../../i18n/format/format';
-import { Card } from '../../../ui/layout';
-import { useFormat, useText } from '../../../ui/preferences';
-import { Text } from '../../../ui/text';
-import { space } from '../../../ui/tokens';
-import { limitName } from '../../../weather/wording/limit';
+import { dayText } from '../../i18n/catalogues/day';
+import { briefText } from '../../i18n/catalogues/plan-brief';
+import { weatherText } from '../../i18n/catalogues/weather';
+import { dotted } from '../../i18n/format/format';
+import { Card } from '../../ui/layout';
+import { useFormat, useText } from '../../ui/preferences';
+import { Text } from '../../ui/text';
+import { space } from '../../ui/tokens';
+import { limitName } from '../../weather/wording/limit';
 
 export function HourList({ slots, limit }: { slots: readonly Slot[]; limit: ShownLimit | null }): ReactNode {
   const format = useFormat();
-  const text = useText(planText);
+  const text = useText(dayText);
   const brief = useText(briefText);
   const { windChill } = useText(weatherText);
   const clocksChange = clocksChangeIn(slots);
@@ -41,7 +40,7 @@ export function HourList({ slots, limit }: { slots: readonly Slot[]; limit: Show
           <HourRow
             key={slot.at.ms}
             slot={slot}
-            verdict={verdictOf([slot], limit)}
+            past={verdictOf([slot], limit) === 'past'}
             withOffset={clocksChange}
           />
         ))}

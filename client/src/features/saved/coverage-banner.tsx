@@ -1,4 +1,5 @@
-import { reachOf } from '@windchill/core/forecast/reach';
+import { coverageOf } from '@windchill/core/forecast/coverage';
+import { viewOf } from '@windchill/core/forecast/view';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import type { ReactNode } from 'react';
@@ -10,25 +11,28 @@ import { useNow } from '../../state/use-now';
 import { Banner } from '../../ui/banner';
 import { useFormat, useText } from '../../ui/preferences';
 
-interface ReachBannerProps extends Pick<SavedForecasts, 'forecasts' | 'failed'> {
+interface CoverageBannerProps extends Pick<SavedForecasts, 'forecasts' | 'failed'> {
   onClose: () => void;
 }
 
 /** The outcome of "Refresh all". It is read from the cache, so it stays true as places come and go. */
-export function ReachBanner({ forecasts, failed, onClose }: ReachBannerProps): ReactNode {
+export function CoverageBanner({ forecasts, failed, onClose }: CoverageBannerProps): ReactNode {
   const format = useFormat();
   const text = useText(savedText);
   const { close } = useText(commonText);
   const nowMs = useNow();
 
-  const { until, lacking } = reachOf(forecasts, nowMs);
+  const { until, estimated, lacking } = coverageOf(
+    forecasts.map((forecast) => forecast && viewOf(forecast, nowMs)),
+  );
   const end = until && format.zoned(format.moment(until, { ...until, ms: nowMs }), until);
   const sentences = [
     failed > 0 && text.failed(failed),
     lacking > 0 && text.lacking(lacking),
-    end && (lacking > 0 ? text.othersReach(end) : text.reach(end)),
+    estimated > 0 && text.estimated(estimated),
+    end && (lacking + estimated > 0 ? text.othersReach(end) : text.reach(end)),
   ];
-  const short = failed + lacking > 0;
+  const short = failed + lacking + estimated > 0;
   return (
     <Banner
       stale={short}

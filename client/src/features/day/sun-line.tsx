@@ -5,22 +5,22 @@ import Sunrise from 'lucide-react-native/icons/sunrise';
 import Sunset from 'lucide-react-native/icons/sunset';
 import type { ReactNode } from 'react';
 
-import { planText } from '../../../i18n/catalogues/plan';
-import { Icon } from '../../../ui/icon';
-import { Row } from '../../../ui/layout';
-import { useColors, useFormat, useText } from '../../../ui/preferences';
-import { Text } from '../../../ui/text';
-import { space } from '../../../ui/tokens';
+import { dayText } from '../../i18n/catalogues/day';
+import { Icon } from '../../ui/icon';
+import { Row } from '../../ui/layout';
+import { useColors, useFormat, useText } from '../../ui/preferences';
+import { Text } from '../../ui/text';
+import { space } from '../../ui/tokens';
 
 const icons = { sunrise: Sunrise, sunset: Sunset, polarNight: Moon, midnightSun: Sun };
 
 export function SunLine({ sun }: { sun: SunDay }): ReactNode {
   const colors = useColors();
   const format = useFormat();
-  const text = useText(planText);
+  const text = useText(dayText);
   const facts =
     sun.kind === 'crossing'
-      ? sun.events.map(({ kind, at }) => ({ kind, line: `${text.light[kind]} ${format.time(at)}` }))
+      ? sun.events.map(({ kind, at }) => ({ kind, line: `${text[kind]} ${format.time(at)}` }))
       : [{ kind: sun.kind, line: text[sun.kind] }];
   return (
     <Row wrap gap="xl" style={{ paddingTop: space.m, borderTopWidth: 1, borderColor: colors.line }}>

@@ -1,0 +1,16 @@
+export const en = {
+  previousDay: 'Previous day',
+  followingDay: 'Next day',
+  wholeDay: 'Through the day',
+  restOfToday: 'Rest of today',
+  hourList: 'Hour by hour',
+  polarNight: 'Polar night: the sun does not rise',
+  midnightSun: 'Midnight sun: the sun does not set',
+  clocksChange: 'The clocks change on this day.',
+  noDayHours: 'No hourly forecast for this day',
+  noSuchDay: 'This day is not in the forecast',
+  noSuchDayBody: 'The forecast covers today and the nine days after it.',
+  seeToday: 'See today',
+  sunrise: 'Sunrise',
+  sunset: 'Sunset',
+};

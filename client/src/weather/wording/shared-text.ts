@@ -1,0 +1,45 @@
+import type { LocalTime } from '@windchill/core/forecast/local-time';
+import { ageOf, type Source } from '@windchill/core/forecast/source';
+import type { Headline, View } from '@windchill/core/forecast/view';
+import type { Place } from '@windchill/core/places/place';
+
+import { describeReading } from './reading';
+import { sourceScope } from './source';
+import { placeText } from '../../i18n/catalogues/place';
+import { shareText } from '../../i18n/catalogues/plan-share';
+import { weatherText } from '../../i18n/catalogues/weather';
+import { dotted, type Format, listed } from '../../i18n/format/format';
+
+/** Writes what is shared, with times as seen from `now`. */
+export type ShareBody = (now: LocalTime, format: Format) => string;
+
+/** It is read later and elsewhere, so every time has its date and every temperature its unit. */
+export function sharedText(place: Place, view: View, format: Format, body: ShareBody): string {
+  const text = shareText[format.language];
+  const { outdated, notAnAlert } = placeText[format.language];
+  const longAgo = { ...view.now, ms: 0 };
+  const credit = (source: Source): string[] => [
+    dotted(
+      sourceScope(source, { ...view, now: longAgo }, format),
+      (ageOf(source, view.now.ms).stale ? outdated : text.dataFrom)(format.moment(source.asOf, longAgo)),
+    ),
+    `${source.attribution.text} ${source.attribution.url}`,
+  ];
+  return [
+    listed(place.name, format.area(place)),
+    body(longAgo, { ...format, temp: format.tempWithUnit }),
+    [
+      text.zone(`${view.forecast.timezone} (${format.offset(view.now)})`),
+      ...view.sources.flatMap(credit),
+      notAnAlert,
+    ].join('\n'),
+  ].join('\n\n');
+}
+
+export function readingBody({ kind, hour }: Headline): ShareBody {
+  return (now, format) => {
+    const { line, conditions } = describeReading(hour, format);
+    const time = format.moment(hour.at, now);
+    return `${line} (${kind === 'current' ? time : weatherText[format.language].forecastFor(time)})\n${conditions}`;
+  };
+}
