@@ -206,7 +206,7 @@ describe('as time passes with no network', () => {
 describe('a change in the app', () => {
   test('acceptance check 10, widget fallback: deleting the followed place shows the last viewed one', async () => {
     const { store } = await launchFollowing();
-    const undo = store.places.remove('Yellowknife');
+    const { undo } = store.places.remove('Yellowknife');
     await settle();
     expect(look('small').texts.slice(0, 2)).toEqual(['Winnipeg', '−33°']);
     expect(look('medium').link).toContain('name=Winnipeg');

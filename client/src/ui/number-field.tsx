@@ -24,6 +24,7 @@ interface NumberFieldProps<Unit> {
   symbol: string;
   value: Typed<Unit>;
   onChange: (value: Typed<Unit>) => void;
+  onSubmit?: () => void;
 }
 
 /** A measured number, with its error beside it, and a ± button where it can be negative. */
@@ -34,6 +35,7 @@ export function NumberField<Unit>({
   symbol,
   value,
   onChange,
+  onSubmit,
 }: NumberFieldProps<Unit>): ReactNode {
   const colors = useColors();
   const format = useFormat();
@@ -64,6 +66,7 @@ export function NumberField<Unit>({
       error={errors[kind]}
       inputMode="decimal"
       enterKeyHint="done"
+      onSubmitEditing={onSubmit}
       autoComplete="off"
       autoCorrect={false}
       before={

@@ -7,7 +7,7 @@ type Outcome = Promise<keyof typeof commonText.en.saveOutcome>;
 
 interface SaveToasts {
   saved(outcome: Outcome): void;
-  removed(name: string, undo: () => Outcome): void;
+  removed(name: string, removal: { routines: string[]; undo(): Outcome }): void;
 }
 
 /** Says what became of saving or removing a place, alike on every screen. */
@@ -20,11 +20,12 @@ export function useSaveToasts(): SaveToasts {
       lightTap();
       void outcome.then((result) => toast({ message: text.saveOutcome[result] }));
     },
-    removed(name, undo) {
+    removed(name, { routines, undo }) {
       const onPress = (): void =>
         void undo().then((result) => result !== 'saved' && toast({ message: text.saveOutcome[result] }));
       lightTap();
-      toast({ message: text.removed(name), action: { label: text.undo, onPress } });
+      const message = routines.length > 0 ? text.removedWithRoutines(name, routines) : text.removed(name);
+      toast({ message, action: { label: text.undo, onPress } });
     },
   };
 }

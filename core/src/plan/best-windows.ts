@@ -3,9 +3,10 @@ import { DAY_MIN, wallMinutes } from './daily-span';
 import type { ShownLimit } from './limit';
 import { type Outing, outingOf } from './outing';
 import { type Quarter, QUARTER_MIN, quartersOf } from './quarters';
+import { type PrecipType, precipTypeOf } from '../exposure/hazards';
 import { MAX_TEMP_C } from '../exposure/wind-chill';
 import { HOUR_MS, type LocalTime } from '../forecast/local-time';
-import type { View } from '../forecast/view';
+import { hourAt, type View } from '../forecast/view';
 import type { Coordinates } from '../places/place';
 
 export const WINDOW_LENGTHS_MIN = [30, 45, 60, 90, 120, 180, 240, 360, 480] as const;
@@ -22,6 +23,10 @@ interface Range {
 export interface Window extends Range, Outing {
   /** Any window of that day within this range is as good. It may be just the window. */
   leeway: Range;
+  /** Rain or snow falls in it. */
+  wet: boolean;
+  /** What fell last in the three hours before it. */
+  after: PrecipType | null;
 }
 
 export interface Windows {
@@ -68,6 +73,11 @@ function isAsGood(other: Candidate, best: Candidate): boolean {
   return day === bestDay && other.rankC >= best.rankC - AS_GOOD_C;
 }
 
+function precipBefore(view: View, ms: number): PrecipType | null {
+  const hours = [1, 2, 3].map((ago) => hourAt(view, ms - ago * HOUR_MS));
+  return hours.map((hour) => hour && precipTypeOf(hour)).find(Boolean) ?? null;
+}
+
 /** One degree can cross the limit, or into the next category. */
 function isNoWorse(other: Outing, best: Outing): boolean {
   return other.verdict === best.verdict && other.worst?.category === best.worst?.category;
@@ -99,7 +109,14 @@ export function bestWindows(
     while (fits(left[first - 1])) first--;
     while (fits(left[last + 1])) last++;
     const leeway = { from: (left[first] ?? pick).from, to: (left[last] ?? pick).to };
-    best.push({ ...outing, from: pick.from, to: pick.to, leeway });
+    best.push({
+      ...outing,
+      from: pick.from,
+      to: pick.to,
+      leeway,
+      wet: pick.wet,
+      after: precipBefore(view, pick.from.ms),
+    });
     left = left.map((other) =>
       other && (other.to.ms + apartMs <= leeway.from.ms || leeway.to.ms + apartMs <= other.from.ms)
         ? other

@@ -33,6 +33,8 @@ export const en = {
     notStored: 'That could not be stored on this device.',
   },
   removed: (name: string) => `Removed ${name}`,
+  removedWithRoutines: (name: string, routines: string[]) =>
+    `Removed ${name}. ${routines.join(', ')} now ${routines.length > 1 ? 'follow' : 'follows'} the place you view.`,
   useMyLocation: 'Use my location',
   location: {
     locating: 'Finding your location…',

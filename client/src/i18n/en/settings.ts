@@ -32,7 +32,8 @@ export const en = {
   deleteAll: {
     name: 'Delete all saved places',
     question: 'Delete all saved places?',
-    consequence: 'This also clears the last viewed place, the cache and the widget. It cannot be undone.',
+    consequence:
+      'This also clears the last viewed place, the cache and the widget. Your routines stay, and follow the place you view. It cannot be undone.',
     confirm: 'Delete all',
     done: 'All saved places deleted',
   },

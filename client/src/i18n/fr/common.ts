@@ -35,6 +35,8 @@ export const fr: typeof en = {
     notStored: 'Impossible de l’enregistrer sur cet appareil.',
   },
   removed: (name) => `Lieu retiré\u00a0: ${name}`,
+  removedWithRoutines: (name, routines) =>
+    `Lieu retiré\u00a0: ${name}. ${routines.join(', ')} ${routines.length > 1 ? 'suivent' : 'suit'} maintenant le lieu consulté.`,
   useMyLocation: 'Utiliser ma position',
   location: {
     locating: 'Recherche de votre position…',

@@ -1,8 +1,9 @@
 import { useQueries, type UseQueryResult } from '@tanstack/react-query';
 import type { StoredForecast } from '@windchill/core/forecast/merge';
-import { placeKey, type Site } from '@windchill/core/places/place';
-import { useEffect, useEffectEvent } from 'react';
+import type { Site } from '@windchill/core/places/place';
 
+import { FORECAST } from './resources';
+import { useMayFetch } from './use-resource';
 import { useStore } from '../store-context';
 
 export interface CachedForecast {
@@ -14,14 +15,12 @@ export interface CachedForecast {
 const combine = (results: UseQueryResult<StoredForecast>[]): CachedForecast[] =>
   results.map(({ data, isError }) => ({ forecast: data, failed: isError }));
 
-/** Follows what the device has for each of these places, and never fetches. */
-export function useCachedForecasts(sites: readonly Site[]): CachedForecast[] {
+/** Follows what the device has for each of these places. Only with `fetch` does it keep them fresh. */
+export function useCachedForecasts(sites: readonly Site[], { fetch = false } = {}): CachedForecast[] {
   const { weather } = useStore();
-  const keys = sites.map(placeKey).join(' ');
-  const restore = useEffectEvent(() => sites.forEach((site) => void weather.cachedForecast(site)));
-  useEffect(() => restore(), [keys]);
+  const enabled = useMayFetch(FORECAST, sites, fetch);
   return useQueries({
-    queries: sites.map((site) => ({ ...weather.forecastQuery(site), enabled: false })),
+    queries: sites.map((site) => ({ ...weather.forecastQuery(site), enabled })),
     combine,
   });
 }

@@ -17,6 +17,29 @@ export interface ResourceState<Data> {
   refresh(): Promise<'fetched' | 'reused' | 'failed'>;
 }
 
+/** Restores what is stored first, so that a hanging backend cannot hide it and a fresh response is reused. */
+export function useMayFetch<Data, Params>(
+  resource: Resource<Data, Params>,
+  all: readonly Params[],
+  fetch: boolean,
+): boolean {
+  const { weather } = useStore();
+  // One provider forbids requests from an app that is not in use.
+  const inFront = useInFront();
+  const key = hashKey([resource.name, ...all.map(resource.keyOf)]);
+  const [restoredKey, setRestoredKey] = useState<string>();
+  const restore = useEffectEvent(() => Promise.all(all.map((params) => weather.cached(resource, params))));
+  const needed = fetch && all.length > 0;
+  useEffect(() => {
+    let wanted = needed;
+    void restore().then(() => wanted && setRestoredKey(key));
+    return () => {
+      wanted = false;
+    };
+  }, [key, needed]);
+  return fetch && inFront && (restoredKey === key || !resource.stored);
+}
+
 /** Keeps a resource fresh while it is on screen. With `fetch: false` it only follows what the device has. */
 export function useResource<Data, Params>(
   resource: Resource<Data, Params>,
@@ -25,23 +48,8 @@ export function useResource<Data, Params>(
 ): ResourceState<Data> {
   const { weather } = useStore();
   const online = useOnline();
-  // One provider forbids requests from an app that is not in use.
-  const inFront = useInFront();
   const query = weather.query(resource, params);
-
-  // What is stored comes first, so that a hanging backend cannot hide it and a fresh response is reused.
-  const key = hashKey(query.queryKey);
-  const [restoredKey, setRestoredKey] = useState<string>();
-  const restore = useEffectEvent(() => weather.cached(resource, params));
-  useEffect(() => {
-    let wanted = fetch;
-    void restore().then(() => wanted && setRestoredKey(key));
-    return () => {
-      wanted = false;
-    };
-  }, [key, fetch]);
-
-  const enabled = fetch && inFront && (restoredKey === key || !resource.stored);
+  const enabled = useMayFetch(resource, [params], fetch);
   const { data, error, isFetching, refetch } = useQuery({ ...query, enabled });
   return {
     data,

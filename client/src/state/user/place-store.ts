@@ -36,8 +36,8 @@ export interface PlaceStore {
   save(place: Place): Promise<SaveOutcome>;
   /** Saves a point at once, and names it like `viewPoint`. */
   savePoint(point: Coordinates, namer: PointNamer): Promise<SaveOutcome>;
-  /** Gives the function that undoes it. */
-  remove(id: string): () => Promise<SaveOutcome>;
+  /** Gives the names of the routines that were at that place, and the function that undoes it. */
+  remove(id: string): { routines: string[]; undo(): Promise<SaveOutcome> };
   rename(id: string, name: string): Promise<boolean>;
   move(id: string, toIndex: number): void;
   /** Sets or clears the height of the viewed place, also where it is saved. */
@@ -116,7 +116,10 @@ export function createPlaceStore(
       const before = data();
       const place = before.saved.find((each) => each.id === id);
       void user.change(withoutPlace(before, id));
-      return async () => (place ? add(place, () => withPlaceBack(data(), before, place)) : 'notStored');
+      return {
+        routines: before.routines.filter(({ placeId }) => placeId === id).map(({ name }) => name),
+        undo: async () => (place ? add(place, () => withPlaceBack(data(), before, place)) : 'notStored'),
+      };
     },
     rename: (id, name) =>
       user.change({
