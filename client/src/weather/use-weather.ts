@@ -1,14 +1,13 @@
 import { type View, viewOf } from '@windchill/core/forecast/view';
 import type { Site } from '@windchill/core/places/place';
 import { useState } from 'react';
+import type { Trouble } from '../state/forecasts/trouble';
 
 import { type ForecastState, useCachedForecast, useForecast } from '../state/forecasts/use-forecast';
 import { useNow } from '../state/use-now';
 
 /** A refusal can come within a frame, which would look as if nothing had been tried. */
 const LEAST_PROGRESS_MS = 600;
-
-export type Trouble = 'offline' | 'busy' | 'failed';
 
 export type Weather = Pick<ForecastState, 'fetching' | 'refresh'> &
   (

@@ -1,5 +1,6 @@
 import type { Hour } from '@windchill/core/forecast/hours';
 import type { View as ForecastView } from '@windchill/core/forecast/view';
+import type { Place } from '@windchill/core/places/place';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -47,7 +48,7 @@ function Conditions({ hour, ink }: { hour: Hour; ink: string }): ReactNode {
   );
 }
 
-export function Headline({ view }: { view: ForecastView }): ReactNode {
+export function Headline({ view }: { place: Place; view: ForecastView }): ReactNode {
   const format = useFormat();
   const text = useText(weatherText);
   const { runOutBody } = useText(placeText);

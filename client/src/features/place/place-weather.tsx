@@ -10,8 +10,8 @@ import { DayList } from './day-list';
 import { Disclaimer, GuidanceNote, Provenance } from './fine-print';
 import { Headline } from './headline';
 import type { PlaceParts } from './parts';
+import { PlaceRows } from './place-rows';
 import { Skeleton } from './placeholders';
-import { PlanCard } from './plan-card';
 import { SaveStar } from './save-star';
 import { commonText } from '../../i18n/catalogues/common';
 import { placeText } from '../../i18n/catalogues/place';
@@ -27,7 +27,6 @@ import { useToast } from '../../ui/toast';
 import { WeatherGate } from '../../weather/gate/weather-gate';
 import { HoursCard } from '../../weather/hours-card';
 import { useWeather } from '../../weather/use-weather';
-import { limitSummary } from '../../weather/wording/limit';
 
 interface PlaceWeatherProps {
   place: Place;
@@ -59,10 +58,9 @@ export function PlaceWeather({ place, parts, onSettled }: PlaceWeatherProps): Re
     if (!loading) onSettled();
   }, [loading, onSettled]);
 
-  const failedBehindCache = forecast !== undefined && trouble === 'failed';
-  const reportFailure = useEffectEvent(
-    () => navigation.isFocused() && toast({ message: text.refreshFailed }),
-  );
+  const failedBehindCache = forecast !== undefined && (trouble === 'failed' || trouble === 'busy');
+  const failure = trouble === 'busy' ? text.refreshBusy : text.refreshFailed;
+  const reportFailure = useEffectEvent(() => navigation.isFocused() && toast({ message: failure }));
   useEffect(() => {
     if (failedBehindCache) reportFailure();
   }, [failedBehindCache]);
@@ -72,8 +70,7 @@ export function PlaceWeather({ place, parts, onSettled }: PlaceWeatherProps): Re
     alerts.refresh();
     const outcome = await weather.refresh();
     setPulled(false);
-    if (forecast && outcome !== 'fetched')
-      toast({ message: outcome === 'reused' ? text.reused : text.refreshFailed });
+    if (forecast && outcome !== 'fetched') toast({ message: outcome === 'reused' ? text.reused : failure });
   }
   const onRefresh = (): void => void refresh();
   const disclaimer = (
@@ -106,13 +103,14 @@ export function PlaceWeather({ place, parts, onSettled }: PlaceWeatherProps): Re
           <Columns
             first={
               <>
-                <Headline view={view} />
+                <Headline place={place} view={view} />
                 <Provenance
                   view={view}
                   refreshing={fetching}
                   onRefresh={onRefresh}
                   share={<parts.Share place={place} view={view} />}
                 />
+                <PlaceRows place={place} view={view} />
                 <HoursCard
                   title={text.next24}
                   slots={view.next24}
@@ -120,10 +118,6 @@ export function PlaceWeather({ place, parts, onSettled }: PlaceWeatherProps): Re
                   now={view.now}
                   limit={limit}
                   Chart={parts.Chart}
-                />
-                <PlanCard
-                  view={view}
-                  limit={limit && limitSummary(limit, limitOutlookOf(view, limit), view.now, format)}
                 />
                 <GuidanceNote />
               </>

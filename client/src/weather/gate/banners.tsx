@@ -8,11 +8,11 @@ import { commonText } from '../../i18n/catalogues/common';
 import { placeText } from '../../i18n/catalogues/place';
 import { weatherText } from '../../i18n/catalogues/weather';
 import type { Format } from '../../i18n/format/format';
+import type { Trouble } from '../../state/forecasts/trouble';
 import { useOnline } from '../../state/use-online';
 import { Banner } from '../../ui/banner';
 import { goTo } from '../../ui/navigation';
 import { useFormat, useText } from '../../ui/preferences';
-import type { Trouble } from '../use-weather';
 
 export function StaleBanner({ view, offline }: { view: View; offline: boolean }): ReactNode {
   const text = useText(placeText);

@@ -7,11 +7,11 @@ import type { ReactNode } from 'react';
 import { commonText } from '../../i18n/catalogues/common';
 import { placeText } from '../../i18n/catalogues/place';
 import { weatherText } from '../../i18n/catalogues/weather';
+import type { Trouble } from '../../state/forecasts/trouble';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { goTo } from '../../ui/navigation';
 import { useText } from '../../ui/preferences';
-import type { Trouble } from '../use-weather';
 
 export function Unavailable({ trouble, onRetry }: { trouble: Trouble; onRetry: () => void }): ReactNode {
   const text = useText(placeText);
