@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 import type { WithAndroidWidgetsParams } from 'react-native-android-widget';
 
+import blockedPermissions from './blocked-permissions.json';
 import en from './locales/en.json';
 import fr from './locales/fr.json';
 import { version } from './package.json';
@@ -105,14 +106,8 @@ const config: ExpoConfig = {
       monochromeImage: './assets/icon-monochrome.png',
       backgroundColor: '#2563D0',
     },
-    blockedPermissions: [
-      'ACCESS_FINE_LOCATION',
-      'ACCESS_WIFI_STATE',
-      'READ_EXTERNAL_STORAGE',
-      'SYSTEM_ALERT_WINDOW',
-      'VIBRATE',
-      'WRITE_EXTERNAL_STORAGE',
-    ].map((name) => `android.permission.${name}`),
+    // Libraries declare these for features that the app does not use.
+    blockedPermissions: Object.values(blockedPermissions).flat(),
   },
   plugins: [
     // A plugin's changes are made after those of the plugins below it, so these two stay first.
@@ -127,6 +122,8 @@ const config: ExpoConfig = {
         android: androidStrings(en),
       },
     ],
+    // Built with Xcode 27, an app without a scene manifest dies at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-router', { sitemap: false }],
     ['expo-localization', { supportedLocales: ['en', 'fr'] }],
     [
@@ -149,6 +146,7 @@ const config: ExpoConfig = {
       },
     ],
     'expo-background-task',
+    ['expo-notifications', { icon: './assets/icon-notification.png', color: '#2563D0' }],
     [
       'expo-widgets',
       { bundleIdentifier: `${APP_ID}.widgets`, groupIdentifier: `group.${APP_ID}`, widgets: [iosWidget] },

@@ -42,6 +42,7 @@ const ICONS: [file: string, size: number, look: Look][] = [
   ['assets/icon-tinted.png', 1024, { ground: ['#000', '#000'], wind: '#AAA' }],
   ['assets/icon-foreground.png', 432, layer],
   ['assets/icon-monochrome.png', 432, { ...layer, wind: '#FFF' }],
+  ['assets/icon-notification.png', 96, { scale: 1.2, wind: '#FFF' }],
   ['public/icon-192.png', 192, tile],
   ['public/icon-512.png', 512, tile],
   ['public/icon-maskable-512.png', 512, { ...square, scale: 0.84 }],

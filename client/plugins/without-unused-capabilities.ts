@@ -1,6 +1,6 @@
 import { type ConfigPlugin, withEntitlementsPlist, withInfoPlist } from 'expo/config-plugins';
 
-/** Takes back what expo-widgets and expo-task-manager claim for every app: push, Live Activities and background fetch. */
+/** Takes back what Expo's libraries claim for every app: push, Live Activities and background fetch. */
 const withoutUnusedCapabilities: ConfigPlugin = (config) => {
   withEntitlementsPlist(config, (mod) => {
     delete mod.modResults['aps-environment'];

@@ -26,10 +26,7 @@ beforeAll(async () => {
 
 describe.each([
   ['ios', /node_modules\/(react-native-android-widget|@maplibre\/maplibre-react-native|maplibre-gl)\//],
-  [
-    'android',
-    /node_modules\/(expo-widgets|expo-background-task|expo-task-manager|react-native-maps|maplibre-gl)\//,
-  ],
+  ['android', /node_modules\/(expo-widgets|react-native-maps|maplibre-gl)\//],
 ])('the %s export', (platform, unlinked) => {
   const files = () => readJson('metadata.json').fileMetadata[platform];
   const sources = (): string[] => readJson(`${files().bundle}.map`).sources;

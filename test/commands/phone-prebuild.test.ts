@@ -48,10 +48,15 @@ beforeAll(async () => {
 });
 
 test('each platform links only its own map and widget libraries', () => {
-  const ios = ['expo-background-task', 'expo-widgets', 'react-native-maps'];
+  const ios = ['expo-widgets', 'react-native-maps'];
   const android = ['@maplibre/maplibre-react-native', 'react-native-android-widget'];
   expect([...ios, ...android].filter((name) => linked.ios.includes(name))).toEqual(ios);
   expect([...ios, ...android].filter((name) => linked.android.includes(name))).toEqual(android);
+});
+
+test('both platforms link notifications and the background task', () => {
+  const both = ['expo-background-task', 'expo-notifications', 'expo-task-manager'];
+  expect(linked).toEqual({ ios: expect.arrayContaining(both), android: expect.arrayContaining(both) });
 });
 
 test.each([
@@ -91,7 +96,18 @@ describe('the iOS project', () => {
     );
   });
 
-  test('gives the app and the widget one app group, and no other entitlement', () => {
+  test('has a scene manifest, whose delegate alone starts React Native', () => {
+    const { UISceneConfigurations } = plist('WindChillWeather/Info.plist').UIApplicationSceneManifest;
+    const [{ UISceneDelegateClassName }] = UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+    expect(read('../node_modules/expo/ios/AppDelegates/ExpoAppSceneDelegate.swift')).toContain(
+      `@objc(${UISceneDelegateClassName})`,
+    );
+    const appDelegate = read('ios/WindChillWeather/AppDelegate.swift');
+    expect(appDelegate).toContain('ExpoAppDelegate, ExpoReactNativeFactoryProvider');
+    expect(appDelegate).not.toContain('startReactNative');
+  });
+
+  test('gives the app and the widget one app group, and no other entitlement: none for push', () => {
     const group = 'group.app.windchill.weather';
     for (const target of ['WindChillWeather', 'ExpoWidgetsTarget']) {
       expect(plist(`${target}/${target}.entitlements`)).toEqual({
@@ -149,7 +165,7 @@ describe('the Android project', () => {
   const manifestIn = async (folder: string) =>
     (await AndroidConfig.Manifest.readAndroidManifestAsync(join(folder, MANIFEST))).manifest;
 
-  test('asks for the network and coarse location only, counting every linked package', async () => {
+  test('asks only for the network, coarse location and notifications that outlast a reboot, counting every linked package', async () => {
     const folders = [
       join(project, 'android/app'),
       ...linked.android.map((name) => join(ROOT, 'node_modules', name, 'android')),
@@ -161,10 +177,28 @@ describe('the Android project', () => {
     const asked = new Set(entries.map((entry) => entry['android:name']));
     for (const entry of entries) if (entry['tools:node'] === 'remove') asked.delete(entry['android:name']);
     expect([...asked].sort()).toEqual(
-      ['ACCESS_COARSE_LOCATION', 'ACCESS_NETWORK_STATE', 'INTERNET'].map(
-        (name) => `android.permission.${name}`,
-      ),
+      [
+        'ACCESS_COARSE_LOCATION',
+        'ACCESS_NETWORK_STATE',
+        'INTERNET',
+        'POST_NOTIFICATIONS',
+        'RECEIVE_BOOT_COMPLETED',
+      ].map((name) => `android.permission.${name}`),
     );
+  });
+
+  test('has a notification icon, gives Firebase nothing to start with, and blocks push and badges', async () => {
+    const { application, 'uses-permission': permissions } = await manifestIn(join(project, 'android/app'));
+    expect(application[0]['meta-data']).toContainEqual({
+      $: {
+        'android:name': 'expo.modules.notifications.default_notification_icon',
+        'android:resource': '@drawable/notification_icon',
+      },
+    });
+    expect(existsSync(join(project, 'android/app/google-services.json'))).toBe(false);
+    expect(read('android/app/build.gradle')).not.toContain('google-services');
+    for (const name of ['com.google.android.c2dm.permission.RECEIVE', 'android.permission.READ_APP_BADGE'])
+      expect(permissions).toContainEqual({ $: { 'android:name': name, 'tools:node': 'remove' } });
   });
 
   test('has a private receiver for each size, woken every 30 minutes and named in both languages', async () => {
