@@ -1,5 +1,15 @@
 import which from 'which';
 
+const UNUSED_FEATURES = [
+  // The address bar's pop-ups are web pages, which cost a second of CPU in every new window.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // This list replaces Playwright's own, which has these.
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'PaintHolding',
+];
+
 /** The system's Chromium, unable to reach anything but loopback. */
 export const launchOptions = {
   executablePath:
@@ -13,6 +23,7 @@ export const launchOptions = {
   args: [
     '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
     '--enable-unsafe-swiftshader',
+    `--disable-features=${UNUSED_FEATURES.join()}`,
   ],
 };
 

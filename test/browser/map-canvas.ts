@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { button, expect } from './app';
+import { expect } from './app';
 
 export const TILE_SERVER = 'https://tiles.openfreemap.org';
 export const OUTLINE_LAND = '#F9FBFD';
@@ -54,5 +54,6 @@ export function expectPainted(page: Page, colour: string) {
 
 export async function openMap(page: Page) {
   await page.goto('/map');
-  await expect(button(page, 'Zoom in')).toBeVisible();
+  // The buttons come before the map, whose first move to its target would cut a drag short. Its name comes after.
+  await expect(page.getByRole('region', { name: /^World map/ })).toBeVisible();
 }

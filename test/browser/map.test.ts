@@ -101,7 +101,7 @@ test('of quick taps the last wins, and beyond the date line its longitude is wra
   await expect(sheet(page)).toBeHidden();
   await page.mouse.click(300, 300);
   await page.mouse.click(90, 300);
-  await expect(title(page)).toHaveText(/ 1\d\d\.\d\d°E$/);
+  await expect(title(page)).toHaveText(/ 15\d\.\d\d°E$/);
   await expect(sheet(page)).toContainText('−33°');
   await expect(page.getByTestId('pin')).toBeInViewport();
 });
@@ -118,7 +118,8 @@ test.describe('by touch', () => {
     await expect.poll(async () => (await page.getByTestId('pin').boundingBox())?.y).toBeLessThan(400);
     await button(page, 'Open').tap({ trial: true });
     const touch = await context.newCDPSession(page);
-    for (const y of [580, 620, 700, 780]) {
+    // Far enough to close it with no speed, which a drag lacks on a busy machine.
+    for (const y of [580, 600, 620, 720, 830, 840]) {
       const type = y === 580 ? 'touchStart' : 'touchMove';
       await touch.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x: 250, y }] });
     }
