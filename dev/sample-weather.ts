@@ -1,10 +1,10 @@
 import { round } from '@windchill/core/exposure/units';
 import { HOUR_MS, MINUTE_MS, parseStamp } from '@windchill/core/forecast/local-time';
 import { type Forecast, FORECAST_DAYS } from '@windchill/core/forecast/schema';
-import { coarsen } from '@windchill/core/places/place';
+import { coarsen, type Site } from '@windchill/core/places/place';
 import type { Clock } from '@windchill/server/clock';
 import { cutForecast } from '@windchill/server/weather/cut-forecast';
-import type { ForecastPoint, WeatherProvider } from '@windchill/server/weather/provider';
+import type { WeatherProvider } from '@windchill/server/weather/provider';
 import { checkSeries, type Sample, type Series } from '@windchill/server/weather/series';
 import { stamperFor, zoneAt } from '@windchill/server/zones';
 
@@ -18,11 +18,11 @@ const PAST_HOURS = 25;
 const COOLING_C_PER_M = 0.0065;
 const COLDEST_C = -89;
 
-function sampleSeries(point: ForecastPoint, nowMs: number): Series {
-  const timezone = zoneAt(point);
-  const climateAt = sampleClimate(point);
-  const groundM = sampleElevationM(point);
-  const { elevationM = groundM } = point;
+function sampleSeries(site: Site, nowMs: number): Series {
+  const timezone = zoneAt(site);
+  const climateAt = sampleClimate(site);
+  const groundM = sampleElevationM(site);
+  const { elevationM = groundM } = site;
   function weatherAt(ms: number): Sample {
     const sample = climateAt(ms);
     const tempC = round(sample.tempC - (elevationM - groundM) * COOLING_C_PER_M, 1);
@@ -30,22 +30,25 @@ function sampleSeries(point: ForecastPoint, nowMs: number): Series {
   }
   const { offsetMin } = parseStamp(stamperFor(timezone)(nowMs));
   const thisHourMs = nowMs - ((nowMs + offsetMin * MINUTE_MS) % HOUR_MS);
-  return checkSeries({
-    timezone,
-    asOfMs: nowMs,
-    elevationM,
-    current: weatherAt(nowMs - (nowMs % QUARTER_HOUR_MS)),
-    hours: Array.from({ length: (FORECAST_DAYS + 2) * 24 }, (_, row) =>
-      withSampleSky(point, weatherAt(thisHourMs + (row - PAST_HOURS) * HOUR_MS)),
-    ),
-    sparse: [],
-    attribution: ATTRIBUTION,
-  });
+  return checkSeries(
+    {
+      timezone,
+      asOfMs: nowMs,
+      elevationM,
+      current: weatherAt(nowMs - (nowMs % QUARTER_HOUR_MS)),
+      hours: Array.from({ length: (FORECAST_DAYS + 2) * 24 }, (_, row) =>
+        withSampleSky(site, weatherAt(thisHourMs + (row - PAST_HOURS) * HOUR_MS)),
+      ),
+      sparse: [],
+      attribution: ATTRIBUTION,
+    },
+    nowMs,
+  );
 }
 
-/** What the dev server answers for this point at this instant. */
-export function sampleForecast(point: ForecastPoint, nowMs: number): Forecast {
-  return cutForecast(sampleSeries({ ...point, ...coarsen(point) }, nowMs), nowMs, FORECAST_DAYS);
+/** What the dev server answers for this site at this instant. */
+export function sampleForecast(site: Site, nowMs: number): Forecast {
+  return cutForecast(sampleSeries({ ...site, ...coarsen(site) }, nowMs), nowMs, FORECAST_DAYS);
 }
 
 export function createSampleWeather(now: Clock): WeatherProvider {
@@ -53,6 +56,6 @@ export function createSampleWeather(now: Clock): WeatherProvider {
     name: 'sample-weather',
     limits: { inFlight: 100, queued: 1000 },
     allowsBackground: true,
-    fetchSeries: async (point) => sampleSeries(point, now()),
+    fetchSeries: async (site) => sampleSeries(site, now()),
   };
 }

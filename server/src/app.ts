@@ -3,12 +3,14 @@ import type { Logger } from 'pino';
 
 import type { AlertAgency } from './alerts/agency';
 import { addAlertsRoute } from './alerts/route';
+import { createBudget } from './budget/budget';
+import { createRefusals } from './budget/refusals';
 import type { SharedCache } from './cache/shared-cache';
 import type { Clock } from './clock';
-import type { Config } from './config';
+import { type Config, dailyLimitOf } from './config';
 import { addHealthRoute } from './health';
 import { createErrorHandler } from './http/errors';
-import { limitClients } from './http/rate-limit';
+import { limitClients, watchForProxy } from './http/rate-limit';
 import { COMMON_HEADERS } from './http/security-headers';
 import { addWebApp } from './http/web-app';
 import type { GridModel } from './layer/model';
@@ -64,7 +66,9 @@ export async function buildApp(parts: AppParts): Promise<FastifyInstance> {
     frameworkErrors: handleError,
   });
   app.setErrorHandler(handleError);
-  app.addHook('onRequest', (_request, reply, done) => {
+  const checkForProxy = config.TRUST_PROXY ? undefined : watchForProxy(log);
+  app.addHook('onRequest', (request, reply, done) => {
+    checkForProxy?.(request);
     reply.headers(COMMON_HEADERS);
     done();
   });
@@ -73,13 +77,17 @@ export async function buildApp(parts: AppParts): Promise<FastifyInstance> {
   const providers = parts.weatherProviders.map((provider) => guard(provider, log));
   const agencies = parts.alertAgencies.map((agency) => guard(agency, log));
   const gridModel = guard(parts.gridModel, log);
-  const relay = { now, shared, clientOf: await limitClients(app, config.RATE_LIMIT_PER_MINUTE) };
+  const refusals = createRefusals(log, now);
+  const budget = createBudget({ now, shared }, dailyLimitOf(config), refusals);
+  const clientOf = await limitClients(app, config.RATE_LIMIT_PER_MINUTE, budget, refusals);
+  const relay = { now, shared, budget, clientOf };
 
   addWeatherRoute(app, providers, relay);
   addAlertsRoute(app, agencies, relay);
   addObservationsRoute(app, parts.stations, relay);
   addLayerRoutes(app, gridModel, parts);
-  addHealthRoute(app, [...providers, ...agencies, ...parts.stations.upstreams, gridModel], shared);
+  const upstreams = [...providers, ...agencies, ...parts.stations.upstreams, gridModel];
+  addHealthRoute(app, upstreams, { shared, budget, refusals });
   addOpenApiRoute(app);
   await addWebApp(app, parts.webRoot, parts.tilesUrl);
   return app;

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { readConfig } from './config';
+import { dailyLimitOf, readConfig } from './config';
 
 test('unset and empty settings take their defaults', () => {
   expect(readConfig({ PORT: '', CONTACT: ' ', UNRELATED: 'x' })).toEqual({
@@ -11,7 +11,7 @@ test('unset and empty settings take their defaults', () => {
     ECCC_URL: 'https://api.weather.gc.ca',
     METAR_URL: 'https://aviationweather.gov',
     GFS_URL: 'https://noaa-gfs-bdp-pds.s3.amazonaws.com',
-    RATE_LIMIT_PER_MINUTE: 120,
+    RATE_LIMIT_PER_MINUTE: 1000,
     TRUST_PROXY: false,
   });
 });
@@ -37,4 +37,13 @@ test.each([
 
 test('every bad setting is named at once', () => {
   expect(() => readConfig({ PORT: 'x', REDIS_URL: 'y' })).toThrow(/^PORT .*\nREDIS_URL /);
+});
+
+test.each([
+  [{}, 2000],
+  [{ RATE_LIMIT_PER_MINUTE: '0' }, 0],
+  [{ RATE_LIMIT_PER_MINUTE: '0', RATE_LIMIT_PER_DAY: '50' }, 50],
+  [{ RATE_LIMIT_PER_DAY: '0' }, 0],
+])('with %j, the daily limit of an address is %i', (env, limit) => {
+  expect(dailyLimitOf(readConfig(env))).toBe(limit);
 });

@@ -40,6 +40,12 @@ const ConfigSchema = v.object({
   ),
   OPEN_METEO_URL: v.optional(OriginSchema),
   OPEN_METEO_API_KEY: v.optional(v.string()),
+  OPEN_METEO_FREE_QUOTA: v.optional(
+    v.pipe(
+      v.picklist([...SWITCH.keys()], 'must be true or false'),
+      v.transform((text) => SWITCH.get(text)),
+    ),
+  ),
   MET_NORWAY_URL: v.optional(OriginSchema, 'https://api.met.no'),
   NWS_URL: v.optional(OriginSchema, 'https://api.weather.gov'),
   ECCC_URL: v.optional(OriginSchema, 'https://api.weather.gc.ca'),
@@ -57,7 +63,9 @@ const ConfigSchema = v.object({
       ),
     ),
   ),
-  RATE_LIMIT_PER_MINUTE: v.optional(wholeNumber(1_000_000_000), '120'),
+  // Enough for a crowd behind one address. It is the daily limit that protects the quota.
+  RATE_LIMIT_PER_MINUTE: v.optional(wholeNumber(1_000_000_000), '1000'),
+  RATE_LIMIT_PER_DAY: v.optional(wholeNumber(1_000_000_000)),
   TRUST_PROXY: v.optional(
     v.pipe(
       v.string(),
@@ -72,6 +80,11 @@ const ConfigSchema = v.object({
 });
 
 export type Config = v.InferOutput<typeof ConfigSchema>;
+
+/** By default a fifth of Open-Meteo's free quota. Whoever lifts the limit per minute wants no limit at all. */
+export function dailyLimitOf({ RATE_LIMIT_PER_DAY, RATE_LIMIT_PER_MINUTE }: Config): number {
+  return RATE_LIMIT_PER_DAY ?? (RATE_LIMIT_PER_MINUTE === 0 ? 0 : 2000);
+}
 
 /** An empty setting counts as unset. The error names each bad setting but not its value, which may be secret. */
 export function readConfig(env: Record<string, string | undefined>): Config {

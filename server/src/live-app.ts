@@ -18,10 +18,16 @@ export async function buildLiveApp(settings: AppSettings): Promise<FastifyInstan
   const userAgent = userAgentFor(config.CONTACT);
 
   const weatherProviders = [
-    createOpenMeteo({ origin: config.OPEN_METEO_URL, apiKey: config.OPEN_METEO_API_KEY, userAgent, now }),
+    createOpenMeteo({
+      origin: config.OPEN_METEO_URL,
+      apiKey: config.OPEN_METEO_API_KEY,
+      freeQuota: config.OPEN_METEO_FREE_QUOTA,
+      userAgent,
+      now,
+    }),
   ];
   if (config.CONTACT) {
-    weatherProviders.push(createMetNorway({ origin: config.MET_NORWAY_URL, userAgent, now, shared }));
+    weatherProviders.push(createMetNorway({ origin: config.MET_NORWAY_URL, userAgent, now, shared, log }));
   } else {
     log.warn('MET Norway is off, so forecasts have no second provider. Set CONTACT to turn it on.');
   }

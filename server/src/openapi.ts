@@ -35,7 +35,7 @@ function parameter([name, schema]: [string, v.GenericSchema]): object {
 const headers = { 'Retry-After': { description: 'Seconds to wait.', schema: { type: 'integer' } } };
 const PROVIDER_ERRORS = {
   502: json('The providers failed.', ErrorSchema),
-  503: { ...json('Too many provider calls are waiting.', ErrorSchema), headers },
+  503: { ...json('The quota is spent, or too many provider calls are waiting.', ErrorSchema), headers },
   504: json('The providers did not answer in time.', ErrorSchema),
 };
 
@@ -44,7 +44,7 @@ function relayed(summary: string, query: Record<string, v.GenericSchema>, answer
     200: json(summary, answer),
     304: { description: 'The answer still has the ETag given in If-None-Match.' },
     400: json('A parameter is missing or wrong. The message names it.', ErrorSchema),
-    429: { ...json('This client has started too many provider calls.', ErrorSchema), headers },
+    429: { ...json('This address has had its provider calls, and nothing is cached.', ErrorSchema), headers },
     ...PROVIDER_ERRORS,
   };
   return { get: { summary, parameters: Object.entries(query).map(parameter), responses } };

@@ -47,6 +47,7 @@ export interface OpenMeteoRecording {
 function toMetric(value: Value | undefined, unit: string | undefined): Value {
   if (typeof value !== 'number') return null;
   if (unit === '°F') return round(toCelsius(value, 'F'), 1);
+  if (unit === 'inch') return round(value * 25.4, 1);
   return unit === 'mp/h' ? round(toKmh(value, 'mph'), 1) : value;
 }
 

@@ -18,6 +18,8 @@ test.each([
   ['/weather?lat=1&lon=1&days=11', 'days'],
   ['/weather?lat=1&lon=1&days=2.5', 'days'],
   ['/weather?lat=1&lon=1&background=maybe', 'background'],
+  ['/weather?lat=1&lon=1&elevation=', 'elevation'],
+  ['/weather?lat=1&lon=1&elevation=2000m', 'elevation'],
   ['/alerts?lat=1&lon=east', 'lon'],
   ['/alerts?lat=1&lon=1&lang=xx', 'lang'],
 ])('%s is a 400 that names %s', async (url, parameter) => {
@@ -71,6 +73,7 @@ test('the OpenAPI description has every endpoint, its parameters and the fields 
     { name: 'lon', required: true },
     { name: 'days', required: false, schema: { type: 'integer', minimum: 1, maximum: 10, default: 10 } },
     { name: 'background', required: false, schema: { type: 'boolean', default: false } },
+    { name: 'elevation', required: false, schema: { type: 'number', minimum: -500, maximum: 9000 } },
   ]);
   server.eccc.respond = json(ecccBody({}, { alert_name_en: null }));
   for (const path of ['/weather', '/alerts', '/observations', '/health']) {

@@ -58,6 +58,21 @@ test('five failures in a row rest a provider for 15 s at a time, until a trial c
   expect([await run(succeed), health().state]).toEqual(['answer', 'ready']);
 });
 
+test('one subject never rests a provider, however often it fails', async () => {
+  const { run } = startGuard();
+  await times(10, () => run(fail('malformed'), { subject: 'one place' }));
+  expect(await run(succeed)).toBe('answer');
+});
+
+test('a person waits behind one background call, however many are queued', async () => {
+  const { run } = startGuard();
+  void times(30, () => run(after(400, succeed), { background: true }));
+  const settled = vi.fn();
+  void run(after(400, succeed)).then(settled);
+  await vi.advanceTimersByTimeAsync(800);
+  expect(settled).toHaveBeenCalledWith('answer');
+});
+
 test('places for which a provider has no data do not rest it for everyone', async () => {
   const { run } = startGuard();
   await times(10, () => run(fail('no_data')));
@@ -65,13 +80,15 @@ test('places for which a provider has no data do not rest it for everyone', asyn
 });
 
 test.each([
-  ['Minutely API request limit exceeded.', {}, '2027-01-14T12:21:00Z'],
-  ['Hourly API request limit exceeded.', {}, '2027-01-14T13:00:00Z'],
-  ['Daily API request limit exceeded.', {}, '2027-01-15T00:00:00Z'],
-  ['Throttled', { 'retry-after': '300' }, '2027-01-14T12:25:30Z'],
-  ['Throttled', {}, '2027-01-14T12:21:30Z'],
-])('a 429 at 12:20:30 saying "%s" with %j rests the provider until %s', async (reason, headers, until) => {
-  vi.setSystemTime('2027-01-14T12:20:30Z');
+  ['12:20:30', 'Minutely API request limit exceeded.', {}, '2027-01-14T12:21:00Z'],
+  ['12:20:30', 'Hourly API request limit exceeded.', {}, '2027-01-14T13:00:00Z'],
+  ['12:20:30', 'Daily API request limit exceeded.', {}, '2027-01-15T00:00:00Z'],
+  ['00:00:05', 'Daily API request limit exceeded.', { 'retry-after': '32' }, '2027-01-14T00:00:37Z'],
+  ['00:00:05', 'Daily API request limit exceeded.', {}, '2027-01-14T00:01:00Z'],
+  ['12:20:30', 'Throttled', { 'retry-after': '300' }, '2027-01-14T12:25:30Z'],
+  ['12:20:30', 'Throttled', {}, '2027-01-14T12:21:30Z'],
+])('a 429 at %s saying "%s" with %j rests the provider until %s', async (time, reason, headers, until) => {
+  vi.setSystemTime(`2027-01-14T${time}Z`);
   vi.spyOn(globalThis, 'fetch').mockResolvedValue(
     Response.json({ error: true, reason }, { status: 429, headers }),
   );

@@ -1,6 +1,6 @@
 import { gzipSync } from 'node:zlib';
 
-import { MINUTE_MS } from '@windchill/core/forecast/local-time';
+import { HOUR_MS, MINUTE_MS } from '@windchill/core/forecast/local-time';
 import { viewOf } from '@windchill/core/forecast/view';
 import { expect, test } from 'vitest';
 
@@ -76,34 +76,35 @@ test('the six-hourly stretch feeds only the days, which the app then marks as es
 test('it is not asked again before Expires, even if Open-Meteo has answered in between', async () => {
   const server = await startWithoutOpenMeteo();
   server.metNorway.respond = json(metNorwayBody(), 200, VALIDATORS);
-  const first = await server.forecast();
+  await server.forecast();
 
   server.clock.nowMs += 11 * MINUTE_MS;
   server.openMeteo.respond = json(openMeteoBody());
-  expect((await server.forecast()).attribution.text).toContain('Open-Meteo');
+  const newest = await server.forecast();
+  expect(newest.attribution.text).toContain('Open-Meteo');
 
   server.clock.nowMs += 11 * MINUTE_MS;
   server.openMeteo.respond = text('', 403);
-  expect(await server.forecast()).toEqual(first);
+  expect(await server.forecast()).toEqual(newest);
   expect(server.metNorway.calls).toHaveLength(1);
 });
 
 test('after Expires it gets its Last-Modified back, and a 304 renews the forecast for the present hour', async () => {
   const server = await startWithoutOpenMeteo();
   server.metNorway.respond = json(
-    metNorwayBody((hour) => ({ air_temperature: hour === 1 ? -29 : -25 })),
+    metNorwayBody((hour) => ({ air_temperature: hour === 3 ? -29 : -25 })),
     200,
     VALIDATORS,
   );
   await server.forecast();
-  server.clock.nowMs += 50 * MINUTE_MS;
-  server.metNorway.respond = text('', 304, { expires: 'Thu, 14 Jan 2027 13:45:00 GMT' });
+  server.clock.nowMs += 3 * HOUR_MS;
+  server.metNorway.respond = text('', 304, { expires: 'Thu, 14 Jan 2027 19:00:00 GMT' });
   expect(await server.forecast()).toMatchObject({
-    asOf: '2027-01-14T08:10:00-05:00',
-    current: { time: '2027-01-14T08:00:00-05:00', tempC: -29 },
+    asOf: '2027-01-14T10:20:00-05:00',
+    current: { time: '2027-01-14T10:00:00-05:00', tempC: -29 },
   });
 
-  server.clock.nowMs += 20 * MINUTE_MS;
+  server.clock.nowMs += 3.5 * HOUR_MS;
   await server.forecast();
   expect(server.metNorway.calls.map(({ headers }) => headers['if-modified-since'])).toEqual([
     undefined,
@@ -122,12 +123,16 @@ test('a background refresh never reaches MET Norway, but may read what a person 
   expect(server.metNorway.calls).toHaveLength(1);
 });
 
-test('a redirect, gzip and the 203 of a deprecated version are all accepted', async () => {
+test('a redirect, gzip and the 203 of a deprecated version are all accepted, the last with one warning', async () => {
   const server = await startWithoutOpenMeteo();
   const moved = text(gzipSync(JSON.stringify(metNorwayBody())), 203, { 'content-encoding': 'gzip' });
   server.metNorway.respond = (response, call) =>
     (call.url.pathname === '/moved' ? moved : text('', 301, { location: '/moved' }))(response, call);
   expect((await server.forecast()).current.tempC).toBe(-25);
+  await server.forecast(place(1));
+  expect(
+    server.logLines.filter((line) => line.includes('deprecated')).map((line) => JSON.parse(line)),
+  ).toMatchObject([{ level: 40, httpStatus: 203 }]);
 });
 
 test('calls stay under 20 a second', async () => {
@@ -137,7 +142,7 @@ test('calls stay under 20 a second', async () => {
   expect(performance.now() - startMs).toBeGreaterThan(1000);
 });
 
-test('a failover keeps the zone that Open-Meteo named for the place', async () => {
+test("a failover keeps the place's zone", async () => {
   const server = await startServer(WITH_MET_NORWAY);
   const swanRiver = 'lat=52.11&lon=-101.27';
   await server.forecast(swanRiver);
@@ -147,4 +152,41 @@ test('a failover keeps the zone that Open-Meteo named for the place', async () =
     timezone: 'America/Winnipeg',
     attribution: { text: expect.stringContaining('MET Norway') },
   });
+});
+
+test.each([
+  ['Williston, North Dakota', 'lat=48.15&lon=-103.62', '2027-01-14T06:20:00-06:00'],
+  ['Gambell, Alaska', 'lat=63.78&lon=-171.74', '2027-01-14T03:20:00-09:00'],
+])("%s has its own clock, not the neighbour's", async (_, query, asOf) => {
+  expect(await (await startWithoutOpenMeteo()).forecast(query)).toMatchObject({ asOf });
+});
+
+test.each([
+  ['Toronto', 1, 'lat=43.65&lon=-79.38'],
+  ['Nuuk', 1, 'lat=64.18&lon=-51.72'],
+  ['Oslo', 6, 'lat=59.91&lon=10.75'],
+  ['Kiruna', 6, 'lat=67.86&lon=20.23'],
+  ['Rovaniemi', 6, 'lat=66.5&lon=25.73'],
+  ['Aarhus', 6, 'lat=56.16&lon=10.2'],
+])(
+  '%s, asked for during three hours, costs %i calls and moves on with the hours',
+  async (_, calls, query) => {
+    const server = await startWithoutOpenMeteo();
+    for (; server.clock.nowMs < NOW_MS + 3 * HOUR_MS; server.clock.nowMs += 15 * MINUTE_MS) {
+      const { current } = await server.forecast(query);
+      expect(server.clock.nowMs - Date.parse(current.time)).toBeLessThan(HOUR_MS);
+    }
+    expect(server.metNorway.calls).toHaveLength(calls);
+  },
+);
+
+test('a forecast issued two days ago is a failure, also when a 304 confirms it', async () => {
+  const server = await startWithoutOpenMeteo();
+  server.metNorway.respond = json(metNorwayBody(), 200, VALIDATORS);
+  await server.forecast();
+  server.clock.nowMs += 48 * HOUR_MS;
+  expect([await server.weatherStatus(place(1)), await server.weatherStatus(place(1))]).toEqual([502, 502]);
+  server.metNorway.respond = text('', 304);
+  expect(await server.weatherStatus()).toBe(502);
+  expect((await server.health()).providers[1]).toMatchObject({ calls: 3, lastFailure: 'outdated' });
 });

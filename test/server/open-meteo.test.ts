@@ -13,7 +13,7 @@ async function forecastOf(scene: Parameters<typeof openMeteoBody>[0], change: ob
 }
 
 describe('the request', () => {
-  test('a forecast costs one call of weight 1, with coordinates rounded to two decimals', async () => {
+  test('a forecast costs one call of twelve variables, which weighs 1.2, with coordinates rounded to two decimals', async () => {
     const server = await startServer();
     await server.forecast('lat=49.89512&lon=-97.13844');
     const variables = 'temperature_2m,wind_speed_10m,wind_gusts_10m,wind_direction_10m';
@@ -26,7 +26,7 @@ describe('the request', () => {
           latitude: '49.9',
           longitude: '-97.14',
           current: variables,
-          hourly: variables,
+          hourly: `${variables},weather_code,precipitation,snowfall,precipitation_probability`,
           timezone: 'auto',
           timeformat: 'unixtime',
           past_days: '1',
@@ -108,18 +108,28 @@ describe('the answer', () => {
   });
 
   test.each([
-    ['Asia/Kathmandu', 20_700, '2027-01-14T18:05:00+05:45'],
-    ['Asia/Kolkata', 19_800, '2027-01-14T00:10:00+05:30'],
-    ['America/St_Johns', -12_600, '2027-01-14T23:45:00-03:30'],
-    ['Etc/GMT+1', -3600, '2027-01-14T11:20:00-01:00'],
-    ['Pacific/Kiritimati', 50_400, '2027-01-14T02:20:00+14:00'],
-  ])('%s gets whole local hours and ten whole days', async (timezone, offsetS, stamp) => {
-    const { asOf, hourly, daily } = await forecastOf({ timezone, offsetS, nowMs: Date.parse(stamp) });
-    expect(asOf).toBe(stamp);
-    expect(hourly[0]?.time).toBe(`${stamp.slice(0, 13)}:00:00${stamp.slice(19)}`);
-    expect(hourly.at(-1)?.time).toBe(`2027-01-23T23:00:00${stamp.slice(19)}`);
-    expect([daily[0]?.date, daily.length]).toEqual(['2027-01-14', 10]);
-  });
+    ['Asia/Kathmandu', 20_700, '2027-01-14T18:05:00+05:45', '14T17:45'],
+    ['Asia/Kolkata', 19_800, '2027-01-14T00:10:00+05:30', '13T23:30'],
+    ['America/St_Johns', -12_600, '2027-01-14T23:45:00-03:30', '14T23:30'],
+    ['Etc/GMT+1', -3600, '2027-01-14T11:20:00-01:00', '14T11:00'],
+    ['Pacific/Kiritimati', 50_400, '2027-01-14T02:20:00+14:00', '14T02:00'],
+  ])(
+    "in %s each stamp has its own instant's value, for ten whole days",
+    async (timezone, offsetS, stamp, first) => {
+      const readingAt = (ms: number) => ({ windDirDeg: (ms / 900_000) % 360 });
+      const { asOf, hourly, daily } = await forecastOf({
+        timezone,
+        offsetS,
+        nowMs: Date.parse(stamp),
+        readingAt,
+      });
+      expect(hourly).toMatchObject(hourly.map(({ time }) => readingAt(Date.parse(time))));
+      expect(asOf).toBe(stamp);
+      expect(hourly[0]?.time).toBe(`2027-01-${first}:00${stamp.slice(19)}`);
+      expect(hourly.at(-1)?.time).toBe(`2027-01-23T23:${first.slice(-2)}:00${stamp.slice(19)}`);
+      expect([daily[0]?.date, daily.length]).toEqual(['2027-01-14', 10]);
+    },
+  );
 
   test('a zone that we do not know gives way to the zone of the coordinates', async () => {
     expect((await forecastOf({ timezone: 'America/Newly_Named' })).timezone).toBe('America/Winnipeg');

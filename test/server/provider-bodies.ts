@@ -3,7 +3,10 @@ import { DAY_MS, HOUR_MS } from '@windchill/core/forecast/local-time';
 /** Thursday, 07:20 in Winnipeg. */
 export const NOW_MS = Date.parse('2027-01-14T12:20:00Z');
 
-type Reading = Partial<Record<'tempC' | 'windKmh' | 'gustKmh' | 'windDirDeg', number | null>>;
+type Field = 'tempC' | 'windKmh' | 'gustKmh' | 'windDirDeg' | 'code' | 'precipMm' | 'snowCm' | 'precipChance';
+
+/** One row, whose precipitation is of the hour before it. */
+type Reading = Partial<Record<Field, number | null>>;
 
 interface OpenMeteoCase {
   nowMs?: number;
@@ -25,7 +28,8 @@ export function openMeteoBody(scene: OpenMeteoCase = {}) {
     windDirDeg: 315,
     ...readingAt?.(timeS * 1000),
   });
-  const rows = time.map(read);
+  // It also reads its values with that offset, and stamps them with the full one.
+  const rows = time.map((timeS) => read(timeS + (offsetS % 3600)));
   const currentS = Math.floor(nowMs / 900_000) * 900;
   const current = read(currentS);
   const units = { time: 'unixtime', temperature_2m: '°C', wind_speed_10m: 'km/h' };
@@ -49,12 +53,16 @@ export function openMeteoBody(scene: OpenMeteoCase = {}) {
       wind_speed_10m: rows.map(({ windKmh }) => windKmh),
       wind_gusts_10m: rows.map(({ gustKmh }) => gustKmh),
       wind_direction_10m: rows.map(({ windDirDeg }) => windDirDeg),
+      weather_code: rows.map(({ code = null }) => code),
+      precipitation: rows.map(({ precipMm = null }) => precipMm),
+      snowfall: rows.map(({ snowCm = null }) => snowCm),
+      precipitation_probability: rows.map(({ precipChance = null }) => precipChance),
     },
   };
 }
 
 /** Hourly for 60 hours from 12:00Z on the day of `NOW_MS`, then six-hourly to nine days. */
-export function metNorwayBody(detailsAt?: (hour: number) => object) {
+export function metNorwayBody(detailsAt?: (hour: number) => object, nextHourAt?: (hour: number) => object) {
   const hours = Array.from({ length: 9 * 24 + 1 }, (_, hour) => hour).filter(
     (hour) => hour <= 60 || hour % 6 === 0,
   );
@@ -69,6 +77,7 @@ export function metNorwayBody(detailsAt?: (hour: number) => object) {
           instant: {
             details: { air_temperature: -25, wind_speed: 5.3, wind_from_direction: 10, ...detailsAt?.(hour) },
           },
+          next_1_hours: hour < 60 ? nextHourAt?.(hour) : undefined,
         },
       })),
     },

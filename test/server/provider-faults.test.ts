@@ -9,6 +9,7 @@ import { held, json, type Responder, text } from './loopback';
 import { metNorwayBody, NOW_MS, openMeteoBody } from './provider-bodies';
 
 const GOOD = openMeteoBody();
+const THREE_DAYS_OLD = openMeteoBody({ nowMs: NOW_MS - 3 * DAY_MS });
 const GOOD_TEXT = JSON.stringify(GOOD);
 const HUGE_TEXT = GOOD_TEXT.padEnd(50_000_000);
 
@@ -25,7 +26,7 @@ const FAULTS: [string, Responder][] = [
   ['other JSON', json({ hourly: null })],
   ['50 MB', text(HUGE_TEXT)],
   ['50 MB in gzip', text(gzipSync(HUGE_TEXT), 200, { 'content-encoding': 'gzip' })],
-  ['−999 °C', json(openMeteoBody({ readingAt: (ms) => (ms > NOW_MS + DAY_MS ? { tempC: -999 } : {}) }))],
+  ['−999 °C', json(openMeteoBody({ readingAt: () => ({ tempC: -999 }) }))],
   ['a negative wind', json(openMeteoBody({ readingAt: () => ({ windKmh: -1 }) }))],
   ['Fahrenheit', json({ ...GOOD, hourly_units: { temperature_2m: '°F' } })],
   [
@@ -43,6 +44,8 @@ const FAULTS: [string, Responder][] = [
     }),
   ],
   ["last month's forecast", json(openMeteoBody({ nowMs: NOW_MS - 30 * DAY_MS }))],
+  ['a body three days old', json(THREE_DAYS_OLD)],
+  ['the same without its current reading', json({ ...THREE_DAYS_OLD, current: undefined })],
   ['nothing for the present', json(openMeteoBody({ nowMs: NOW_MS + 3 * DAY_MS }))],
   ['only nulls', json(openMeteoBody({ readingAt: () => ({ tempC: null }) }))],
 ];
@@ -114,15 +117,15 @@ test('past the calls in flight and the queue, a request gets 503 with Retry-Afte
   await server.forecast();
   const { respond, release } = held(text('', 403));
   server.openMeteo.respond = respond;
-  const waiting = times(204, (index) => server.weatherStatus(place(index)));
+  const waiting = times(504, (index) => server.weatherStatus(place(index)));
 
-  const response = await server.get(`/weather?${place(204)}`);
+  const response = await server.get(`/weather?${place(504)}`);
   expect([response.statusCode, response.headers['retry-after'], response.json().error.code]).toEqual([
     503,
     '5',
     'busy',
   ]);
-  expect((await server.health()).providers[0]).toMatchObject({ inFlight: 4, queued: 200, turnedAway: 1 });
+  expect((await server.health()).providers[0]).toMatchObject({ inFlight: 4, queued: 500, turnedAway: 1 });
   expect(await server.weatherStatus()).toBe(200);
   release();
   await waiting;

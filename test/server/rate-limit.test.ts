@@ -1,21 +1,23 @@
+import { HOUR_MS, MINUTE_MS } from '@windchill/core/forecast/local-time';
 import { expect, test } from 'vitest';
 
 import { place, startServer, WINNIPEG } from './live-server';
 
-test('a client may start 120 provider calls a minute, then gets 429 with Retry-After; cache hits stay free', async () => {
-  const server = await startServer();
-  for (let index = 0; index < 120; index++) {
+test('a client that has started its provider calls for the minute gets 429 with Retry-After; cache hits stay free', async () => {
+  const server = await startServer({ RATE_LIMIT_PER_MINUTE: '12' });
+  for (let index = 0; index < 12; index++) {
     expect([await server.weatherStatus(place(index)), await server.weatherStatus(place(0))]).toEqual([
       200, 200,
     ]);
   }
-  const refused = await server.get(`/weather?${place(120)}`);
+  const refused = await server.get(`/weather?${place(12)}`);
   expect([refused.statusCode, refused.json().error.code]).toEqual([429, 'rate_limited']);
   expect(Number(refused.headers['retry-after'])).toSatisfy(
     (seconds: number) => seconds >= 1 && seconds <= 60,
   );
   expect(await server.weatherStatus(`${place(5)}&days=3`)).toBe(200);
-  expect(server.openMeteo.calls).toHaveLength(120);
+  expect(server.openMeteo.calls).toHaveLength(12);
+  expect((await server.health()).refusals.addressPerMinute).toBe(1);
 });
 
 test('alerts count against the same limit, except where no agency is called', async () => {
@@ -68,4 +70,41 @@ test('requests are free while every provider rests, since they start no call', a
   const server = await startServer({ RATE_LIMIT_PER_MINUTE: '1' });
   server.openMeteo.respond = (response) => response.writeHead(429).end('Daily');
   for (const index of [1, 2, 3]) expect(await server.weatherStatus(place(index))).toBe(502);
+});
+
+test.each([{ RATE_LIMIT_PER_MINUTE: '1' }, { RATE_LIMIT_PER_DAY: '2' }])(
+  'a client past %j still gets what is cached, and holds nobody else to it',
+  async (limit) => {
+    const server = await startServer(limit as Record<string, string>);
+    const { asOf } = await server.forecast();
+    for (const laterMs of [11 * MINUTE_MS, 0, 8 * HOUR_MS]) {
+      server.clock.nowMs += laterMs;
+      expect((await server.forecast()).asOf).toBe(asOf);
+    }
+    const other = await server.get(`/weather?${WINNIPEG}`, {}, '192.0.2.2');
+    expect(other.json().asOf).toBe('2027-01-14T15:31:00-05:00');
+    // The two refusals within one hour share a line.
+    expect(server.logLines.filter((line) => line.includes(Object.keys(limit).join()))).toHaveLength(2);
+  },
+);
+
+test('alerts have a daily share of their own', async () => {
+  const server = await startServer({ RATE_LIMIT_PER_DAY: '2' });
+  const statuses = [];
+  for (const index of [0, 1, 2]) statuses.push((await server.get(`/alerts?${place(index * 50)}`)).statusCode);
+  expect([...statuses, await server.weatherStatus()]).toEqual([200, 200, 429, 200]);
+});
+
+test.each([
+  ['', 1],
+  ['true', 0],
+])('with TRUST_PROXY "%s", forwarded requests give %i warning', async (TRUST_PROXY, count) => {
+  const server = await startServer({ TRUST_PROXY });
+  const warnings = () => server.logLines.filter((line) => line.includes('TRUST_PROXY'));
+  await server.forecast();
+  expect(warnings()).toEqual([]);
+  for (const address of ['192.0.2.1', '192.0.2.2'])
+    await server.get(`/weather?${WINNIPEG}`, { 'x-forwarded-for': address });
+  expect(warnings()).toHaveLength(count);
+  expect(server.logLines.join()).not.toContain('192.0.2');
 });

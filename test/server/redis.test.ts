@@ -57,7 +57,7 @@ test('1,000 simultaneous requests make one provider call, and a second server th
   expect([first.openMeteo.calls.length, second.openMeteo.calls.length]).toEqual([1, 0]);
 });
 
-test('alerts are shared too, every entry expires, and none is about a client', async () => {
+test('alerts are shared too, every entry expires, and none tells an address', async () => {
   const { redis, first, second } = await startTwoServers();
   const alertsKey = 'windchill:1:alerts:49.90,-97.14:en';
   first.eccc.respond = json(ecccBody({}));
@@ -65,8 +65,10 @@ test('alerts are shared too, every entry expires, and none is about a client', a
   const report = await first.alerts(WINNIPEG);
   await redis.holds(alertsKey);
   expect(await second.alerts(WINNIPEG)).toEqual(report);
-  expect(redis.command('keys', '*').split('\n').sort()).toEqual([alertsKey, WINNIPEG_KEY]);
-  for (const key of [alertsKey, WINNIPEG_KEY]) expect(Number(redis.command('ttl', key))).toBeGreaterThan(0);
+  const keys = redis.command('keys', '*').split('\n').sort();
+  const share = expect.stringMatching(/^windchill:1:spent:(alerts|weather):[\da-f]{4}:day:\d+$/);
+  expect(keys).toEqual([alertsKey, share, share, WINNIPEG_KEY]);
+  for (const key of keys) expect(Number(redis.command('ttl', key))).toBeGreaterThan(0);
 });
 
 test("one server's forecast is another's last good one, and sharing never makes it younger", async () => {
@@ -89,6 +91,28 @@ test("MET Norway's rate and Expires bind all servers together", async () => {
   second.clock.nowMs += 15 * MINUTE_MS;
   await second.forecast(place(0));
   expect(second.metNorway.calls).toHaveLength(10);
+});
+
+test("servers spend one quota, and an address's share holds across them even in a race", async () => {
+  const { first, second } = await startTwoServers({
+    OPEN_METEO_FREE_QUOTA: 'true',
+    RATE_LIMIT_PER_DAY: '12',
+  });
+  const statuses = await times(20, (index) => (index % 2 === 0 ? first : second).weatherStatus(place(index)));
+  expect(statuses.sort()).toEqual([...Array(10).fill(200), ...Array(10).fill(429)]);
+  for (const server of [first, second])
+    expect((await server.health()).budget).toMatchObject([{ minute: { left: 588 }, day: { left: 9665 } }]);
+});
+
+test('what was spent is remembered when Redis is flushed or goes away', async () => {
+  const { redis, child, first, second } = await startTwoServers({ OPEN_METEO_FREE_QUOTA: 'true' });
+  await first.forecast(place(0));
+  redis.command('flushall');
+  await first.forecast(place(1));
+  await second.forecast(place(2));
+  await child.kill();
+  await second.forecast(place(3));
+  expect((await second.health()).budget).toMatchObject([{ hour: { left: 4995.2 } }]);
 });
 
 test('a damaged entry is a miss', async () => {

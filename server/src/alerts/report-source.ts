@@ -32,9 +32,10 @@ async function ask(
   nowMs: number,
 ): Promise<Omit<AlertReport, 'checkedAt'>> {
   const failures: UpstreamFailure[] = [];
+  const subject = placeKey(request.point);
   const answers = await Promise.all(
     candidates.map(async ({ service, run, reach }) => {
-      const outcome = await run((signal) => service.fetchAlerts(request, signal));
+      const outcome = await run((signal) => service.fetchAlerts(request, signal), { subject });
       if (outcome instanceof UpstreamFailure) {
         failures.push(outcome);
         return null;
@@ -86,7 +87,10 @@ export function createReportSource(
     return share(key, client, async () => {
       const kept = await store.get(key);
       if (kept && kept.freshUntilMs > now()) return kept;
-      if (!allResting(candidates)) await client.charge();
+      if (!allResting(candidates)) {
+        await client.charge();
+        await client.chargeDay('alerts');
+      }
       return store.set(key, await check());
     });
   };

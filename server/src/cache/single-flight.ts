@@ -1,4 +1,5 @@
-import { type Client, RateLimitError } from '../http/rate-limit';
+import { RateLimitError } from '../http/errors';
+import type { Client } from '../http/rate-limit';
 
 type Share<Result> = (key: string, client: Client, load: () => Promise<Result>) => Promise<Result>;
 

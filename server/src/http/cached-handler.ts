@@ -5,11 +5,13 @@ import type * as v from 'valibot';
 import { acceptedEncoding, type Answer, prepareAnswer, sendAnswer } from './answer';
 import { parseQuery } from './query';
 import type { Client } from './rate-limit';
+import type { Budget } from '../budget/budget';
 import type { Encoding } from '../cache/encoding';
 import type { StoreParts } from '../cache/store';
 
 /** What a route that relays a provider needs from the app. */
 export interface RelayParts extends StoreParts {
+  budget: Budget;
   clientOf: (request: FastifyRequest) => Client;
 }
 

@@ -24,9 +24,15 @@ export class ApiError extends Error {
     readonly status: number,
     readonly code: v.InferOutput<typeof CodeSchema>,
     message: string,
-    readonly retryAfterS?: number,
+    readonly retryAfterMs?: number,
   ) {
     super(message);
+  }
+}
+
+export class RateLimitError extends ApiError {
+  constructor(period: 'minute' | 'day', retryAfterMs = 0) {
+    super(429, 'rate_limited', `Too many new places from this address in one ${period}.`, retryAfterMs);
   }
 }
 
@@ -42,9 +48,9 @@ export function createErrorHandler(
   log: Logger,
 ): (error: FastifyError, request: FastifyRequest, reply: FastifyReply) => void {
   return (error, request, reply) => {
-    const { status, code, message, retryAfterS } = toApiError(error);
+    const { status, code, message, retryAfterMs } = toApiError(error);
     if (code === 'internal') log.error({ fault: error, route: request.routeOptions.url }, 'A request failed');
-    if (retryAfterS) reply.header('retry-after', retryAfterS);
+    if (retryAfterMs !== undefined) reply.header('retry-after', Math.max(1, Math.ceil(retryAfterMs / 1000)));
     // A URL that the router cannot read arrives here without passing any hook.
     reply.headers({ ...COMMON_HEADERS, 'cache-control': 'no-store' });
     reply.code(status).send({ error: { code, message } });

@@ -1,3 +1,4 @@
+import { MAX_ELEVATION_M, MIN_ELEVATION_M } from '@windchill/core/places/place';
 import * as v from 'valibot';
 
 import { ApiError } from './errors';
@@ -23,7 +24,7 @@ function degrees(limit: number): v.GenericSchema<string, number> {
 }
 
 export const POINT_PARAMETERS = { lat: degrees(90), lon: degrees(180) };
-export const ElevationSchema = numberWithin(-500, 9000);
+export const ElevationSchema = numberWithin(MIN_ELEVATION_M, MAX_ELEVATION_M);
 
 export function parseQuery<Query>(schema: v.GenericSchema<unknown, Query>, query: unknown): Query {
   const result = v.safeParse(schema, query);

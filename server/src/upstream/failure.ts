@@ -1,4 +1,4 @@
-import { ApiError } from '../http/errors';
+import { ApiError, RateLimitError } from '../http/errors';
 
 export const FAILURE_KINDS = [
   'timeout',
@@ -7,14 +7,20 @@ export const FAILURE_KINDS = [
   'refused',
   'throttled',
   'malformed',
+  'outdated',
   // The provider works, but has nothing for this point.
   'no_data',
-  // The last two are ours: no call was made.
+  // The rest are ours: no call was made.
   'queue_full',
   'resting',
+  'over_budget',
+  // The client's address has had its calls for the day.
+  'over_share',
 ] as const;
 
 export type FailureKind = (typeof FAILURE_KINDS)[number];
+
+const QUEUE_CLEARS_MS = 5000;
 
 /** Holds none of the provider's words, which may quote coordinates or a key. */
 export class UpstreamFailure extends Error {
@@ -30,10 +36,14 @@ export class UpstreamFailure extends Error {
 
 /** What the client hears when these failures left nothing to answer with. */
 export function explainFailures(failures: readonly UpstreamFailure[]): ApiError {
-  if (failures.some(({ kind }) => kind === 'queue_full')) {
-    return new ApiError(503, 'busy', 'The server is busy. Try again shortly.', 5);
-  }
-  return failures.some(({ kind }) => kind === 'timeout')
+  const find = (wanted: FailureKind): UpstreamFailure | undefined =>
+    failures.find(({ kind }) => kind === wanted);
+  const overShare = find('over_share');
+  if (overShare) return new RateLimitError('day', overShare.restMs);
+  const busy = find('queue_full') ?? find('over_budget');
+  if (busy)
+    return new ApiError(503, 'busy', 'The server is busy. Try again later.', busy.restMs ?? QUEUE_CLEARS_MS);
+  return find('timeout')
     ? new ApiError(504, 'provider_timeout', 'The weather service did not answer in time.')
     : new ApiError(502, 'provider_failed', 'The weather service gave no usable answer.');
 }

@@ -5,7 +5,6 @@ import {
   BulkheadRejectedError,
   circuitBreaker,
   CircuitState,
-  ConsecutiveBreaker,
   ConstantBackoff,
   handleType,
   handleWhen,
@@ -18,11 +17,13 @@ import type { Logger } from 'pino';
 import * as v from 'valibot';
 
 import { FAILURE_KINDS, type FailureKind, UpstreamFailure } from './failure';
+import type { Quota } from '../budget/quota';
 
 /** An outside service. */
 export interface Upstream {
   name: string;
   limits: { inFlight: number; queued: number; deadlineMs?: number };
+  quota?: () => Quota | undefined;
 }
 
 export const UpstreamHealthSchema = v.object({
@@ -38,9 +39,16 @@ export const UpstreamHealthSchema = v.object({
 
 type Call<Result> = (signal: AbortSignal) => Promise<Result>;
 
+interface CallOptions {
+  /** What is asked about, such as a place. However often one subject fails, it counts once towards a rest. */
+  subject?: string;
+  /** Nobody is waiting for the answer. */
+  background?: boolean;
+}
+
 export interface Guarded<Service extends Upstream> {
   service: Service;
-  run: <Result>(call: Call<Result>) => Promise<Result | UpstreamFailure>;
+  run: <Result>(call: Call<Result>, options?: CallOptions) => Promise<Result | UpstreamFailure>;
   health: () => v.InferOutput<typeof UpstreamHealthSchema>;
 }
 
@@ -50,8 +58,10 @@ const DEADLINE_MS = 3500;
 const SHORTEST_CALL_MS = 1000;
 const DELAYED_FROM_MS = 1000;
 const RETRY_AFTER_MS = 150;
-const FAILURES_BEFORE_REST = 5;
+const FAILED_SUBJECTS_BEFORE_REST = 5;
 const REST_MS = 15_000;
+const UNAFFORDABLE: FailureKind[] = ['over_budget', 'over_share'];
+const TURNED_AWAY: FailureKind[] = ['queue_full', 'resting', ...UNAFFORDABLE];
 
 const retryOnce = retry(
   handleType(UpstreamFailure, ({ kind }) => kind === 'unreachable' || kind === 'server_error'),
@@ -68,7 +78,7 @@ function toFailure(error: unknown): UpstreamFailure {
 
 function isProviderFault(error: unknown): boolean {
   const { kind } = toFailure(error);
-  return kind !== 'no_data' && kind !== 'queue_full';
+  return kind !== 'no_data' && !TURNED_AWAY.includes(kind);
 }
 
 /** No call can then start. */
@@ -93,13 +103,21 @@ export function guard<Service extends Upstream>(service: Service, log: Logger): 
   const { deadlineMs = DEADLINE_MS } = limits;
   const deadline = timeout(deadlineMs, { strategy: TimeoutStrategy.Aggressive, abortOnReturn: false });
   const queue = bulkhead(limits.inFlight, limits.queued);
+  // Background calls wait apart and take at most half the slots, so that no person queues behind them.
+  const backgroundQueue = bulkhead(Math.ceil(limits.inFlight / 2), limits.queued);
+  const failedSubjects = new Set<string | symbol>();
   const breaker = circuitBreaker(handleWhen(isProviderFault), {
-    breaker: new ConsecutiveBreaker(FAILURES_BEFORE_REST),
+    breaker: {
+      state: undefined,
+      success: () => failedSubjects.clear(),
+      failure: () => failedSubjects.size >= FAILED_SUBJECTS_BEFORE_REST,
+    },
     halfOpenAfter: REST_MS,
   });
   let restBeganMs = 0;
   breaker.onBreak(() => {
     restBeganMs = Date.now();
+    failedSubjects.clear();
     log.warn({ provider: name }, 'Resting a provider');
   });
   breaker.onReset(() => log.info({ provider: name }, 'Calling a provider again'));
@@ -119,37 +137,47 @@ export function guard<Service extends Upstream>(service: Service, log: Logger): 
     if (restMs) setTimeout(breaker.isolate().dispose, Math.min(restMs, DAY_MS)).unref();
   }
 
-  async function attempt<Result>(call: Call<Result>, signal: AbortSignal): Promise<Result> {
+  async function attempt<Result>(
+    call: Call<Result>,
+    subject: string | symbol,
+    signal: AbortSignal,
+  ): Promise<Result> {
     counts.calls += 1;
     try {
       const result = await call(signal);
       lastFailure = undefined;
       return result;
     } catch (error) {
-      if (isProviderFault(error)) noteFailure(error);
+      if (UNAFFORDABLE.includes(toFailure(error).kind)) counts.calls -= 1;
+      if (isProviderFault(error)) {
+        failedSubjects.add(subject);
+        noteFailure(error);
+      }
       throw error;
     }
   }
 
-  function enqueue<Result>(call: Call<Result>, signal: AbortSignal): Promise<Result> {
+  function enqueue<Result>(call: Call<Result>, options: CallOptions, signal: AbortSignal): Promise<Result> {
+    const subject = options.subject ?? Symbol();
     const queuedAtMs = performance.now();
-    // The bulkhead gets no signal: it stops draining its queue when it meets an aborted entry.
-    return queue.execute(() => {
+    function start(): Promise<Result> {
       const waitedMs = performance.now() - queuedAtMs;
       if (waitedMs > deadlineMs - SHORTEST_CALL_MS) throw new UpstreamFailure('queue_full');
       const judged = waitedMs > DELAYED_FROM_MS ? timeoutAsQueueFull(call) : call;
-      return breaker.execute(() => retryOnce.execute(() => attempt(judged, signal), signal));
-    });
+      return breaker.execute(() => retryOnce.execute(() => attempt(judged, subject, signal), signal));
+    }
+    // A bulkhead gets no signal: it stops draining its queue when it meets an aborted entry.
+    return options.background ? backgroundQueue.execute(() => queue.execute(start)) : queue.execute(start);
   }
 
   return {
     service,
-    run: (call) =>
+    run: (call, options = {}) =>
       deadline
-        .execute(({ signal }) => enqueue(call, signal))
+        .execute(({ signal }) => enqueue(call, options, signal))
         .catch((error: unknown) => {
           const failure = toFailure(error);
-          if (failure.kind === 'queue_full' || failure.kind === 'resting') counts.turnedAway += 1;
+          if (TURNED_AWAY.includes(failure.kind)) counts.turnedAway += 1;
           return failure;
         }),
     health: () => ({
@@ -157,7 +185,7 @@ export function guard<Service extends Upstream>(service: Service, log: Logger): 
       state: isResting() ? 'resting' : lastFailure ? 'failing' : 'ready',
       ...counts,
       inFlight: limits.inFlight - queue.executionSlots,
-      queued: limits.queued - queue.queueSlots,
+      queued: 2 * limits.queued - queue.queueSlots - backgroundQueue.queueSlots,
       lastFailure,
     }),
   };

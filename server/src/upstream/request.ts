@@ -55,11 +55,17 @@ export async function get(
   }
 }
 
-/** What a response that is no success means. */
-export function failureOf({ status, headers }: UpstreamResponse): UpstreamFailure {
-  if (status !== 429) return new UpstreamFailure(status >= 500 ? 'server_error' : 'refused', status);
+export function retryAfterMs({ headers }: UpstreamResponse): number | undefined {
   const askedMs = Number(headers.get('retry-after')) * 1000;
-  return new UpstreamFailure('throttled', status, askedMs > 0 ? askedMs : MINUTE_MS);
+  return askedMs > 0 ? askedMs : undefined;
+}
+
+/** What a response that is no success means. */
+export function failureOf(response: UpstreamResponse): UpstreamFailure {
+  const { status } = response;
+  if (status === 422) return new UpstreamFailure('no_data', status);
+  if (status !== 429) return new UpstreamFailure(status >= 500 ? 'server_error' : 'refused', status);
+  return new UpstreamFailure('throttled', status, retryAfterMs(response) ?? MINUTE_MS);
 }
 
 /** The body of a successful response, if it has the expected shape. */

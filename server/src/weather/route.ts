@@ -1,6 +1,6 @@
 import { HOUR_MS } from '@windchill/core/forecast/local-time';
 import { FORECAST_DAYS } from '@windchill/core/forecast/schema';
-import { coarsen, placeKey } from '@windchill/core/places/place';
+import { coarseElevation, coarsen, placeKey, type Site } from '@windchill/core/places/place';
 import type { FastifyInstance } from 'fastify';
 import * as v from 'valibot';
 
@@ -9,7 +9,7 @@ import type { WeatherProvider } from './provider';
 import { hoursFrom } from './series';
 import { createSeriesSource } from './series-source';
 import { cachedHandler, type RelayParts } from '../http/cached-handler';
-import { POINT_PARAMETERS } from '../http/query';
+import { ElevationSchema, POINT_PARAMETERS } from '../http/query';
 import type { Guarded } from '../upstream/guard';
 
 const DAYS_MESSAGE = `must be a whole number from 1 to ${FORECAST_DAYS}`;
@@ -35,11 +35,25 @@ export const WeatherQuerySchema = v.object({
       v.picklist(['true', 'false', '1', '0'], SWITCH_MESSAGE),
       v.transform((text) => text === 'true' || text === '1'),
       v.boolean(),
-      v.description('True for a refresh while nobody is using the app. It never reaches MET Norway.'),
+      v.description(
+        'True for a refresh while nobody is using the app. It takes an older forecast, and never reaches MET Norway.',
+      ),
     ),
     'false',
   ),
+  elevation: v.optional(
+    v.pipe(
+      ElevationSchema,
+      v.description(
+        'Metres above sea level, rounded to ten. It corrects the temperature, not the wind. By default the height of the terrain.',
+      ),
+    ),
+  ),
 });
+
+function siteOf({ elevation, ...point }: v.InferOutput<typeof WeatherQuerySchema>): Site {
+  return { ...coarsen(point), ...(elevation !== undefined && { elevationM: coarseElevation(elevation) }) };
+}
 
 export function addWeatherRoute(
   app: FastifyInstance,
@@ -50,8 +64,8 @@ export function addWeatherRoute(
   const handler = cachedHandler(parts, {
     querySchema: WeatherQuerySchema,
     maxBytes: 24_000_000,
-    keyOf: (query) => `${placeKey(query)} ${query.days} ${query.background}`,
-    load: (query, client) => seriesAt(coarsen(query), query.background, client),
+    keyOf: (query) => `${placeKey(siteOf(query))} ${query.days} ${query.background}`,
+    load: (query, client) => seriesAt(siteOf(query), query.background, client),
     present({ value: series, freshUntilMs }, { days }, nowMs) {
       const [thisHour] = hoursFrom(series.hours, nowMs);
       const validUntilMs = Math.min(freshUntilMs, thisHour ? thisHour.ms + HOUR_MS : Infinity);

@@ -1,0 +1,93 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@windchill/core/forecast/local-time';
+import { createBudget } from '@windchill/server/budget/budget';
+import { createRefusals } from '@windchill/server/budget/refusals';
+import { dailyLimitOf, readConfig } from '@windchill/server/config';
+import { ApiError } from '@windchill/server/http/errors';
+import { createLog } from '@windchill/server/log';
+import { guard } from '@windchill/server/upstream/guard';
+import { createOpenMeteo } from '@windchill/server/weather/open-meteo';
+import type { WeatherProvider } from '@windchill/server/weather/provider';
+import { createSeriesSource } from '@windchill/server/weather/series-source';
+import { expect, test } from 'vitest';
+
+import { freeQuota } from './free-quota';
+import { MIDNIGHT_MS, simulateDay, type SimulatedRequest } from './simulated-day';
+
+/**
+ * The cache and the budget with their default settings, over forecasts of one hour and without HTTP, so that
+ * a day takes seconds. The benchmarks run the same day through the whole server.
+ */
+function startBudget() {
+  const clock = { nowMs: MIDNIGHT_MS };
+  const now = () => clock.nowMs;
+  const quota = freeQuota(clock);
+  const log = createLog({ write() {} });
+  const provider: WeatherProvider = {
+    ...createOpenMeteo({ userAgent: 'test', now }),
+    async fetchSeries(_site, _signal, meter) {
+      await meter?.spend(1.2);
+      quota.take(1.2);
+      const hours = [{ ms: now() + DAY_MS, tempC: -20, windKmh: 30 }];
+      const attribution = { text: '', url: 'https://example.org/' };
+      return { timezone: 'UTC', asOfMs: now(), hours, sparse: [], attribution };
+    },
+  };
+  const budget = createBudget({ now }, dailyLimitOf(readConfig({})), createRefusals(log, now));
+  const seriesAt = createSeriesSource([guard(provider, log)], { now, budget });
+
+  function ask({ address, background, ...site }: SimulatedRequest) {
+    return seriesAt(site, background, { address, async charge() {}, async chargeDay() {} }).then(
+      ({ value }) => value.asOfMs,
+      (error) => (error instanceof ApiError ? undefined : Promise.reject(error)),
+    );
+  }
+
+  let places = 0;
+  /** Asks for a new place every `everyMs`, and counts those served. Without an address, each has another. */
+  async function stream(count: number, everyMs: number, change: Partial<SimulatedRequest> = {}) {
+    let served = 0;
+    for (const end = places + count; places < end; places++, clock.nowMs += everyMs) {
+      const site = { lat: (places % 1000) / 100, lon: Math.floor(places / 1000) };
+      if (await ask({ ...site, address: `client ${places}`, background: false, ...change })) served += 1;
+    }
+    return served;
+  }
+
+  return { clock, quota, ask, stream };
+}
+
+test('the free quota carries a day of 1,000 users, even where no visit refreshes a widget', async () => {
+  const { clock, quota, ask } = startBudget();
+  const day = await simulateDay({ users: 1000, rushHours: [12, 22], widgetPlace: 2, clock, ask });
+  expect([day.visits, day.failures, quota.totals.refusals]).toEqual([4000, 0, 0]);
+  expect(day.oldestVisitMs).toBeLessThanOrEqual(HOUR_MS);
+  expect(day.oldestWidgetMs).toBeLessThanOrEqual(12 * HOUR_MS);
+});
+
+test('one address gets a fifth of the quota, and others are served after it', async () => {
+  const { quota, stream } = startBudget();
+  expect(await stream(1800, 500, { address: '192.0.2.1' })).toBe(1666);
+  expect(quota.totals.weight).toBeLessThanOrEqual(2000);
+  expect(await stream(1, 0, { address: '192.0.2.2' })).toBe(1);
+});
+
+test('the widgets behind an address leave half of its share to the people there', async () => {
+  const { stream } = startBudget();
+  expect(await stream(900, 500, { address: '192.0.2.1', background: true })).toBe(833);
+  expect(await stream(1, 0, { address: '192.0.2.1' })).toBe(1);
+});
+
+test('a flood of widgets leaves people a third of the minute and half of the day', async () => {
+  const { clock, stream } = startBudget();
+  clock.nowMs += MINUTE_MS;
+  expect([await stream(400, 0, { background: true }), await stream(200, 0)]).toEqual([333, 167]);
+  expect(333 + (await stream(4000, 2000, { background: true }))).toBe(4032);
+});
+
+test('a demand beyond the quota, over midnight, is never refused by the provider', async () => {
+  const { clock, quota, stream } = startBudget();
+  clock.nowMs -= 15 * MINUTE_MS;
+  // The hour's 5,000 run out first. The provider clears them at 00:00:37, and we wait until 00:01.
+  expect([await stream(8000, 120), await stream(600, 100)]).toEqual([4166, 500]);
+  expect(quota.totals.refusals).toBe(0);
+});
