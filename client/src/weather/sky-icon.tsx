@@ -1,8 +1,7 @@
 import type { Hour } from '@windchill/core/forecast/hours';
-import { HOUR_MS } from '@windchill/core/forecast/local-time';
 import type { Sky } from '@windchill/core/forecast/schema';
 import { skyOf } from '@windchill/core/forecast/sky';
-import { isSunUp } from '@windchill/core/forecast/sun';
+import { isNightHour } from '@windchill/core/forecast/sun';
 import type { Coordinates } from '@windchill/core/places/place';
 import type { LucideIcon } from 'lucide-react-native';
 import Cloud from 'lucide-react-native/icons/cloud';
@@ -46,5 +45,5 @@ export function SkyIcon({
 
 /** An hour's sky, with the sun or the moon of that place at its middle. */
 export function HourSkyIcon({ hour, place, ...look }: Look & { hour: Hour; place: Coordinates }): ReactNode {
-  return <SkyIcon sky={skyOf(hour)} night={!isSunUp(place, hour.at.ms + HOUR_MS / 2)} {...look} />;
+  return <SkyIcon sky={skyOf(hour)} night={isNightHour(place, hour)} {...look} />;
 }

@@ -17,6 +17,11 @@ export function isSunUp({ lat, lon }: Coordinates, ms: number): boolean {
   return getPosition(new Date(ms), lat, lon).altitude > SUNRISE_ALTITUDE_DEG;
 }
 
+/** Whether an hour's sky is drawn with the moon: the sun is down at its middle. */
+export function isNightHour(point: Coordinates, { at }: { at: LocalTime }): boolean {
+  return !isSunUp(point, at.ms + 30 * MINUTE_MS);
+}
+
 export function sunOn(date: string, { lat, lon }: Coordinates, forecast: Forecast): SunDay {
   const wallNoonMs = Date.parse(date) + DAY_MS / 2;
   const noon = placeTime(forecast, wallNoonMs - placeTime(forecast, wallNoonMs).offsetMin * MINUTE_MS);

@@ -1,8 +1,14 @@
 import type { CategoryKey } from '../exposure/exposure';
+import type { Sky } from '../forecast/schema';
 
 export type WidgetSize = 'small' | 'medium';
 
-export interface WidgetHour {
+/** Left out where the sky is unknown. */
+export interface WithSky {
+  sky?: { key: Sky; night: boolean };
+}
+
+export interface WidgetHour extends WithSky {
   time: string;
   /** A dash where the forecast lacks the hour. */
   number: string;
@@ -29,7 +35,7 @@ export interface WidgetNotice extends Face {
   brief: string;
 }
 
-export interface WidgetReading extends Face {
+export interface WidgetReading extends Face, WithSky {
   kind: 'reading';
   /** "−33°" */
   number: string;

@@ -17,4 +17,9 @@ export const en = {
   percent: (value: string) => `${value}%`,
   chance: (percent: string) => `${percent} chance`,
   precipChance: (percent: string) => `${percent} chance of precipitation`,
+  andThen: 'then',
+  from: (time: string) => `from ${time}`,
+  until: (time: string) => `until ${time}`,
+  untilAtLeast: (time: string) => `until ${time} or later`,
+  allDay: 'all day',
 };

@@ -37,4 +37,7 @@ export const en = {
   noConnection: 'No connection, and no forecast for this place on this device.',
   hoursFrom: (time: string) => `From ${time}`,
   estimatedDays: 'Estimated days',
+  colderThisHour: (reading: string) => `This hour’s forecast is colder: ${reading}.`,
+  clockFast: (error: string) => `This device’s clock is ${error} fast. The app goes by the right time.`,
+  clockSlow: (error: string) => `This device’s clock is ${error} slow. The app goes by the right time.`,
 };

@@ -19,4 +19,9 @@ export const fr: typeof en = {
   percent: (value) => `${value}\u00a0%`,
   chance: (percent) => `probabilité de ${percent}`,
   precipChance: (percent) => `${percent} de probabilité de précipitations`,
+  andThen: 'puis',
+  from: (time) => `dès ${time}`,
+  until: (time) => `jusqu’à ${time}`,
+  untilAtLeast: (time) => `jusqu’à ${time} au moins`,
+  allDay: 'toute la journée',
 };

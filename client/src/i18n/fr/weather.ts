@@ -40,4 +40,7 @@ export const fr: typeof en = {
   noConnection: 'Ni connexion, ni prévision pour ce lieu sur cet appareil.',
   hoursFrom: (time) => `Dès ${time}`,
   estimatedDays: 'Jours estimés',
+  colderThisHour: (reading) => `La prévision de cette heure est plus froide\u00a0: ${reading}.`,
+  clockFast: (error) => `L’horloge de l’appareil avance de ${error}. L’application suit l’heure juste.`,
+  clockSlow: (error) => `L’horloge de l’appareil retarde de ${error}. L’application suit l’heure juste.`,
 };

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@windchill/core/forecast/local-time';
 import type { View } from '@windchill/core/forecast/view';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -9,10 +10,20 @@ import { placeText } from '../../i18n/catalogues/place';
 import { weatherText } from '../../i18n/catalogues/weather';
 import type { Format } from '../../i18n/format/format';
 import type { Trouble } from '../../state/forecasts/trouble';
+import { useClockErrorMs } from '../../state/use-now';
 import { useOnline } from '../../state/use-online';
 import { Banner } from '../../ui/banner';
 import { goTo } from '../../ui/navigation';
 import { useFormat, useText } from '../../ui/preferences';
+
+export function ClockBanner(): ReactNode {
+  const format = useFormat();
+  const { clockFast, clockSlow } = useText(weatherText);
+  const errorMin = Math.round(useClockErrorMs() / MINUTE_MS);
+  if (errorMin === 0) return null;
+  const error = format.duration(Math.abs(errorMin) * MINUTE_MS);
+  return <Banner icon={ClockAlert} message={errorMin > 0 ? clockFast(error) : clockSlow(error)} />;
+}
 
 export function StaleBanner({ view, offline }: { view: View; offline: boolean }): ReactNode {
   const text = useText(placeText);

@@ -2,7 +2,7 @@ import type { View } from '@windchill/core/forecast/view';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { StaleBanner, TroubleBanner } from './banners';
+import { ClockBanner, StaleBanner, TroubleBanner } from './banners';
 import { RunOut, Unavailable } from './unavailable';
 import { commonText } from '../../i18n/catalogues/common';
 import { weatherText } from '../../i18n/catalogues/weather';
@@ -42,6 +42,7 @@ export function WeatherGate({ weather, skeleton, compact, children }: WeatherGat
   if (kind === 'unavailable') return <Unavailable trouble={trouble} onRetry={retry} />;
   return (
     <>
+      <ClockBanner />
       <StaleBanner view={view} offline={trouble === 'offline'} />
       {view.status === 'runOut' ? <RunOut onRetry={retry} /> : children(view)}
     </>

@@ -41,7 +41,7 @@ export function ShareReading(weather: Shared): ReactNode {
       <ShareButton
         label={shareReading}
         {...weather}
-        body={readingBody(headline)}
+        body={readingBody(weather.view, headline)}
         tone="muted"
         style={{ backgroundColor: 'transparent' }}
       />

@@ -1,9 +1,12 @@
 import type { LocalTime } from '@windchill/core/forecast/local-time';
 import { ageOf, type Source } from '@windchill/core/forecast/source';
+import { hazardSpellsOf } from '@windchill/core/forecast/spells';
 import type { Headline, View } from '@windchill/core/forecast/view';
 import type { Place } from '@windchill/core/places/place';
+import { colderThisHour } from './hour-under-way';
 
 import { describeReading } from './reading';
+import { describeSkyAhead, hazardLine } from './sky';
 import { sourceScope } from './source';
 import { placeText } from '../../i18n/catalogues/place';
 import { shareText } from '../../i18n/catalogues/plan-share';
@@ -36,10 +39,18 @@ export function sharedText(place: Place, view: View, format: Format, body: Share
   ].join('\n\n');
 }
 
-export function readingBody({ kind, hour }: Headline): ShareBody {
+export function readingBody(view: View, { kind, hour }: Headline): ShareBody {
   return (now, format) => {
     const { line, conditions } = describeReading(hour, format);
     const time = format.moment(hour.at, now);
-    return `${line} (${kind === 'current' ? time : weatherText[format.language].forecastFor(time)})\n${conditions}`;
+    return [
+      `${line} (${kind === 'current' ? time : weatherText[format.language].forecastFor(time)})`,
+      conditions,
+      colderThisHour(view, null, format),
+      describeSkyAhead(view, format, now)?.sentence,
+      ...hazardSpellsOf(view.next24).map((each) => hazardLine(each, now, format)),
+    ]
+      .filter(Boolean)
+      .join('\n');
   };
 }

@@ -1,8 +1,18 @@
 import type { Hour } from '@windchill/core/forecast/hours';
-import { type Amount, type SkySummary, summariseSky } from '@windchill/core/forecast/sky';
+import type { LocalTime } from '@windchill/core/forecast/local-time';
+import {
+  type Amount,
+  nextPrecipOf,
+  skyOf,
+  type SkySummary,
+  summariseSky,
+} from '@windchill/core/forecast/sky';
+import type { HazardSpells, Spell } from '@windchill/core/forecast/spells';
+import type { View } from '@windchill/core/forecast/view';
+import { type Summary, timeRange } from './limit';
 
 import { skyText } from '../../i18n/catalogues/sky';
-import { type Format, listed } from '../../i18n/format/format';
+import { capitalised, type Format, listed } from '../../i18n/format/format';
 
 /** Under a dry sky, a smaller chance is not worth a line. */
 const NOTABLE_CHANCE = 20;
@@ -55,4 +65,61 @@ export function skyLine(summary: SkySummary, format: Format): string {
 
 export function hourSkyLine(hour: Hour, format: Format): string {
   return skyLine(summariseSky([hour]), format);
+}
+
+/** Only a known sky can end a spell. */
+function hasKnownEnd({ after }: Spell): boolean {
+  return !summariseSky([after]).partial;
+}
+
+function untilLine(spell: Spell, now: LocalTime, format: Format): string {
+  return skyText[format.language][hasKnownEnd(spell) ? 'until' : 'untilAtLeast'](
+    format.moment(spell.to, now),
+  );
+}
+
+export interface SkyAhead extends Summary {
+  /** Both as one: "Snow until 11:00, 3 cm" or "Cloudy. Rain from 15:00". */
+  sentence: string;
+}
+
+/** The sky now, and when rain or snow next starts or stops. Null where nothing is known. */
+export function describeSkyAhead(view: View, format: Format, now = view.now): SkyAhead | null {
+  const text = skyText[format.language];
+  const sky = view.headline && skyOf(view.headline.hour);
+  const spell = nextPrecipOf(view);
+  const joined = (title: string, joint: string, detail: string): SkyAhead => ({
+    title,
+    detail,
+    sentence: title + joint + detail,
+  });
+  if (!spell) return sky ? joined(text.sky[sky], '', '') : null;
+
+  const names = capitalised(
+    spell.types.map((type) => text.sky[type].toLowerCase()).join(`, ${text.andThen} `),
+  );
+  if (spell.from.ms > view.now.ms) {
+    const from = text.from(format.moment(spell.from, now));
+    return sky ? joined(text.sky[sky], '. ', `${names} ${from}`) : joined(names, ' ', from);
+  }
+  const summary = summariseSky(hasKnownEnd(spell) ? spell.hours : [...spell.hours, null]);
+  const detail = listed(untilLine(spell, now, format), ...shortAmounts(summary, format));
+  return sky === 'thunder' ? joined(text.sky[sky], '. ', `${names} ${detail}`) : joined(names, ' ', detail);
+}
+
+/** "Blowing snow 09:00–17:00", or "Wet cold until 15:00" where it is under way. */
+export function hazardLine({ hazard, spells }: HazardSpells, now: LocalTime, format: Format): string {
+  const times = spells.map((spell) => (spell.from.ms <= now.ms ? untilLine : timeRange)(spell, now, format));
+  return `${skyText[format.language].hazard[hazard]} ${listed(...times)}`;
+}
+
+/** The same within one day, whose name it leaves out. */
+export function dayHazardLine({ hazard, spells }: HazardSpells, format: Format): string {
+  const text = skyText[format.language];
+  const times = spells.map(({ from, to, hours }) =>
+    hours.length > 1 && format.time(from) === format.time(to)
+      ? text.allDay
+      : `${format.time(from)}–${format.time(to)}`,
+  );
+  return `${text.hazard[hazard]} ${listed(...times)}`;
 }

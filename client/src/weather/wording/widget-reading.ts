@@ -4,13 +4,16 @@ import { MAX_TEMP_C } from '@windchill/core/exposure/wind-chill';
 import { creditsOf } from '@windchill/core/forecast/credits';
 import { type Hour, knownHours, type Slot } from '@windchill/core/forecast/hours';
 import { HOUR_MS } from '@windchill/core/forecast/local-time';
+import { skyOf } from '@windchill/core/forecast/sky';
 import { sourcesOf } from '@windchill/core/forecast/source';
+import { isNightHour } from '@windchill/core/forecast/sun';
 import { type Headline, nextSlots, type View } from '@windchill/core/forecast/view';
 import type { Place } from '@windchill/core/places/place';
 import { widgetLink } from '@windchill/core/widget/link';
-import type { WidgetHour, WidgetReading } from '@windchill/core/widget/snapshot';
+import type { WidgetHour, WidgetReading, WithSky } from '@windchill/core/widget/snapshot';
 
 import { describeReading, shownValue } from './reading';
+import { hourSkyLine } from './sky';
 import { skyText } from '../../i18n/catalogues/sky';
 import { weatherText } from '../../i18n/catalogues/weather';
 import { widgetText } from '../../i18n/catalogues/widget';
@@ -20,7 +23,12 @@ const NEXT_HOURS = 6;
 /** The dots span at least this many degrees, so that a change of one does not look like a plunge. */
 const LEAST_SPAN = 5;
 
-function nextHours(slots: Slot[], format: Format): WidgetHour[] {
+function skyAt(place: Place, hour: Hour): WithSky {
+  const key = skyOf(hour);
+  return key ? { sky: { key, night: isNightHour(place, hour) } } : {};
+}
+
+function nextHours(place: Place, slots: Slot[], format: Format): WidgetHour[] {
   const shown = ({ valueC }: Hour): number => shownTemp(valueC, format.tempUnit);
   const values = slots.flatMap(({ hour }) => (hour ? shown(hour) : []));
   const [low, high] = [Math.min(...values), Math.max(...values)];
@@ -32,6 +40,7 @@ function nextHours(slots: Slot[], format: Format): WidgetHour[] {
       .replace(/\sh\s?/, 'h');
     if (!hour) return { time, number: '–', note: '' };
     return {
+      ...skyAt(place, hour),
       time,
       number: format.temp(hour.valueC),
       note: hour.kind === 'windChill' ? '' : weatherText[format.language].air.toLowerCase(),
@@ -103,15 +112,21 @@ export function widgetReading(
       conditions,
       ...notes,
     ),
+    hourSkyLine(hour, format),
     text.updated(asOf),
     age?.spoken,
     credit,
   );
   const spokenHours = slots.map(({ at, hour: next }) =>
-    listed(format.time(at), next ? describeReading(next, format).spoken : weather.noForecastThisHour),
+    listed(
+      format.time(at),
+      next ? describeReading(next, format).spoken : weather.noForecastThisHour,
+      next && hourSkyLine(next, format),
+    ),
   );
 
   return {
+    ...skyAt(place, hour),
     kind: 'reading',
     place: place.name,
     link: widgetLink(place),
@@ -123,7 +138,7 @@ export function widgetReading(
     age: age?.line ?? '',
     updated: age ? asOf : text.updated(asOf),
     credit: credit,
-    hours: nextHours(slots, format),
+    hours: nextHours(place, slots, format),
     brief: {
       name: isChill ? text.chill : weather.air,
       category,
