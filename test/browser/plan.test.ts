@@ -1,12 +1,12 @@
 import type { Page } from '@playwright/test';
 
 import { COLD_WEEK } from '../cold-week';
-import { WINNIPEG } from '../forecasts';
+import { makeForecast, WINNIPEG } from '../forecasts';
 import { button, closeDialog, expect, goOffline, openPlace, openTab, shown, stage, test } from './app';
 
 const choose = (page: Page, name: string) => page.getByRole('radio', { name, exact: true }).click();
 const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
-const openPlan = (page: Page) => button(page, /^Mildest hour/).click();
+const openPlan = (page: Page) => openTab(page, 'Plan');
 
 const save = (page: Page) => closeDialog(page, 'Save');
 
@@ -37,18 +37,52 @@ test.beforeEach(async ({ page }) => {
   await openPlan(page);
 });
 
-test('a parent learns offline, in one tap, that 08:00 tomorrow is past their limit', async ({ page }) => {
-  await button(page, 'Set my limit').click();
-  await choose(page, 'Children');
+test('offline, a bus at −45 and a recess at −27, at two places, each show their own verdict on Place with no tap', async ({
+  page,
+}) => {
+  const selkirk = makeForecast({ readingAt: (time) => ({ tempC: time.includes('01-11') ? -31 : -27 }) });
+  await page.context().route('**/weather?*lat=50.14*', (route) => route.fulfill({ json: selkirk }));
+  // Saving a place starts the download of the gazetteer, which these places do not need.
+  await page.route('**/*.db', (route) => route.abort());
+  for (const place of [{ name: 'Selkirk', lat: 50.14, lon: -96.88 }, WINNIPEG]) {
+    await openPlace(page, place);
+    await button(page, 'Save place').click();
+    await expect(shown(page, 'Added to Saved')).toBeVisible();
+  }
+
+  // Four taps, and no typing.
+  await openPlan(page);
+  await button(page, 'Add hours').click();
+  await choose(page, 'Recess');
   await save(page);
-  await addHours(page, 'School run', '8', '');
+
+  await button(page, 'Add hours').click();
+  await field(page, 'Name').fill('Bus');
+  await field(page, 'From').fill('7:30');
+  await button(page, 'Place, Winnipeg').click();
+  await choose(page, 'Selkirk');
+  await button(page, 'Limit, No limit').click();
+  await choose(page, 'Its own limit');
+  await field(page, 'Limit').fill('-45');
+  await page.keyboard.press('Enter');
+  await expect(button(page, /^Bus, Friday 8.*Wind chill/)).toBeVisible();
 
   const taps = await startAsking(page);
-  await expect(shown(page, 'Past your limit Fri 03:00–10:00')).toBeVisible();
-  await openPlan(page);
-  await expect(shown(page, 'Tomorrow: past your limit')).toBeInViewport();
-  await expect(shown(page, 'Offline – data from 18:04')).toBeInViewport();
-  expect(await taps()).toBe(1);
+  const [bus, recess] = [button(page, /^Bus Fri 07:30/), button(page, /^Recess Fri 10:15/)];
+  await expect(bus).toHaveText(/Selkirk · 3° short of its limit−42°$/);
+  await expect(recess).toHaveText(/Past its limit of −27°−33°$/);
+  await expect(recess).toBeInViewport({ ratio: 0.9 });
+  expect(await taps()).toBe(0);
+
+  await bus.click();
+  await expect(button(page, /^(Bus|Recess), /).filter({ has: page.getByTestId('mark-past') })).toHaveText([
+    /^Recess, Friday 8.*−33°$/,
+    /^Bus, Monday 11.*−47°$/,
+  ]);
+  await button(page, /^Bus, Monday 11/).click();
+  await button(page, /^Monday 11 January, 07:30, Past its limit/).click();
+  await expect(shown(page, /^Selkirk · Thu/)).toBeVisible();
+  await expect(page.getByRole('listitem').filter({ hasText: /07:00.*−47°/ })).toBeInViewport();
 });
 
 test('a runner learns offline, in one tap, which hour is least bad', async ({ page }) => {
@@ -57,12 +91,12 @@ test('a runner learns offline, in one tap, which hour is least bad', async ({ pa
   await save(page);
 
   const taps = await startAsking(page);
-  await expect(shown(page, 'Mildest hour: Fri 14:00')).toBeVisible();
+  await expect(shown(page, 'Best time out: Fri 13:30–14:30')).toBeVisible();
   await openPlan(page);
   await expect(page.getByTestId('window')).toContainText([
-    'Fri 14:00–15:00',
+    'Fri 13:30–14:30',
     'Fri 10:00–11:00',
-    'Fri 11:00–12:00',
+    'Fri 16:45–17:45',
   ]);
   expect(await taps()).toBe(1);
 });
@@ -72,7 +106,6 @@ test('a site manager learns offline, in one tap, which days stay short of the li
   context,
 }) => {
   await button(page, 'Set my limit').click();
-  await choose(page, 'Work');
   await button(page, 'Change sign').click();
   await page.keyboard.type('30');
   await save(page);
@@ -80,7 +113,9 @@ test('a site manager learns offline, in one tap, which days stay short of the li
 
   const taps = await startAsking(page);
   await openPlan(page);
-  await expect(shown(page, 'Not past your limit: Mon 11, Wed 13, Thu 14, Fri 15')).toBeInViewport();
+  const clear = button(page, /^Site, /).filter({ hasNot: page.getByTestId('mark-past') });
+  await expect(clear).toHaveText([/Monday 11/, /Wednesday 13/]);
+  await expect(clear.last()).toBeInViewport();
   expect(await taps()).toBe(1);
 
   // Chromium has a share sheet on some systems only.
@@ -89,7 +124,7 @@ test('a site manager learns offline, in one tap, which days stay short of the li
   await button(page, 'Share the plan').click();
   await expect(shown(page, 'Copied to the clipboard')).toBeVisible();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toContain(
-    'Monday 11 January: not past your limit',
+    'Monday 11 January, worst at 07:00 · 17° short of your limit',
   );
 });
 
@@ -122,11 +157,11 @@ test('what was typed outlasts the browser’s back button, and Escape asks befor
   await field(page, 'Name').fill('Night shift');
   await page.goBack();
   await openPlan(page);
-  await button(page, 'Add hours').click();
   await expect(field(page, 'Name')).toHaveValue('Night shift');
   await page.keyboard.press('Escape');
   await button(page, 'Discard').click();
-  await expect(button(page, 'Add hours')).toBeFocused();
-  await page.keyboard.press('Enter');
+  await button(page, 'Add hours').press('Enter');
   await expect(field(page, 'Name')).toHaveValue('');
+  await page.keyboard.press('Escape');
+  await expect(button(page, 'Add hours')).toBeFocused();
 });

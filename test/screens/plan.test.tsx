@@ -7,8 +7,8 @@ import { Share } from 'react-native';
 
 import { AUTUMN, SPRING } from '../clock-changes';
 import { COLD_WEEK } from '../cold-week';
-import { makeForecast, NOW_MS, type Scene, WINNIPEG } from '../forecasts';
-import { pass, press, type Start, startApp, type } from './app';
+import { makeForecast, NOW_MS, type Scene, WINNIPEG, YELLOWKNIFE } from '../forecasts';
+import { pass, press, savedPlaces, type Start, startApp, type } from './app';
 import { createDisk } from '../stand-ins/sqlite';
 
 const limit = { measure: 'windChill', valueC: -27 } as const;
@@ -45,19 +45,18 @@ async function shared(button: string) {
 }
 
 describe('on Place', () => {
-  test('the mildest hour leads to the plan, and the limit is told and marked on the chart and the days', async () => {
+  test('the best time out leads to the plan, and the limit is marked on the chart and the days', async () => {
     const { pathname } = await open('/', { stored: { limit } });
-    sees('Mildest hour: Fri 14:00');
-    sees('Past your limit Fri 03:00–10:00');
-    sees('Limit: wind chill −27 °C');
     hears(/^Friday 8 January.*, past your limit$/);
     hears(/^Saturday 9 January.*, not past your limit$/);
     expect(within(screen.getByLabelText(/^Friday 8/)).getByTestId('mark-past')).toBeVisible();
     fireEvent(screen.getByTestId('plot'), 'layout', { nativeEvent: { layout: { width: 300 } } });
     await pass();
     expect(screen.getAllByTestId('marked-hours', { includeHiddenElements: true })).toHaveLength(1);
-    await press(/^Mildest hour: Fri 14:00, Wind chill minus 9, Low risk/);
+    await press(/^Best time out: Fri 13:30.14:30, Wind chill minus 11, Moderate risk/);
     expect(pathname()).toBe('/plan');
+    sees('Past your limit Fri 03:00–10:00');
+    sees('Limit −27° · again from Tue 15:00');
   });
 
   test('a limit is called unreached only as far as the hours are known', async () => {
@@ -68,15 +67,30 @@ describe('on Place', () => {
 
   test('light wind is named where it puts an hour past the limit', async () => {
     await open('/', { scene: { readingAt: () => ({ tempC: -24, windKmh: 4 }) }, stored: { limit } });
-    sees('Air temperature −24° · light wind · High risk · It will feel colder in the gusts.');
-    sees('Limit: wind chill −27 °C · light wind · may last longer');
+    sees('High risk · Past your limit · light wind · It will feel colder in the gusts.');
+    await press('Plan', 'tab');
+    sees('Limit −27° · light wind · may last longer');
   });
 
-  test('where nothing is cold, Place and the plan say so and offer no window', async () => {
-    await open('/', { scene: { readingAt: () => ({ tempC: 22 }) } });
-    await press(/^Nothing cold 06:00–21:00/);
-    sees('Nothing cold');
-    expect(screen.queryByTestId('window')).toBeNull();
+  test('the next two routines show, and one whose place is deleted stays, and says what changed', async () => {
+    const routines = [
+      { ...school, id: 'late', name: 'Late', startMin: 900, endMin: 900 },
+      school,
+      { ...school, id: 'bus', name: 'Bus', startMin: 450, placeId: 'Yellowknife' },
+    ];
+    await open('/', {
+      stored: { limit, routines, lastViewed: YELLOWKNIFE, saved: savedPlaces(YELLOWKNIFE) },
+    });
+    expect(screen.getAllByText(/^(Bus|School run|Late) /).map(({ children }) => children[0])).toEqual([
+      'Bus Fri 07:30',
+      'School run Fri 07:45',
+    ]);
+    await press(/^Remove/);
+    sees('Removed Yellowknife. Bus now follows the place you view.');
+    await press('Plan', 'tab');
+    hears(/^Edit Bus, 07:30.08:15, its place was deleted/);
+    await press('Undo');
+    hears(/^Edit Bus, Yellowknife, 07:30/);
   });
 });
 
@@ -92,27 +106,27 @@ describe('my limit and my hours', () => {
     await press('Save');
 
     const { store } = await startApp({ url: '/plan', disk, online: false });
-    sees(/^Limit: wind chill −16 °F/);
-    sees('5:30 PM–6:00 AM next day · Mon–Fri');
-    hears('Night shift, Today: past your limit, Wind chill minus 27, High risk, Some hours unknown');
+    sees(/^Limit −16°/);
+    hears(/^Edit Night shift, 5:30 PM.6:00 AM, Mon.Fri$/);
+    hears(
+      /^Night shift, Today, under way.*Past your limit of minus 16, Some hours unknown, Wind chill minus 27, High risk$/,
+    );
     expect({ ...store.user.current().data, limit: null, routines: [] }).toEqual(before);
   });
 
-  test('a preset names its source until it is edited, and work asks for the employer’s own', async () => {
+  test('a preset names its source until it is edited, and an empty limit is refused', async () => {
     await open('/plan');
     await press('Set my limit');
     await press('Children', 'radio');
     sees(/^Canadian Paediatric Society.* −27 °C/);
     await type('Limit', '-30');
     expect(screen.queryByText(/Paediatric/)).toBeNull();
-    await press('Ski racing', 'radio');
-    await press('Work', 'radio');
+    await type('Limit', '');
     await press('Save');
-    sees(/employer’s own/);
     sees(/^Enter a number/);
     await press('Ski racing', 'radio');
     await press('Save');
-    sees('Limit: air temperature −20 °C');
+    sees(/^Air limit −20°/);
   });
 
   test('removing the limit and deleting hours can both be undone', async () => {
@@ -122,19 +136,23 @@ describe('my limit and my hours', () => {
     await press('Remove limit');
     expect(await ports.storage.read()).toMatchObject({ limit: null });
     await press('Undo');
-    await press('Edit School run');
+    await press(/^Edit School run/);
     await press('Delete');
-    expect(screen.queryByText('School run')).toBeNull();
+    expect(screen.queryByText(/^School run/)).toBeNull();
     await press('Undo');
     expect(await ports.storage.read()).toMatchObject({ limit, routines });
   });
 
   test('each coming day has its worst exposure, and one with a missing hour is unknown', async () => {
     await open('/plan', { scene: without('11T08'), stored: { limit, routines: [school] } });
-    hears('School run, Tomorrow: past your limit, Wind chill minus 33, High risk');
-    sees('−13° or colder');
-    hears(/^School run, Monday 11 January: some hours unknown/);
-    sees('Not past your limit: Tue 12, Wed 13, Thu 14, Fri 15\nSome hours unknown: Mon 11');
+    hears(
+      'School run, Friday 8 January, worst at 07:45, Past your limit of minus 27, Wind chill minus 33, High risk',
+    );
+    expect(
+      screen.getByLabelText('School run, Monday 11 January, No forecast for this time'),
+    ).toHaveTextContent('?');
+    await press('Later days');
+    hears(/^School run, Friday 15 January.*14° short of your limit/);
   });
 
   test('errors stand beside their fields, and neither leaving nor a failed write loses what was typed', async () => {
@@ -158,10 +176,26 @@ describe('my limit and my hours', () => {
     ]);
   });
 
-  test('a seventh time of day is refused with the reason', async () => {
-    await open('/plan', { stored: { routines: [...'abcdef'].map((id) => ({ ...school, id })) } });
+  test('under an air limit each cell shows the air, which decides', async () => {
+    await open('/plan', { stored: { limit: { measure: 'air', valueC: -20 }, routines: [school] } });
+    expect(screen.getByLabelText(/^School run, Friday 8/)).toHaveTextContent('Air−20°');
+    expect(screen.getByLabelText(/^School run, Monday 11/)).toHaveTextContent('Air−5°');
+  });
+
+  test('a thirteenth routine is refused with the reason, also from Undo', async () => {
+    const routines = [...'abcdefghijkl'].map((id) => ({ ...school, id, name: id, weekdays: [1] }));
+    const { ports } = await open('/plan', { stored: { routines } });
     await press('Add hours');
-    sees('You can keep up to 6. Delete one first.');
+    sees('You can keep up to 12. Delete one first.');
+    await press(/^Edit a,/);
+    await press('Delete');
+    await press('Add hours');
+    await press('Run', 'radio');
+    fireEvent(screen.getByLabelText('Name'), 'submitEditing');
+    await pass();
+    await press('Undo');
+    sees('You can keep up to 12. Delete one first.');
+    expect((await ports.storage.read()).routines?.map(({ name }) => name)).toEqual([...'bcdefghijkl', 'Run']);
   });
 });
 
@@ -177,15 +211,15 @@ describe('best window', () => {
     await press('Daylight only', 'radio');
     await press('Save');
     await open('/plan', { disk, online: false });
-    sees('3 h · Daylight only · within 3 days');
-    hears(/^Best, Fri 10:00–13:00/);
-    hears(/^Third best, Sat 10:00–13:00/);
+    sees('3 h · daylight only · within 3 days');
+    hears(/^Best, Fri 10:00–13:00.*As good from 10:00 to 17:45$/);
+    hears(/^Third best, Sun 09:30–12:30/);
   });
 
   test('daylight only says why it has nothing in the polar night', async () => {
     const lastViewed = { name: 'Alert', lat: 82.5, lon: -62.3 };
     await open('/plan', { stored: { lastViewed, windowSearch: { ...MILDEST_HOUR, allowed: 'daylight' } } });
-    sees('No full hour of daylight');
+    sees('No daylight in this time');
     await press(/Hour by hour$/);
     sees('Polar night: the sun does not rise');
   });
@@ -269,7 +303,7 @@ describe.each(['/plan', '/day/2027-01-08'])('%s opened directly', (url) => {
     await pass(5_000);
     sees('This forecast has run out');
     expect(screen.queryByText(/\d°/)).toBeNull();
-    await press('Back');
+    await (url === '/plan' ? press('Place', 'tab') : press('Back'));
     expect(screen.getByRole('heading', { name: 'Winnipeg' })).toBeVisible();
     sees('This forecast has run out');
   });
@@ -294,14 +328,11 @@ describe('sharing', () => {
     );
   });
 
-  test('the plan goes with dates, since it may be read on another day', async () => {
+  test('the plan goes with its routines and the credit', async () => {
     await open('/plan', { stored: { limit, routines: [school] } });
     const message = await shared('Share the plan');
-    expect(message).toContain('Past your limit Fri 8 Jan 03:00–10:00 · Limit: wind chill −27 °C');
-    expect(message).toContain('Friday 8 January: past your limit · Wind chill −33 °C · High risk');
-    expect(message).toContain('1. Fri 8 Jan 14:00–15:00 · Wind chill −9 °C · Low risk');
+    expect(message).toContain('Friday 8 January, worst at 07:45 · Past your limit of −27 °C');
     expect(message).toContain(FOOT);
-    expect(message).not.toMatch(/today|tomorrow|safe/i);
   });
 
   test('a share sheet that fails is reported', async () => {
@@ -315,9 +346,11 @@ describe('sharing', () => {
 test('the plan speaks French, and reads back the times that it wrote', async () => {
   const locale = { regionCode: 'CA', languageCodes: ['fr'] };
   await open('/plan', { locale, stored: { limit, routines: [school] } });
-  hears('School run, Demain : limite atteinte, Refroidissement éolien moins 33, Risque élevé');
-  await press('Modifier School run');
+  hears(
+    /^School run, Vendredi 8 janvier.*Atteint votre limite de moins 27, Refroidissement éolien moins 33, Risque élevé$/,
+  );
+  await press(/^Modifier School run/);
   await press('samedi', 'checkbox');
   await press('Enregistrer');
-  sees('07 h 45–08 h 15 · lun.–sam.');
+  hears('Modifier School run, 07 h 45–08 h 15, lun.–sam.');
 });

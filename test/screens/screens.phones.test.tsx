@@ -2,7 +2,7 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { pass, press, savedPlaces, startApp, type } from './app';
+import { pass, press, savedPlaces, startApp, tab, type } from './app';
 import { WINNIPEG, YELLOWKNIFE } from '../forecasts';
 
 const onApple = Platform.OS === 'ios';
@@ -30,6 +30,15 @@ test('a first launch leads through Search to Place, whose star puts it in Saved'
   expectShown('Winnipeg', '−33°');
 });
 
+test('a routine from a template fills its row of Plan, whose cell leads to its hour', async () => {
+  const { pathname } = await startApp({ url: '/plan', stored });
+  await press('Recess');
+  await press('Save');
+  await press(/^Recess, Friday 8 January.*Past its limit/);
+  await press(/^Friday 8 January, worst at 10:15/);
+  expect(pathname()).toBe('/day/2027-01-08');
+});
+
 test('the Calculator answers', async () => {
   await startApp({ url: '/calculator' });
   await type('Temperature', '-20');
@@ -38,7 +47,6 @@ test('the Calculator answers', async () => {
 });
 
 test.each([
-  ['/plan', '−33°'],
   ['/day/2027-01-08', '−33°'],
   ['/settings', 'Official sources'],
   ['/settings/method', /13\.12/],
@@ -73,4 +81,23 @@ test.each([
   await startApp({ url: '/settings/privacy' });
   expectShown(onApple ? /Apple Maps receives/ : says);
   expect(screen.queryByText(/openfreemap/)).toBeNull();
+});
+
+test('each of the five tabs has a gear that opens Settings, and Back returns to it', async () => {
+  const { pathname } = await startApp({ stored: { lastViewed: WINNIPEG } });
+  const paths = { Plan: '/plan', Map: '/map', Saved: '/saved', Calculator: '/calculator', Place: '/' };
+  for (const [name, path] of Object.entries(paths)) {
+    await press(name, 'tab');
+    await press('Settings');
+    expect(pathname()).toBe('/settings');
+    await press('Back');
+    expect(pathname()).toBe(path);
+    expect(tab(name)).toBeSelected();
+  }
+});
+
+test('Settings can be opened before any place is chosen', async () => {
+  await startApp();
+  await press('Settings');
+  expect(screen.getByRole('heading', { name: 'Settings' })).toBeVisible();
 });

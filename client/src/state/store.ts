@@ -23,8 +23,6 @@ export interface Store {
   weather: WeatherStore;
   /** The settings and the viewed place's stored weather, so that one drawing shows it all. */
   firstScreen: Loader<void>;
-  /** What was typed into forms that a browser's back button took away, by the form's name. */
-  drafts: Map<string, unknown>;
   changeSettings(change: Partial<Settings>): void;
   clearCache(): Promise<boolean>;
 }
@@ -61,7 +59,6 @@ export function createStore(ports: Ports): Store {
     places: createPlaceStore(ports, user, weather, clock),
     weather,
     firstScreen: createLoader(readFirstScreen),
-    drafts: new Map(),
     changeSettings: (change) =>
       void user.change({ settings: { ...user.current().data.settings, ...change } }),
     async clearCache() {

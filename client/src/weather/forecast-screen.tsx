@@ -25,6 +25,8 @@ interface ForecastScreenProps extends Omit<ComponentProps<typeof Screen>, 'child
   weather: Weather;
   /** Where only some of the view's hours are shown, theirs. */
   sources?: readonly Source[];
+  /** Puts the age and the credit under the content. A warning about them stays above it. */
+  creditLast?: boolean;
   children: (view: ForecastView) => ReactNode;
 }
 
@@ -33,6 +35,7 @@ export function ForecastScreen({
   place,
   weather,
   sources,
+  creditLast,
   children,
   ...screen
 }: ForecastScreenProps): ReactNode {
@@ -49,10 +52,11 @@ export function ForecastScreen({
       <WeatherGate weather={weather}>
         {(view) => (
           <>
+            {creditLast && children(view)}
             <View style={styles.print}>
               <Credit view={view} sources={sources} />
             </View>
-            {children(view)}
+            {!creditLast && children(view)}
             <View style={styles.print}>
               {[note, disclaimer].map((line) => (
                 <Text key={line} size="fine" tone="muted">

@@ -10,27 +10,38 @@ import { radius, space, swatchOf } from '../ui/tokens';
 
 interface PillProps {
   exposure: Exposure;
+  /** An air temperature to show in place of its number. */
+  airC?: number;
   large?: boolean;
+  /** As wide as its table's column. */
+  small?: boolean;
   /** Past the limit. */
   past?: boolean;
 }
 
 /** An exposure's number on its category's colour. One that is the air temperature says so. */
-export function Pill({ exposure, large, past }: PillProps): ReactNode {
+export function Pill({ exposure, airC, large, small, past }: PillProps): ReactNode {
   const { fill, text: ink, outline } = swatchOf(exposure.category, useScheme());
   const format = useFormat();
   const text = useText(weatherText);
   return (
-    <View style={[styles.pill, large && styles.large, { backgroundColor: fill, borderColor: outline }]}>
-      {exposure.kind !== 'windChill' && (
+    <View
+      style={[
+        styles.pill,
+        large && styles.large,
+        small && styles.small,
+        { backgroundColor: fill, borderColor: outline },
+      ]}
+    >
+      {(exposure.kind !== 'windChill' || airC !== undefined) && (
         <Text size={large ? 'fine' : 11} color={ink} style={styles.air}>
           {text.air}
         </Text>
       )}
-      <Text size={large ? 'large' : 'body'} weight="semibold" color={ink}>
-        {format.temp(exposure.valueC)}
+      <Text size={large ? 'large' : small ? 'secondary' : 'body'} weight="semibold" color={ink}>
+        {format.temp(airC ?? exposure.valueC)}
       </Text>
-      {past && <LimitMark style={styles.mark} />}
+      {past && <LimitMark size={small ? 17 : 20} style={styles.mark} />}
     </View>
   );
 }
@@ -58,6 +69,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   large: { minWidth: 72, minHeight: 52, paddingHorizontal: space.s, borderRadius: radius.control },
+  small: { minWidth: 0, minHeight: 31, paddingHorizontal: 0 },
   mark: { position: 'absolute', top: -9, right: -7 },
   air: { marginBottom: -3, marginTop: 1 },
   chip: {

@@ -76,7 +76,7 @@ export type DailySpan = v.InferOutput<typeof DailySpanSchema>;
 export type Routine = v.InferOutput<typeof RoutineSchema>;
 export type WindowSearch = v.InferOutput<typeof WindowSearchSchema>;
 
-/** The search behind Place's card, and the plan's until the person changes it. */
+/** The search until the person changes it. */
 export const MILDEST_HOUR: WindowSearch = {
   lengthMin: 60,
   aheadHours: 24,

@@ -8,12 +8,6 @@ export function wallMinutes({ ms, offsetMin }: LocalTime): number {
   return ms / MINUTE_MS + offsetMin;
 }
 
-/** Whether all 60 minutes from `at` lie in the span. */
-export function holdsHour({ startMin, endMin }: DailySpan, at: LocalTime): boolean {
-  const lengthMin = endMin - startMin;
-  return lengthMin >= DAY_MIN || ((wallMinutes(at) - startMin) % DAY_MIN) + 60 <= lengthMin;
-}
-
 /** Whether all of these minutes from `at` lie in the span. */
 export function holds({ startMin, endMin }: DailySpan, at: LocalTime, minutes: number): boolean {
   const lengthMin = endMin - startMin;

@@ -42,9 +42,9 @@ test('every whole limit typed in °F stays that number', () => {
 });
 
 test('the next spell runs from its first hour to the end of its last', () => {
-  const { next, firstUnknown, days } = outlook({ 9: COLD, 10: COLD, 60: COLD });
+  const { next, again, firstUnknown, days } = outlook({ 9: COLD, 10: COLD, 60: COLD });
   expect(next).toEqual({ from: at('08T03'), to: at('08T05'), openEnded: false, byLightWind: false });
-  expect(firstUnknown).toBeNull();
+  expect([again, firstUnknown]).toEqual([at('10T06'), null]);
   expect([...days.values()].slice(0, 4)).toEqual(['notPast', 'past', 'notPast', 'past']);
   expect(days.size).toBe(10);
 });
@@ -56,7 +56,8 @@ test('a calm hour counts by its exposure, and light wind is named only where tha
 });
 
 test('a missing hour neither ends a spell for certain nor clears a day', () => {
-  expect(outlook({ 2: null, 9: COLD, 10: null })).toMatchObject({
+  expect(outlook({ 2: null, 9: COLD, 10: null, 60: COLD })).toMatchObject({
+    again: null,
     next: { openEnded: true },
     firstUnknown: at('07T20'),
   });

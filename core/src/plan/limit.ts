@@ -3,7 +3,8 @@ import type { Exposure } from '../exposure/exposure';
 import { shownTemp, type TempUnit } from '../exposure/units';
 import type { Day } from '../forecast/days';
 import type { Slot } from '../forecast/hours';
-import { HOUR_MS, type LocalTime } from '../forecast/local-time';
+import type { LocalTime } from '../forecast/local-time';
+import { spellsOf } from '../forecast/spells';
 import type { View } from '../forecast/view';
 
 /** A limit with the unit that it is displayed in, since it is compared as displayed. */
@@ -25,7 +26,7 @@ export function verdictOf(slots: readonly Slot[], limit: ShownLimit | null): Ver
 }
 
 /** Unbroken hours past the limit. */
-export interface Spell {
+interface LimitSpell {
   from: LocalTime;
   to: LocalTime;
   /** The hour after it is unknown, so it may last longer. */
@@ -35,7 +36,9 @@ export interface Spell {
 }
 
 export interface LimitOutlook {
-  next: Spell | null;
+  next: LimitSpell | null;
+  /** When the spell after it starts, where every hour between is known. */
+  again: LocalTime | null;
   /** The first missing hour before that spell, or without one, in the whole forecast. */
   firstUnknown: LocalTime | null;
   /** Each coming date of the forecast. */
@@ -43,17 +46,18 @@ export interface LimitOutlook {
 }
 
 function nextSpell(slots: readonly Slot[], now: LocalTime, limit: ShownLimit): Omit<LimitOutlook, 'days'> {
-  let next: Spell | null = null;
-  let firstUnknown = slots.length > 0 ? null : now;
-  for (const { at, hour } of slots) {
-    if (hour && isPast(limit, hour)) {
-      next ??= { from: at, to: at, openEnded: true, byLightWind: false };
-      next.to = { ...at, ms: at.ms + HOUR_MS };
-      next.byLightWind ||= !isPast(limit, { ...hour, rankC: hour.valueC });
-    } else if (next) return { next: { ...next, to: at, openEnded: !hour }, firstUnknown };
-    else if (!hour) firstUnknown ??= at;
-  }
-  return { next, firstUnknown };
+  const [first, second] = spellsOf(slots, (hour) => isPast(limit, hour));
+  const unknown = slots.length > 0 ? (slots.find(({ hour }) => !hour)?.at ?? null) : now;
+  if (!first) return { next: null, again: null, firstUnknown: unknown };
+  const { from, to, after, hours } = first;
+  const byLightWind = hours.some((hour) => !isPast(limit, { ...hour, rankC: hour.valueC }));
+  const knownBetween =
+    second && slots.every(({ at, hour }) => hour || at.ms < to.ms || at.ms > second.from.ms);
+  return {
+    next: { from, to, openEnded: !after, byLightWind },
+    again: knownBetween ? second.from : null,
+    firstUnknown: unknown && unknown.ms < from.ms ? unknown : null,
+  };
 }
 
 /** A day's estimate cannot put it past the limit, having no hour. It can only keep the day from being cleared. */

@@ -1,8 +1,7 @@
-import type { PlanChoices, Routine } from './choices';
+import { bestWindows, type Windows } from './best-windows';
+import type { WindowSearch } from './choices';
 import { type LimitOutlook, limitOutlookOf, type ShownLimit, type Verdict, verdictOf } from './limit';
-import { type Occurrence, occurrencesOf } from './routines';
 import { type PlanSlot, timelineOf } from './timeline';
-import { bestWindows, type Windows } from './windows';
 import { slotsByDate } from '../forecast/days';
 import { addDays, localDate, type LocalTime } from '../forecast/local-time';
 import { FORECAST_DAYS } from '../forecast/schema';
@@ -16,46 +15,36 @@ export interface PlanDay {
   verdict: Verdict;
 }
 
-export interface Schedule {
-  routine: Routine;
-  occurrences: Occurrence[];
-}
-
-interface ShownChoices extends PlanChoices {
-  limit: ShownLimit | null;
-}
-
-export interface Plan extends ShownChoices {
+/** What one place's forecast means for the person. Their routines, which can lie elsewhere, are `schedulesOf`. */
+export interface Plan {
   now: LocalTime;
+  limit: ShownLimit | null;
+  windowSearch: WindowSearch;
+  /** From the date of the hour under way to the tenth day, whether or not the forecast reaches that far. */
   days: PlanDay[];
   limitOutlook: LimitOutlook | null;
-  schedules: Schedule[];
   windows: Windows;
 }
 
-/** From the date of the hour under way to the tenth day, whether or not the forecast reaches that far. */
-export function daysOf(timeline: readonly PlanSlot[], today: string): Omit<PlanDay, 'verdict'>[] {
-  const lastDate = addDays(today, FORECAST_DAYS - 1);
-  return [...slotsByDate(timeline)].flatMap(([date, slots]) => (date <= lastDate ? { date, slots } : []));
-}
-
-export function planOf(view: View, point: Coordinates, choices: ShownChoices): Plan {
-  const { limit, routines, windowSearch } = choices;
-  const { now } = view;
-  const timeline = timelineOf(view, point);
+export function planOf(
+  view: View,
+  point: Coordinates,
+  { limit, windowSearch }: Pick<Plan, 'limit' | 'windowSearch'>,
+): Plan {
+  const lastDate = addDays(localDate(view.now), FORECAST_DAYS - 1);
   const limitOutlook = limit && limitOutlookOf(view, limit);
   return {
-    now,
-    ...choices,
+    now: view.now,
+    limit,
+    windowSearch,
     limitOutlook,
-    days: daysOf(timeline, localDate(now)).map((day) => ({
-      ...day,
-      verdict: verdictOf(day.slots, limit),
-    })),
-    schedules: routines.map((routine) => ({
-      routine,
-      occurrences: occurrencesOf(routine, timeline, now, limit),
-    })),
-    windows: bestWindows(timeline, windowSearch),
+    days: [...slotsByDate(timelineOf(view, point))]
+      .filter(([date]) => date <= lastDate)
+      .map(([date, slots]) => ({
+        date,
+        slots,
+        verdict: limitOutlook?.days.get(date) ?? verdictOf(slots, limit),
+      })),
+    windows: bestWindows(view, point, windowSearch, limit),
   };
 }

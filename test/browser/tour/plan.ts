@@ -9,8 +9,17 @@ export const plan: Leg = async ({ page, text: { common, form, plan }, at }) => {
   await at('Plan, the limit’s form');
   await closeDialog(page, common.save);
   await button(page, plan.addHours).click();
+  for (const option of await page
+    .getByRole('dialog')
+    .getByRole('button', { expanded: false })
+    .elementHandles())
+    await option.click();
+  await choose(page, form.ownLimit);
   await button(page, common.save).click();
   await at('Plan, the hours’ form with errors', form.badTime);
+  await choose(page, plan.template.run);
+  await choose(page, form.ownLimit);
+  await choose(page, form.preset.racing);
   await field(page, form.name).fill(LONGEST_NAME);
   await field(page, form.from).fill('22');
   await field(page, form.toOptional).fill('6');

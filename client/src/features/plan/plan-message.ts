@@ -1,41 +1,64 @@
+import type { LocalTime } from '@windchill/core/forecast/local-time';
+import type { View } from '@windchill/core/forecast/view';
 import type { Plan } from '@windchill/core/plan/plan';
+import type { PlacedSchedule } from '@windchill/core/plan/routines';
 
-import { dayLines, noWindowAnswer, occurrenceAnswer, routineLine, searchLine, windowAnswer } from './wording';
+import { occurrenceWords, routineLine, weekdaysLine } from './routines/words';
+import { noWindowWords, searchLine, windowWords } from './window-words';
+import { dayLines } from './wording';
 import { planText } from '../../i18n/catalogues/plan';
 import { briefText } from '../../i18n/catalogues/plan-brief';
-import { dotted } from '../../i18n/format/format';
-import { type Summary, limitSummary } from '../../weather/wording/limit';
-import type { ShareBody } from '../../weather/wording/shared-text';
+import { dotted, type Format } from '../../i18n/format/format';
+import { limitName, limitSummary, type Summary } from '../../weather/wording/limit';
+import { provenanceLines, type ShareBody } from '../../weather/wording/shared-text';
 
 function line({ title, detail }: Summary): string {
   return dotted(title, detail);
 }
 
-export function planBody({ limit, limitOutlook, days, schedules, windows, windowSearch }: Plan): ShareBody {
-  return (now, format) => {
-    const text = planText[format.language];
-    const noWindow = noWindowAnswer(windows, windowSearch, format);
-    const sections = [
-      limit &&
-        limitOutlook && [
-          line(limitSummary(limit, limitOutlook, now, format)),
-          ...dayLines(days, now, format),
-        ],
-      ...schedules.map(({ routine, occurrences }) => [
-        `${routine.name} (${routineLine(routine, format)})`,
-        ...occurrences.map((each) => line(occurrenceAnswer(each, limit, now, format))),
-      ]),
-      [
-        `${text.bestWindow} (${searchLine(windowSearch, format)})`,
-        ...(noWindow
-          ? [line(noWindow)]
-          : windows.best.map(
-              (each, index) => `${index + 1}. ${line(windowAnswer(each, limit, now, format))}`,
-            )),
-        ...(windows.complete ? [] : [text.gapsLeftOut]),
-      ],
-      limit && [briefText[format.language].note],
-    ];
-    return sections.flatMap((lines) => lines?.join('\n') ?? []).join('\n\n');
-  };
+function limitLines({ limit, limitOutlook, days }: Plan, now: LocalTime, format: Format): string[] {
+  if (!limit || !limitOutlook) return [];
+  const { labelled, myLimit } = planText[format.language];
+  return [
+    labelled(myLimit, limitName(limit, format)),
+    line(limitSummary(limit, limitOutlook, now, format)),
+    ...Object.values(dayLines(days, now, format)),
+  ];
+}
+
+/** One at another place brings that place's zone, data time and credit. */
+function routineLines(schedule: PlacedSchedule, viewed: View, format: Format): string[] {
+  const { routine, occurrences, view } = schedule;
+  return [
+    `${routine.name} (${dotted(routineLine(schedule, format), weekdaysLine(routine, format))})`,
+    ...occurrences.map((each) => line(occurrenceWords(each, schedule, format))),
+    ...(view && view.forecast !== viewed.forecast ? provenanceLines(view, format) : []),
+  ];
+}
+
+function windowLines(plan: Plan, now: LocalTime, format: Format): string[] {
+  const text = planText[format.language];
+  const { best, complete } = plan.windows;
+  const offered = best.map((window, index) => {
+    const { title, full } = windowWords(window, { ...plan, now }, format);
+    return `${index + 1}. ${dotted(title, full)}`;
+  });
+  return [
+    `${text.bestWindow} (${searchLine(plan.windowSearch, format)})`,
+    ...(offered.length > 0 ? offered : [line(noWindowWords(plan, format))]),
+    complete ? '' : text.gapsLeftOut,
+  ];
+}
+
+export function planBody(plan: Plan, schedules: readonly PlacedSchedule[], viewed: View): ShareBody {
+  return (now, format) =>
+    [
+      limitLines(plan, now, format),
+      ...schedules.map((schedule) => routineLines({ ...schedule, now }, viewed, format)),
+      windowLines(plan, now, format),
+      [plan, ...schedules].some(({ limit }) => limit) ? [briefText[format.language].note] : [],
+    ]
+      .map((lines) => lines.filter(Boolean).join('\n'))
+      .filter(Boolean)
+      .join('\n\n');
 }

@@ -1,57 +1,65 @@
+import { summariseSky } from '@windchill/core/forecast/sky';
+import { isSunUp } from '@windchill/core/forecast/sun';
+import type { Coordinates } from '@windchill/core/places/place';
 import type { Plan } from '@windchill/core/plan/plan';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AnswerRow } from './answer-row';
 import { CardAction } from './card-action';
-import { noWindowAnswer, searchLine, windowAnswer } from './wording';
+import { Finding } from './finding';
+import { openHour } from './open-hour';
+import { noWindowWords, searchLine, windowWords } from './window-words';
 import { planText } from '../../i18n/catalogues/plan';
 import { Card } from '../../ui/layout';
-import { useColors, useFormat, useText } from '../../ui/preferences';
+import { useFormat, useText } from '../../ui/preferences';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/tokens';
-import { Pill } from '../../weather/pill';
+import { OutingPill } from '../../weather/routines/outing-pill';
+import { OutingRow } from '../../weather/routines/outing-row';
+import { SkyIcon } from '../../weather/sky-icon';
 
-export function WindowsCard({ plan, onEdit }: { plan: Plan; onEdit: () => void }): ReactNode {
-  const colors = useColors();
+interface WindowsCardProps {
+  plan: Plan;
+  place: Coordinates;
+  onEdit: () => void;
+}
+
+export function WindowsCard({ plan, place, onEdit }: WindowsCardProps): ReactNode {
   const format = useFormat();
   const text = useText(planText);
-  const { windows, windowSearch, limit, now } = plan;
-  const noWindow = noWindowAnswer(windows, windowSearch, format);
-  const notes = [
-    !noWindow && windowSearch.lengthMin > 60 && text.worstHour,
-    !windows.complete && text.gapsLeftOut,
-  ].filter(Boolean);
+  const { best, complete } = plan.windows;
+  const rows = best.map((window, rank) => {
+    const { full, ...words } = windowWords(window, plan, format);
+    const night = !isSunUp(place, (window.from.ms + window.to.ms) / 2);
+    return (
+      <OutingRow
+        key={rank}
+        testID="window"
+        {...words}
+        says={format.aloud(text.ranks[rank], words.title, full)}
+        icon={<SkyIcon sky={summariseSky(window.hours).sky} night={night} size={22} />}
+        onPress={() => openHour(window.from)}
+      >
+        <OutingPill outing={window} limit={plan.limit} />
+      </OutingRow>
+    );
+  });
   return (
     <Card
       title={text.bestWindow}
       aside={<CardAction label={text.change} name={text.changeWindow} onPress={onEdit} />}
     >
       <Text size="secondary" tone="muted" style={styles.search}>
-        {searchLine(windowSearch, format)}
+        {searchLine(plan.windowSearch, format)}
       </Text>
-      {noWindow ? (
-        <AnswerRow answer={noWindow} />
+      {rows.length > 0 ? (
+        <View style={styles.rows}>{rows}</View>
       ) : (
-        windows.best.map((window, rank) => (
-          <View
-            key={rank}
-            testID="window"
-            style={rank > 0 && [styles.runnerUp, { borderColor: colors.line }]}
-          >
-            <AnswerRow
-              subject={text.ranks[rank]}
-              minor={rank > 0}
-              answer={windowAnswer(window, limit, now, format)}
-            >
-              <Pill large={rank === 0} exposure={window.worst} />
-            </AnswerRow>
-          </View>
-        ))
+        <Finding {...noWindowWords(plan, format)} />
       )}
-      {notes.length > 0 && (
+      {!complete && (
         <Text size="fine" tone="muted">
-          {notes.join(' ')}
+          {text.gapsLeftOut}
         </Text>
       )}
     </Card>
@@ -60,5 +68,5 @@ export function WindowsCard({ plan, onEdit }: { plan: Plan; onEdit: () => void }
 
 const styles = StyleSheet.create({
   search: { marginTop: -10, alignSelf: 'flex-start' },
-  runnerUp: { paddingTop: space.m, borderTopWidth: 1 },
+  rows: { marginBottom: -space.m },
 });

@@ -1,11 +1,12 @@
 export const en = {
-  title: 'Plan around the cold',
-  mildest: (time: string) => `Mildest hour: ${time}`,
-  unknown: 'unknown',
-  nothingCold: 'Nothing cold',
-  nothingColdKnown: 'Nothing cold in the known hours',
   verdict: { past: 'Past your limit', unknown: 'Some hours unknown', notPast: 'Not past your limit' },
+  shortLimit: {
+    windChill: (value: string) => `limit ${value}`,
+    air: (value: string) => `air limit ${value}`,
+  },
   limit: (value: string) => `Limit: ${value}`,
+  pastUntil: (time: string) => `Past your limit until ${time}`,
+  again: (time: string) => `again from ${time}`,
   notInForecast: 'Limit not reached in this forecast',
   notBefore: (time: string) => `Limit not reached before ${time}`,
   mayLast: 'may last longer',

@@ -4,13 +4,12 @@ export const en = {
   keepEditing: 'Keep editing',
 
   presets: 'Start from',
-  preset: { children: 'Children', racing: 'Ski racing', work: 'Work' },
+  preset: { children: 'Children', racing: 'Ski racing' },
   source: {
     children: (limit: string) =>
       `Canadian Paediatric Society: children stay indoors at a wind chill of ${limit} or colder.`,
     racing: (limit: string) =>
       `International Ski Federation (FIS), 2007 rules: cross-country races are delayed or cancelled when the air is below ${limit}.`,
-    work: (): string => 'Enter the limit from your employer’s own cold-weather policy.',
   },
   measure: 'Goes by',
   limit: 'Limit',
@@ -19,14 +18,21 @@ export const en = {
   removeLimit: 'Remove limit',
   limitRemoved: 'Limit removed',
 
+  templates: 'Start from a template',
   name: 'Name',
-  nameExample: 'School run',
   from: 'From',
   to: 'To',
   toOptional: 'To (optional)',
   badTime: 'Enter a time, such as 8:30, 17:00 or 5 pm',
   weekdays: 'Starts on',
   noWeekday: 'Choose at least one day',
+  place: 'Place',
+  viewedPlace: 'The place I view',
+  placeHint: 'Any place that you have saved can be chosen here.',
+  whoseLimit: 'Which limit',
+  ownLimit: 'Its own limit',
+  noLimit: 'No limit',
+  noSpeed: 'None',
   deleted: (name: string) => `Deleted ${name}`,
 
   length: 'Length',

@@ -1,17 +1,15 @@
 import type { en } from '../en/plan-brief';
 
 export const fr: typeof en = {
-  title: 'Planifier selon le froid',
-  mildest: (time) => `Heure la plus douce\u00a0: ${time}`,
-  unknown: 'inconnue',
-  nothingCold: 'Pas de froid',
-  nothingColdKnown: 'Pas de froid aux heures connues',
   verdict: {
     past: 'Limite atteinte',
     unknown: 'Certaines heures inconnues',
     notPast: 'Limite non atteinte',
   },
+  shortLimit: { windChill: (value) => `limite de ${value}`, air: (value) => `limite de ${value} pour l’air` },
   limit: (value) => `Limite\u00a0: ${value}`,
+  pastUntil: (time) => `Limite atteinte jusqu’à ${time}`,
+  again: (time) => `de nouveau dès ${time}`,
   notInForecast: 'Limite non atteinte dans cette prévision',
   notBefore: (time) => `Limite non atteinte avant ${time}`,
   mayLast: 'peut durer plus longtemps',

@@ -6,13 +6,12 @@ export const fr: typeof en = {
   keepEditing: 'Continuer à modifier',
 
   presets: 'Point de départ',
-  preset: { children: 'Enfants', racing: 'Course de ski', work: 'Travail' },
+  preset: { children: 'Enfants', racing: 'Course de ski' },
   source: {
     children: (limit) =>
       `Société canadienne de pédiatrie\u00a0: les enfants restent à l’intérieur par un refroidissement éolien de ${limit} ou moins.`,
     racing: (limit) =>
       `Fédération internationale de ski (FIS), règles de 2007\u00a0: les courses de fond sont retardées ou annulées quand l’air est sous ${limit}.`,
-    work: () => 'Entrez la limite prévue par la politique de votre employeur sur le travail au froid.',
   },
   measure: 'Selon',
   limit: 'Limite',
@@ -22,14 +21,21 @@ export const fr: typeof en = {
   removeLimit: 'Retirer la limite',
   limitRemoved: 'Limite retirée',
 
+  templates: 'Partir d’un modèle',
   name: 'Nom',
-  nameExample: 'Trajet d’école',
   from: 'De',
   to: 'À',
   toOptional: 'À (facultatif)',
   badTime: 'Entrez une heure, comme 8 h 30 ou 17:00',
   weekdays: 'Commence le',
   noWeekday: 'Choisissez au moins un jour',
+  place: 'Lieu',
+  viewedPlace: 'Le lieu consulté',
+  placeHint: 'Vous pouvez choisir ici n’importe lequel de vos favoris.',
+  whoseLimit: 'Quelle limite',
+  ownLimit: 'Sa propre limite',
+  noLimit: 'Aucune limite',
+  noSpeed: 'Aucune',
   deleted: (name) => `Horaire supprimé\u00a0: ${name}`,
 
   length: 'Durée',

@@ -4,7 +4,7 @@ import type { LimitOutlook } from '@windchill/core/plan/limit';
 
 import { briefText } from '../../i18n/catalogues/plan-brief';
 import { weatherText } from '../../i18n/catalogues/weather';
-import { dotted, type Format } from '../../i18n/format/format';
+import { capitalised, dotted, type Format } from '../../i18n/format/format';
 
 /** A result to read at a glance, and what qualifies it. */
 export interface Summary {
@@ -28,14 +28,19 @@ export function limitName({ measure, valueC }: Limit, format: Format): string {
   return `${name.toLowerCase()} ${format.tempWithUnit(valueC)}`;
 }
 
+/** "limit −27°" or "air limit −20°" */
+export function shortLimitName({ measure, valueC }: Limit, format: Format): string {
+  return briefText[format.language].shortLimit[measure](format.temp(valueC));
+}
+
 export function limitSummary(
   limit: Limit,
-  { next, firstUnknown }: LimitOutlook,
+  { next, again, firstUnknown }: LimitOutlook,
   now: LocalTime,
   format: Format,
 ): Summary {
   const text = briefText[format.language];
-  const name = text.limit(limitName(limit, format));
+  const name = capitalised(shortLimitName(limit, format));
   if (!next) {
     if (!firstUnknown) return { title: text.notInForecast, detail: name };
     if (firstUnknown.ms <= now.ms) return { title: text.verdict.unknown, detail: name };
@@ -45,11 +50,15 @@ export function limitSummary(
     };
   }
   return {
-    title: `${text.verdict.past} ${timeRange(next, now, format)}`,
+    title:
+      next.from.ms <= now.ms
+        ? text.pastUntil(format.moment(next.to, now))
+        : `${text.verdict.past} ${timeRange(next, now, format)}`,
     detail: dotted(
       name,
       next.byLightWind && weatherText[format.language].lightWind,
       next.openEnded && text.mayLast,
+      again && text.again(format.moment(again, now)),
       firstUnknown && text.earlierUnknown,
     ),
   };

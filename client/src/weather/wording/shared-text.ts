@@ -16,26 +16,35 @@ import { dotted, type Format, listed } from '../../i18n/format/format';
 /** Writes what is shared, with times as seen from `now`. */
 export type ShareBody = (now: LocalTime, format: Format) => string;
 
-/** It is read later and elsewhere, so every time has its date and every temperature its unit. */
-export function sharedText(place: Place, view: View, format: Format, body: ShareBody): string {
+/** Seen from here, every time has its date. */
+function longAgo({ now }: View): LocalTime {
+  return { ...now, ms: 0 };
+}
+
+/** The place's zone, and each source's time and credit. */
+export function provenanceLines(view: View, format: Format): string[] {
   const text = shareText[format.language];
-  const { outdated, notAnAlert } = placeText[format.language];
-  const longAgo = { ...view.now, ms: 0 };
+  const { outdated } = placeText[format.language];
+  const now = longAgo(view);
   const credit = (source: Source): string[] => [
     dotted(
-      sourceScope(source, { ...view, now: longAgo }, format),
-      (ageOf(source, view.now.ms).stale ? outdated : text.dataFrom)(format.moment(source.asOf, longAgo)),
+      sourceScope(source, { ...view, now }, format),
+      (ageOf(source, view.now.ms).stale ? outdated : text.dataFrom)(format.moment(source.asOf, now)),
     ),
     `${source.attribution.text} ${source.attribution.url}`,
   ];
   return [
+    text.zone(`${view.forecast.timezone} (${format.offset(view.now)})`),
+    ...view.sources.flatMap(credit),
+  ];
+}
+
+/** It is read later and elsewhere, so every time has its date and every temperature its unit. */
+export function sharedText(place: Place, view: View, format: Format, body: ShareBody): string {
+  return [
     listed(place.name, format.area(place)),
-    body(longAgo, { ...format, temp: format.tempWithUnit }),
-    [
-      text.zone(`${view.forecast.timezone} (${format.offset(view.now)})`),
-      ...view.sources.flatMap(credit),
-      notAnAlert,
-    ].join('\n'),
+    body(longAgo(view), { ...format, temp: format.tempWithUnit }),
+    [...provenanceLines(view, format), placeText[format.language].notAnAlert].join('\n'),
   ].join('\n\n');
 }
 

@@ -1,26 +1,16 @@
 import { readDailySpan, readTimeOfDay } from '@windchill/core/input/time-text';
-import type { DailySpan } from '@windchill/core/plan/choices';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
+import type { TypedSpan } from './routine-draft';
 import { formText } from '../../../i18n/catalogues/plan-forms';
-import type { Format } from '../../../i18n/format/format';
 import { Row } from '../../../ui/layout';
 import { useFormat, useText } from '../../../ui/preferences';
 import { Text } from '../../../ui/text';
 import { TextField } from '../../../ui/text-field';
 import { useTextScale } from '../../../ui/text-scale';
 import { space } from '../../../ui/tokens';
-import { spanLine } from '../wording';
-
-interface TypedSpan {
-  from: string;
-  to: string;
-}
-
-export function typedSpan({ startMin, endMin }: DailySpan, { timeOfDay }: Format): TypedSpan {
-  return { from: timeOfDay(startMin), to: endMin === startMin ? '' : timeOfDay(endMin) };
-}
+import { fullSpanLine } from '../wording';
 
 interface SpanFieldsProps {
   form: { draft: TypedSpan; tried: boolean; edit(change: Partial<TypedSpan>): void };
@@ -58,14 +48,14 @@ export function SpanFields({ form, endOptional, endError, onSubmit }: SpanFields
               autoComplete="off"
               autoCorrect={false}
               enterKeyHint="done"
-              onSubmitEditing={name === 'to' ? onSubmit : undefined}
+              onSubmitEditing={onSubmit}
             />
           </View>
         ))}
       </Row>
       {span && (
         <Text size="secondary" tone="muted">
-          {spanLine(span, format)}
+          {fullSpanLine(span, format)}
         </Text>
       )}
     </>

@@ -15,28 +15,16 @@ export interface Form<Draft> {
   close(): void;
 }
 
-/**
- * A browser's back button takes the screen away without a question, so until the form is closed
- * its draft also waits under `name` for the next time that it opens.
- */
-export function useForm<Draft>(name: string, start: Draft, onClose: () => void): Form<Draft> {
-  const { drafts, user } = useStore();
+/** A draft outlasts a browser's back button, since the tab that holds it stays mounted. */
+export function useForm<Draft>(start: Draft, close: () => void): Form<Draft> {
+  const { user } = useStore();
   const [initial] = useState(start);
-  const [draft, setDraft] = useState(() => (drafts.get(name) as Draft | undefined) ?? start);
+  const [draft, setDraft] = useState(start);
   const [outcome, setOutcome] = useState<'untried' | 'tried' | 'notStored'>('untried');
-
-  function close(): void {
-    drafts.delete(name);
-    onClose();
-  }
 
   return {
     draft,
-    edit(change) {
-      const edited = { ...draft, ...change };
-      drafts.set(name, edited);
-      setDraft(edited);
-    },
+    edit: (change) => setDraft((before) => ({ ...before, ...change })),
     dirty: JSON.stringify(draft) !== JSON.stringify(initial),
     tried: outcome !== 'untried',
     notStored: outcome === 'notStored',

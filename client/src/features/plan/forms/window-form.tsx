@@ -1,24 +1,25 @@
 import { readDailySpan } from '@windchill/core/input/time-text';
+import { HORIZONS_HOURS, WINDOW_LENGTHS_MIN } from '@windchill/core/plan/best-windows';
 import { ALLOWED_HOURS } from '@windchill/core/plan/choices';
-import { HORIZONS_HOURS, WINDOW_LENGTHS_HOURS } from '@windchill/core/plan/windows';
 import type { ReactNode } from 'react';
 
 import { FormDialog } from './form-dialog';
-import { SpanFields, typedSpan } from './span-fields';
+import { typedSpan } from './routine-draft';
+import { SpanFields } from './span-fields';
 import { useForm } from './use-form';
 import { planText } from '../../../i18n/catalogues/plan';
 import { formText } from '../../../i18n/catalogues/plan-forms';
 import { useUserData } from '../../../state/user/use-user-data';
 import { Choice } from '../../../ui/choice';
 import { useFormat, useText } from '../../../ui/preferences';
-import { horizonName } from '../wording';
+import { horizonName, lengthName } from '../window-words';
 
 export function WindowForm({ onClose }: { onClose: () => void }): ReactNode {
   const format = useFormat();
   const text = useText(formText);
   const plan = useText(planText);
   const stored = useUserData((data) => data.windowSearch);
-  const form = useForm('window', { ...stored, ...typedSpan(stored, format) }, onClose);
+  const form = useForm({ ...stored, ...typedSpan(stored, format) }, onClose);
 
   const { from, to, ...search } = form.draft;
   const span = readDailySpan(from, to);
@@ -33,10 +34,10 @@ export function WindowForm({ onClose }: { onClose: () => void }): ReactNode {
     <FormDialog title={plan.bestWindow} form={form} onSave={save}>
       <Choice
         label={text.length}
-        options={WINDOW_LENGTHS_HOURS}
-        value={search.lengthMin / 60}
-        nameOf={plan.hours}
-        onChange={(lengthHours) => form.edit({ lengthMin: lengthHours * 60 })}
+        options={WINDOW_LENGTHS_MIN}
+        value={search.lengthMin}
+        nameOf={(minutes) => lengthName(minutes, format)}
+        onChange={(lengthMin) => form.edit({ lengthMin })}
       />
       <Choice
         label={text.ahead}
@@ -55,7 +56,7 @@ export function WindowForm({ onClose }: { onClose: () => void }): ReactNode {
       {search.allowed === 'span' && (
         <SpanFields
           form={form}
-          endError={span && !fits ? text.tooShort(plan.hours(search.lengthMin / 60)) : undefined}
+          endError={span && !fits ? text.tooShort(lengthName(search.lengthMin, format)) : undefined}
           onSubmit={save}
         />
       )}

@@ -5,16 +5,18 @@ import { View } from 'react-native';
 import { DayAxis, HourAxis } from './axes';
 import { cellsOf } from './cells';
 import { GridLegend } from './grid-legend';
+import { HourReadout } from './hour-readout';
 import { Picker } from './picker';
 import { Picture } from './picture';
-import { Readout } from './readout';
 import { HEADROOM, ROW_HEIGHT } from './shapes';
-import { cellAnswer, gridSummary } from './words';
+import { cellWords, gridSummary } from './words';
 import { planText } from '../../../i18n/catalogues/plan';
 import { Card } from '../../../ui/layout';
 import { useFormat, useText } from '../../../ui/preferences';
+import { Text } from '../../../ui/text';
 import { useTextScale } from '../../../ui/text-scale';
 import { LABEL_SCALE } from '../../../weather/chart/size';
+import { dayLines } from '../wording';
 
 const DAY_LABEL_WIDTH = 50;
 /** That of a common phone. The picture is stretched from it until it has been measured, so it shows at once. */
@@ -31,13 +33,13 @@ export function GridCard({ plan }: { plan: Plan }): ReactNode {
   const cells = cellsOf(days);
   const chosen = cells.find(({ slot }) => slot.at.ms === chosenMs) ?? cells[0];
   if (!chosen) return null;
-  const answer = cellAnswer(chosen, plan, format);
-  const says = format.aloud(answer.title, answer.detail);
+  const words = cellWords(chosen, plan, format);
+  const says = format.aloud(words.title, words.detail);
   const height = HEADROOM + days.length * ROW_HEIGHT;
 
   return (
     <Card title={text.tenDays}>
-      <Readout cell={chosen} answer={answer} limit={limit} />
+      <HourReadout cell={chosen} words={words} limit={limit} />
       <View style={{ paddingLeft: DAY_LABEL_WIDTH * Math.min(scale, LABEL_SCALE) }}>
         <DayAxis days={days} now={now} />
         <HourAxis width={width} />
@@ -57,6 +59,13 @@ export function GridCard({ plan }: { plan: Plan }): ReactNode {
         </View>
       </View>
       <GridLegend cells={cells} anyPast={days.some(({ verdict }) => verdict === 'past')} />
+      {limit && (
+        <Text size="secondary">
+          {Object.values(dayLines(days, now, format))
+            .filter(Boolean)
+            .join('\n')}
+        </Text>
+      )}
     </Card>
   );
 }

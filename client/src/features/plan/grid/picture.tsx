@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
 import type { Cell } from './cells';
-import { type Box, boxOf, caret, cross, outline, paintOf, underline } from './shapes';
+import { type Box, boxOf, caret, cross, outline, paintOf, stopSign, underline } from './shapes';
 import { useColors, useScheme } from '../../../ui/preferences';
 
 interface PictureProps {
@@ -26,6 +26,9 @@ export function Picture({ cells, limit, width, height }: PictureProps): ReactNod
       (path, cell, index) => (wanted(cell.slot, index) ? path + shape(boxOf(cell, width)) : path),
       '',
     );
+  const marked = cells.map(({ slot: { hour } }) => limit !== null && hour !== null && isPast(limit, hour));
+  const continues = (index: number): unknown =>
+    marked[index - 1] && cells[index - 1]?.row === cells[index]?.row;
   const layers = [
     ...[null, ...CATEGORIES].map((category) => ({
       name: category ?? 'none',
@@ -35,7 +38,9 @@ export function Picture({ cells, limit, width, height }: PictureProps): ReactNod
     { name: 'unknown', d: draw(cross, ({ hour }) => !hour), fill: 'none', stroke: colors.muted },
     {
       name: 'past',
-      d: draw(underline, ({ hour }) => limit && hour && isPast(limit, hour)),
+      d:
+        draw(stopSign, (_, index) => marked[index] && !continues(index)) +
+        draw(underline, (_, index) => marked[index] && continues(index)),
       fill: colors.text,
     },
     { name: 'now', d: draw(caret, (_, index) => index === 0), fill: colors.text },

@@ -4,7 +4,7 @@ import type { Light } from '@windchill/core/plan/timeline';
 import { type Cell, COLUMNS } from './cells';
 import { palettes, type Scheme, swatchOf } from '../../../ui/tokens';
 
-export const ROW_HEIGHT = 32;
+export const ROW_HEIGHT = 34;
 /** Room above the first row for the mark of now. */
 export const HEADROOM = 6;
 /** Height tells night from day, so that the colours stay those of the categories. */
@@ -42,9 +42,14 @@ export function cross({ x, y, width, height }: Box): string {
   return `M${x + (width - size) / 2} ${y + height - 3}l${size} ${-size}m${-size} 0l${size} ${size}`;
 }
 
-/** Spans the gap, so that neighbours join into one bar. */
+/** The mark for "past the limit", under the first hour of a spell. */
+export function stopSign({ x, y, height }: Box): string {
+  return `M${x + 2.6} ${y + height + 1}h3.8l2.6 2.6v3.8l-2.6 2.6h-3.8l-2.6 -2.6v-3.8zm-0.6 3.8v1.4h5v-1.4z`;
+}
+
+/** Carries the mark on under the spell's other hours. It spans the gap, so that neighbours join. */
 export function underline({ x, y, width, height }: Box): string {
-  return `M${x} ${y + height + 1}h${width + GAP}v3h${-width - GAP}z`;
+  return `M${x - GAP} ${y + height + 3}h${width + GAP}v2h${-width - GAP}z`;
 }
 
 export function caret({ x, y, width }: Box): string {

@@ -13,7 +13,7 @@ import type { Summary } from '../../../weather/wording/limit';
 import { describeReading } from '../../../weather/wording/reading';
 import { dayLines } from '../wording';
 
-export function cellAnswer({ slot, date, row }: Cell, { days, limit, now }: Plan, format: Format): Summary {
+export function cellWords({ slot, date, row }: Cell, { days, limit, now }: Plan, format: Format): Summary {
   const { at, hour, light } = slot;
   const offset = clocksChangeIn(days[row]?.slots ?? []) ? ` (${format.offset(at)})` : '';
   return {
@@ -29,7 +29,7 @@ export function cellAnswer({ slot, date, row }: Cell, { days, limit, now }: Plan
 /** The picture in words: its coldest hour, the days that stay short of the limit, and what is unknown. */
 export function gridSummary({ days, limit, now }: Plan, format: Format): string {
   const worst = worstOf(days.flatMap(({ slots }) => slots.flatMap(({ hour }) => hour ?? [])));
-  const [notPast, unknown] = dayLines(days, now, format);
+  const { notPast, unknown } = dayLines(days, now, format);
   return format.aloud(
     planText[format.language].gridName,
     worst &&

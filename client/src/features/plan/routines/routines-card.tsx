@@ -1,0 +1,145 @@
+import { addDays, localDate } from '@windchill/core/forecast/local-time';
+import { FORECAST_DAYS } from '@windchill/core/forecast/schema';
+import type { View as ForecastView } from '@windchill/core/forecast/view';
+import { MAX_ROUTINES } from '@windchill/core/plan/choices';
+import { type Template, TEMPLATES } from '@windchill/core/plan/presets';
+import type { PlacedSchedule } from '@windchill/core/plan/routines';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { BLEED, RoutineRow } from './routine-row';
+import { columnName } from './words';
+import { planText } from '../../../i18n/catalogues/plan';
+import { useStore } from '../../../state/store-context';
+import { Button, IconButton } from '../../../ui/button';
+import { Card, Fill, Row } from '../../../ui/layout';
+import { LowPriority } from '../../../ui/low-priority';
+import { useFormat, useText } from '../../../ui/preferences';
+import { Text } from '../../../ui/text';
+import { useTextScale } from '../../../ui/text-scale';
+import { useToast } from '../../../ui/toast';
+import { space, TARGET } from '../../../ui/tokens';
+import { CardAction } from '../card-action';
+
+/** Rows after these are below the fold on a phone. */
+const ROWS_IN_SIGHT = 5;
+
+interface RoutinesCardProps {
+  schedules: PlacedSchedule[];
+  viewed: ForecastView;
+  onEdit: (id: string, template?: Template) => void;
+}
+
+/** The ten days, and any other that a night shift under way or another time zone brings. */
+function datesOf(schedules: PlacedSchedule[], today: string): string[] {
+  const coming = Array.from({ length: FORECAST_DAYS }, (_, index) => addDays(today, index));
+  return [
+    ...new Set([...coming, ...schedules.flatMap(({ occurrences }) => occurrences.map(({ date }) => date))]),
+  ].sort();
+}
+
+/** One table of routines by days, with as many days at a time as a thumb can hit. */
+export function RoutinesCard({ schedules, viewed, onEdit }: RoutinesCardProps): ReactNode {
+  const { ports } = useStore();
+  const format = useFormat();
+  const text = useText(planText);
+  const toast = useToast();
+  const scale = useTextScale();
+  const [width, setWidth] = useState(7 * TARGET);
+  const [wantedFirst, setFirst] = useState(0);
+
+  const all = datesOf(schedules, localDate(viewed.now));
+  const count = Math.max(1, Math.floor(width / (TARGET * Math.max(1, scale))));
+  const first = Math.max(0, Math.min(wantedFirst, all.length - count));
+  const dates = all.slice(first, first + count);
+  const add = (template?: Template): void =>
+    schedules.length < MAX_ROUTINES ? onEdit(ports.newId(), template) : toast({ message: text.hoursFull });
+
+  const aside = (
+    <Row gap="xs">
+      {schedules.length > 0 && count < all.length && (
+        <>
+          <IconButton
+            label={text.earlierDays}
+            icon={ChevronLeft}
+            tone={first === 0 ? 'muted' : 'accent'}
+            disabled={first === 0}
+            onPress={() => setFirst(first - count)}
+            style={styles.step}
+          />
+          <IconButton
+            label={text.laterDays}
+            icon={ChevronRight}
+            tone={dates.at(-1) === all.at(-1) ? 'muted' : 'accent'}
+            disabled={dates.at(-1) === all.at(-1)}
+            onPress={() => setFirst(first + count)}
+            style={[styles.step, styles.lastStep]}
+          />
+        </>
+      )}
+      <CardAction label={text.add} name={text.addHours} onPress={add} />
+    </Row>
+  );
+
+  if (schedules.length === 0) {
+    return (
+      <Card title={text.myHours} aside={aside}>
+        <Text size={14} tone="muted">
+          {text.noHours}
+        </Text>
+        <Row wrap style={styles.templates}>
+          {TEMPLATES.map((template) => (
+            <Button
+              key={template}
+              kind="secondary"
+              label={text.template[template]}
+              onPress={() => add(template)}
+              style={styles.template}
+            />
+          ))}
+        </Row>
+      </Card>
+    );
+  }
+  return (
+    <Card title={text.myHours} aside={aside} style={styles.card}>
+      <View>
+        {/* A screen that is out of sight measures zero, and keeps what it had. */}
+        <View
+          aria-hidden
+          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
+          style={styles.days}
+        >
+          {dates.map((date) => (
+            <Fill key={date}>
+              <Text size="fine" tone="muted" center>
+                {columnName(date, viewed.now, format)}
+              </Text>
+            </Fill>
+          ))}
+        </View>
+        {schedules.map((schedule, index) => (
+          <LowPriority key={schedule.routine.id} when={index >= ROWS_IN_SIGHT}>
+            <RoutineRow
+              schedule={schedule}
+              viewed={viewed}
+              dates={dates}
+              onEdit={() => onEdit(schedule.routine.id)}
+            />
+          </LowPriority>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: space.xs },
+  step: { marginVertical: -space.m },
+  lastStep: { marginRight: space.s },
+  days: { flexDirection: 'row', marginHorizontal: -BLEED, paddingVertical: space.s },
+  templates: { rowGap: space.s },
+  template: { flexGrow: 1, minHeight: TARGET, paddingHorizontal: space.m },
+});
