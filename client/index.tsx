@@ -10,7 +10,7 @@ import { device } from './src/adapters/device';
 import { locator } from './src/adapters/locator';
 import { createPlaceSearch } from './src/adapters/place-search';
 import { openGazetteer } from './src/adapters/sqlite/gazetteer';
-import { openUserDatabase } from './src/adapters/sqlite/open';
+import { userDatabase } from './src/adapters/sqlite/open';
 import { createStorage } from './src/adapters/sqlite/storage';
 import { Root } from './src/root';
 import { createStore } from './src/state/store';
@@ -21,7 +21,7 @@ const store = createStore({
   alerts: backend,
   serverClock: backend,
   places: createPlaceSearch(openGazetteer),
-  storage: createStorage(openUserDatabase),
+  storage: createStorage(userDatabase),
   locator,
   device,
   newId: randomUUID,

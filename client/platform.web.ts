@@ -1,4 +1,5 @@
 import { readPlaceLink } from '@windchill/core/places/place-link';
+import type { UserData } from '@windchill/core/user/user-data';
 import { router } from 'expo-router';
 
 import { installServiceWorker, takeWaitingRelease } from './src/adapters/service-worker.web';
@@ -22,6 +23,17 @@ function keepSearchReady({ user, ports }: Store): void {
   prepare();
 }
 
+/** Otherwise a browser that is short of room may delete it all. Firefox asks the person, so not before a first save. */
+function persistOnFirstSave({ user }: Store): void {
+  const count = ({ saved, routines, limit }: UserData): number =>
+    saved.length + routines.length + (limit ? 1 : 0);
+  const stop = user.subscribe(({ data }, last) => {
+    if (last.status !== 'ready' || count(data) <= count(last.data)) return;
+    stop();
+    void navigator.storage.persist();
+  });
+}
+
 /** One at a time, so that no pause is long. Not the map, which would fetch tiles that nobody asked for. */
 async function drawTabsAhead(): Promise<void> {
   for (const tab of ['/calculator', '/settings', '/saved']) {
@@ -37,6 +49,7 @@ export function startPlatform(store: Store): void {
   if (link.kind === 'point' && isFirstVisit())
     void store.client.prefetchQuery(store.weather.forecastQuery(link.point));
 
+  persistOnFirstSave(store);
   void store.user.load().then(({ status }) => (status === 'elsewhere' ? undefined : takeWaitingRelease()));
   // The rest waits until the first screen has all that it needs.
   void whenChunkLoaded().then(() => {

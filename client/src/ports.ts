@@ -76,6 +76,8 @@ export interface Storage {
   read(): Promise<Partial<UserData>>;
   /** All of it or none. */
   write(change: Partial<UserData>, options?: { clearCache?: boolean }): Promise<void>;
+  /** Deletes everything, also what cannot be read. */
+  erase(): Promise<void>;
   cache: ResponseCache;
   /** What the app notes about this device, as JSON. It is no part of a backup. */
   deviceState: {

@@ -6,7 +6,7 @@ import { importDatabaseFromAssetAsync, openDatabaseAsync } from 'expo-sqlite';
 import { device } from '../../client/src/adapters/device';
 import { locator } from '../../client/src/adapters/locator';
 import { openGazetteer } from '../../client/src/adapters/sqlite/gazetteer';
-import { openUserDatabase } from '../../client/src/adapters/sqlite/open';
+import { userDatabase } from '../../client/src/adapters/sqlite/open';
 import { createStorage } from '../../client/src/adapters/sqlite/storage';
 import { WINNIPEG } from '../forecasts';
 import { createDisk, type Disk } from '../stand-ins/sqlite';
@@ -72,8 +72,8 @@ test('the device reports starting offline, and then reconnecting', async () => {
 
 test('stored data goes through expo-sqlite’s statements and back', async () => {
   mocked(openDatabaseAsync).mockResolvedValue(nativeDatabase(createDisk()));
-  await createStorage(openUserDatabase).write({ lastViewed: WINNIPEG });
-  await expect(createStorage(openUserDatabase).read()).resolves.toMatchObject({
+  await createStorage(userDatabase).write({ lastViewed: WINNIPEG });
+  await expect(createStorage(userDatabase).read()).resolves.toMatchObject({
     lastViewed: { name: 'Winnipeg' },
   });
 });

@@ -91,7 +91,7 @@ export function createStandIns({
       requestAccess: async () => 'granted',
       getPosition: async () => ({ lat: 49.8951, lon: -97.1384 }),
     }),
-    storage: createStorage(async () => disk.sql),
+    storage: createStorage({ open: async () => disk.sql, erase: disk.erase }),
     device: {
       locale: () => locale ?? { regionCode: 'CA', languageCodes: ['en'] },
       watchOnline: online.watch,

@@ -11,14 +11,18 @@ export interface Disk {
   sql: Sql;
   /** Statements that match fail, as on a full disk. */
   failing: RegExp | null;
+  erase(): Promise<void>;
 }
 
 /** Real SQLite in memory. Hand the same disk to a second start to stand for a restart. */
 export function createDisk(script = ''): Disk {
-  const database = new engine.Database();
+  let database = new engine.Database();
   database.exec(script);
   const disk: Disk = {
     failing: null,
+    async erase() {
+      database = new engine.Database();
+    },
     async sql(text, params) {
       if (disk.failing?.test(text)) throw new Error('database or disk is full');
       return database.exec(text, params)[0]?.values ?? [];

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { createContext, type ReactNode, use, useCallback, useEffect, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,78 +16,84 @@ interface Toast {
   action?: { label: string; onPress: () => void };
 }
 
-const SHOWN_MS = 5_000;
-const SHOWN_WITH_ACTION_MS = 12_000;
-const CLEAR_OF_TABS = 76;
+interface Shown {
+  notice?: Toast;
+  undoable?: Toast;
+  undo?: () => void;
+}
 
-const ToastContext = createContext<(toast: Toast) => void>(() => undefined);
+const NOTICE_MS = 5_000;
+const UNDO_MS = 12_000;
 
-/** Gives the function that shows a passing message. A new one replaces the last. */
+const ShowContext = createContext<(toast: Toast) => void>(() => undefined);
+const ShownContext = createContext<Shown>({});
+
+/** Gives the function that shows a passing message. A plain one replaces the last plain one, and never an Undo. */
 export function useToast(): (toast: Toast) => void {
-  return use(ToastContext);
+  return use(ShowContext);
 }
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
-  // Newest first. Those that can be undone wait beneath each other, so that two stray swipes lose nothing.
-  const [toasts, setToasts] = useState<Toast[]>([]);
-  const show = useCallback(
-    (next: Toast) => setToasts((shown) => [next, ...shown.filter(({ action }) => action)]),
-    [],
-  );
-  const [toast] = toasts;
-  const inverse = useScheme() === 'dark' ? 'light' : 'dark';
-  const { bottom } = useSafeAreaInsets();
+  const [notice, setNotice] = useState<Toast>();
+  // Newest first. They wait beneath each other, so that two stray swipes lose nothing.
+  const [undoables, setUndoables] = useState<Toast[]>([]);
+  const [undoable] = undoables;
+
+  const show = useCallback((toast: Toast) => {
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    setNotice(toast.action ? undefined : toast);
+    if (toast.action) setUndoables((earlier) => [toast, ...earlier]);
+  }, []);
 
   useEffect(() => {
-    if (!toast) return undefined;
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(() => setToasts([]), toast.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
+    const timer = notice && setTimeout(() => setNotice(undefined), NOTICE_MS);
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [notice]);
+  useEffect(() => {
+    const timer = undoable && setTimeout(() => setUndoables([]), UNDO_MS);
+    return () => clearTimeout(timer);
+  }, [undoable]);
 
-  const action = toast?.action;
   function undo(): void {
-    setToasts(toasts.slice(1));
-    action?.onPress();
+    setUndoables(undoables.slice(1));
+    if (undoables[1]) AccessibilityInfo.announceForAccessibility(undoables[1].message);
+    undoable?.action?.onPress();
   }
-  useUndoKey(action && undo);
+  useUndoKey(undoable && undo);
 
   return (
-    <ToastContext value={show}>
-      {children}
-      <View role="status" style={[styles.layer, { bottom: bottom + CLEAR_OF_TABS }]}>
-        {toast && (
-          <SchemeContext value={inverse}>
-            <Row
-              spread
-              wrap
-              style={[styles.toast, { backgroundColor: palettes[inverse].card }, !action && styles.inert]}
-            >
-              <Text style={styles.message}>{toast.message}</Text>
-              {action && <Button kind="plain" label={action.label} onPress={undo} />}
-            </Row>
-          </SchemeContext>
-        )}
-      </View>
-    </ToastContext>
+    <ShowContext value={show}>
+      <ShownContext value={{ notice, undoable, undo }}>{children}</ShownContext>
+    </ShowContext>
+  );
+}
+
+/** The toasts, under the screen in sight. They take room of their own, so that they cover no control. */
+export function Toasts({ aboveTabs }: { aboveTabs?: boolean }): ReactNode {
+  const { notice, undoable, undo } = use(ShownContext);
+  const inverse = useScheme() === 'dark' ? 'light' : 'dark';
+  const { bottom } = useSafeAreaInsets();
+  if (!useIsFocused()) return null;
+
+  const row = (toast: Toast | undefined): ReactNode =>
+    toast && (
+      <Row spread wrap style={[styles.toast, { backgroundColor: palettes[inverse].card }]}>
+        <Text style={styles.message}>{toast.message}</Text>
+        {toast.action && undo && <Button kind="plain" label={toast.action.label} onPress={undo} />}
+      </Row>
+    );
+  return (
+    <View role="status" style={(notice || undoable) && [styles.dock, !aboveTabs && { marginBottom: bottom }]}>
+      <SchemeContext value={inverse}>
+        {row(notice)}
+        {row(undoable)}
+      </SchemeContext>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  layer: {
-    position: 'absolute',
-    left: space.l,
-    right: space.l,
-    alignItems: 'center',
-    pointerEvents: 'box-none',
-  },
-  toast: {
-    width: '100%',
-    maxWidth: 480,
-    paddingHorizontal: space.l,
-    borderRadius: radius.control,
-    boxShadow: '0 4px 16px rgba(0, 0, 0, 0.25)',
-  },
-  inert: { pointerEvents: 'none' },
+  dock: { alignItems: 'center', gap: space.xs, paddingHorizontal: space.l, paddingVertical: space.s },
+  toast: { width: '100%', maxWidth: 480, paddingHorizontal: space.l, borderRadius: radius.control },
   message: { paddingVertical: 14 },
 });

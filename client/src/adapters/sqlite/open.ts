@@ -1,7 +1,7 @@
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
-import { openAsOnlyUser } from './only-user';
-import type { Queue, Sql } from './storage';
+import { eraseAsOnlyUser, openAsOnlyUser } from './only-user';
+import type { DatabaseFile, Sql } from './storage';
 
 const USER_FILE = 'wind-chill.db';
 
@@ -22,6 +22,12 @@ export function sqlOf(database: SQLiteDatabase): Sql {
   };
 }
 
-export async function openUserDatabase(queue: Queue): Promise<Sql> {
-  return sqlOf(await openAsOnlyUser(() => openFile(USER_FILE), queue));
-}
+let opened: SQLiteDatabase | undefined;
+
+export const userDatabase: DatabaseFile = {
+  async open(queue) {
+    opened = await openAsOnlyUser(() => openFile(USER_FILE), queue);
+    return sqlOf(opened);
+  },
+  erase: () => eraseAsOnlyUser(USER_FILE, opened).finally(() => (opened = undefined)),
+};

@@ -14,18 +14,44 @@ export type Sql = (sql: string, params: (string | number | null)[]) => Promise<u
 /** Runs a job once the operations before it have finished. */
 export type Queue = <T>(job: () => Promise<T>) => Promise<T>;
 
-export function createStorage(open: (queue: Queue) => Promise<Sql>): Storage {
+export interface DatabaseFile {
+  open(queue: Queue): Promise<Sql>;
+  /** The next `open` gives an empty database. */
+  erase(): Promise<void>;
+}
+
+async function holdsNothing(sql: Sql): Promise<boolean> {
+  return (await sql("SELECT 1 FROM sqlite_master WHERE tbl_name <> '__drizzle_migrations'", [])).length === 0;
+}
+
+export function createStorage(file: DatabaseFile): Storage {
   // On one connection, a write during another's transaction would join it and vanish in its rollback.
   const queue: Queue = pLimit(1);
   let sql: Sql | undefined;
   let database: SqliteRemoteDatabase | undefined;
 
-  async function connect(): Promise<SqliteRemoteDatabase> {
-    const run = (sql ??= await open(queue));
+  async function openAndMigrate(): Promise<SqliteRemoteDatabase> {
+    const run = (sql ??= await file.open(queue));
     const db = drizzle(async (text, params) => ({ rows: await run(text, params) }));
     // The migrator is typed for the synchronous driver, which fails in a browser. It needs only the dialect.
     await migrate(db as unknown as Parameters<typeof migrate>[0], migrations);
     return db;
+  }
+
+  function erase(): Promise<void> {
+    sql = database = undefined;
+    return file.erase();
+  }
+
+  async function connect(): Promise<SqliteRemoteDatabase> {
+    try {
+      return await openAndMigrate();
+    } catch (error) {
+      // A first start that ran out of room leaves files that can never be written, and nothing in them to lose.
+      if (!sql || !(await holdsNothing(sql))) throw error;
+      await erase();
+      return openAndMigrate();
+    }
   }
 
   function inTurn<T>(job: (db: SqliteRemoteDatabase) => Promise<T>): Promise<T> {
@@ -42,6 +68,7 @@ export function createStorage(open: (queue: Queue) => Promise<Sql>): Storage {
           if (clearCache) await transaction.delete(cachedResponses);
         }),
       ),
+    erase: () => queue(erase),
     deviceState: {
       get: (name) =>
         inTurn(

@@ -4,16 +4,13 @@ import Eraser from 'lucide-react-native/icons/eraser';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 
-import { commonText } from '../../i18n/catalogues/common';
 import { settingsText } from '../../i18n/catalogues/settings';
 import { useStore } from '../../state/store-context';
 import { useStorageStatus } from '../../state/user/use-user-data';
 import { Banner } from '../../ui/banner';
-import { Button } from '../../ui/button';
-import { Dialog } from '../../ui/dialog';
+import { ConfirmDialog } from '../../ui/confirm-dialog';
 import { ListCard, ListRow } from '../../ui/list';
 import { useText } from '../../ui/preferences';
-import { Text } from '../../ui/text';
 import { useToast } from '../../ui/toast';
 
 interface EraseRowProps {
@@ -26,16 +23,8 @@ interface EraseRowProps {
 }
 
 function EraseRow({ words, icon, danger, erase }: EraseRowProps): ReactNode {
-  const { cancel } = useText(commonText);
   const toast = useToast();
   const [asking, setAsking] = useState(false);
-  const close = (): void => setAsking(false);
-
-  async function confirm(): Promise<void> {
-    close();
-    if (await erase()) toast({ message: words.done });
-  }
-
   return (
     <>
       <ListRow
@@ -45,12 +34,12 @@ function EraseRow({ words, icon, danger, erase }: EraseRowProps): ReactNode {
         onPress={() => setAsking(true)}
       />
       {asking && (
-        <Dialog title={words.question} onClose={close}>
-          <Text tone="muted">{words.consequence}</Text>
-          {/* First, so that it takes the focus and a repeated Enter erases nothing. */}
-          <Button kind="secondary" label={cancel} onPress={close} />
-          <Button kind={danger ? 'danger' : 'primary'} label={words.confirm} onPress={() => void confirm()} />
-        </Dialog>
+        <ConfirmDialog
+          words={words}
+          danger={danger}
+          onClose={() => setAsking(false)}
+          onConfirm={() => void erase().then((done) => done && toast({ message: words.done }))}
+        />
       )}
     </>
   );

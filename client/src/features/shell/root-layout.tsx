@@ -13,7 +13,7 @@ import { useStore } from '../../state/store-context';
 import { Button } from '../../ui/button';
 import { MessageScreen } from '../../ui/empty-state';
 import { useText } from '../../ui/preferences';
-import { ToastProvider } from '../../ui/toast';
+import { ToastProvider, Toasts } from '../../ui/toast';
 
 export function RootLayout(): ReactNode {
   return (
@@ -23,7 +23,12 @@ export function RootLayout(): ReactNode {
           <BesideRail>
             <Stack
               screenOptions={{ headerShown: false }}
-              screenLayout={({ children }) => <ScreenFocus>{children}</ScreenFocus>}
+              screenLayout={({ route, children }) => (
+                <ScreenFocus>
+                  {children}
+                  {route.name !== '(tabs)' && <Toasts />}
+                </ScreenFocus>
+              )}
             >
               <Stack.Screen name="(tabs)" />
             </Stack>

@@ -6,27 +6,31 @@ import { TabList } from './tab-list';
 import { TabScene } from './tab-scene';
 import { useWide } from '../../ui/layout';
 import { useColors } from '../../ui/preferences';
+import { Toasts } from '../../ui/toast';
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const colors = useColors();
-  if (useWide()) return null;
+  if (useWide()) return <Toasts />;
   return (
-    <View
-      role="navigation"
-      style={{
-        paddingBottom: insets.bottom,
-        paddingLeft: insets.left,
-        paddingRight: insets.right,
-        backgroundColor: colors.card,
-        borderColor: colors.line,
-        borderTopWidth: 1,
-      }}
-    >
-      <TabList
-        selectedRoute={state.routes[state.index]?.name}
-        onSelect={({ route }) => navigation.navigate(route)}
-      />
-    </View>
+    <>
+      <Toasts aboveTabs />
+      <View
+        role="navigation"
+        style={{
+          paddingBottom: insets.bottom,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+          backgroundColor: colors.card,
+          borderColor: colors.line,
+          borderTopWidth: 1,
+        }}
+      >
+        <TabList
+          selectedRoute={state.routes[state.index]?.name}
+          onSelect={({ route }) => navigation.navigate(route)}
+        />
+      </View>
+    </>
   );
 }
 

@@ -8,10 +8,19 @@ export const fr: typeof en = {
   },
   unreadable: {
     title: 'Vos données n’ont pas pu être lues',
-    body: 'Les favoris et les réglages n’ont pas été modifiés. Le stockage est peut-être bloqué, comme dans certaines fenêtres privées, ou endommagé.',
+    body: 'Les favoris et les réglages n’ont pas été modifiés. Le stockage est peut-être plein, endommagé, ou bloqué comme dans certaines fenêtres privées.',
     retry: 'Réessayer',
   },
   goOnWithout: 'Continuer sans mes données',
+  startOver: {
+    name: 'Repartir à zéro',
+    question: 'Tout effacer et repartir à zéro?',
+    consequence:
+      'Les favoris, horaires, limites et réglages de cet appareil seront effacés. Cette action est irréversible. Si vous avez une sauvegarde, vous pourrez l’importer dans les réglages.',
+    confirm: 'Effacer et repartir à zéro',
+    failed:
+      'Le stockage ne fonctionne toujours pas. Il est peut-être plein, ou bloqué pour cette application.',
+  },
   notFound: { title: 'Page introuvable', body: 'Ce lien ne mène nulle part dans l’application.' },
   crashed: {
     title: 'Une erreur est survenue',

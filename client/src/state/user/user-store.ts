@@ -27,6 +27,8 @@ export interface UserStore {
   /** Shows the change at once, and takes it back if it cannot be stored. Resolves to whether it stands. */
   change(change: Partial<UserData>, options?: ChangeOptions): Promise<boolean>;
   detach(): void;
+  /** Erases data that cannot be read. Resolves to whether storage then works. */
+  startOver(): Promise<boolean>;
   reportWriteFailure(): void;
   onWriteFailure(listener: () => void): () => void;
 }
@@ -92,6 +94,14 @@ export function createUserStore({ storage, device }: Ports): UserStore {
       }
     },
     detach: () => show({ status: 'detached' }),
+    startOver: () =>
+      storage
+        .erase()
+        .then(reload)
+        .then(
+          ({ status }) => status === 'ready',
+          () => false,
+        ),
     reportWriteFailure,
     onWriteFailure(listener) {
       failureListeners.add(listener);
