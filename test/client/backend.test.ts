@@ -1,21 +1,28 @@
 import { createBackend } from '../../client/src/adapters/backend';
-import { UnreachableError } from '../../client/src/ports';
-import { makeForecast } from '../forecasts';
+import { BusyError, UnreachableError } from '../../client/src/ports';
+import { makeForecast, NOW_MS } from '../forecasts';
 
-const answering = (body: unknown, status = 200) =>
+beforeEach(() =>
+  jest.useFakeTimers({ now: NOW_MS, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }),
+);
+afterEach(() => jest.useRealTimers());
+
+const httpDate = (fromNowMs: number) => new Date(NOW_MS + fromNowMs).toUTCString();
+const answering = (body: unknown, status = 200, headers = {}) =>
   jest.fn(
-    async (_url: unknown) => new Response(typeof body === 'string' ? body : JSON.stringify(body), { status }),
+    async (_url: unknown, _init?: RequestInit) =>
+      new Response(typeof body === 'string' ? body : JSON.stringify(body), { status, headers }),
   );
 
-test('coordinates leave the device rounded to two decimals', async () => {
+test('coordinates leave the device rounded to two decimals, and heights to ten metres', async () => {
   const send = answering({ ...makeForecast(), covered: false, checkedAt: makeForecast().asOf, alerts: [] });
   const backend = createBackend('https://api.example.org/', send);
   await expect(backend.getForecast(49.89514, -97.13841)).resolves.toEqual(makeForecast());
-  await backend.getForecast(1, 2, { background: true });
+  await backend.getForecast(1, 2, { background: true, elevationM: 1_916.6 });
   await backend.getAlerts(49.89514, -97.13841, 'fr');
   expect(send.mock.calls.map(([url]) => url)).toEqual([
     'https://api.example.org/weather?lat=49.9&lon=-97.14&days=10',
-    'https://api.example.org/weather?lat=1&lon=2&days=10&background=true',
+    'https://api.example.org/weather?lat=1&lon=2&days=10&elevation=1920&background=true',
     'https://api.example.org/alerts?lat=49.9&lon=-97.14&lang=fr',
   ]);
 });
@@ -37,4 +44,55 @@ test('only a connection that could not be made counts as offline', async () => {
   await expect(createBackend('', answering('', 502)).getForecast(0, 0)).rejects.not.toBeInstanceOf(
     UnreachableError,
   );
+});
+
+test('a body that never settles, even after an abort, fails at the deadline', async () => {
+  const stuck = Object.assign(new Response(''), { json: () => new Promise(() => undefined) });
+  const outcome = createBackend('', async () => stuck)
+    .getForecast(0, 0)
+    .catch(String);
+  await jest.advanceTimersByTimeAsync(10_000);
+  await expect(outcome).resolves.toMatch(/too long/);
+});
+
+test('a phone keeps its requests out of the system’s HTTP cache', async () => {
+  const send = answering(makeForecast());
+  await createBackend('', send).getForecast(0, 0);
+  expect(send.mock.lastCall?.[1]?.headers).toEqual({ 'Cache-Control': 'no-store' });
+});
+
+test.each([
+  [429, { 'retry-after': '30' }, 30_000],
+  [503, { 'retry-after': httpDate(-3_570_000), date: httpDate(-3_600_000) }, 30_000],
+  [503, { 'retry-after': '86400' }, 3_600_000],
+])('after a %d with %o, that request alone is held back for %d ms', async (status, headers, waitMs) => {
+  const send = answering('', status, headers);
+  const { getForecast } = createBackend('', send);
+  await expect(getForecast(0, 0)).rejects.toBeInstanceOf(BusyError);
+  jest.advanceTimersByTime(waitMs - 1);
+  await expect(getForecast(0, 0)).rejects.toMatchObject({ retryAtMs: NOW_MS + waitMs });
+  expect(send).toHaveBeenCalledTimes(1);
+  await getForecast(1, 1).catch(String);
+  jest.advanceTimersByTime(1);
+  await getForecast(0, 0).catch(String);
+  expect(send).toHaveBeenCalledTimes(3);
+});
+
+test.each([
+  ['a date', makeForecast(), { date: httpDate(-7_200_000) }, [NOW_MS - 7_200_000]],
+  ['a date and a CDN’s age', makeForecast(), { date: httpDate(-600_000), age: '600' }, [NOW_MS]],
+  ['no date', makeForecast(), {}, []],
+  ['a captive portal’s date', '<html>', { date: httpDate(-7_200_000) }, []],
+  [
+    'what may be the device’s own copy',
+    makeForecast(),
+    { date: httpDate(-480_000), 'cache-control': 'public, max-age=600' },
+    [],
+  ],
+])('the backend’s time, from %s', async (_, body, headers, times) => {
+  const backend = createBackend('', answering(body, 200, headers));
+  const heard: number[] = [];
+  backend.watchTime((serverMs) => heard.push(serverMs));
+  await backend.getForecast(0, 0).catch(String);
+  expect(heard).toEqual(times);
 });

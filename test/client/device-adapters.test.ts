@@ -53,12 +53,12 @@ test('a fix gives its coordinates', async () => {
   await expect(locator.getPosition()).resolves.toEqual({ lat: 49.9, lon: -97.1 });
 });
 
-test('the device gives its first region and all its languages', () => {
+test('the device gives its first region, its temperature unit and all its languages', () => {
   mocked(getLocales).mockReturnValue([
-    { regionCode: 'CA', languageCode: 'iu' },
+    { regionCode: 'CA', languageCode: 'iu', temperatureUnit: 'fahrenheit' },
     { regionCode: 'FR', languageCode: 'fr' },
   ]);
-  expect(device.locale()).toEqual({ regionCode: 'CA', languageCodes: ['iu', 'fr'] });
+  expect(device.locale()).toEqual({ regionCode: 'CA', tempUnit: 'F', languageCodes: ['iu', 'fr'] });
 });
 
 test('the device reports starting offline, and then reconnecting', async () => {

@@ -81,7 +81,8 @@ export function createStandIns({
     serverClock: { watchTime: (listener: (serverMs: number) => void) => void (tellTime = listener) },
     places: spied<PlaceSearch>({
       prepare: async () => undefined,
-      search: async (text) => TOWNS.filter(({ name }) => name.toLowerCase().startsWith(text.toLowerCase())),
+      search: async (text) =>
+        TOWNS.filter(({ name }) => name.toLowerCase().startsWith(text.toLowerCase().split(',')[0])),
       nearest: async (point) =>
         TOWNS.map((town) => ({ ...town, distanceKm: distanceKm(town, point) })).find(
           (town) => town.distanceKm <= NEAR_TOWN_KM,

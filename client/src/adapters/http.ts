@@ -23,7 +23,7 @@ function serverTimeMs(headers: Headers): number | undefined {
   const serverMs = Date.parse(headers.get('date') ?? '') + Number(headers.get('age')) * 1_000;
   // A CDN may answer without the echo. What iOS then keeps comes back with its old date for as long as it is fresh.
   const keptMs =
-    Platform.OS === 'ios'
+    Platform.OS !== 'web'
       ? Number(/max-age=(\d+)/.exec(headers.get('cache-control') ?? '')?.[1]) * 1_000
       : NaN;
   const mayBeOwnCopy = Date.now() - serverMs > TIMEOUT_MS && Date.now() - serverMs <= keptMs;

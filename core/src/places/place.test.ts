@@ -7,6 +7,11 @@ test('coordinates are rounded to two decimals, with longitudes wrapped', () => {
   expect(placeKey({ lat: -0.001, lon: 5 })).toBe('0.00,5.00');
 });
 
+test('a height is part of the forecast’s key, to ten metres', () => {
+  const keys = [undefined, 0, -4, 1_915, 1_924].map((elevationM) => placeKey({ lat: 1, lon: 2, elevationM }));
+  expect(keys).toEqual(['1.00,2.00', '1.00,2.00,0m', '1.00,2.00,0m', '1.00,2.00,1920m', '1.00,2.00,1920m']);
+});
+
 test('places within 0.01° are the same, also across the antimeridian', () => {
   expect(isSamePlace({ lat: 49.88, lon: -97.15 }, { lat: 49.89, lon: -97.14 })).toBe(true);
   expect(isSamePlace({ lat: 49.88, lon: -97.15 }, { lat: 49.891, lon: -97.15 })).toBe(false);
@@ -24,4 +29,11 @@ test('a name is any line of text of up to 60 characters', () => {
     'ok',
     'tooLong',
   ]);
+});
+
+test('a name with nothing to see is no name, and a direction override is dropped', () => {
+  for (const blank of ['\u200b', '\u202e ', '\u3164\ufe0f'])
+    expect(checkName(blank)).toEqual({ kind: 'empty' });
+  expect(checkName('\u202eHome')).toEqual({ kind: 'ok', name: 'Home' });
+  for (const name of ['👩\u200d👧', 'می\u200cروم']) expect(checkName(name)).toEqual({ kind: 'ok', name });
 });

@@ -59,10 +59,12 @@ export function storeResponses(
 
   async function store(query: Query, resource: AnyResource): Promise<void> {
     if (!resource.stored || !(await isOpen())) return;
-    // The cache may have been cleared while this waited its turn.
-    const data = client.getQueryData(query.queryKey);
+    const { data } = query.state;
     if (data === undefined) return;
-    await persisterOf(resource.stored, cache).persistQuery(query);
+    // Checked at the last moment, so that a write on its way cannot bring back what "Delete all" removed.
+    const setItem: ResponseCache['setItem'] = async (key, row) =>
+      client.getQueryData(query.queryKey) ? cache.setItem(key, row) : undefined;
+    await persisterOf(resource.stored, { ...cache, setItem }).persistQuery(query);
 
     // The device's clock alone deletes nothing: only a time that the backend has stamped is sure to have passed.
     const passedMs = Math.min(clock.now(), resource.asOfMs?.(data) ?? 0);
