@@ -61,18 +61,24 @@ export function openMeteoBody(scene: OpenMeteoCase = {}) {
   };
 }
 
-/** Hourly for 60 hours from 12:00Z on the day of `NOW_MS`, then six-hourly to nine days. */
-export function metNorwayBody(detailsAt?: (hour: number) => object, nextHourAt?: (hour: number) => object) {
+/** Hourly for 60 hours from the hour of `nowMs`, then six-hourly to nine days. */
+export function metNorwayBody(
+  detailsAt?: (hour: number) => object,
+  nextHourAt?: (hour: number) => object,
+  nowMs = NOW_MS,
+) {
   const hours = Array.from({ length: 9 * 24 + 1 }, (_, hour) => hour).filter(
     (hour) => hour <= 60 || hour % 6 === 0,
   );
+  const stamp = (hour: number) =>
+    new Date(nowMs - (nowMs % HOUR_MS) + hour * HOUR_MS).toISOString().replace('.000', '');
   return {
     type: 'Feature',
     geometry: { type: 'Point', coordinates: [-97.14, 49.9, 231] },
     properties: {
-      meta: { updated_at: '2027-01-14T11:30:00Z', units: { air_temperature: 'celsius', wind_speed: 'm/s' } },
+      meta: { updated_at: stamp(-0.5), units: { air_temperature: 'celsius', wind_speed: 'm/s' } },
       timeseries: hours.map((hour) => ({
-        time: new Date(NOW_MS - (NOW_MS % HOUR_MS) + hour * HOUR_MS).toISOString().replace('.000', ''),
+        time: stamp(hour),
         data: {
           instant: {
             details: { air_temperature: -25, wind_speed: 5.3, wind_from_direction: 10, ...detailsAt?.(hour) },
