@@ -90,7 +90,7 @@ test.each([
       encoding,
     ]);
     expect(decode(packed.rawPayload).toString()).toBe(plain.body);
-    expect(packed.rawPayload.length).toBeLessThanOrEqual(5000);
+    expect(packed.rawPayload.length + JSON.stringify(packed.headers).length).toBeLessThanOrEqual(5000);
   },
 );
 

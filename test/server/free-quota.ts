@@ -39,7 +39,7 @@ export function freeQuota(clock: { nowMs: number }) {
       'x-ratelimit-reset': String(tightest.resetS),
       'x-ratelimit-window': String(tightest.lengthS),
     };
-    if (!refused) return { headers };
+    if (!refused) return { headers: { ...headers, 'x-ratelimit-cost': String(weight) } };
     const refusal = `${tightest.word} API request limit exceeded.`;
     return { headers: { ...headers, 'retry-after': String(tightest.waitS) }, refusal };
   }

@@ -1,10 +1,10 @@
-import { gunzipSync } from 'node:zlib';
+import { gunzipSync, gzipSync } from 'node:zlib';
 
 import { LRUCache } from 'lru-cache';
 import * as v from 'valibot';
 
 import type { Clock } from '../clock';
-import { encode, ownCopy } from './encoding';
+import { ownCopy } from './encoding';
 import type { SharedCache } from './shared-cache';
 
 export interface Kept<Value> {
@@ -62,7 +62,7 @@ export function createStore<Value>({ now, shared }: StoreParts, shape: StoreShap
       return theirs;
     },
     set(key, kept) {
-      const bytes = encode(JSON.stringify(kept), 'gzip');
+      const bytes = ownCopy(gzipSync(JSON.stringify(kept)));
       memory.set(key, bytes);
       shared?.set(`${shape.name}:${key}`, bytes, shape.keepMs);
       return kept;
