@@ -1,5 +1,6 @@
 import { assess } from '@windchill/core/exposure/exposure';
 import { MAX_TEMP_C } from '@windchill/core/exposure/wind-chill';
+import { STATION_WITHIN_HEIGHT_M, STATION_WITHIN_KM } from '@windchill/core/forecast/observations';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -72,6 +73,9 @@ export function MethodPage(): ReactNode {
             <Example tempC={-45} windKmh={3} />
           </Section>
           <Section {...text.age} />
+          <Section
+            {...text.measured(format.distance(STATION_WITHIN_KM), format.height(STATION_WITHIN_HEIGHT_M))}
+          />
           <Section title={text.leftOut.title} paragraphs={[...text.leftOut.paragraphs, disclaimer]} />
         </>
       }

@@ -42,6 +42,13 @@ export const en = {
       'A day shows its lowest hourly wind chill and the category of its worst hour. Where hours are lacking, its lowest temperature is paired with its highest wind and marked “est.”',
     ],
   },
+  measured: (distance: string, height: string) => ({
+    title: 'Measured beside forecast',
+    paragraphs: [
+      `The large number comes from a weather model, for your exact place. “Measured” is the latest report of the nearest station within ${distance} and ${height} of height, put through the same formula. It goes once it is 90 minutes old.`,
+      'Most stations are at airports, on open ground that is often windier than a street. The main card says when the station is in a worse category, or is past your limit while the model is not.',
+    ],
+  }),
   leftOut: {
     title: 'What it leaves out',
     paragraphs: [

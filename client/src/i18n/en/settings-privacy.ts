@@ -24,6 +24,7 @@ export const en = {
     paragraphs: [
       'Our server passes the rounded coordinates to Open-Meteo, or to MET Norway when that fails. For alerts it passes them to the US National Weather Service for a place in or beside the United States, and to Environment and Climate Change Canada for one in or beside Canada.',
       'They see our server’s address, never yours. They may log the coordinates: Open-Meteo for up to 90 days.',
+      'Station reports reach our server from NOAA’s Aviation Weather Center in one file for the whole world, so it receives no coordinates.',
     ],
   },
   website: {

@@ -39,6 +39,13 @@ export const fr: typeof en = {
       'Chaque jour montre son refroidissement horaire le plus bas et la catégorie de sa pire heure. S’il manque des heures, sa température minimale est associée à son vent maximal, avec la mention «\u00a0est.\u00a0»',
     ],
   },
+  measured: (distance, height) => ({
+    title: 'Mesure et prévision',
+    paragraphs: [
+      `Le grand nombre vient d’un modèle météo, pour votre lieu exact. La ligne «\u00a0Mesuré\u00a0» applique la même formule au dernier relevé de la station la plus proche, à ${distance} et ${height} de dénivelé au plus. Elle disparaît quand le relevé a 90\u00a0minutes.`,
+      'La plupart des stations sont dans des aéroports, en terrain dégagé, souvent plus venteux qu’une rue. La carte principale signale une station qui est dans une pire catégorie, ou qui dépasse votre limite alors que le modèle ne la dépasse pas.',
+    ],
+  }),
   leftOut: {
     title: 'Ce que l’indice ignore',
     paragraphs: [

@@ -26,6 +26,7 @@ export const fr: typeof en = {
     paragraphs: [
       'Notre serveur transmet les coordonnées arrondies à Open-Meteo ou, à défaut, à MET Norway. Pour les alertes, il les transmet au National Weather Service si le lieu est aux États-Unis ou tout près, et à Environnement et Changement climatique Canada s’il est au Canada ou tout près.',
       'Ils voient l’adresse de notre serveur, jamais la vôtre. Ils peuvent consigner les coordonnées\u00a0: jusqu’à 90 jours pour Open-Meteo.',
+      'Notre serveur obtient les relevés des stations en un seul fichier mondial de l’Aviation Weather Center de la NOAA, qui ne reçoit donc aucune coordonnée.',
     ],
   },
   website: {
