@@ -2,7 +2,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { DAY_MS, HOUR_MS } from '@windchill/core/forecast/local-time';
 import { defaultSettings } from '@windchill/core/user/settings';
 
-import { makeAlert, makeForecast, NOW_MS, type Scene, WINNIPEG } from '../forecasts';
+import { makeForecast, NOW_MS, type Scene, WINNIPEG } from '../forecasts';
 import { button, pass, press, type Start, startApp, type } from './app';
 
 const headline = () => screen.queryByTestId('headline');
@@ -216,48 +216,5 @@ describe('the forecast', () => {
     await startApp({ disk, online: false, nowMs: NOW_MS + 11 * DAY_MS });
     shows('This forecast has run out', 'Offline – data from Thu 7 Jan 18:04');
     expect(screen.queryByText(/\d°|No wind chill/)).toBeNull();
-  });
-});
-
-describe('official alerts', () => {
-  const reporting = (report: object): Start => ({
-    ports: {
-      alerts: {
-        getAlerts: async () => ({ covered: true, checkedAt: makeForecast().asOf, alerts: [], ...report }),
-      },
-    },
-  });
-
-  test('an alert shows its issuer, times and unaltered text, from the cache too, until its event ends', async () => {
-    const { disk } = await openPlace({}, reporting({ alerts: [makeAlert()] }));
-    await startApp({ disk, online: false, nowMs: NOW_MS + 17 * HOUR_MS });
-    await press('Extreme Cold Warning');
-    shows('Environment and Climate Change Canada', 'Until 12:00 · Checked Thu 18:04', 'Issued Thu 15:30');
-    expect(screen.getByText(makeAlert().text).props.children).toBe(makeAlert().text);
-    await pass(HOUR_MS);
-    expect(screen.queryByText(/Extreme Cold Warning|No official alerts/)).toBeNull();
-  });
-
-  test.each([
-    ['an agency has none', reporting({}), 'No official alerts when checked at 18:04.'],
-    [
-      'no agency covers the place',
-      reporting({ covered: false }),
-      /^This app has no source of official alerts/,
-    ],
-    [
-      'the check fails',
-      { ports: { alerts: { getAlerts: () => Promise.reject(new Error('502')) } } },
-      /could not be checked/,
-    ],
-    [
-      'the check hangs',
-      { ports: { alerts: { getAlerts: () => new Promise<never>(jest.fn()) } } },
-      /^Checking official alerts/,
-    ],
-  ])('the forecast shows, and says what is known of alerts, when %s', async (situation, start, status) => {
-    await openPlace({}, start);
-    shows('−33°', status);
-    expect(screen.queryByText(/^No official alerts/) !== null).toBe(situation === 'an agency has none');
   });
 });

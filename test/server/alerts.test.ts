@@ -1,9 +1,12 @@
+import { AlertReportSchema } from '@windchill/core/forecast/alerts';
 import { MINUTE_MS } from '@windchill/core/forecast/local-time';
+import * as v from 'valibot';
 import { describe, expect, test } from 'vitest';
 
 import { MINNEAPOLIS, startServer, times, WINNIPEG } from './live-server';
 import { held, json, text } from './loopback';
 import { ecccBody, nwsBody } from './provider-bodies';
+import { ReleasedAlertsSchema } from './released-alerts';
 
 const WINDSOR = 'lat=42.3&lon=-83.02';
 const PAST = '2027-01-14T12:00:00Z';
@@ -307,4 +310,13 @@ test('a forecast does not wait for an agency', async () => {
   expect(await server.weatherStatus()).toBe(200);
   release();
   expect((await report).alerts).toHaveLength(1);
+});
+
+test('version 1.0.0 of the app accepts the answer, and what it stores of it still opens', async () => {
+  const server = await startServer();
+  server.nws.respond = json(nwsBody({ severity: 'Extreme', ends: null, description: null }, { event: null }));
+  server.eccc.respond = json(ecccBody({ expiration_datetime: null }, { event_end_datetime: PAST }));
+  const stored = v.parse(ReleasedAlertsSchema, (await server.get(`/alerts?${WINDSOR}`)).json());
+  expect(stored.alerts).toHaveLength(3);
+  expect(v.parse(AlertReportSchema, stored)).toEqual(stored);
 });

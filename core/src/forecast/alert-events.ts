@@ -1,4 +1,4 @@
-import { activeAlerts, type Alert, hasStarted } from './alerts';
+import { activeAlerts, type Alert, type AlertReport, hasStarted } from './alerts';
 
 /** The newest issue of an alert. Agencies leave the earlier ones listed beside it. */
 export interface AlertEvent extends Alert {
@@ -21,4 +21,20 @@ export function alertEvents(alerts: readonly Alert[], nowMs: number): AlertEvent
     if (!events.get(key)?.push(alert)) events.set(key, [alert]);
   }
   return [...events.values()].map(eventOf);
+}
+
+/** The report in the person's language, unless a later one in another language lists other alerts. */
+export function reportToShow(
+  own: AlertReport | undefined,
+  others: readonly AlertReport[],
+): AlertReport | undefined {
+  const [latest] = [...(own ? [own] : []), ...others].sort(
+    (a, b) => Date.parse(b.checkedAt) - Date.parse(a.checkedAt),
+  );
+  const ids = (report: AlertReport | undefined): string | undefined =>
+    report?.alerts
+      .map(({ id }) => id)
+      .sort()
+      .join();
+  return ids(own) === ids(latest) ? own : latest;
 }

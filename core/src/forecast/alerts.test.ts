@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { alertEvents } from './alert-events';
+import { alertEvents, reportToShow } from './alert-events';
 import { paragraphsOf } from './alert-text';
 import { activeAlerts, isAllClear } from './alerts';
 import { formatStamp, HOUR_MS } from './local-time';
@@ -100,4 +100,14 @@ test('text that was never wrapped keeps every line', () => {
     'Arctic air will stay over the south of the province until the weekend, and may return early next week.',
   ];
   expect(paragraphsOf(paragraphs.join(' \n\n'))).toEqual(paragraphs);
+});
+
+test('a report in another language is shown only where it is later and lists other alerts', () => {
+  const report = (hours, ...alerts) => ({ covered: true, checkedAt: inHours(hours), alerts });
+  const english = report(-1, makeAlert());
+  expect(reportToShow(undefined, [english])).toBe(english);
+  expect(reportToShow(report(-2), [english])).toBe(english);
+  for (const french of [report(0), report(-2, makeAlert({ event: 'avertissement de froid' }))]) {
+    expect(reportToShow(french, [english])).toBe(french);
+  }
 });

@@ -65,7 +65,7 @@ export function reportEndMs({ checkedAt, alerts }: AlertReport): number {
 /** "No alerts" may be said only where an agency covers the place and has lately said so. */
 export function isAllClear(report: AlertReport, nowMs: number): boolean {
   const { covered, incomplete, alerts } = report;
-  return covered && !incomplete && isRecent(report, nowMs) && alerts.every((alert) => endMs(alert) <= nowMs);
+  return covered && !incomplete && isRecent(report, nowMs) && alerts.length === 0;
 }
 
 /** Grades an alert that the agency has not, on the same scale, and settles ties. */

@@ -2,7 +2,7 @@ import { DAY_MS } from '@windchill/core/forecast/local-time';
 
 import { type Leg, LONGEST_NAME } from './leg';
 import { makeForecast, NOW_MS, WINNIPEG } from '../../forecasts';
-import { button, expect, headline, openPlace, openTab } from '../app';
+import { button, closeDialog, expect, headline, openPlace, openTab } from '../app';
 
 export const placeFromSearch: Leg = async ({ page, text: { common, weather }, at }) => {
   await page.route(
@@ -23,6 +23,8 @@ export const placeFromSearch: Leg = async ({ page, text: { common, weather }, at
 export const place: Leg = async ({ page, text: { common, guidance, place }, at }) => {
   await openPlace(page, { ...WINNIPEG, name: LONGEST_NAME });
   await button(page, /Extreme Cold Warning/).click();
+  await at('The list of alerts', 'Cover <all> skin.');
+  await closeDialog(page, common.close);
   await button(page, new RegExp(guidance.whatToDo)).click();
   await page.getByRole('slider').press('End');
   await at('Place, with an alert, the advice and a readout');

@@ -5,7 +5,7 @@ import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useDeferredValue, useEffect, useEffectEvent, useState } from 'react';
 import { Platform, RefreshControl } from 'react-native';
 
-import { AlertCards, alertStatus } from './alerts';
+import { AlertRow } from './alerts/alert-row';
 import { DayList } from './day-list';
 import { Disclaimer, GuidanceNote, Provenance } from './fine-print';
 import { Headline } from './headline';
@@ -16,8 +16,6 @@ import { SaveStar } from './save-star';
 import { commonText } from '../../i18n/catalogues/common';
 import { placeText } from '../../i18n/catalogues/place';
 import { dotted } from '../../i18n/format/format';
-import { useAlerts } from '../../state/forecasts/use-forecast';
-import { useNow } from '../../state/use-now';
 import { useLimit } from '../../state/user/use-limit';
 import { IconButton } from '../../ui/button';
 import { Columns } from '../../ui/layout';
@@ -26,7 +24,9 @@ import { Screen } from '../../ui/screen';
 import { useToast } from '../../ui/toast';
 import { WeatherGate } from '../../weather/gate/weather-gate';
 import { HoursCard } from '../../weather/hours-card';
+import { useAlerts } from '../../weather/use-alerts';
 import { useWeather } from '../../weather/use-weather';
+import { describeAlerts } from '../../weather/wording/alerts';
 
 interface PlaceWeatherProps {
   place: Place;
@@ -41,9 +41,8 @@ export function PlaceWeather({ place, parts, onSettled }: PlaceWeatherProps): Re
   const common = useText(commonText);
   const toast = useToast();
   const navigation = useNavigation();
-  const nowMs = useNow();
   const weather = useWeather(place);
-  const alerts = useAlerts(place, format.language);
+  const alerts = useAlerts(place);
   const limit = useLimit();
   // The days are below the fold on a phone, so the number does not wait for them.
   const pastFirstFrame = useDeferredValue(weather.view !== undefined, false);
@@ -76,7 +75,7 @@ export function PlaceWeather({ place, parts, onSettled }: PlaceWeatherProps): Re
   const disclaimer = (
     <Disclaimer
       elevationM={forecast?.elevationM}
-      alertStatus={alertStatus(alerts, forecast, nowMs, format)}
+      alertStatus={describeAlerts(alerts, format, forecast).note}
     />
   );
 
@@ -97,7 +96,7 @@ export function PlaceWeather({ place, parts, onSettled }: PlaceWeatherProps): Re
         )
       }
     >
-      <AlertCards report={alerts.report} forecast={forecast} nowMs={nowMs} />
+      <AlertRow alerts={alerts} forecast={forecast} />
       <WeatherGate weather={weather} skeleton={<Skeleton />}>
         {(view) => (
           <Columns

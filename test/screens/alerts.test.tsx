@@ -1,0 +1,54 @@
+import { screen } from '@testing-library/react-native';
+import { HOUR_MS } from '@windchill/core/forecast/local-time';
+
+import { makeAlert, makeForecast, NOW_MS, WINNIPEG } from '../forecasts';
+import { pass, press, startApp } from './app';
+
+const stored = { lastViewed: WINNIPEG };
+const report = (change = {}) => ({ covered: true, checkedAt: makeForecast().asOf, alerts: [], ...change });
+const openWith = (getAlerts) => startApp({ stored, ports: { alerts: { getAlerts } } });
+const shows = (...texts: (string | RegExp)[]) =>
+  texts.forEach((text) => expect(screen.getAllByText(text)[0]).toBeVisible());
+
+test('a stored warning is readable offline, after a change of language too, until its event ends', async () => {
+  const { disk } = await openWith(async () => report({ alerts: [makeAlert()] }));
+  const { store } = await startApp({ disk, online: false, nowMs: NOW_MS + 17 * HOUR_MS });
+  await press('Extreme Cold Warning, until 12:00, Not checked since Thu 18:04');
+  shows(
+    'Environment and Climate Change Canada · Issued Thu 15:30',
+    'Wind chills near minus 45.',
+    'Cover <all> skin.',
+  );
+  await press('Close');
+
+  const { settings } = store.user.current().data;
+  await pass(0, () => store.user.change({ settings: { ...settings, language: 'fr' } }));
+  shows('Extreme Cold Warning', /^Aucune vérification depuis/);
+  jest.setSystemTime(NOW_MS + 18 * HOUR_MS);
+  await pass(1000);
+  expect(screen.queryByText(/Extreme Cold Warning|Aucune alerte/)).toBeNull();
+  shows('Impossible de vérifier les alertes officielles');
+});
+
+test('a failed check stands where alerts would, and keeps its row until a retry is answered', async () => {
+  const getAlerts = jest.fn().mockRejectedValue(new Error('502'));
+  await openWith(getAlerts);
+  shows('−33°', 'Official alerts could not be checked');
+
+  let answer;
+  getAlerts.mockReturnValue(new Promise((resolve) => (answer = resolve)));
+  await press('Check alerts again');
+  shows('Checking official alerts…');
+  expect(screen.getByLabelText('Check alerts again')).toBeVisible();
+  expect(screen.queryByText(/^No official alerts/)).toBeNull();
+
+  await pass(0, () => answer(report()));
+  shows('No official alerts when checked at 18:04.');
+  expect(screen.queryByLabelText('Check alerts again')).toBeNull();
+});
+
+test('where no agency covers the place, that is said', async () => {
+  await openWith(async () => report({ covered: false }));
+  shows('−33°', /^This app has no source of official alerts/);
+  expect(screen.queryByText(/^No official alerts/)).toBeNull();
+});
