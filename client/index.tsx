@@ -7,6 +7,7 @@ import { startPlatform } from './platform';
 import { createBackend } from './src/adapters/backend';
 import { backendUrl } from './src/adapters/backend-url';
 import { device } from './src/adapters/device';
+import { files } from './src/adapters/files';
 import { locator } from './src/adapters/locator';
 import { createPlaceSearch } from './src/adapters/place-search';
 import { openGazetteer } from './src/adapters/sqlite/gazetteer';
@@ -22,6 +23,7 @@ const store = createStore({
   serverClock: backend,
   places: createPlaceSearch(openGazetteer),
   storage: createStorage(userDatabase),
+  files,
   locator,
   device,
   newId: randomUUID,

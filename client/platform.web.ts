@@ -1,5 +1,5 @@
 import { readPlaceLink } from '@windchill/core/places/place-link';
-import type { UserData } from '@windchill/core/user/user-data';
+import { keptCount } from '@windchill/core/user/user-data';
 import { router } from 'expo-router';
 
 import { installServiceWorker, takeWaitingRelease } from './src/adapters/service-worker.web';
@@ -25,10 +25,8 @@ function keepSearchReady({ user, ports }: Store): void {
 
 /** Otherwise a browser that is short of room may delete it all. Firefox asks the person, so not before a first save. */
 function persistOnFirstSave({ user }: Store): void {
-  const count = ({ saved, routines, limit }: UserData): number =>
-    saved.length + routines.length + (limit ? 1 : 0);
   const stop = user.subscribe(({ data }, last) => {
-    if (last.status !== 'ready' || count(data) <= count(last.data)) return;
+    if (last.status !== 'ready' || keptCount(data) <= keptCount(last.data)) return;
     stop();
     void navigator.storage.persist();
   });

@@ -86,6 +86,17 @@ export interface Storage {
   };
 }
 
+export interface Files {
+  /** By the share sheet, or as a download. */
+  exportJson(name: string, text: string): Promise<void>;
+  /** A file over the limit is not read. */
+  pickText(
+    maxBytes: number,
+  ): Promise<{ kind: 'text'; text: string } | { kind: 'tooLarge' } | { kind: 'cancelled' }>;
+  /** Deletes the app's own copy of the last export. */
+  discardCopies(): void;
+}
+
 type Watch = (listener: (value: boolean) => void) => () => void;
 
 export interface Device {
@@ -107,6 +118,7 @@ export interface Ports {
   serverClock: ServerClock;
   places: PlaceSearch;
   storage: Storage;
+  files: Files;
   locator: Locator;
   device: Device;
   newId(): string;

@@ -1,6 +1,10 @@
+import { readFile } from 'node:fs/promises';
+
 import type { Page } from '@playwright/test';
+import { writeBackup } from '@windchill/core/user/backup';
 
 import { WINNIPEG } from '../forecasts';
+import { FULL_USER_DATA } from '../user-data';
 import { button, expect, headline, openPlace, shown, test } from './app';
 
 const UNREADABLE = 'Your stored data could not be read';
@@ -62,4 +66,26 @@ test('a first visit that ran out of room recovers by itself once there is plenty
   await button(page, 'Save place').click();
   await expect(shown(page, 'Added to Saved')).toBeVisible();
   await profile.close();
+});
+
+test('a backup saved again by Notepad is imported, stored, and exported the same', async ({ page }) => {
+  async function pick(buffer: Buffer) {
+    const chooser = page.waitForEvent('filechooser');
+    await button(page, /^Import a backup/).click();
+    await (await chooser).setFiles({ name: 'backup.json', mimeType: 'application/json', buffer });
+  }
+  const original = writeBackup(FULL_USER_DATA);
+
+  await page.goto('/settings');
+  await pick(Buffer.from(original.padEnd(1_000_001)));
+  await expect(shown(page, /^It is over 1 MB/)).toBeVisible();
+  await button(page, 'Close').click();
+  await pick(Buffer.from(`\ufeff${original.replaceAll('\n', '\r\n')}`, 'utf16le'));
+  await button(page, 'Import').click();
+  await expect(shown(page, 'Backup imported')).toBeVisible();
+
+  await page.reload();
+  const download = page.waitForEvent('download');
+  await button(page, /^Export a backup/).click();
+  expect(await readFile(await (await download).path(), 'utf8')).toBe(original);
 });

@@ -1,9 +1,13 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
 import { getLocales } from 'expo-localization';
 import * as Location from 'expo-location';
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
-import { importDatabaseFromAssetAsync, openDatabaseAsync } from 'expo-sqlite';
+import { shareAsync } from 'expo-sharing';
+import { deleteDatabaseAsync, importDatabaseFromAssetAsync, openDatabaseAsync } from 'expo-sqlite';
 
 import { device } from '../../client/src/adapters/device';
+import { files } from '../../client/src/adapters/files';
 import { locator } from '../../client/src/adapters/locator';
 import { openGazetteer } from '../../client/src/adapters/sqlite/gazetteer';
 import { userDatabase } from '../../client/src/adapters/sqlite/open';
@@ -11,6 +15,8 @@ import { createStorage } from '../../client/src/adapters/sqlite/storage';
 import { WINNIPEG } from '../forecasts';
 import { createDisk, type Disk } from '../stand-ins/sqlite';
 
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
 jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn(), getNetworkStateAsync: jest.fn() }));
 jest.mock('expo-location', () => ({
@@ -76,6 +82,35 @@ test('stored data goes through expo-sqlite’s statements and back', async () =>
   await expect(createStorage(userDatabase).read()).resolves.toMatchObject({
     lastViewed: { name: 'Winnipeg' },
   });
+});
+
+test('starting over closes the database, which the system would otherwise refuse to delete', async () => {
+  const closeAsync = jest.fn();
+  mocked(openDatabaseAsync).mockResolvedValue({ ...nativeDatabase(createDisk()), closeAsync });
+  mocked(deleteDatabaseAsync).mockImplementationOnce(() => expect(closeAsync).toHaveBeenCalled());
+  const storage = createStorage(userDatabase);
+  await storage.read();
+  await storage.erase();
+  expect(deleteDatabaseAsync).toHaveBeenLastCalledWith('wind-chill.db');
+});
+
+test('an export reaches the share sheet as a file, which can then be discarded', async () => {
+  await files.exportJson('backup.json', '"é"');
+  const [uri, options] = mocked(shareAsync).mock.lastCall;
+  expect([await new File(uri).text(), options.mimeType]).toEqual(['"é"', 'application/json']);
+  files.discardCopies();
+  expect(new File(uri).exists).toBe(false);
+});
+
+test.each([
+  [7, { kind: 'text', text: '"é"' }],
+  [6, { kind: 'tooLarge' }],
+])('with a limit of %d bytes a picked file gives %o, and leaves no copy', async (maxBytes, outcome) => {
+  const copy = new File(Paths.cache, 'picked.json');
+  copy.write('\ufeff"é"');
+  mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [{ uri: copy.uri }] });
+  await expect(files.pickText(maxBytes)).resolves.toEqual(outcome);
+  expect(copy.exists).toBe(false);
 });
 
 test('the gazetteer is copied once, and again for another edition', async () => {

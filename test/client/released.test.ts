@@ -1,5 +1,7 @@
 import { readFileSync } from 'node:fs';
 
+import { readBackup, writeBackup } from '@windchill/core/user/backup';
+
 import { settle, startStore } from './start-store';
 import { pointWords } from '../../client/src/i18n/format/point-words';
 import { ALERTS } from '../../client/src/state/forecasts/resources';
@@ -124,4 +126,13 @@ test('someone who never changed a setting keeps that release’s defaults, and a
   const { store, disk } = await startStore({ locale });
   await store.places.save(IQALUIT);
   expect((await startStore({ disk, locale })).data.settings).toMatchObject({ tempUnit: 'C', clock: '12h' });
+});
+
+test('all of it goes into a backup and comes out again', async () => {
+  const { data } = await startStore({ disk: released() });
+  const { saved: places, routines, limit, windowSearch, settings } = data;
+  expect(readBackup(writeBackup(data))).toEqual({
+    kind: 'backup',
+    backup: { places, routines, limit, windowSearch, settings },
+  });
 });

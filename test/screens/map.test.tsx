@@ -60,7 +60,7 @@ describe('the sheet', () => {
     expect(title('Near Iqaluit')).toBeOnTheScreen();
     expect(sheet().getByText('Nunavut, Canada · 6 km away')).toBeOnTheScreen();
     await press('Open');
-    expect(screen.getByText('Forecast for an elevation of 1917 m.')).toBeVisible();
+    expect(screen.getByText('Forecast for a height of 1,917 m')).toBeVisible();
   });
 
   test('field case: focus moves to the sheet’s title, and its weather is one utterance', async () => {

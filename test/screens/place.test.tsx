@@ -190,7 +190,7 @@ describe('the forecast', () => {
     const getForecast = async () => ({ ...forecast, elevationM: 2182, hourly: forecast.hourly.slice(0, 54) });
     await openPlace({}, { ports: { weather: { getForecast } } });
     expect(screen.getAllByText('est.')).toHaveLength(7);
-    shows('Forecast for an elevation of 2182 m.');
+    shows('Forecast for a height of 2,182 m');
   });
 
   test('a day that the forecast skips is not passed over in silence', async () => {

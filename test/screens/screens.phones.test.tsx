@@ -39,6 +39,24 @@ test('a routine from a template fills its row of Plan, whose cell leads to its h
   expect(pathname()).toBe('/day/2027-01-08');
 });
 
+test('a height that is set on Place goes through a backup into an empty app', async () => {
+  const first = await startApp({ stored });
+  await press(/^Set a height/);
+  await type('Height', '1917');
+  await press('Save');
+  await press('Settings');
+  await press(/^Export a backup/);
+  const [[name, text]] = first.ports.files.exportJson.mock.calls;
+  expect(name).toBe('wind-chill-backup-2027-01-07.json');
+
+  const { ports } = await startApp({ url: '/settings' });
+  ports.files.pickText.mockResolvedValue({ kind: 'text', text });
+  await press(/^Import a backup/);
+  await press('Import');
+  await press('Back');
+  expectShown('Winnipeg', 'Forecast for a height of 1,917 m');
+});
+
 test('the Calculator answers', async () => {
   await startApp({ url: '/calculator' });
   await type('Temperature', '-20');

@@ -1,9 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { HOUR_MS } from '@windchill/core/forecast/local-time';
+import { writeBackup } from '@windchill/core/user/backup';
 
 import { BusyError, UnreachableError } from '../../client/src/ports';
 import { makeAlert, makeForecast, NOW_MS, WINNIPEG } from '../forecasts';
-import { pass, press, savedPlaces, type Start, startApp } from './app';
+import { FULL_USER_DATA } from '../user-data';
+import { pass, press, savedPlaces, type Start, startApp, type } from './app';
 
 const headline = () => screen.queryByTestId('headline');
 const visit = (start: Start = {}) => startApp({ stored: { lastViewed: WINNIPEG }, ...start });
@@ -88,4 +90,80 @@ test('unreadable data is erased only after a confirmation', async () => {
   await press('Start over');
   await press('Erase and start over');
   expect(screen.getByText('Choose a place')).toBeVisible();
+});
+
+describe('a place’s height', () => {
+  test('it is typed in feet with °F, checked, asked for, kept with the saved place, and cleared offline', async () => {
+    const locale = { regionCode: 'US', languageCodes: ['en'] };
+    const { disk, ports } = await visit({
+      locale,
+      stored: { lastViewed: WINNIPEG, saved: savedPlaces(WINNIPEG) },
+    });
+    await press(/^Set a height/);
+    await type('Height', '30,000');
+    await press('Save');
+    expect(screen.getByText('Enter a value from −1640.4 to 29527.6 ft')).toBeVisible();
+    await type('Height', '6,288');
+    await press('Save');
+    expect(ports.weather.getForecast).toHaveBeenLastCalledWith(WINNIPEG.lat, WINNIPEG.lon, {
+      elevationM: 1_916.6,
+    });
+
+    await disk.sql("delete from cached_responses where key like '%1920%'", []);
+    const { store } = await startApp({ disk, locale, online: false });
+    expect(store.user.current().data.saved).toMatchObject([{ elevationM: 1_916.6 }]);
+    expect(headline()).toBeNull();
+    await press(/^Forecast for a height of 6,288.ft, Ridges are windier/);
+    await press('Clear the height');
+    expect(headline()).toHaveTextContent('−27°');
+  });
+
+  test('a link brings it, and says what is wrong with an impossible one', async () => {
+    const { ports } = await startApp({ url: '/?lat=44.27&lon=-71.3&name=Top&elevation=1917' });
+    expect(ports.weather.getForecast.mock.calls).toEqual([[44.27, -71.3, { elevationM: 1_917 }]]);
+    await startApp({ url: '/?lat=44.27&lon=-71.3&elevation=9001' });
+    expect(screen.getByText(/from −500 to 9,000/)).toBeVisible();
+  });
+});
+
+describe('importing a backup', () => {
+  async function pick(text: string) {
+    const app = await startApp({
+      url: '/settings',
+      stored: { saved: savedPlaces({ ...WINNIPEG, lat: 49.9, lon: -97.14 }) },
+    });
+    app.ports.files.pickText.mockResolvedValue({ kind: 'text', text });
+    const before = app.store.user.current().data;
+    await press(/^Import a backup/);
+    return { ...app, before };
+  }
+
+  test('it shows what it will add, is all or nothing on a full disk, and keeps the settings of an app in use', async () => {
+    const { disk, store, before } = await pick(writeBackup(FULL_USER_DATA));
+    for (const line of [
+      'Adds 1 place',
+      'Mount Washington',
+      'Bus · Night shift',
+      'Wind chill −27 °C',
+      /^Already here/,
+    ])
+      expect(screen.getByText(line)).toBeVisible();
+    disk.failing = /insert into "plan_choices"/;
+    await press('Import');
+    expect(store.user.current().data).toEqual(before);
+    expect(await disk.sql('select name from saved_places', [])).toEqual([['Winnipeg']]);
+    disk.failing = null;
+    await press('Import');
+    expect(store.user.current().data).toMatchObject({
+      saved: [{ name: 'Winnipeg' }, { name: 'Mount Washington' }],
+      routines: FULL_USER_DATA.routines,
+      settings: before.settings,
+    });
+  });
+
+  test('a damaged file is named as such, and changes nothing', async () => {
+    const { store, before } = await pick(writeBackup(FULL_USER_DATA).replace('44.2705', '"north"'));
+    expect(screen.getByText('It is damaged: “places.1.lat” is missing or not valid.')).toBeVisible();
+    expect(store.user.current().data).toBe(before);
+  });
 });

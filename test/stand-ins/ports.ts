@@ -7,6 +7,7 @@ import type { DeviceLocale } from '@windchill/core/user/settings';
 import { createStorage } from '../../client/src/adapters/sqlite/storage';
 import {
   type AlertSource,
+  type Files,
   type Locator,
   type PlaceSearch,
   UnreachableError,
@@ -87,6 +88,11 @@ export function createStandIns({
         TOWNS.map((town) => ({ ...town, distanceKm: distanceKm(town, point) })).find(
           (town) => town.distanceKm <= NEAR_TOWN_KM,
         ) ?? null,
+    }),
+    files: spied<Files>({
+      exportJson: async () => undefined,
+      pickText: async () => ({ kind: 'cancelled' }),
+      discardCopies: () => undefined,
     }),
     locator: spied<Locator>({
       requestAccess: async () => 'granted',

@@ -25,6 +25,8 @@ interface NumberFieldProps<Unit> {
   value: Typed<Unit>;
   onChange: (value: Typed<Unit>) => void;
   onSubmit?: () => void;
+  /** Also selects what it holds, so that typing replaces it. */
+  autoFocus?: boolean;
 }
 
 /** A measured number, with its error beside it, and a ± button where it can be negative. */
@@ -36,6 +38,7 @@ export function NumberField<Unit>({
   value,
   onChange,
   onSubmit,
+  autoFocus,
 }: NumberFieldProps<Unit>): ReactNode {
   const colors = useColors();
   const format = useFormat();
@@ -67,6 +70,8 @@ export function NumberField<Unit>({
       inputMode="decimal"
       enterKeyHint="done"
       onSubmitEditing={onSubmit}
+      autoFocus={autoFocus}
+      selectTextOnFocus={autoFocus}
       autoComplete="off"
       autoCorrect={false}
       before={

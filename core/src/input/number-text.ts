@@ -20,6 +20,11 @@ export function readNumber(text: string): NumberText {
   return { kind: 'number', value: Number(plain) + 0 };
 }
 
+/** For what runs into the thousands and never has three decimals: "1,917", "1.917" and "1 917" are all 1917. */
+export function readGroupedNumber(text: string): NumberText {
+  return readNumber(text.normalize('NFKC').replace(/^([^\d.,]*[1-9]\d?)[,.'’ ](?=\d{3}(?!\d))/, '$1'));
+}
+
 /** What the ± button does, for number pads that have no minus key. */
 export function flipSign(text: string): string {
   const plain = text.replace(MINUS_SIGNS, '-').trim();

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { readQuantity, SPEED, TEMPERATURE } from './quantity';
+import { HEIGHT, readQuantity, SPEED, TEMPERATURE } from './quantity';
 
 const celsius = (text: string) => readQuantity(TEMPERATURE, { text, unit: 'C' });
 
@@ -38,4 +38,16 @@ test('the calculator takes −70 to 20 °C and 0 to 200 km/h, or what its fields
   expect(
     ['-1', '0', '124.3', '124.4'].map((text) => readQuantity(SPEED, { text, unit: 'mph' }).kind),
   ).toEqual(kinds);
+});
+
+test.each([
+  ['1,917', 'C', 1_917],
+  ['1.917', 'C', 1_917],
+  ['1\u202f917,5', 'C', 1_917.5],
+  ['12,5', 'C', 12.5],
+  ['−430', 'C', -430],
+  ['14,505', 'F', 4_421.1],
+  ['29527.6', 'F', 9_000],
+] as const)('a height typed as %s with °%s is %d m', (text, unit, metric) => {
+  expect(readQuantity(HEIGHT, { text, unit })).toEqual({ kind: 'value', metric });
 });

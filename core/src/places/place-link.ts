@@ -1,5 +1,5 @@
 import { checkName, MAX_ELEVATION_M, MIN_ELEVATION_M, type Site } from './place';
-import { readNumber } from '../input/number-text';
+import { readGroupedNumber, readNumber } from '../input/number-text';
 
 type Param = string | string[] | undefined;
 
@@ -8,8 +8,8 @@ export type PlaceLink =
   | { kind: 'point'; point: Site; name?: string }
   | { kind: 'badCoordinates' | 'badName' | 'badElevation' };
 
-function readWithin(param: Param, min: number, max: number): number | null {
-  const read = typeof param === 'string' && param.length <= 32 ? readNumber(param) : null;
+function readWithin(param: Param, min: number, max: number, reader = readNumber): number | null {
+  const read = typeof param === 'string' && param.length <= 32 ? reader(param) : null;
   return read?.kind === 'number' && read.value >= min && read.value <= max ? read.value : null;
 }
 
@@ -28,7 +28,7 @@ export function readPlaceLink(params: {
   const checked = checkName(String(params.name ?? ''));
   if (checked.kind === 'tooLong') return { kind: 'badName' };
   const elevationM = params.elevation
-    ? readWithin(params.elevation, MIN_ELEVATION_M, MAX_ELEVATION_M)
+    ? readWithin(params.elevation, MIN_ELEVATION_M, MAX_ELEVATION_M, readGroupedNumber)
     : undefined;
   if (elevationM === null) return { kind: 'badElevation' };
   const point = elevationM === undefined ? { lat, lon } : { lat, lon, elevationM };

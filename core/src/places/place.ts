@@ -99,12 +99,18 @@ const DIRECTION_OVERRIDES = /[\u202a-\u202e\u2066-\u2069]/g;
 /** The last five are the Hangul fillers and the blank Braille pattern. */
 const VISIBLE = /[^\s\p{Cf}\p{M}\u115f\u1160\u3164\uffa0\u2800]/u;
 
-/** A name is any one line of text. Length counts code points, so that an emoji is not two characters. */
-export function checkName(text: string): NameCheck {
+/** One line of text, or empty where there is nothing to see. */
+export function cleanName(text: string): string {
   const name = text
     .replace(DIRECTION_OVERRIDES, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
-  if (!VISIBLE.test(name)) return { kind: 'empty' };
+  return VISIBLE.test(name) ? name : '';
+}
+
+/** Length counts code points, so that an emoji is not two characters. */
+export function checkName(text: string): NameCheck {
+  const name = cleanName(text);
+  if (name === '') return { kind: 'empty' };
   return [...name].length > MAX_NAME_LENGTH ? { kind: 'tooLong' } : { kind: 'ok', name };
 }

@@ -1,14 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { defaultSettings } from './settings';
-import {
-  emptyUserData,
-  savedAt,
-  saveRefusal,
-  viewedPlace,
-  withViewed,
-  withViewedElevation,
-} from './user-data';
+import { emptyUserData, savedAt, saveRefusal, viewedPlace, withViewed, withElevation } from './user-data';
 
 const HOME = { id: 'home', name: 'Home', lat: 49.8951, lon: -97.1384, createdAt: '' };
 const FIX = { name: 'Winnipeg', lat: 49.89513, lon: -97.13843 };
@@ -35,9 +28,9 @@ test('a summit beside a saved place keeps its own height', () => {
 });
 
 test('a height is set and cleared on the viewed place and its saved copy alike', () => {
-  const set = { ...data, ...withViewedElevation(data, 0) };
+  const set = { ...data, ...withElevation(data, HOME, 0) };
   expect([viewedPlace(set)?.elevationM, set.saved[0].elevationM]).toEqual([0, 0]);
-  expect(viewedPlace({ ...set, ...withViewedElevation(set, undefined) })).toEqual(HOME);
+  expect(viewedPlace({ ...set, ...withElevation(set, HOME, undefined) })).toEqual(HOME);
 });
 
 test('the last eight places viewed are kept, each once', () => {

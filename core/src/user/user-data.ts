@@ -32,6 +32,11 @@ export function emptyUserData(settings: Settings): UserData {
   };
 }
 
+/** How many things the person has kept on purpose. */
+export function keptCount({ saved, routines, limit }: UserData): number {
+  return saved.length + routines.length + (limit ? 1 : 0);
+}
+
 export function isAt(place: Coordinates, point: Coordinates): boolean {
   return place.lat === point.lat && place.lon === point.lon;
 }
@@ -59,13 +64,18 @@ export function withViewed({ recent }: UserData, place: Place): Partial<UserData
   return { lastViewed: place, recent: [place, ...earlier].slice(0, MAX_RECENT_PLACES) };
 }
 
-export function withViewedElevation(data: UserData, elevationM: number | undefined): Partial<UserData> {
-  const { saved, lastViewed } = data;
-  if (!lastViewed) return {};
-  const known = savedAt(saved, lastViewed);
+/** Sets or clears a place's height wherever that place is kept. */
+export function withElevation(
+  { saved, recent, lastViewed }: UserData,
+  point: Coordinates,
+  elevationM: number | undefined,
+): Partial<UserData> {
+  const known = savedAt(saved, point);
+  const viewed = (place: Place): Place => (isSamePlace(place, point) ? { ...place, elevationM } : place);
   return {
-    ...withViewed(data, { ...lastViewed, elevationM }),
-    ...(known && { saved: saved.map((place) => (place === known ? { ...place, elevationM } : place)) }),
+    saved: saved.map((place) => (place === known ? { ...place, elevationM } : place)),
+    recent: recent.map(viewed),
+    lastViewed: lastViewed && viewed(lastViewed),
   };
 }
 

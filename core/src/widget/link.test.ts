@@ -25,3 +25,19 @@ test('a widget’s link cuts a name to the 60 characters that a link may carry',
 test('with no place, a widget’s link only opens the app', () => {
   expect(read(widgetLink(null))).toEqual({ kind: 'none' });
 });
+
+test.each([-500, 0, 1_916.6, 9_000])('a link carries a height of %d m', (elevationM) => {
+  expect(read(widgetLink({ lat: 1, lon: 2, name: 'Top', elevationM }))).toMatchObject({
+    point: { elevationM },
+  });
+});
+
+test.each(['-501', '9001', 'high'])('a link with a height of %s is refused', (elevation) => {
+  expect(readPlaceLink({ lat: '1', lon: '2', elevation })).toEqual({ kind: 'badElevation' });
+});
+
+test('a link’s height may have a thousands mark', () => {
+  expect(readPlaceLink({ lat: '1', lon: '2', elevation: '1,917' })).toMatchObject({
+    point: { elevationM: 1_917 },
+  });
+});

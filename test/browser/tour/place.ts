@@ -20,7 +20,7 @@ export const placeFromSearch: Leg = async ({ page, text: { common, weather }, at
   await at('Place, too warm', new RegExp(weather.tooWarm('')));
 };
 
-export const place: Leg = async ({ page, text: { common, guidance, place }, at }) => {
+export const place: Leg = async ({ page, text: { common, guidance, height, place }, at }) => {
   await openPlace(page, { ...WINNIPEG, name: LONGEST_NAME });
   await button(page, /Extreme Cold Warning/).click();
   await at('The list of alerts', 'Cover <all> skin.');
@@ -28,6 +28,10 @@ export const place: Leg = async ({ page, text: { common, guidance, place }, at }
   await button(page, new RegExp(guidance.whatToDo)).click();
   await page.getByRole('slider').press('End');
   await at('Place, with an alert, the advice and a readout');
+  await button(page, new RegExp(height.setOne)).click();
+  await page.getByLabel(height.height, { exact: true }).fill('99999');
+  await at('Place, a height out of range', height.explanation);
+  await closeDialog(page, common.cancel);
   await button(page, place.savePlace).click();
   await at('Place, with a toast', common.saveOutcome.saved);
 };

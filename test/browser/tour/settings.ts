@@ -1,7 +1,10 @@
+import { writeBackup } from '@windchill/core/user/backup';
+
 import { choose, type Leg } from './leg';
+import { FULL_USER_DATA } from '../../user-data';
 import { button, closeDialog, expect, shown } from '../app';
 
-export const settings: Leg = async ({ page, text: { common, settings }, at }) => {
+export const settings: Leg = async ({ page, text: { backup, common, settings }, at }) => {
   await button(page, common.settings).click();
   await choose(page, settings.clocks['12h']);
   await at('Settings');
@@ -11,6 +14,12 @@ export const settings: Leg = async ({ page, text: { common, settings }, at }) =>
     await at(`Settings, ${name}`);
     await button(page, common.back).click();
   }
+  const chooser = page.waitForEvent('filechooser');
+  await shown(page, backup.import).click();
+  const buffer = Buffer.from(writeBackup(FULL_USER_DATA));
+  await (await chooser).setFiles({ name: 'backup.json', mimeType: 'application/json', buffer });
+  await at('Settings, a backup’s preview', backup.question);
+  await closeDialog(page, common.cancel);
   await button(page, settings.deleteAll.name).click();
   await at('Settings, a confirmation', settings.deleteAll.question);
   await closeDialog(page, common.cancel);

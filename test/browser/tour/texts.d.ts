@@ -1,8 +1,10 @@
 // The catalogues that the tour reads. With their types, a renamed message fails `npm run check`.
+export * from '../../../client/src/i18n/catalogues/backup';
 export * from '../../../client/src/i18n/catalogues/calculator';
 export * from '../../../client/src/i18n/catalogues/common';
 export * from '../../../client/src/i18n/catalogues/day';
 export * from '../../../client/src/i18n/catalogues/guidance';
+export * from '../../../client/src/i18n/catalogues/height';
 export * from '../../../client/src/i18n/catalogues/map';
 export * from '../../../client/src/i18n/catalogues/place';
 export * from '../../../client/src/i18n/catalogues/plan';

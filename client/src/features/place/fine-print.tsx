@@ -8,12 +8,10 @@ import { commonText } from '../../i18n/catalogues/common';
 import { placeText } from '../../i18n/catalogues/place';
 import { IconButton } from '../../ui/button';
 import { Fill, Row } from '../../ui/layout';
-import { useFormat, useText } from '../../ui/preferences';
+import { useText } from '../../ui/preferences';
 import { Text } from '../../ui/text';
 import { space, TARGET } from '../../ui/tokens';
 import { Credit } from '../../weather/credit';
-
-const FOOT_M = 0.3048;
 
 interface ProvenanceProps {
   view: ForecastView;
@@ -43,19 +41,9 @@ export function Provenance({ view, refreshing, onRefresh, share }: ProvenancePro
   );
 }
 
-export function Disclaimer({
-  elevationM,
-  alertStatus,
-}: {
-  elevationM?: number;
-  alertStatus?: string;
-}): ReactNode {
-  const format = useFormat();
-  const text = useText(placeText);
+export function Disclaimer({ alertStatus }: { alertStatus?: string }): ReactNode {
   const { disclaimer } = useText(commonText);
-  const height = (metres: number): string =>
-    format.tempUnit === 'F' ? `${format.number(metres / FOOT_M)} ${text.feet}` : `${format.number(metres)} m`;
-  const lines = [alertStatus, elevationM !== undefined && text.elevation(height(elevationM)), disclaimer];
+  const lines = [alertStatus, disclaimer];
   return (
     <View style={styles.print}>
       {lines.map(

@@ -2,6 +2,7 @@ import type { View } from '@windchill/core/forecast/view';
 import type { Place } from '@windchill/core/places/place';
 import type { ReactNode } from 'react';
 
+import { HeightRow } from './height-row';
 import { ListCard } from '../../ui/list';
 import { NextUpRows } from '../../weather/routines/next-up';
 
@@ -10,6 +11,7 @@ export function PlaceRows({ place, view }: { place: Place; view: View }): ReactN
   return (
     <ListCard>
       <NextUpRows place={place} view={view} />
+      <HeightRow place={place} view={view} />
     </ListCard>
   );
 }

@@ -9,6 +9,7 @@ import { AlertRow } from './alerts/alert-row';
 import { DayList } from './day-list';
 import { Disclaimer, GuidanceNote, Provenance } from './fine-print';
 import { Headline } from './headline';
+import { HeightCard } from './height-row';
 import type { PlaceParts } from './parts';
 import { PlaceRows } from './place-rows';
 import { Skeleton } from './placeholders';
@@ -73,10 +74,10 @@ export function PlaceWeather({ place, parts, onSettled }: PlaceWeatherProps): Re
   }
   const onRefresh = (): void => void refresh();
   const disclaimer = (
-    <Disclaimer
-      elevationM={forecast?.elevationM}
-      alertStatus={describeAlerts(alerts, format, forecast).note}
-    />
+    <>
+      <HeightCard place={place} view={weather.view} />
+      <Disclaimer alertStatus={describeAlerts(alerts, format, forecast).note} />
+    </>
   );
 
   return (

@@ -4,6 +4,8 @@ import Eraser from 'lucide-react-native/icons/eraser';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 
+import { BackupRows } from './backup/backup-rows';
+import { commonText } from '../../i18n/catalogues/common';
 import { settingsText } from '../../i18n/catalogues/settings';
 import { useStore } from '../../state/store-context';
 import { useStorageStatus } from '../../state/user/use-user-data';
@@ -46,13 +48,24 @@ function EraseRow({ words, icon, danger, erase }: EraseRowProps): ReactNode {
 }
 
 export function StoredData(): ReactNode {
-  const { clearCache, places } = useStore();
+  const { clearCache, places, user } = useStore();
   const text = useText(settingsText);
-  if (useStorageStatus() === 'detached') return <Banner icon={Database} message={text.detached} />;
+  const { retry } = useText(commonText);
+  if (useStorageStatus() === 'detached')
+    return (
+      <Banner
+        icon={Database}
+        message={text.detached}
+        action={{ label: retry, onPress: () => void user.reload() }}
+      />
+    );
   return (
-    <ListCard>
-      <EraseRow words={text.clearCache} icon={Eraser} erase={clearCache} />
-      <EraseRow words={text.deleteAll} icon={Trash} danger erase={places.removeAll} />
-    </ListCard>
+    <>
+      <BackupRows />{' '}
+      <ListCard>
+        <EraseRow words={text.clearCache} icon={Eraser} erase={clearCache} />
+        <EraseRow words={text.deleteAll} icon={Trash} danger erase={places.removeAll} />
+      </ListCard>
+    </>
   );
 }

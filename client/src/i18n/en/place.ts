@@ -31,8 +31,6 @@ export const en = {
   estNote: 'est.: from the day’s lowest temperature and highest wind, for lack of hourly data.',
   airRange: (min: string, max: string) => `air from ${min} to ${max}`,
   windUpTo: (speed: string) => `wind up to ${speed}`,
-  elevation: (height: string) => `Forecast for an elevation of ${height}.`,
-  feet: 'ft',
   notAnAlert: 'General guidance, not an official alert.',
   badLink: 'This link cannot be opened',
   badCoordinates: 'It needs a latitude from −90 to 90 and a longitude from −180 to 180.',

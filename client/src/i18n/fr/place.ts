@@ -34,8 +34,6 @@ export const fr: typeof en = {
     'est.\u00a0: d’après la température minimale et le vent maximal du jour, faute de données horaires.',
   airRange: (min, max) => `air de ${min} à ${max}`,
   windUpTo: (speed) => `vent jusqu’à ${speed}`,
-  elevation: (height) => `Prévision pour une altitude de ${height}.`,
-  feet: 'pi',
   notAnAlert: 'Conseils généraux, et non une alerte officielle.',
   badLink: 'Impossible d’ouvrir ce lien',
   badCoordinates: 'Il lui faut une latitude de −90 à 90 et une longitude de −180 à 180.',

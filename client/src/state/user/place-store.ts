@@ -7,11 +7,11 @@ import {
   type SaveRefusal,
   saveRefusal,
   type UserData,
+  withElevation,
   withoutPlace,
   withPlaceBack,
   withPlaceMoved,
   withViewed,
-  withViewedElevation,
 } from '@windchill/core/user/user-data';
 import pLimit from 'p-limit';
 
@@ -40,8 +40,7 @@ export interface PlaceStore {
   remove(id: string): { routines: string[]; undo(): Promise<SaveOutcome> };
   rename(id: string, name: string): Promise<boolean>;
   move(id: string, toIndex: number): void;
-  /** Sets or clears the height of the viewed place, also where it is saved. */
-  setElevation(elevationM: number | undefined): Promise<boolean>;
+  setElevation(point: Coordinates, elevationM: number | undefined): Promise<boolean>;
   /** Names the points that go by their coordinates, and puts every label that nobody typed in the app's language. */
   relabel(words: LabelSources['words']): Promise<void>;
   clearRecent(): void;
@@ -128,7 +127,7 @@ export function createPlaceStore(
         ),
       }),
     move: (id, toIndex) => void user.change(withPlaceMoved(data(), id, toIndex)),
-    setElevation: (elevationM) => user.change(withViewedElevation(data(), elevationM)),
+    setElevation: (point, elevationM) => user.change(withElevation(data(), point, elevationM)),
     relabel: (words) => inTurn(relabel, words),
     clearRecent: () => void user.change({ recent: [] }),
     removeAll() {
@@ -138,6 +137,7 @@ export function createPlaceStore(
         { clearCache: true },
       );
       weather.forget();
+      ports.files.discardCopies();
       return removal;
     },
   };

@@ -1,0 +1,36 @@
+import { MAX_SAVED_PLACES } from '@windchill/core/places/place';
+import { MAX_ROUTINES } from '@windchill/core/plan/choices';
+
+export const en = {
+  export: 'Export a backup',
+  exportDetail: 'Places, routines, limits and settings, in one file',
+  exportFailed: 'The backup could not be exported.',
+  import: 'Import a backup',
+  importDetail: 'Adds to what you have, and deletes nothing',
+  question: 'Import this backup?',
+  nothingNew: 'Nothing new in this backup',
+  places: (count: number) => (count === 1 ? '1 place' : `${count} places`),
+  routines: (count: number) => (count === 1 ? '1 routine' : `${count} routines`),
+  adds: (what: string) => `Adds ${what}`,
+  addsLimit: 'Sets your limit',
+  ownLimit: 'your limit',
+  present: 'Already here, and kept as it is',
+  noRoom: (what: string) => `No room for ${what}`,
+  room: `You can keep ${MAX_SAVED_PLACES} places and ${MAX_ROUTINES} routines. Delete some, then import again.`,
+  settings: 'Units and other settings',
+  whose: { mine: 'Keep mine', backup: 'Use the backup’s' },
+  confirm: 'Import',
+  done: 'Backup imported',
+  refused: 'This file cannot be imported',
+  problem: {
+    empty: 'It is empty.',
+    foreign: 'It is not a Wind Chill Weather backup.',
+    newer: 'It comes from a newer version of the app. Update this one, then try again.',
+    tooLarge: 'It is over 1 MB, which is too large for a backup.',
+    notUtf8: 'It was saved in another text encoding. Save it again as UTF-8, or use the original.',
+    broken: 'It is damaged: it was cut short, or is no longer valid JSON.',
+    notOpened: 'It could not be opened.',
+  },
+  badField: (field: string) => `It is damaged: “${field}” is missing or not valid.`,
+  unchanged: 'Nothing was changed.',
+};
