@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { Icon } from './icon';
 import { useColors } from './preferences';
@@ -47,6 +47,8 @@ interface IconButtonProps extends Pick<ButtonProps, 'label' | 'onPress' | 'disab
   icon: LucideIcon;
   tone?: keyof Palette;
   filled?: boolean;
+  /** A spinner takes the icon's place. */
+  busy?: boolean;
 }
 
 export function IconButton({
@@ -54,13 +56,23 @@ export function IconButton({
   icon,
   tone = 'text',
   filled,
+  busy,
   style,
   ...props
 }: IconButtonProps): ReactNode {
   const colors = useColors();
   return (
-    <Touchable {...props} aria-label={label} style={[styles.round, { backgroundColor: colors.card }, style]}>
-      <Icon of={icon} size={21} tone={tone} filled={filled} />
+    <Touchable
+      {...props}
+      aria-label={label}
+      aria-busy={busy}
+      style={[styles.round, { backgroundColor: colors.card }, style]}
+    >
+      {busy ? (
+        <ActivityIndicator aria-hidden color={colors[tone]} />
+      ) : (
+        <Icon of={icon} size={21} tone={tone} filled={filled} />
+      )}
     </Touchable>
   );
 }

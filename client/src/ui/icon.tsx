@@ -12,15 +12,23 @@ interface IconProps {
   tone?: keyof Palette;
   color?: string;
   filled?: boolean;
+  strokeWidth?: number;
 }
 
 /** Decoration only: whatever it means is also said in text or a label. */
-export function Icon({ of: Shape, size = 20, tone = 'text', color, filled }: IconProps): ReactNode {
+export function Icon({
+  of: Shape,
+  size = 20,
+  tone = 'text',
+  color,
+  filled,
+  strokeWidth = 2,
+}: IconProps): ReactNode {
   const colors = useColors();
   const ink = color ?? colors[tone];
   return (
     <View aria-hidden>
-      <Shape size={size} color={ink} fill={filled ? ink : 'none'} />
+      <Shape size={size} color={ink} strokeWidth={strokeWidth} fill={filled ? ink : 'none'} />
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import {
   KeyboardAvoidingView,
   Platform,
@@ -11,6 +11,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './button';
+import { PageScrollContext } from './in-sight';
 import { Row, useWide } from './layout';
 import { goBack } from './navigation';
 import { usePageTitle } from './page-title';
@@ -49,8 +50,10 @@ interface PageProps extends Pick<ScrollViewProps, 'refreshControl' | 'children'>
 export function Page({ columns, children, refreshControl }: PageProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const wide = useWide();
+  const scrollRef = useRef<ScrollView>(null);
   return (
     <ScrollView
+      ref={scrollRef}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'none'}
@@ -60,7 +63,7 @@ export function Page({ columns, children, refreshControl }: PageProps): ReactNod
         { maxWidth: columns && wide ? PAGE_WIDTH.wide : PAGE_WIDTH.narrow, paddingBottom: space.xl + bottom },
       ]}
     >
-      {children}
+      <PageScrollContext value={scrollRef}>{children}</PageScrollContext>
     </ScrollView>
   );
 }

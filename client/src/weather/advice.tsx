@@ -1,6 +1,7 @@
-import type { CategoryKey } from '@windchill/core/exposure/exposure';
 import type { LucideIcon } from 'lucide-react-native';
+import Baby from 'lucide-react-native/icons/baby';
 import Clock from 'lucide-react-native/icons/clock';
+import Droplets from 'lucide-react-native/icons/droplets';
 import Eye from 'lucide-react-native/icons/eye';
 import Footprints from 'lucide-react-native/icons/footprints';
 import House from 'lucide-react-native/icons/house';
@@ -8,11 +9,9 @@ import Shield from 'lucide-react-native/icons/shield';
 import Shirt from 'lucide-react-native/icons/shirt';
 import type { ReactNode } from 'react';
 
-import { guidanceText } from '../i18n/catalogues/guidance';
 import type { AdviceTopic } from '../i18n/en/guidance';
 import { Icon } from '../ui/icon';
 import { Row } from '../ui/layout';
-import { useText } from '../ui/preferences';
 import { Text } from '../ui/text';
 
 const icons: Record<AdviceTopic, LucideIcon> = {
@@ -22,16 +21,23 @@ const icons: Record<AdviceTopic, LucideIcon> = {
   move: Footprints,
   time: Clock,
   indoors: House,
+  wet: Droplets,
+  children: Baby,
 };
 
-/** What a category means and what to do about it, as the rows of a card. */
-export function Advice({ category }: { category: CategoryKey }): ReactNode {
-  const { concern, advice } = useText(guidanceText).byCategory[category];
+/** What the cold does and what to do about it, as the rows of a card. */
+export function Advice({
+  concern,
+  advice,
+}: {
+  concern?: string;
+  advice: [AdviceTopic, string][];
+}): ReactNode {
   return (
     <>
-      <Text tone="muted">{concern}</Text>
+      {concern !== undefined && <Text tone="muted">{concern}</Text>}
       {advice.map(([topic, line]) => (
-        <Row key={topic} gap="m">
+        <Row key={line} gap="m">
           <Icon of={icons[topic]} tone="accent" />
           <Text>{line}</Text>
         </Row>

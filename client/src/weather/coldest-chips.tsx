@@ -24,7 +24,7 @@ export function ColdestChips({ coldest: { windChill, calm }, now, complete }: Co
   const { risk } = useText(weatherText);
 
   function chip(hour: Hour, phrase: (time: string, temp: string) => string): ReactNode {
-    const time = format.moment(hour.at, now);
+    const time = hour.at.ms <= now.ms ? text.now : format.moment(hour.at, now);
     const riskName = hour.category && risk[hour.category];
     return (
       <Statement

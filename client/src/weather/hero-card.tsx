@@ -3,50 +3,81 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Advice } from './advice';
+import { LimitBadge } from './limit-mark';
 import { RiskBar } from './risk-bar';
+import { briefAdvice, fullAdvice } from './wording/advice';
+import { describeReading, type Reading, shownValue } from './wording/reading';
+import type { SkyAhead } from './wording/sky';
 import { guidanceText } from '../i18n/catalogues/guidance';
+import { weatherText } from '../i18n/catalogues/weather';
 import { dotted, listed } from '../i18n/format/format';
-import { Card } from '../ui/layout';
+import { Card, Row } from '../ui/layout';
 import { useFormat, useScheme, useText } from '../ui/preferences';
 import { Statement } from '../ui/statement';
 import { Text } from '../ui/text';
+import { useTextScale } from '../ui/text-scale';
 import { fontSize, radius, space, swatchOf } from '../ui/tokens';
-import { describeReading, type Reading, shownValue } from './wording/reading';
-import { weatherText } from '../i18n/catalogues/weather';
+
+/** Draws something in the card's text colour. */
+type InInk = (ink: string) => ReactNode;
 
 interface HeroCardProps {
   exposure: Reading;
   /** Follows the number's name, such as "forecast for 09:00". */
   qualifier?: string;
-  remark?: string;
+  /** "Past your limit until 12:00" */
+  badge?: string;
+  sky?: (SkyAhead & { icon: InInk }) | null;
+  /** Lines under the number. Hazards belong here, with their times. */
+  remarks?: (string | undefined)[];
+  wetLater?: boolean;
   compact?: boolean;
-  /** Draws what stands under a rule at the foot of the card, in the card's text colour. */
-  footer?: (ink: string) => ReactNode;
+  /** Stands under a rule at the foot of the card. */
+  footer?: InInk;
 }
 
 const COMPACT_SIZE = 68;
 const DIGIT_EM = 0.66;
 const SIDE_ROOM = 2 * (space.l + space.xl);
+const SKY_WIDTH = 96;
 
-/** The answer: one large number, its risk and how long bare skin lasts, with the advice one tap away. */
-export function HeroCard({ exposure, qualifier, remark, compact, footer }: HeroCardProps): ReactNode {
+/** The answer: one large number, its risk, how long bare skin lasts and what to wear. */
+export function HeroCard({
+  exposure,
+  qualifier,
+  badge,
+  sky,
+  remarks = [],
+  wetLater,
+  compact,
+  footer,
+}: HeroCardProps): ReactNode {
   const { category } = exposure;
   const { fill, text: ink, outline } = swatchOf(category, useScheme());
   const format = useFormat();
   const text = useText(weatherText);
   const guidance = useText(guidanceText);
+  const scale = useTextScale();
+  const room = useWindowDimensions().width - SIDE_ROOM;
   const [advised, setAdvised] = useState(false);
 
-  const { name, risk, reason, notes } = describeReading(exposure, format);
+  const { name, risk, reason, notes } = describeReading({ ...exposure, hazards: [] }, format);
   const number = shownValue(exposure, format);
-  const fitting = (useWindowDimensions().width - SIDE_ROOM) / (number.length * DIGIT_EM + 0.2);
-  const size = Math.max(
-    fontSize.title,
-    Math.min(compact ? COMPACT_SIZE : fontSize.headline, Math.floor(fitting)),
-  );
   const summary = reason ?? text.colderThanAir(degreesColderThanAir(exposure, format.tempUnit));
-  const note = listed(remark, ...notes);
-  const spoken = listed(format.aloud(`${name} ${number}${format.tempUnit}`, qualifier, risk), summary, note);
+  const lines = [...remarks, ...notes].filter(Boolean);
+  const advice = briefAdvice(exposure, format, wetLater);
+  const spoken = listed(
+    format.aloud(`${name} ${number}${format.tempUnit}`, qualifier, risk, badge),
+    summary,
+    format.aloud(sky?.sentence, ...lines),
+  );
+
+  const sizeIn = (width: number): number => Math.floor(width / (number.length * DIGIT_EM));
+  const beside = sky && sizeIn(room - SKY_WIDTH * scale) >= COMPACT_SIZE;
+  const size = Math.min(
+    compact ? COMPACT_SIZE : fontSize.headline,
+    sizeIn(beside ? room - SKY_WIDTH * scale : room - space.l),
+  );
 
   return (
     <>
@@ -59,42 +90,80 @@ export function HeroCard({ exposure, qualifier, remark, compact, footer }: HeroC
         ]}
       >
         <Statement says={spoken} live>
-          <Text size={14} weight="semibold" color={ink}>
-            {dotted(name, qualifier)}
-          </Text>
-          <View style={styles.number}>
-            <Text
-              testID="headline"
-              size={size}
-              weight="semibold"
-              color={ink}
-              maxFontSizeMultiplier={1}
-              style={styles.digits}
-            >
-              {number}
+          <Row spread wrap>
+            <Text weight="semibold" color={ink}>
+              {dotted(name, qualifier)}
             </Text>
-            <Text size={Math.round(size * 0.32)} color={ink} maxFontSizeMultiplier={1}>
-              {format.tempUnit}
-            </Text>
+            {badge !== undefined && <LimitBadge label={badge} />}
+          </Row>
+          <View style={beside ? styles.sideBySide : styles.stacked}>
+            <View style={beside && styles.reading}>
+              <View style={styles.number}>
+                <Text
+                  testID="headline"
+                  size={size}
+                  weight="semibold"
+                  color={ink}
+                  maxFontSizeMultiplier={1}
+                  style={styles.digits}
+                >
+                  {number}
+                </Text>
+                <Text
+                  size={Math.round(size * 0.32)}
+                  color={ink}
+                  maxFontSizeMultiplier={1}
+                  style={styles.unit}
+                >
+                  {format.tempUnit}
+                </Text>
+              </View>
+              <Text color={ink}>{summary}</Text>
+            </View>
+            {sky && (
+              <View
+                style={
+                  beside ? [styles.skyBeside, { width: (SKY_WIDTH + space.xl) * scale }] : styles.skyBelow
+                }
+              >
+                {sky.icon(ink)}
+                <View style={styles.skyWords}>
+                  <Text weight="semibold" color={ink} center={beside === true}>
+                    {sky.title}
+                  </Text>
+                  {sky.detail !== '' && (
+                    <Text size="secondary" color={ink} center={beside === true}>
+                      {sky.detail}
+                    </Text>
+                  )}
+                </View>
+              </View>
+            )}
           </View>
-          <Text size={16} color={ink}>
-            {summary}
-          </Text>
-          {note !== '' && (
-            <Text size="secondary" color={ink} style={styles.note}>
-              {note}
+          {lines.map((line) => (
+            <Text key={line} size={14} weight="semibold" color={ink} style={styles.note}>
+              {line}
             </Text>
-          )}
+          ))}
         </Statement>
-        {category && (
-          <RiskBar category={category} ink={ink} expanded={advised} onPress={() => setAdvised(!advised)} />
+        {advice && (
+          <RiskBar
+            category={category}
+            advice={advice}
+            ink={ink}
+            expanded={advised}
+            onPress={() => setAdvised(!advised)}
+          />
         )}
         {footer && <View style={[styles.rule, { backgroundColor: ink }]} />}
         {footer?.(ink)}
       </View>
-      {category && advised && (
+      {advice && advised && (
         <Card title={guidance.whatToDo}>
-          <Advice category={category} />
+          <Advice
+            concern={category ? guidance.byCategory[category].concern : undefined}
+            advice={fullAdvice(exposure, format)}
+          />
           <Text size="secondary" tone="muted">
             {guidance.general}
           </Text>
@@ -108,12 +177,19 @@ const styles = StyleSheet.create({
   hero: {
     borderRadius: radius.hero,
     borderWidth: 1,
-    paddingHorizontal: space.xl - 1,
+    paddingHorizontal: space.l + 1,
     paddingVertical: space.l,
   },
   filling: { flexGrow: 1 },
+  sideBySide: { flexDirection: 'row', alignItems: 'center' },
+  stacked: { gap: space.s },
+  reading: { flex: 1 },
   number: { flexDirection: 'row', alignItems: 'baseline' },
   digits: { letterSpacing: -2, flexShrink: 0 },
-  note: { marginTop: space.xs },
+  unit: { flexShrink: 0 },
+  skyBeside: { alignItems: 'center', gap: space.xs, marginRight: -space.s, paddingTop: space.m },
+  skyBelow: { flexDirection: 'row', alignItems: 'center', gap: space.m },
+  skyWords: { flexShrink: 1, maxWidth: '100%' },
+  note: { marginTop: 6 },
   rule: { height: 1, opacity: 0.25, marginVertical: space.m },
 });

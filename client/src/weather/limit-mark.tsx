@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { briefText } from '../i18n/catalogues/plan-brief';
 import { Row } from '../ui/layout';
 import { useColors, useText } from '../ui/preferences';
 import { Text } from '../ui/text';
+import { radius, space } from '../ui/tokens';
 
 /** The one mark for "past the limit": a stop sign, rimmed in the card's colour so that it stands on any other. */
 export function LimitMark({ size = 20, style }: { size?: number; style?: StyleProp<ViewStyle> }): ReactNode {
@@ -38,3 +39,26 @@ export function LimitKey(): ReactNode {
     </Row>
   );
 }
+
+/** The mark with its words, on a category's colour. */
+export function LimitBadge({ label }: { label: string }): ReactNode {
+  const { card } = useColors();
+  return (
+    <Row gap="xs" style={[styles.badge, { backgroundColor: card }]}>
+      <LimitMark size={18} />
+      <Text size="secondary" weight="semibold">
+        {label}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    maxWidth: '100%',
+    paddingLeft: 6,
+    paddingRight: 10,
+    paddingVertical: space.xs,
+    borderRadius: radius.control,
+  },
+});

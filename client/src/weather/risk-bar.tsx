@@ -3,67 +3,67 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Summary } from './wording/limit';
 
 import { guidanceText } from '../i18n/catalogues/guidance';
-import { weatherText } from '../i18n/catalogues/weather';
 import { listed } from '../i18n/format/format';
 import { Icon } from '../ui/icon';
-import { Row } from '../ui/layout';
+import { Fill, Row } from '../ui/layout';
 import { useText } from '../ui/preferences';
+import { StatementButton } from '../ui/statement-button';
 import { Text } from '../ui/text';
 import { radius, space, TARGET } from '../ui/tokens';
-import { Touchable } from '../ui/touchable';
 
 interface RiskBarProps {
-  category: CategoryKey;
+  category: CategoryKey | null;
+  advice: Summary;
   ink: string;
   expanded: boolean;
   onPress: () => void;
 }
 
-/** The category on a scale of six, with how long bare skin lasts. Pressing it opens the advice. */
-export function RiskBar({ category, ink, expanded, onPress }: RiskBarProps): ReactNode {
-  const guidance = useText(guidanceText);
-  const risk = useText(weatherText).risk[category];
-  const time = guidance.freezeTime[category];
-  const freezes = time && guidance.skinFreezes(time);
+/** The category on a scale of six, how long bare skin lasts, and what to wear. Pressing it opens all the advice. */
+export function RiskBar({ category, advice, ink, expanded, onPress }: RiskBarProps): ReactNode {
+  const { whatToDo } = useText(guidanceText);
   return (
-    <Touchable
-      aria-label={listed(risk, freezes, guidance.whatToDo)}
+    <StatementButton
+      says={listed(advice.title, advice.detail, whatToDo)}
       aria-expanded={expanded}
       onPress={onPress}
       style={styles.bar}
     >
-      <Row gap="xs">
-        {CATEGORIES.map((step) => (
-          <View
-            key={step}
-            style={[
-              styles.step,
-              { backgroundColor: ink },
-              severity(step) > severity(category) && styles.beyond,
-            ]}
-          />
-        ))}
-      </Row>
-      <Row spread wrap>
-        <Text weight="bold" color={ink}>
-          {risk}
-        </Text>
-        <Row style={styles.more}>
-          <Text size="secondary" color={ink}>
-            {freezes ?? guidance.whatToDo}
-          </Text>
-          <Icon of={expanded ? ChevronDown : ChevronRight} size={15} color={ink} />
+      {category && (
+        <Row gap="xs">
+          {CATEGORIES.map((step) => (
+            <View
+              key={step}
+              style={[
+                styles.step,
+                { backgroundColor: ink },
+                severity(step) > severity(category) && styles.beyond,
+              ]}
+            />
+          ))}
         </Row>
+      )}
+      <Row gap="xs" style={styles.advice}>
+        <Fill style={styles.lines}>
+          <Text size="heading" weight="bold" color={ink} style={styles.title}>
+            {advice.title}
+          </Text>
+          <Text color={ink}>{advice.detail}</Text>
+        </Fill>
+        <Icon of={expanded ? ChevronDown : ChevronRight} size={18} color={ink} />
       </Row>
-    </Touchable>
+    </StatementButton>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { minHeight: TARGET, gap: space.s, paddingTop: 14 },
+  bar: { minHeight: TARGET, gap: space.s, paddingTop: space.m },
   step: { flex: 1, height: 5, borderRadius: radius.round },
   beyond: { opacity: 0.28 },
-  more: { columnGap: 2, maxWidth: '100%', marginRight: -space.xs },
+  advice: { marginRight: -space.s },
+  lines: { gap: 3 },
+  title: { letterSpacing: -0.3 },
 });

@@ -28,3 +28,7 @@ export function hazardsOf(conditions: Conditions): Hazard[] {
   if (type === 'snow') return windKmh >= BLOWING_SNOW_KMH ? ['blowingSnow'] : [];
   return type && precipMm >= WET_COLD_MM && tempC <= WET_COLD_C ? ['wetCold'] : [];
 }
+
+export function soaksClothes({ hazards }: { hazards?: readonly Hazard[] }): boolean {
+  return hazards?.some((hazard) => hazard !== 'blowingSnow') ?? false;
+}

@@ -8,7 +8,9 @@ export interface Day {
   date: string;
   /** Its real hours still to come, known or not: 23 or 25 where the clocks change. */
   slots: Slot[];
-  /** It lacks none of them. */
+  /** Its known hours, and today the forecast and the reading that the first was merged from. */
+  readings: Hour[];
+  /** It lacks no hour. */
   complete: boolean;
   /** Counted beside the hours where some are missing, or are kept from an earlier forecast. */
   estimate: Estimate | null;
@@ -46,6 +48,7 @@ function dayOf(date: string, slots: Slot[], hours: Hour[], summary: Estimate | u
   return {
     date,
     slots,
+    readings: hours,
     complete,
     estimate,
     tempMinC: Math.min(...temps),
@@ -57,6 +60,12 @@ function dayOf(date: string, slots: Slot[], hours: Hour[], summary: Estimate | u
     estimated: estimate !== null && [worst, coldest.windChill, coldest.calm].includes(estimate),
     sources: sourcesOf(parts),
   };
+}
+
+/** The known hours in order, with what the first was merged from. */
+export function withUnderWay(slots: readonly Slot[], underWay: readonly Hour[]): Hour[] {
+  const known = knownHours(slots);
+  return [...known.slice(0, 1), ...underWay, ...known.slice(1)];
 }
 
 interface DayParts {
@@ -71,7 +80,7 @@ interface DayParts {
 export function daysOf({ timeline, today, underWay, estimates }: DayParts): Day[] {
   return [...slotsByDate(timeline, today)]
     .flatMap(([date, slots]) => {
-      const hours = [...knownHours(slots), ...(date === today ? underWay : [])];
+      const hours = date === today ? withUnderWay(slots, underWay) : knownHours(slots);
       return dayOf(date, slots, hours, estimates.get(date)) ?? [];
     })
     .slice(0, FORECAST_DAYS);

@@ -1,10 +1,9 @@
-import { type Day, daysOf } from './days';
+import { type Day, daysOf, withUnderWay } from './days';
 import {
   type Assessed,
   assessed,
   type Hour,
   hourStartMs,
-  knownHours,
   placeTime,
   type Slot,
   slotsFrom,
@@ -73,7 +72,7 @@ function aheadOf(forecast: StoredForecast, now: LocalTime, reading: Hour | undef
     if (first.hour) underWay = [first.hour, moved];
   }
   const next24 = nextSlots({ forecast, now, timeline }, 24);
-  const known = [...knownHours(next24), ...underWay].sort((a, b) => a.at.ms - b.at.ms);
+  const known = withUnderWay(next24, underWay);
   return {
     timeline,
     next24,

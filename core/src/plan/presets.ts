@@ -1,3 +1,4 @@
+import { CHILD_LIMITS_C } from '../exposure/children';
 import type { Limit, Routine } from './choices';
 import { ACTIVITY_SPEEDS_KMH } from '../exposure/own-speed';
 
@@ -5,8 +6,7 @@ export const PRESETS = ['children', 'racing'] as const;
 export type Preset = (typeof PRESETS)[number];
 
 export const PRESET_LIMITS: Record<Preset, Limit> = {
-  // Canadian Paediatric Society: children stay indoors from this wind chill.
-  children: { measure: 'windChill', valueC: -27 },
+  children: { measure: 'windChill', valueC: CHILD_LIMITS_C.indoors },
   // International Ski Federation: cross-country races are delayed or cancelled below this air temperature.
   racing: { measure: 'air', valueC: -20 },
 };

@@ -1,16 +1,19 @@
 import { assess } from '@windchill/core/exposure/exposure';
 import type { TempUnit, WindUnit } from '@windchill/core/exposure/units';
 import { readQuantity, SPEED, TEMPERATURE, type Typed } from '@windchill/core/input/quantity';
+import { viewedPlace } from '@windchill/core/user/user-data';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ChillTable } from './chill-table';
 import { OnTheMove } from './on-the-move';
+import { PresentValues } from './present-values';
 import { calculatorText } from '../../i18n/catalogues/calculator';
 import { commonText } from '../../i18n/catalogues/common';
 import { guidanceText } from '../../i18n/catalogues/guidance';
 import { weatherText } from '../../i18n/catalogues/weather';
 import { useStore } from '../../state/store-context';
+import { useUserData } from '../../state/user/use-user-data';
 import { Card, Columns, Row } from '../../ui/layout';
 import { LowPriority } from '../../ui/low-priority';
 import { NumberField } from '../../ui/number-field';
@@ -29,6 +32,7 @@ export function CalculatorScreen(): ReactNode {
   const words = useText(weatherText);
   const { general } = useText(guidanceText);
   const scale = useTextScale();
+  const place = useUserData(viewedPlace);
   const { tempUnit, windUnit } = format;
   const [temp, setTemp] = useState<Typed<TempUnit>>({ text: '', unit: tempUnit });
   const [wind, setWind] = useState<Typed<WindUnit>>({ text: '', unit: windUnit });
@@ -47,7 +51,7 @@ export function CalculatorScreen(): ReactNode {
                 <HeroCard
                   compact
                   exposure={exposure}
-                  remark={exposure.kind === 'tooCalm' ? words.needsWind(format.leastWind) : undefined}
+                  remarks={exposure.kind === 'tooCalm' ? [words.needsWind(format.leastWind)] : []}
                 />
               ) : (
                 <Card style={styles.prompt}>
@@ -84,6 +88,16 @@ export function CalculatorScreen(): ReactNode {
                 </View>
               </Row>
               <UnitChoices compact onChange={store.changeSettings} />
+              {place && (
+                <PresentValues
+                  place={place}
+                  typed={exposure}
+                  onTake={({ tempC, windKmh }) => {
+                    setTemp({ text: format.number(tempC, 2), unit: 'C' });
+                    setWind({ text: format.number(windKmh, 2), unit: 'kmh' });
+                  }}
+                />
+              )}
             </Card>
             <OnTheMove exposure={exposure} />
           </>
@@ -111,7 +125,7 @@ export function CalculatorScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   // As tall as a result, so that the fields stay put while someone types.
-  result: { minHeight: 195, gap: space.m },
+  result: { minHeight: 220, gap: space.m },
   prompt: { flexGrow: 1, borderRadius: radius.hero, paddingHorizontal: space.xl },
   fields: { alignItems: 'flex-start', rowGap: space.m },
   field: { flexGrow: 1, flexShrink: 1 },

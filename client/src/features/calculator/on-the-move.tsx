@@ -12,6 +12,7 @@ import { calculatorText } from '../../i18n/catalogues/calculator';
 import { dotted, listed } from '../../i18n/format/format';
 import { Choice } from '../../ui/choice';
 import { Icon } from '../../ui/icon';
+import { InSight } from '../../ui/in-sight';
 import { Fill } from '../../ui/layout';
 import { ListCard, ListRow } from '../../ui/list';
 import { NumberField } from '../../ui/number-field';
@@ -79,7 +80,15 @@ export function OnTheMove({ exposure }: { exposure: Exposure | null }): ReactNod
             value={typed}
             onChange={setTyped}
           />
-          {exposure && ownSpeedKmh > 0 && <Estimate standard={exposure} ownSpeedKmh={ownSpeedKmh} />}
+          {ownSpeedKmh > 0 && (
+            <InSight>
+              {exposure ? (
+                <Estimate standard={exposure} ownSpeedKmh={ownSpeedKmh} />
+              ) : (
+                <Text>{text.needsValues}</Text>
+              )}
+            </InSight>
+          )}
           <Text size="fine" tone="muted">
             {text.estimateNote}
           </Text>

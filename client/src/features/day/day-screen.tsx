@@ -1,5 +1,4 @@
 import { coldestOf } from '@windchill/core/exposure/exposure';
-import { knownHours } from '@windchill/core/forecast/hours';
 import { addDays, localDate } from '@windchill/core/forecast/local-time';
 import { FORECAST_DAYS } from '@windchill/core/forecast/schema';
 import { sunOn } from '@windchill/core/forecast/sun';
@@ -8,7 +7,7 @@ import type { Place } from '@windchill/core/places/place';
 import { viewedPlace } from '@windchill/core/user/user-data';
 import { router, useLocalSearchParams } from 'expo-router';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { DaySteps } from './day-steps';
 import { EstimateCard } from './estimate-card';
@@ -16,6 +15,7 @@ import { HourList } from './hour-list';
 import { SunLine } from './sun-line';
 import { dayText } from '../../i18n/catalogues/day';
 import { capitalised } from '../../i18n/format/format';
+import { useNow } from '../../state/use-now';
 import { useLimit } from '../../state/user/use-limit';
 import { useUserData } from '../../state/user/use-user-data';
 import { Button } from '../../ui/button';
@@ -23,12 +23,13 @@ import { EmptyState } from '../../ui/empty-state';
 import { Columns } from '../../ui/layout';
 import { useFormat, useText } from '../../ui/preferences';
 import { HourlyChart } from '../../weather/chart/hourly-chart';
+import { DayHazards } from '../../weather/day-hazards';
 import { ForecastScreen, NoPlaceScreen } from '../../weather/forecast-screen';
 import { HoursCard } from '../../weather/hours-card';
 import { useWeather } from '../../weather/use-weather';
 
 function showDay(date: string): void {
-  router.setParams({ date });
+  router.setParams({ date, hour: undefined });
 }
 
 /** Today and the nine days after it, whether or not the forecast reaches that far. */
@@ -36,7 +37,13 @@ function datesOf({ now }: View): string[] {
   return Array.from({ length: FORECAST_DAYS }, (_, index) => addDays(localDate(now), index));
 }
 
-function DayCards({ place, view, date }: { place: Place; view: View; date: string }): ReactNode {
+interface DayProps {
+  place: Place;
+  date: string;
+  chosenMs: number;
+}
+
+function DayCards({ place, view, date, chosenMs }: DayProps & { view: View }): ReactNode {
   const text = useText(dayText);
   const limit = useLimit();
   const { now } = view;
@@ -51,27 +58,31 @@ function DayCards({ place, view, date }: { place: Place; view: View; date: strin
   }
 
   const day = view.days.find((each) => each.date === date);
-  const known = knownHours(day?.slots ?? []);
   const sun = <SunLine sun={sunOn(date, place, view.forecast)} />;
   return (
     <>
       <DaySteps before={dates[index - 1]} after={dates[index + 1]} now={now} onStep={showDay} />
-      {day && known.length > 0 ? (
+      {day && day.readings.length > 0 ? (
         <Columns
           first={
-            <HoursCard
-              key={date}
-              title={index === 0 ? text.restOfToday : text.wholeDay}
-              Chart={HourlyChart}
-              coldest={coldestOf(known)}
-              slots={day.slots}
-              now={now}
-              limit={limit}
-            >
-              {sun}
-            </HoursCard>
+            <>
+              {day.estimated && <EstimateCard title={text.mayBeColder} estimate={day.estimate} />}
+              <HoursCard
+                key={date}
+                title={index === 0 ? text.restOfToday : text.wholeDay}
+                Chart={HourlyChart}
+                coldest={coldestOf(day.readings)}
+                place={place}
+                slots={day.slots}
+                now={now}
+                limit={limit}
+              >
+                <DayHazards slots={day.slots} />
+                {sun}
+              </HoursCard>
+            </>
           }
-          second={<HourList slots={day.slots} limit={limit} />}
+          second={<HourList slots={day.slots} place={place} chosenMs={chosenMs} limit={limit} />}
         />
       ) : (
         <EstimateCard title={text.noDayHours} estimate={day?.estimate}>
@@ -82,23 +93,36 @@ function DayCards({ place, view, date }: { place: Place; view: View; date: strin
   );
 }
 
-function PlaceDay({ place, date }: { place: Place; date: string }): ReactNode {
+function PlaceDay({ place, date: asked, chosenMs }: DayProps): ReactNode {
   const format = useFormat();
   const { hourList } = useText(dayText);
   const weather = useWeather(place);
   const { view } = weather;
+  const [openedMs] = useState(useNow());
+  // A day that ends while its screen is open gives way to the new one.
+  const ended = view && asked < localDate(view.now) && asked >= localDate({ ...view.now, ms: openedMs });
+  const date = ended ? localDate(view.now) : asked;
   const title = view && datesOf(view).includes(date) ? capitalised(format.longDay(date, view.now)) : hourList;
   const sources = view?.days.find((day) => day.date === date)?.sources;
   return (
     <ForecastScreen back title={title} place={place} weather={weather} sources={sources}>
-      {(ready) => <DayCards place={place} view={ready} date={date} />}
+      {(ready) => <DayCards place={place} view={ready} date={date} chosenMs={chosenMs} />}
     </ForecastScreen>
   );
 }
 
+/** `hour` is an instant in milliseconds, and `place` a saved place's id. Without one it is the viewed place. */
 export function DayScreen(): ReactNode {
-  const { date } = useLocalSearchParams<{ date: string }>();
+  const {
+    date,
+    hour,
+    place: placeId,
+  } = useLocalSearchParams<{ date: string; hour?: string; place?: string }>();
   const { hourList } = useText(dayText);
-  const place = useUserData(viewedPlace);
-  return place ? <PlaceDay place={place} date={date} /> : <NoPlaceScreen back title={hourList} />;
+  const place = useUserData((data) => data.saved.find(({ id }) => id === placeId) ?? viewedPlace(data));
+  return place ? (
+    <PlaceDay place={place} chosenMs={Number(hour)} date={date} />
+  ) : (
+    <NoPlaceScreen back title={hourList} />
+  );
 }

@@ -1,4 +1,6 @@
 import { clocksChangeIn, type Slot } from '@windchill/core/forecast/hours';
+import { HOUR_MS } from '@windchill/core/forecast/local-time';
+import type { Coordinates } from '@windchill/core/places/place';
 import { type ShownLimit, verdictOf } from '@windchill/core/plan/limit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -14,7 +16,15 @@ import { Text } from '../../ui/text';
 import { space } from '../../ui/tokens';
 import { limitName } from '../../weather/wording/limit';
 
-export function HourList({ slots, limit }: { slots: readonly Slot[]; limit: ShownLimit | null }): ReactNode {
+interface HourListProps {
+  slots: readonly Slot[];
+  place: Coordinates;
+  limit: ShownLimit | null;
+  /** An instant whose hour is marked and brought into sight. */
+  chosenMs: number;
+}
+
+export function HourList({ slots, place, limit, chosenMs }: HourListProps): ReactNode {
   const format = useFormat();
   const text = useText(dayText);
   const brief = useText(briefText);
@@ -40,6 +50,8 @@ export function HourList({ slots, limit }: { slots: readonly Slot[]; limit: Show
           <HourRow
             key={slot.at.ms}
             slot={slot}
+            place={place}
+            chosen={slot.at.ms <= chosenMs && chosenMs < slot.at.ms + HOUR_MS}
             past={verdictOf([slot], limit) === 'past'}
             withOffset={clocksChange}
           />

@@ -1,15 +1,19 @@
+import { freezesSooner, STRONG_WIND_KMH } from '@windchill/core/exposure/exposure';
 import { addDays, localDate } from '@windchill/core/forecast/local-time';
+import { skyOf } from '@windchill/core/forecast/sky';
 import type { View as ForecastView } from '@windchill/core/forecast/view';
 import type { Verdict } from '@windchill/core/plan/limit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { DayRow } from './day-row';
+import { guidanceText } from '../../i18n/catalogues/guidance';
 import { placeText } from '../../i18n/catalogues/place';
 import { Card } from '../../ui/layout';
-import { useText } from '../../ui/preferences';
+import { useFormat, useText } from '../../ui/preferences';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/tokens';
+import { Credit } from '../../weather/credit';
 import { LimitKey } from '../../weather/limit-mark';
 
 interface DayListProps {
@@ -18,13 +22,16 @@ interface DayListProps {
   verdictByDate?: Map<string, Verdict>;
 }
 
-export function DayList({ view: { days, now }, verdictByDate }: DayListProps): ReactNode {
+export function DayList({ view, verdictByDate }: DayListProps): ReactNode {
   const text = useText(placeText);
+  const format = useFormat();
+  const { strongWind } = useText(guidanceText);
+  const { days, now } = view;
   if (days.length === 0) return null;
-  const lowC = Math.min(...days.map(({ tempMinC }) => tempMinC));
-  const highC = Math.max(...days.map(({ tempMaxC }) => tempMaxC));
+  const withSky = view.timeline.some(({ hour }) => hour && skyOf(hour));
   const verdicts = days.map(({ date }) => verdictByDate?.get(date));
   const notes = [
+    days.some(({ worst }) => freezesSooner(worst)) && strongWind(format.speed(STRONG_WIND_KMH)),
     days.some(({ estimated }) => estimated) && text.estNote,
     days.some(({ date }, index) => date !== addDays(localDate(now), index)) && text.daysMissing,
   ].filter(Boolean);
@@ -39,7 +46,7 @@ export function DayList({ view: { days, now }, verdictByDate }: DayListProps): R
     >
       <View style={{ marginBottom: -space.s }}>
         {days.map((day, index) => (
-          <DayRow key={day.date} day={day} now={now} lowC={lowC} highC={highC} verdict={verdicts[index]} />
+          <DayRow key={day.date} day={day} now={now} withSky={withSky} verdict={verdicts[index]} />
         ))}
       </View>
       {verdicts.includes('past') && <LimitKey />}
@@ -48,6 +55,7 @@ export function DayList({ view: { days, now }, verdictByDate }: DayListProps): R
           {notes.join(' ')}
         </Text>
       )}
+      {view.sources.length > 1 && <Credit view={view} />}
     </Card>
   );
 }

@@ -5,123 +5,111 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { describeDay } from './day-wording';
 import { placeText } from '../../i18n/catalogues/place';
-import { briefText } from '../../i18n/catalogues/plan-brief';
-import { weatherText } from '../../i18n/catalogues/weather';
-import { listed } from '../../i18n/format/format';
-import { Row } from '../../ui/layout';
+import { Fill, Row } from '../../ui/layout';
 import { useColors, useFormat, useText } from '../../ui/preferences';
 import { StatementButton } from '../../ui/statement-button';
 import { Text } from '../../ui/text';
 import { useTextScale } from '../../ui/text-scale';
-import { radius, space } from '../../ui/tokens';
+import { space } from '../../ui/tokens';
+import { DayHazards } from '../../weather/day-hazards';
 import { Pill } from '../../weather/pill';
+import { SkyIcon } from '../../weather/sky-icon';
 
 interface DayRowProps {
   day: Day;
   now: LocalTime;
-  /** The ends of the scale that all days share. */
-  lowC: number;
-  highC: number;
   verdict?: Verdict;
+  /** Some day of the list has a sky, so every row keeps room for one. */
+  withSky: boolean;
 }
 
-const BAR_FROM_WIDTH = 350;
+const NAME_WIDTH = 56;
+const SKY_WIDTH = 48;
+/** On a narrower screen, or with larger text, the words go under the day's name. */
+const ONE_LINE_WIDTH = 340;
 
-function RangeBar({ day, lowC, highC }: Omit<DayRowProps, 'now'>): ReactNode {
-  const colors = useColors();
-  return (
-    <View style={[styles.track, { backgroundColor: colors.line }]}>
-      <View style={{ flexGrow: day.tempMinC - lowC }} />
-      <View
-        style={[styles.range, { flexGrow: day.tempMaxC - day.tempMinC, backgroundColor: colors.accent }]}
-      />
-      <View style={{ flexGrow: highC - day.tempMaxC }} />
-    </View>
-  );
-}
-
-export function DayRow({ day, now, lowC, highC, verdict }: DayRowProps): ReactNode {
+export function DayRow({ day, now, verdict, withSky }: DayRowProps): ReactNode {
   const colors = useColors();
   const format = useFormat();
-  const text = useText(placeText);
-  const words = useText(weatherText);
-  const verdicts = useText(briefText).verdict;
+  const { est } = useText(placeText);
   const scale = useTextScale();
-  const roomy = useWindowDimensions().width >= BAR_FROM_WIDTH;
-
-  const { date, category, estimated } = day;
-  const { windChill, calm } = day.coldest;
-  const lowest = windChill ?? calm;
-  const note = windChill && calm && text.calmDay(format.temp(calm.tempC));
-  const spoken = format.aloud(
-    format.longDay(date, now),
-    listed(
-      windChill ? `${words.windChill} ${format.temp(windChill.valueC)}` : text.noWindChill,
-      calm && text.calmDay(format.temp(calm.tempC)),
-      category && words.risk[category],
-      estimated && text.estimated,
-    ).toLowerCase(),
-    text.airRange(format.temp(day.tempMinC), format.temp(day.tempMaxC)),
-    text.windUpTo(format.wind({ windKmh: day.windMaxKmh })),
-    verdict && verdicts[verdict].toLowerCase(),
+  const oneLine = useWindowDimensions().width >= ONE_LINE_WIDTH * scale;
+  const { lowest, title, facts, notes, sky, amounts, chance, spoken } = describeDay(
+    day,
+    now,
+    verdict,
+    format,
   );
+  const indent = oneLine ? NAME_WIDTH * scale + space.xs + (withSky ? SKY_WIDTH * scale + space.xs : 0) : 0;
 
+  const words = (
+    <>
+      <Text>{title}</Text>
+      <Text size="fine" tone="muted">
+        {facts}
+      </Text>
+      {notes !== '' && (
+        <Text size="fine" tone="muted">
+          {notes}
+        </Text>
+      )}
+    </>
+  );
   return (
     <StatementButton
       says={spoken}
-      onPress={() => router.navigate(`/day/${date}`)}
+      onPress={() => router.navigate(`/day/${day.date}`)}
       style={[styles.day, { borderColor: colors.line }]}
     >
-      <Row wrap gap="xs" style={styles.cells}>
-        <View style={{ minWidth: 60 * scale }}>
-          <Text size={14} weight="semibold">
-            {format.day(date, now)}
-          </Text>
-          <Text size="fine" tone="muted">
-            {format.wind({ windKmh: day.windMaxKmh })}
-          </Text>
-        </View>
-        <Row gap="xs" style={[styles.air, { flexBasis: 70 * scale }]}>
-          <Text size={14} tone="muted" style={[styles.end, { minWidth: 34 * scale }]}>
-            {format.temp(day.tempMinC)}
-          </Text>
-          {roomy && <RangeBar day={day} lowC={lowC} highC={highC} />}
-          <Text size={14} style={[styles.start, { minWidth: 34 * scale }]}>
-            {format.temp(day.tempMaxC)}
-          </Text>
-        </Row>
-        <Row style={[styles.result, { minWidth: 116 * scale }]}>
-          <View style={styles.labels}>
-            <Text size="fine" tone="muted">
-              {category ? words.category[category] : !lowest && text.noWindChillDay}
-            </Text>
-            {estimated && (
-              <Text size="fine" weight="semibold" tone="muted">
-                {text.est}
+      <Row gap="xs" wrap={!oneLine}>
+        <Text weight="semibold" style={{ minWidth: NAME_WIDTH * (oneLine ? scale : 1) }}>
+          {format.day(day.date, now)}
+        </Text>
+        {withSky && (
+          <View style={[styles.sky, oneLine && { width: SKY_WIDTH * scale }]}>
+            <SkyIcon sky={sky} size={22} />
+            {amounts.map((amount) => (
+              <Text key={amount} size={11} weight="semibold" tone="precipitation" center>
+                {amount}
+              </Text>
+            ))}
+            {chance !== undefined && (
+              <Text size={11} tone="muted">
+                {chance}
               </Text>
             )}
           </View>
-          {lowest && <Pill exposure={{ ...lowest, category }} past={verdict === 'past'} />}
-        </Row>
+        )}
+        {oneLine && <Fill style={styles.lines}>{words}</Fill>}
+        <View style={styles.result}>
+          {lowest && <Pill exposure={lowest} past={verdict === 'past'} />}
+          {day.estimated && (
+            <Text size="fine" weight="semibold" tone="muted">
+              {est}
+            </Text>
+          )}
+        </View>
       </Row>
-      {note && (
-        <Text size="fine" tone="muted" style={styles.end}>
-          {note}
-        </Text>
-      )}
+      <View style={[styles.lines, { marginLeft: indent }]}>
+        {!oneLine && words}
+        <DayHazards slots={day.slots} />
+      </View>
     </StatementButton>
   );
 }
 
 const styles = StyleSheet.create({
-  day: { minHeight: 55, justifyContent: 'center', borderTopWidth: 1, paddingVertical: space.s },
-  cells: { justifyContent: 'flex-end' },
-  air: { flexGrow: 1, justifyContent: 'center' },
-  track: { flex: 1, flexDirection: 'row', height: 5, borderRadius: radius.round },
-  range: { minWidth: 5, borderRadius: radius.round },
-  start: { flexShrink: 0, paddingLeft: 2 },
-  end: { flexShrink: 0, textAlign: 'right', paddingRight: 2 },
-  result: { justifyContent: 'flex-end', columnGap: 5, maxWidth: '100%' },
-  labels: { alignItems: 'flex-end', flexShrink: 1 },
+  day: {
+    minHeight: 60,
+    justifyContent: 'center',
+    borderTopWidth: 1,
+    paddingTop: space.m,
+    paddingBottom: space.s,
+    gap: space.xs,
+  },
+  sky: { alignItems: 'center' },
+  lines: { gap: 2 },
+  result: { alignItems: 'center', marginLeft: 'auto' },
 });

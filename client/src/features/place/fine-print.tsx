@@ -1,5 +1,6 @@
+import { knownHours } from '@windchill/core/forecast/hours';
+import { sourcesOf } from '@windchill/core/forecast/source';
 import type { View as ForecastView } from '@windchill/core/forecast/view';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -27,12 +28,13 @@ export function Provenance({ view, refreshing, onRefresh, share }: ProvenancePro
   return (
     <Row style={styles.provenance}>
       <Fill>
-        <Credit view={view} />
+        <Credit view={view} sources={sourcesOf([view, ...knownHours(view.next24)])} />
       </Fill>
       <View style={styles.share}>{share}</View>
       <IconButton
         label={text.refresh}
-        icon={refreshing ? Ellipsis : RefreshCw}
+        icon={RefreshCw}
+        busy={refreshing}
         tone="muted"
         onPress={onRefresh}
         style={styles.bare}

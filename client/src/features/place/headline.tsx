@@ -3,10 +3,12 @@ import type { View as ForecastView } from '@windchill/core/forecast/view';
 import type { Place } from '@windchill/core/places/place';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { headlineRemarks, isWetLater, limitBadge } from './headline-wording';
 
 import { commonText } from '../../i18n/catalogues/common';
 import { placeText } from '../../i18n/catalogues/place';
 import { weatherText } from '../../i18n/catalogues/weather';
+import { useLimit } from '../../state/user/use-limit';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/layout';
 import { goTo } from '../../ui/navigation';
@@ -15,6 +17,8 @@ import { Statement } from '../../ui/statement';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/tokens';
 import { HeroCard } from '../../weather/hero-card';
+import { HourSkyIcon } from '../../weather/sky-icon';
+import { describeSkyAhead } from '../../weather/wording/sky';
 import { forecastLabel } from '../../weather/wording/source';
 
 function Conditions({ hour, ink }: { hour: Hour; ink: string }): ReactNode {
@@ -48,17 +52,28 @@ function Conditions({ hour, ink }: { hour: Hour; ink: string }): ReactNode {
   );
 }
 
-export function Headline({ view }: { place: Place; view: ForecastView }): ReactNode {
+export function Headline({ place, view }: { place: Place; view: ForecastView }): ReactNode {
   const format = useFormat();
   const text = useText(weatherText);
   const { runOutBody } = useText(placeText);
   const { calculator } = useText(commonText);
+  const limit = useLimit();
   const hour = view.headline?.hour;
   if (hour) {
+    const sky = describeSkyAhead(view, format);
     return (
       <HeroCard
         exposure={hour}
         qualifier={forecastLabel(view, format)}
+        badge={limitBadge(view, limit, format)}
+        sky={
+          sky && {
+            ...sky,
+            icon: (ink) => <HourSkyIcon hour={hour} place={place} size={54} strokeWidth={1.4} color={ink} />,
+          }
+        }
+        remarks={headlineRemarks(view, limit, format)}
+        wetLater={isWetLater(view)}
         footer={(ink) => <Conditions hour={hour} ink={ink} />}
       />
     );

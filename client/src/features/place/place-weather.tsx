@@ -2,7 +2,7 @@ import type { Place } from '@windchill/core/places/place';
 import { limitOutlookOf } from '@windchill/core/plan/limit';
 import { router, useNavigation } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
-import { type ReactNode, useDeferredValue, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { Platform, RefreshControl } from 'react-native';
 
 import { AlertRow } from './alerts/alert-row';
@@ -20,6 +20,7 @@ import { dotted } from '../../i18n/format/format';
 import { useLimit } from '../../state/user/use-limit';
 import { IconButton } from '../../ui/button';
 import { Columns } from '../../ui/layout';
+import { LowPriority } from '../../ui/low-priority';
 import { useColors, useFormat, useText } from '../../ui/preferences';
 import { Screen } from '../../ui/screen';
 import { useToast } from '../../ui/toast';
@@ -45,8 +46,6 @@ export function PlaceWeather({ place, parts, onSettled }: PlaceWeatherProps): Re
   const weather = useWeather(place);
   const alerts = useAlerts(place);
   const limit = useLimit();
-  // The days are below the fold on a phone, so the number does not wait for them.
-  const pastFirstFrame = useDeferredValue(weather.view !== undefined, false);
   const [pulled, setPulled] = useState(false);
 
   const { fetching, trouble } = weather;
@@ -70,7 +69,9 @@ export function PlaceWeather({ place, parts, onSettled }: PlaceWeatherProps): Re
     alerts.refresh();
     const outcome = await weather.refresh();
     setPulled(false);
-    if (forecast && outcome !== 'fetched') toast({ message: outcome === 'reused' ? text.reused : failure });
+    if (outcome === 'reused') toast({ message: text.reused });
+    // The effect above reports trouble that is new.
+    else if (outcome === 'failed' && forecast && trouble) toast({ message: failure });
   }
   const onRefresh = (): void => void refresh();
   const disclaimer = (
@@ -84,7 +85,7 @@ export function PlaceWeather({ place, parts, onSettled }: PlaceWeatherProps): Re
     <Screen
       columns
       title={place.name}
-      subtitle={dotted(format.area(place), now && format.zoned(format.weekdayTime(now), now))}
+      subtitle={dotted(place.region || place.country, now && format.zoned(format.weekdayTime(now), now))}
       actions={
         <>
           <IconButton label={common.search} icon={Search} onPress={() => router.navigate('/search')} />
@@ -117,18 +118,17 @@ export function PlaceWeather({ place, parts, onSettled }: PlaceWeatherProps): Re
                   coldest={view.coldest}
                   now={view.now}
                   limit={limit}
+                  place={place}
                   Chart={parts.Chart}
                 />
                 <GuidanceNote />
               </>
             }
             second={
-              pastFirstFrame && (
-                <>
-                  <DayList view={view} verdictByDate={limit ? limitOutlookOf(view, limit).days : undefined} />
-                  {disclaimer}
-                </>
-              )
+              <LowPriority>
+                <DayList view={view} verdictByDate={limit ? limitOutlookOf(view, limit).days : undefined} />
+                {disclaimer}
+              </LowPriority>
             }
           />
         )}

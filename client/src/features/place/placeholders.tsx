@@ -5,7 +5,7 @@ import { commonText } from '../../i18n/catalogues/common';
 import { Card, Columns } from '../../ui/layout';
 import { useColors, useText } from '../../ui/preferences';
 import { radius } from '../../ui/tokens';
-import { CHART_HEIGHT } from '../../weather/chart/size';
+import { PLOT_HEIGHT } from '../../weather/chart/size';
 
 export function Skeleton(): ReactNode {
   const colors = useColors();
@@ -23,15 +23,16 @@ export function Skeleton(): ReactNode {
     </Card>
   );
   // prettier-ignore
-  const hero = card([['30%', 16], ['65%', 84], ['55%', 18], ['100%', 36], ['85%', 40]], radius.hero);
+  const hero = card([['30%', 16], ['65%', 84], ['55%', 18], ['100%', 56], ['85%', 40]], radius.hero);
   // prettier-ignore
-  const hours = card([['40%', 22], ['100%', CHART_HEIGHT], ['60%', 16]]);
+  const hours = card([['40%', 22], ['100%', 40], ['100%', PLOT_HEIGHT], ['60%', 16]]);
   return (
     <View accessible role="progressbar" aria-label={useText(commonText).loading}>
       <Columns
         first={
           <>
             {hero}
+            {card([['70%', 28]])}
             {hours}
           </>
         }

@@ -61,7 +61,7 @@ function Band({ category }: { category: CategoryKey }): ReactNode {
           </>
         )}
       </View>
-      <Advice category={category} />
+      <Advice {...guidance.byCategory[category]} />
     </Card>
   );
 }

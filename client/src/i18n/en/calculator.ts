@@ -11,4 +11,6 @@ export const en = {
   standard: (result: string) => `Standard result: ${result}`,
   estimate: (speed: string) => `Estimate at ${speed} into the wind`,
   estimateNote: 'Your speed is added to the wind as a headwind. This is outside the standard.',
+  presentValues: (place: string) => `Use ${place} now`,
+  needsValues: 'Enter a temperature and a wind speed first.',
 };

@@ -13,4 +13,5 @@ export const en = {
   seeToday: 'See today',
   sunrise: 'Sunrise',
   sunset: 'Sunset',
+  mayBeColder: 'It may be colder than these hours',
 };

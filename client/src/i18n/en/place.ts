@@ -36,4 +36,10 @@ export const en = {
   badCoordinates: 'It needs a latitude from −90 to 90 and a longitude from −180 to 180.',
   badElevation: 'Its height must be a number of metres from −500 to 9,000.',
   badName: `Its place name is longer than ${MAX_NAME_LENGTH} characters.`,
+  now: 'now',
+  aboveFreezing: 'Above freezing',
+  airSpan: (min: string, max: string) => `Air ${min} to ${max}`,
+  lacksHours: 'Some hours missing',
+  noHours: 'No hourly forecast',
+  earlierForecast: 'From an earlier forecast',
 };

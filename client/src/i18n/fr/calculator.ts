@@ -13,4 +13,6 @@ export const fr: typeof en = {
   standard: (result) => `Résultat normalisé\u00a0: ${result}`,
   estimate: (speed) => `Estimation à ${speed} face au vent`,
   estimateNote: 'Votre vitesse s’ajoute au vent comme un vent de face. Ce calcul sort de la norme.',
+  presentValues: (place) => `Valeurs actuelles\u00a0: ${place}`,
+  needsValues: 'Entrez d’abord une température et une vitesse du vent.',
 };

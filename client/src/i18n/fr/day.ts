@@ -15,4 +15,5 @@ export const fr: typeof en = {
   seeToday: 'Voir aujourd’hui',
   sunrise: 'Lever du soleil',
   sunset: 'Coucher du soleil',
+  mayBeColder: 'Il pourrait faire plus froid qu’à ces heures',
 };

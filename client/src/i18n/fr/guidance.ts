@@ -6,12 +6,32 @@ export const fr: typeof en = {
   freezeTime: { ...ranges, extreme: 'moins de 2 min' },
   skinFreezes: (time) => `La peau peut geler en ${time}`,
   strongWind: (limit) => `Par un vent de plus de ${limit}, la peau peut geler plus vite.`,
+  labelled: (risk, freezing) => `${risk}\u00a0: ${freezing}`,
+  wet: {
+    title: 'Froid et humide',
+    beside: (risk) => `${risk}, mais froid et humide`,
+    wear: 'Mouillé, on se refroidit vite. Portez un imperméable.',
+    onTop: 'Ajoutez un imperméable.',
+    later: 'Prévoyez un imperméable.',
+    advice:
+      'Des vêtements mouillés peuvent causer une hypothermie même sans gel\u00a0: restez au sec, et changez-vous s’ils sont trempés',
+    ice: 'La pluie verglaçante couvre de glace routes et trottoirs',
+  },
+  children: {
+    dress: 'Il faut aux enfants une couche de plus qu’à un adulte, et un cache-cou plutôt qu’un foulard',
+    shorten: (from) =>
+      `Écourtez les sorties des enfants. La Société canadienne de pédiatrie le conseille dès un refroidissement de ${from}`,
+    indoors: (from) =>
+      `Gardez les enfants à l’intérieur. La Société canadienne de pédiatrie le conseille dès un refroidissement de ${from}`,
+  },
   byCategory: {
     low: {
+      wear: 'Habillez-vous chaudement, restez au sec.',
       concern: 'Léger inconfort.',
       advice: [['dress', 'Habillez-vous chaudement et restez au sec']],
     },
     moderate: {
+      wear: 'Des couches, un coupe-vent, tuque et mitaines.',
       concern: 'Rester longtemps dehors trop peu vêtu peut causer une hypothermie ou des gelures.',
       advice: [
         ['dress', 'Plusieurs couches, sous un coupe-vent'],
@@ -20,6 +40,7 @@ export const fr: typeof en = {
       ],
     },
     high: {
+      wear: 'Couvrez toute la peau. Coupe-vent et mitaines.',
       concern: 'Les gelures sont un vrai danger, tout comme l’hypothermie lors d’une longue sortie.',
       advice: [
         ['dress', 'Des couches chaudes sous un coupe-vent, avec tuque, mitaines et bottes'],
@@ -32,6 +53,7 @@ export const fr: typeof en = {
       ],
     },
     veryHigh: {
+      wear: 'Aucune peau nue. Coupe-vent et masque.',
       concern: 'Les gelures surviennent en quelques minutes, et l’hypothermie plus tôt.',
       advice: [
         ['dress', 'Des couches chaudes sous un coupe-vent, avec tuque, mitaines et bottes'],
@@ -44,6 +66,7 @@ export const fr: typeof en = {
       ],
     },
     severe: {
+      wear: 'Vos couches les plus chaudes, visage couvert. Sortez peu.',
       concern: 'Les gelures surviennent très vite. Une longue sortie expose à un grave danger d’hypothermie.',
       advice: [
         ['dress', 'Vos couches les plus chaudes, sous un coupe-vent'],
@@ -53,6 +76,7 @@ export const fr: typeof en = {
       ],
     },
     extreme: {
+      wear: 'Restez à l’intérieur.',
       concern: 'Il est dangereux d’être dehors.',
       advice: [['indoors', 'Ne sortez pas']],
     },

@@ -39,4 +39,10 @@ export const fr: typeof en = {
   badCoordinates: 'Il lui faut une latitude de −90 à 90 et une longitude de −180 à 180.',
   badElevation: 'Son altitude doit être un nombre de mètres de −500 à 9\u00a0000.',
   badName: `Le nom du lieu dépasse ${MAX_NAME_LENGTH} caractères.`,
+  now: 'maintenant',
+  aboveFreezing: 'Pas de gel',
+  airSpan: (min, max) => `Air de ${min} à ${max}`,
+  lacksHours: 'Il manque des heures',
+  noHours: 'Aucune prévision horaire',
+  earlierForecast: 'D’après une prévision antérieure',
 };

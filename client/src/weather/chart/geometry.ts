@@ -4,7 +4,7 @@ import type { Slot } from '@windchill/core/forecast/hours';
 /** A value for each hour in the displayed unit, and null where there is none. */
 export type Series = (number | null)[];
 
-export interface Run {
+interface Run {
   from: number;
   to: number;
 }
@@ -16,16 +16,17 @@ export interface Geometry {
   windChill: Series;
   min: number;
   max: number;
-  ticks: number[];
+  /** Where its line is drawn. Null without a limit, or where that lies far below every hour. */
+  limit: number | null;
   x(index: number): number;
   y(value: number): number;
 }
 
-const TICK_STEPS = [2, 5, 10, 20];
+const NEAR_LIMIT_C = 8;
 const MARGIN_DEG = 2;
 
 /** The unbroken stretches of a series. */
-export function runsOf(series: Series): Run[] {
+export function runsOf(series: readonly unknown[]): Run[] {
   const runs: Run[] = [];
   series.forEach((value, index) => {
     if (value === null) return;
@@ -37,16 +38,23 @@ export function runsOf(series: Series): Run[] {
 }
 
 /** Needs at least one known hour. */
-export function geometryOf(slots: readonly Slot[], unit: TempUnit, width: number, height: number): Geometry {
+export function geometryOf(
+  slots: readonly Slot[],
+  unit: TempUnit,
+  width: number,
+  height: number,
+  limitC?: number,
+): Geometry {
   const air = slots.map(({ hour }) => hour && fromCelsius(hour.tempC, unit));
   const windChill = slots.map(({ hour }) =>
     hour?.kind === 'windChill' ? fromCelsius(hour.valueC, unit) : null,
   );
-  const values = [...air, ...windChill].filter((value) => value !== null);
-  const min = Math.min(...values) - MARGIN_DEG;
-  const max = Math.max(...values) + MARGIN_DEG;
-  const step = TICK_STEPS.find((size) => (max - min) / size <= 4) ?? 40;
-  const first = Math.ceil(min / step);
+  const near = limitC !== undefined && slots.some(({ hour }) => hour && hour.rankC < limitC + NEAR_LIMIT_C);
+  const limit = near ? fromCelsius(limitC, unit) : null;
+  const values = [...air, ...windChill, limit].filter((value) => value !== null);
+  const margin = Math.max(MARGIN_DEG, (Math.max(...values) - Math.min(...values)) / 9);
+  const min = Math.min(...values) - margin;
+  const max = Math.max(...values) + margin;
   return {
     width,
     height,
@@ -54,8 +62,56 @@ export function geometryOf(slots: readonly Slot[], unit: TempUnit, width: number
     windChill,
     min,
     max,
-    ticks: Array.from({ length: Math.floor(max / step) - first + 1 }, (_, index) => (first + index) * step),
+    limit,
     x: (index) => (index * width) / Math.max(1, slots.length - 1),
     y: (value) => ((max - value) * height) / (max - min),
   };
+}
+
+export interface Gap {
+  reason: 'tooCalm' | 'tooWarm' | 'missing';
+  left: number;
+  right: number;
+}
+
+/** Where the line of wind chill is broken, and why. */
+export function gapsOf(slots: readonly Slot[], { x, windChill }: Geometry): Gap[] {
+  // A gap reaches the line's end, or half way to a gap of another kind.
+  const edge = (index: number, side: number): number =>
+    x(slots[index + side] ? index + (windChill[index + side] === null ? side / 2 : side) : index);
+  return (['tooCalm', 'tooWarm', 'missing'] as const)
+    .flatMap((reason) =>
+      runsOf(slots.map(({ hour }) => ((hour?.kind ?? 'missing') === reason ? reason : null))).map(
+        ({ from, to }) => ({ reason, left: edge(from, -1), right: edge(to, 1) }),
+      ),
+    )
+    .sort((a, b) => a.left - b.left);
+}
+
+/** The top left corner for a label along the limit's line, where it is furthest from the curves. */
+export function limitLabelSpot(
+  geometry: Geometry,
+  lineY: number,
+  label: { width: number; height: number },
+): { left: number; top: number } {
+  const { air, windChill, width, height, x, y } = geometry;
+  const points = [air, windChill].flatMap((series) =>
+    series.flatMap((value, index) =>
+      value === null ? { x: x(index), y: height - label.height / 2 } : { x: x(index), y: y(value) },
+    ),
+  );
+  const spots = [0.5, 0.25, 0.75, 0, 1].flatMap((share) =>
+    [lineY + 2, lineY - 2 - label.height].map((top) => {
+      const left = (width - label.width) * share;
+      const crossing = points.filter((point) => point.x > left - x(1) && point.x < left + label.width + x(1));
+      const inside = top >= 0 && top + label.height <= height;
+      const clearance = Math.min(
+        label.height,
+        ...crossing.map((point) => Math.abs(point.y - top - label.height / 2)),
+      );
+      return { left, top, clearance: inside ? clearance : -1 };
+    }),
+  );
+  const { left, top } = spots.reduce((best, spot) => (spot.clearance > best.clearance ? spot : best));
+  return { left, top };
 }

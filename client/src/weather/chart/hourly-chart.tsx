@@ -1,34 +1,39 @@
-import type { Hour, Slot } from '@windchill/core/forecast/hours';
+import { type Hour, knownHours, type Slot } from '@windchill/core/forecast/hours';
 import type { LocalTime } from '@windchill/core/forecast/local-time';
+import { summariseSky } from '@windchill/core/forecast/sky';
+import type { Coordinates } from '@windchill/core/places/place';
+import type { ShownLimit } from '@windchill/core/plan/limit';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Backdrop, LimitLine } from './backdrop';
+import { Bars } from './bars';
+import { Columns } from './columns';
 
-import { Axes } from './axes';
-import { geometryOf, runsOf } from './geometry';
+import { geometryOf } from './geometry';
 import { Lines } from './lines';
-import { Backdrop, Dot, LoneHours } from './marks';
+import { Dot, LoneHours } from './marks';
 import { Scrubber } from './scrubber';
-import { AXIS_WIDTH, CHART_HEIGHT, PLOT_HEIGHT } from './size';
+import { chartRowsOf, PLOT_HEIGHT, SIDE_ROOM } from './size';
 import { chartText } from '../../i18n/catalogues/chart';
 import { weatherText } from '../../i18n/catalogues/weather';
 import type { Format } from '../../i18n/format/format';
-import { useColors, useFormat, useScheme } from '../../ui/preferences';
-import { space, swatchOf } from '../../ui/tokens';
+import { useFormat } from '../../ui/preferences';
+import { amountsLine } from '../wording/sky';
 
 export interface HourlyChartProps {
   /** Consecutive real hours, at least one of them known. */
   slots: readonly Slot[];
   now: LocalTime;
   coldest: Hour | null;
-  /** Underlines the hours that it holds for, and names them in the readout. */
-  mark?: { label: string; holdsFor(hour: Hour): boolean };
+  place: Coordinates;
+  limit: ShownLimit | null;
 }
 
 function summaryOf(slots: readonly Slot[], now: LocalTime, format: Format): string {
   const text = chartText[format.language];
   const names = weatherText[format.language];
-  const hours = slots.flatMap(({ hour }) => hour ?? []);
+  const hours = knownHours(slots);
   const range = (name: string, valuesC: number[]): string | false =>
     valuesC.length > 0 &&
     text.range(name, format.temp(Math.min(...valuesC)), format.temp(Math.max(...valuesC)));
@@ -38,25 +43,23 @@ function summaryOf(slots: readonly Slot[], now: LocalTime, format: Format): stri
     text.hourly(format.moment(slots[0]?.at ?? now, now), format.moment(slots.at(-1)?.at ?? now, now)),
     range(names.windChill, windChillsC),
     range(names.air, tempsC),
+    amountsLine(summariseSky(slots.map(({ hour }) => hour)), format),
   );
 }
 
-/** Wind chill and air by the hour. A calm, warm or missing hour is a gap, never a value. */
-export function HourlyChart({ slots, now, coldest, mark }: HourlyChartProps): ReactNode {
+/** Wind chill, air, sky and precipitation by the hour. A calm, warm or missing hour is a gap, never a value. */
+export function HourlyChart({ slots, now, coldest, place, limit }: HourlyChartProps): ReactNode {
   const format = useFormat();
-  const colors = useColors();
-  const scheme = useScheme();
   const [width, setWidth] = useState(0);
 
-  const geometry = geometryOf(slots, format.tempUnit, width, PLOT_HEIGHT);
+  const geometry = geometryOf(slots, format.tempUnit, width, PLOT_HEIGHT, limit?.valueC);
+  const rows = chartRowsOf(slots);
   const coldestIndex = slots.findIndex(({ at }) => at.ms === coldest?.at.ms);
-  const bandColor =
-    coldest?.category && coldest.category !== 'low' ? swatchOf(coldest.category, scheme).fill : colors.accent;
-  const noteOf = ({ hour }: Slot): string | undefined =>
-    hour && mark?.holdsFor(hour) ? mark.label : undefined;
 
   return (
-    <GestureHandlerRootView style={styles.chart}>
+    <GestureHandlerRootView
+      style={[styles.chart, { height: rows.total, paddingTop: rows.icons + rows.numbers }]}
+    >
       {/* A screen that is covered by another measures zero, and keeps what it had. */}
       <View
         testID="plot"
@@ -65,12 +68,10 @@ export function HourlyChart({ slots, now, coldest, mark }: HourlyChartProps): Re
       >
         {width > 0 && (
           <View aria-hidden style={styles.drawing}>
-            <Backdrop
-              geometry={geometry}
-              band={coldestIndex < 0 ? undefined : { index: coldestIndex, color: bandColor }}
-              marked={runsOf(slots.map((slot) => (noteOf(slot) ? 1 : null)))}
-            />
-            <Axes geometry={geometry} slots={slots} now={now} />
+            <Backdrop geometry={geometry} slots={slots} />
+            <Columns geometry={geometry} rows={rows} slots={slots} place={place} now={now} />
+            <Bars geometry={geometry} slots={slots} height={rows.bars} />
+            {limit && <LimitLine geometry={geometry} limit={limit} />}
             {slots.length > 1 && <Lines geometry={geometry} />}
             <LoneHours geometry={geometry} />
             <Dot
@@ -86,7 +87,7 @@ export function HourlyChart({ slots, now, coldest, mark }: HourlyChartProps): Re
           slots={slots}
           now={now}
           summary={summaryOf(slots, now, format)}
-          noteOf={noteOf}
+          limit={limit}
         />
       </View>
     </GestureHandlerRootView>
@@ -94,7 +95,7 @@ export function HourlyChart({ slots, now, coldest, mark }: HourlyChartProps): Re
 }
 
 const styles = StyleSheet.create({
-  chart: { height: CHART_HEIGHT, paddingLeft: AXIS_WIDTH, paddingRight: space.xs },
+  chart: { paddingHorizontal: SIDE_ROOM },
   plot: { height: PLOT_HEIGHT },
   drawing: { flex: 1, pointerEvents: 'none' },
 });

@@ -6,15 +6,12 @@ import { Row } from '../../ui/layout';
 import { useColors, useText } from '../../ui/preferences';
 import { Text } from '../../ui/text';
 
-export function Legend({ markLabel }: { markLabel?: string }): ReactNode {
+export function Legend(): ReactNode {
   const colors = useColors();
   const text = useText(weatherText);
   const keys = [
     { label: text.windChill, dashes: [16], look: { height: 3, backgroundColor: colors.accent } },
     { label: text.airTemperature, dashes: [7, 7], look: { height: 2, backgroundColor: colors.muted } },
-    ...(markLabel
-      ? [{ label: markLabel, dashes: [16], look: { height: 4, backgroundColor: colors.text } }]
-      : []),
   ];
   return (
     <Row aria-hidden wrap gap="l">

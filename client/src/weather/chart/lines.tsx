@@ -1,4 +1,4 @@
-import { curveLinear } from 'd3-shape';
+import { curveMonotoneX } from 'd3-shape';
 import type { ReactNode } from 'react';
 import { LineChart } from 'react-native-wagmi-charts';
 
@@ -31,7 +31,7 @@ export function Lines({ geometry }: { geometry: Geometry }): ReactNode {
             width={width}
             height={height + RESERVED}
             yGutter={0}
-            shape={curveLinear}
+            shape={curveMonotoneX}
           >
             <LineChart.Path
               color="transparent"

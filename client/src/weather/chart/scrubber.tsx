@@ -1,48 +1,41 @@
 import type { Slot } from '@windchill/core/forecast/hours';
 import type { LocalTime } from '@windchill/core/forecast/local-time';
+import { isPast, type ShownLimit } from '@windchill/core/plan/limit';
 import { type ReactNode, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import type { Geometry } from './geometry';
 import { Dot } from './marks';
-import { AXIS_WIDTH } from './size';
+import { SIDE_ROOM } from './size';
+import { briefText } from '../../i18n/catalogues/plan-brief';
 import { weatherText } from '../../i18n/catalogues/weather';
 import { dotted, listed } from '../../i18n/format/format';
+import { adjustable } from '../../ui/adjustable';
 import { useColors, useFormat, useText } from '../../ui/preferences';
 import { Text } from '../../ui/text';
 import { radius, space } from '../../ui/tokens';
 import { describeReading } from '../wording/reading';
+import { hourSkyLine } from '../wording/sky';
 
 interface ScrubberProps {
   geometry: Geometry;
   slots: readonly Slot[];
   now: LocalTime;
   summary: string;
-  noteOf: (slot: Slot) => string | undefined;
+  limit: ShownLimit | null;
 }
 
-const KEY_STEPS: Record<string, number> = {
-  ArrowLeft: -1,
-  ArrowDown: -1,
-  ArrowRight: 1,
-  ArrowUp: 1,
-  Home: -99,
-  End: 99,
-};
-
 /** Reads out one hour, chosen by finger, pointer, arrow keys or a screen reader's swipe. */
-export function Scrubber({ geometry, slots, now, summary, noteOf }: ScrubberProps): ReactNode {
+export function Scrubber({ geometry, slots, now, summary, limit }: ScrubberProps): ReactNode {
   const colors = useColors();
   const format = useFormat();
   const text = useText(weatherText);
   const [chosen, setChosen] = useState<number | null>(null);
 
   const last = slots.length - 1;
-  const within = (index: number): number => Math.max(0, Math.min(last, index));
-  const indexAt = (x: number): number => within(Math.round((x / geometry.width) * last));
+  const indexAt = (x: number): number => Math.max(0, Math.min(last, Math.round((x / geometry.width) * last)));
   const follow = ({ x }: { x: number }): void => setChosen(indexAt(x));
-  const step = (by: number): void => setChosen((index) => within((index ?? 0) + by));
   const clear = (): void => setChosen(null);
 
   const drag = Gesture.Pan()
@@ -61,6 +54,8 @@ export function Scrubber({ geometry, slots, now, summary, noteOf }: ScrubberProp
   if (!slot) return null;
   const { at, hour } = slot;
   const words = hour && describeReading(hour, format);
+  const sky = hour && hourSkyLine(hour, format);
+  const past = hour && limit && isPast(limit, hour) && briefText[format.language].verdict.past;
   const clocksChange =
     slots.some((each) => each.at.offsetMin !== now.offsetMin) && at.offsetMin === now.offsetMin;
   const time = format.moment(at, now) + (clocksChange ? ` (${format.offset(at)})` : '');
@@ -71,13 +66,7 @@ export function Scrubber({ geometry, slots, now, summary, noteOf }: ScrubberProp
       nativeEvent.pointerType === 'mouse' && clear(),
     onPointerMove: ({ nativeEvent }: { nativeEvent: { pointerType: string; offsetX: number } }) =>
       nativeEvent.pointerType === 'mouse' && follow({ x: nativeEvent.offsetX }),
-    onKeyDown(event: { key: string; preventDefault(): void }): void {
-      const by = KEY_STEPS[event.key];
-      if (event.key === 'Escape') clear();
-      if (!by) return;
-      event.preventDefault();
-      step(by);
-    },
+    onKeyUp: ({ key }: { key: string }) => key === 'Escape' && clear(),
   };
 
   return (
@@ -93,7 +82,7 @@ export function Scrubber({ geometry, slots, now, summary, noteOf }: ScrubberProp
             </Text>
             {words && (
               <Text size="fine" tone="card">
-                {dotted(words.conditions, noteOf(slot))}
+                {dotted(words.conditions, sky, past)}
               </Text>
             )}
           </View>
@@ -102,16 +91,13 @@ export function Scrubber({ geometry, slots, now, summary, noteOf }: ScrubberProp
       <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
         <View
           {...browserProps}
-          accessible
-          focusable
-          accessibilityRole="adjustable"
-          aria-label={summary}
-          aria-valuemin={0}
-          aria-valuemax={last}
-          aria-valuenow={index}
-          aria-valuetext={listed(time, words ? words.spoken : text.noForecastThisHour, noteOf(slot))}
-          accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-          onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName === 'increment' ? 1 : -1)}
+          {...adjustable({
+            label: summary,
+            index,
+            last,
+            spoken: listed(time, words ? words.spoken : text.noForecastThisHour, past, sky),
+            onChange: setChosen,
+          })}
           style={StyleSheet.absoluteFill}
         />
       </GestureDetector>
@@ -126,8 +112,8 @@ const styles = StyleSheet.create({
     position: 'absolute',
     bottom: '100%',
     marginBottom: space.xs,
-    left: -AXIS_WIDTH - space.s,
-    right: -space.m,
+    left: -SIDE_ROOM - space.s,
+    right: -SIDE_ROOM - space.s,
     minHeight: 44,
     justifyContent: 'center',
     paddingHorizontal: space.m,
