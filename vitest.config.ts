@@ -13,7 +13,7 @@ export default defineConfig({
           name: 'node',
           include: [
             '{core,gazetteer,server,dev,scripts,client/src}/**/*.test.ts',
-            'test/server/**/*.test.ts',
+            'test/{*,server/**/*}.test.ts',
           ],
           execArgv,
           setupFiles: ['test/seed-properties.ts'],

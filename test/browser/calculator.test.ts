@@ -16,7 +16,7 @@ test('acceptance check 2, calculator, basic result: offline, −20 and 30 give �
   await page.keyboard.type('20');
   await field(page, 'Wind speed').fill('30');
   await expect(headline(page)).toHaveText('−33°');
-  await expect(shown(page, 'High risk')).toBeVisible();
+  await expect(shown(page, 'High risk: skin can freeze in 10–30 min')).toBeVisible();
 });
 
 test('acceptance check 3, calculator, out of range: 15 °C gives the reason and no category', async ({
@@ -27,4 +27,16 @@ test('acceptance check 3, calculator, out of range: 15 °C gives the reason and 
   await field(page, 'Wind speed').fill('20');
   await expect(shown(page, 'Wind chill not applicable: above 10 °C')).toBeVisible();
   await expect(page.getByTestId('hero')).not.toContainText('risk');
+});
+
+test('a tapped activity’s result is in sight, with its note on strong wind', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await page.goto('/calculator');
+  await field(page, 'Temperature').fill('-20');
+  await field(page, 'Wind speed').fill('30');
+  await button(page, 'On the move').click();
+  const snowmobile = page.getByRole('radio', { name: 'Snowmobile' });
+  await snowmobile.evaluate((element) => element.scrollIntoView({ block: 'end' }));
+  await snowmobile.click();
+  await expect(shown(page, /^High risk · .*skin can freeze sooner/)).toBeInViewport({ ratio: 1 });
 });

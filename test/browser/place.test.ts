@@ -101,6 +101,15 @@ test.describe('by touch', () => {
   });
 });
 
+test('a day opens at the hour that its link names', async ({ page }) => {
+  await stage(page);
+  await openPlace(page, WINNIPEG);
+  await page.goto(`/day/2027-01-09?hour=${Date.parse('2027-01-09T16:20:00-05:00')}`);
+  const chosen = page.getByTestId('hour').and(page.locator('[aria-current]'));
+  await expect(chosen).toContainText('16:00');
+  await expect(chosen).toBeInViewport({ ratio: 1 });
+});
+
 test('a page left open through a night’s sleep moves on to this hour’s forecast', async ({
   page,
   context,

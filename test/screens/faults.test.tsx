@@ -8,6 +8,7 @@ import { makeForecast, NOW_MS, WINNIPEG } from '../forecasts';
 import { button, pass, press, savedPlaces, type Start, startApp } from './app';
 
 const TOAST = 'Could not update the weather. Showing the last forecast.';
+const BUSY_TOAST = 'The weather service is busy, try again. Showing the last forecast.';
 const LATER_MS = NOW_MS + 20 * MINUTE_MS;
 
 const headline = () => screen.queryByTestId('headline');
@@ -98,17 +99,41 @@ describe('refreshing', () => {
   });
 
   test.each([
-    ['429', '{}', 429],
-    ['500', '{}', 500],
-    ['503', '{}', 503],
-    ['a captive portal’s HTML', '<html>Sign in</html>', 200],
-  ])('after %s the forecast stays with a toast, and survives a restart', async (_, body, status) => {
+    ['429', '{}', 429, BUSY_TOAST],
+    ['500', '{}', 500, TOAST],
+    ['503', '{}', 503, BUSY_TOAST],
+    ['a captive portal’s HTML', '<html>Sign in</html>', 200, TOAST],
+  ])('after %s the forecast stays with a toast, and survives a restart', async (_, body, status, toast) => {
     const { disk } = await visit();
     await startApp({ disk, nowMs: LATER_MS, ports: backend(async () => new Response(body, { status })) });
-    expect(screen.getByText(TOAST)).toBeVisible();
+    expect(screen.getByText(toast)).toBeVisible();
     expect(headline()).toHaveTextContent('−33°');
     await startApp({ disk, nowMs: LATER_MS, online: false });
     expect(headline()).toHaveTextContent('−33°');
+  });
+
+  test.each([
+    [
+      'drops the connection',
+      () => Promise.reject(new TypeError('Reset')),
+      'The weather service did not answer properly.',
+    ],
+    ['is busy', async () => new Response('{}', { status: 429 }), 'The weather service is busy, try again'],
+  ])('online, a backend that %s is blamed, and Retry shows that it is trying', async (_, send, message) => {
+    await visit({ ports: backend(send) });
+    expect(screen.getByText(message)).toBeVisible();
+    await press('Retry');
+    await pass(300);
+    expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+    await pass(400);
+    expect(screen.getByText(message)).toBeVisible();
+  });
+
+  test('a fast clock is named, and the headline is still the true present’s', async () => {
+    const readingAt = (_: string, index: number) => (index < 2 ? { tempC: -30, windKmh: 40 } : { tempC: -5 });
+    await visit({ clockErrorMs: 150 * MINUTE_MS, scene: { readingAt } });
+    expect(headline()).toHaveTextContent('−48°');
+    expect(screen.getByText(/^This device’s clock is 2 h 30 min fast/)).toBeVisible();
   });
 
   test('a hanging backend never hides cached data, and times out after 10 s', async () => {

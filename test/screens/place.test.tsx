@@ -115,12 +115,7 @@ describe('the forecast', () => {
   test('Place shows the wind chill, its risk, the air, the wind, the age, the credit and the disclaimer', async () => {
     await openPlace({ asOfMs: NOW_MS - 4 * 60_000 });
     expect(headline()).toHaveTextContent('−33°');
-    shows(
-      'Manitoba, Canada · Thu 18:04',
-      '13° colder than the air',
-      'High risk',
-      'Skin can freeze in 10–30 min',
-    );
+    shows('Manitoba · Thu 18:04', '13° colder than the air', 'High risk: skin can freeze in 10–30 min');
     shows('−20°', 'NW 30 km/h', '46 km/h', 'Updated 4 min ago', /worked out by this app.*Not medical advice/);
     expect(screen.getByRole('link', { name: 'Weather data by Open-Meteo.com' })).toBeVisible();
     await press(/What to do/);
@@ -129,13 +124,13 @@ describe('the forecast', () => {
 
   test('acceptance check 6, coldest hour: the chip names the earliest minimum, in the place’s time', async () => {
     await openPlace({ offsetAt: () => -540, ...coldAtSix });
-    shows('Coldest: Fri 06:00, −42°', 'Manitoba, Canada · Thu 14:04 (UTC−9)');
+    shows('Coldest: Fri 06:00, −42°', 'Manitoba · Thu 14:04 (UTC−9)');
   });
 
   test('times can be 12-hour, and everything French', async () => {
     const locale = { regionCode: 'CA', languageCodes: ['iu', 'fr'] };
     await openPlace(coldAtSix, { locale });
-    shows('Risque élevé', 'NO 30 km/h', 'Plus froid : ven. 06 h 00, −42°');
+    shows('Risque élevé : la peau peut geler en 10–30 min', 'NO 30 km/h', 'Plus froid : ven. 06 h 00, −42°');
     await openPlace(coldAtSix, {
       stored: { lastViewed: WINNIPEG, settings: { ...defaultSettings(locale), clock: '12h' } },
     });
@@ -160,11 +155,11 @@ describe('the forecast', () => {
     expect(hero().getByText('Air temperature')).toBeVisible();
     shows(
       'Wind chill not applicable: too calm',
-      'Severe risk',
+      'Severe risk: skin can freeze in 2–5 min',
       'NW under 5 km/h',
       'It will feel colder in the gusts.',
     );
-    shows('Coldest: 19:00, −33°', 'Light wind 18:00: air −45° · Severe risk', 'In light wind: air −45°');
+    shows('Coldest: 19:00, −33°', 'Light wind now: air −45° · Severe risk', 'In light wind: air −45°');
   });
 
   test('field case: a calm or missing hour is a gap in the line, and the chart reads each hour out', async () => {
@@ -178,6 +173,8 @@ describe('the forecast', () => {
     expect(new Set(inked)).toEqual(
       new Set(['air-0-9', 'air-11-23', 'windChill-0-0', 'windChill-2-9', 'windChill-11-23']),
     );
+    for (const reason of ['calm', 'no data'])
+      expect(screen.getByText(reason, { includeHiddenElements: true })).toBeTruthy();
     const chart = screen.getByLabelText(/^Hourly chart from 18:00 to Fri 17:00, Wind chill between minus 33/);
     fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
     expect(chart).toHaveAccessibilityValue({
@@ -191,6 +188,30 @@ describe('the forecast', () => {
     await openPlace({}, { ports: { weather: { getForecast } } });
     expect(screen.getAllByText('est.')).toHaveLength(7);
     shows('Forecast for a height of 2,182 m');
+  });
+
+  test('rain at 4 °C gets a sky, advice, bars and a day’s amount', async () => {
+    await openPlace(startingWith([RAIN, RAIN, RAIN], { ...CLEAR, tempC: 4 }));
+    shows('Rain', 'until 21:00, 6 mm', 'Low risk, but wet and cold', '6 mm', '90%', 'Wet cold 18:00–21:00');
+    fireEvent(screen.getByTestId('plot'), 'layout', { nativeEvent: { layout: { width: 300 } } });
+    expect(screen.getAllByTestId('precipitation-bar', { includeHiddenElements: true })).toHaveLength(3);
+    expect(screen.getByLabelText(/^Hourly chart.*6 mm of rain$/)).toBeVisible();
+    await press(/What to do/);
+    shows(/hypothermia even above freezing/, /^Children need one more layer/);
+  });
+
+  test('after a failover the stored later days stay, with their own age and credit, and give a number offline', async () => {
+    const { disk } = await openPlace();
+    const laterMs = NOW_MS + 16 * 60_000;
+    const mild = makeForecast({ asOfMs: laterMs, readingAt: () => ({ tempC: -12 }) });
+    const attribution = { text: 'Based on data from MET Norway', url: 'https://api.met.no/' };
+    const getForecast = async () => ({ ...mild, hourly: mild.hourly.slice(0, 54), attribution });
+    await startApp({ disk, nowMs: laterMs, ports: { weather: { getForecast } } });
+    expect(screen.getAllByLabelText(/minus 33, high risk.*From an earlier forecast/)).toHaveLength(7);
+    shows(attribution.text, 'From Sun 00:00 · Updated 16 min ago', 'Weather data by Open-Meteo.com');
+    await startApp({ disk, online: false, nowMs: NOW_MS + 4 * DAY_MS });
+    expect(headline()).toHaveTextContent('−33°');
+    shows('Updated 4 days ago');
   });
 
   test('a day that the forecast skips is not passed over in silence', async () => {

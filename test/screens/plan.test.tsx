@@ -7,7 +7,7 @@ import { Share } from 'react-native';
 
 import { AUTUMN, SPRING } from '../clock-changes';
 import { COLD_WEEK } from '../cold-week';
-import { makeForecast, NOW_MS, type Scene, WINNIPEG, YELLOWKNIFE } from '../forecasts';
+import { IQALUIT, makeForecast, NOW_MS, type Scene, WINNIPEG, YELLOWKNIFE } from '../forecasts';
 import { pass, press, savedPlaces, type Start, startApp, type } from './app';
 import { createDisk } from '../stand-ins/sqlite';
 
@@ -52,7 +52,7 @@ describe('on Place', () => {
     expect(within(screen.getByLabelText(/^Friday 8/)).getByTestId('mark-past')).toBeVisible();
     fireEvent(screen.getByTestId('plot'), 'layout', { nativeEvent: { layout: { width: 300 } } });
     await pass();
-    expect(screen.getAllByTestId('marked-hours', { includeHiddenElements: true })).toHaveLength(1);
+    expect(screen.getAllByText('Your limit −27°', { includeHiddenElements: true })).toHaveLength(1);
     await press(/^Best time out: Fri 13:30.14:30, Wind chill minus 11, Moderate risk/);
     expect(pathname()).toBe('/plan');
     sees('Past your limit Fri 03:00–10:00');
@@ -267,6 +267,21 @@ describe('a day, hour by hour', () => {
     jest.setSystemTime(NOW_MS + HOUR_MS);
     await pass(5_000);
     expect(screen.getAllByTestId('hour')).toHaveLength(5);
+  });
+
+  test('today’s screen becomes the new day’s at midnight', async () => {
+    await open('/day/2027-01-07');
+    jest.setSystemTime(NOW_MS + 6 * HOUR_MS);
+    await pass(5_000);
+    sees('Rest of today');
+    expect(screen.getAllByTestId('hour')).toHaveLength(24);
+  });
+
+  test('a link can name a saved place, and leaves the viewed one as it was', async () => {
+    await open('/day/2027-01-08?place=Iqaluit', { stored: { saved: savedPlaces(IQALUIT) } });
+    sees('Iqaluit · Thu 18:04');
+    await press('Back');
+    expect(screen.getByRole('heading', { name: 'Winnipeg' })).toBeVisible();
   });
 
   test('a day without hours says so, and gives its estimate as one', async () => {

@@ -60,15 +60,22 @@ function nextSpell(slots: readonly Slot[], now: LocalTime, limit: ShownLimit): O
   };
 }
 
-/** A day's estimate cannot put it past the limit, having no hour. It can only keep the day from being cleared. */
+/** As its number is, a day's verdict is the worse of its hours and any estimate that counts beside them. */
 function dayVerdict({ slots, estimate }: Day, limit: ShownLimit): Verdict {
-  const verdict = verdictOf(slots, limit);
-  return verdict === 'notPast' && estimate && isPast(limit, estimate) ? 'unknown' : verdict;
+  return estimate && isPast(limit, estimate) ? 'past' : verdictOf(slots, limit);
+}
+
+/** Kept hours that all stay short of the limit count as unknown where a newer estimate is past it. */
+function doubtedSlots({ slots, estimate }: Day, limit: ShownLimit): Slot[] {
+  const doubted = estimate && isPast(limit, estimate) && verdictOf(slots, limit) === 'notPast';
+  return doubted ? slots.filter(({ hour }) => hour?.source.kept) : [];
 }
 
 export function limitOutlookOf({ timeline, days, now }: View, limit: ShownLimit): LimitOutlook {
+  const doubted = new Set(days.flatMap((day) => doubtedSlots(day, limit)));
+  const slots = timeline.map((slot) => (doubted.has(slot) ? { ...slot, hour: null } : slot));
   return {
-    ...nextSpell(timeline, now, limit),
+    ...nextSpell(slots, now, limit),
     days: new Map(days.map((day) => [day.date, dayVerdict(day, limit)])),
   };
 }

@@ -1,5 +1,5 @@
-import { CHILD_LIMITS_C } from '../exposure/children';
 import type { Limit, Routine } from './choices';
+import { CHILD_LIMITS_C } from '../exposure/children';
 import { ACTIVITY_SPEEDS_KMH } from '../exposure/own-speed';
 
 export const PRESETS = ['children', 'racing'] as const;

@@ -1,0 +1,193 @@
+import { assess, type Coldest, type Exposure, severity } from '@windchill/core/exposure/exposure';
+import { shownTemp } from '@windchill/core/exposure/units';
+import { formatStamp, HOUR_MS, localDate, MINUTE_MS, parseStamp } from '@windchill/core/forecast/local-time';
+import { mergeForecast, type StoredForecast } from '@windchill/core/forecast/merge';
+import type { HourPoint } from '@windchill/core/forecast/schema';
+import { viewOf } from '@windchill/core/forecast/view';
+import { isPast, limitOutlookOf } from '@windchill/core/plan/limit';
+import { outingOf } from '@windchill/core/plan/outing';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+import { makeForecast, NOW_MS, WINNIPEG } from './forecasts';
+import { METRIC as format } from './scenes';
+import { describeDay } from '../client/src/features/place/day-wording';
+import { limitBadge } from '../client/src/features/place/headline-wording';
+import { weatherText } from '../client/src/i18n/catalogues/weather';
+import { readingBody, sharedText } from '../client/src/weather/wording/shared-text';
+import { widgetTimeline } from '../client/src/weather/wording/widget-timeline';
+
+// Close together, so that calm air and wind chills often rank either way, and across the edge of a category.
+const air = fc.record({
+  tempC: fc.constantFrom(-40, -26, -24, -23, -20.5, -20, -17, -5, 0.2, 14),
+  windKmh: fc.constantFrom(0, 4.7, 6, 15, 30),
+});
+const mildHour = fc.constant({ tempC: -5, windKmh: 6 });
+const hours = fc.array(fc.oneof(air, mildHour, mildHour, mildHour, fc.option(mildHour, { freq: 2 })), {
+  minLength: 72,
+  maxLength: 72,
+});
+
+/** The current reading, the gaps, the calm hours, the zone, a failover and the clock each vary on their own. */
+const CASES = fc
+  .sample(
+    fc.record({
+      earlier: fc.option(hours, { freq: 2 }),
+      latest: hours,
+      latestHours: fc.integer({ min: 1, max: 72 }),
+      underWay: fc.option(air),
+      current: air,
+      currentAgeMin: fc.integer({ min: -5, max: 45 }),
+      asOfMin: fc.nat(24 * 60),
+      offsetMin: fc.constantFrom(-300, -210, 345),
+      clockMin: fc.oneof(fc.nat(20), fc.nat(70), fc.integer({ min: -300, max: 60 * 60 })),
+      limit: fc.record({
+        measure: fc.constantFrom('windChill', 'air'),
+        valueC: fc.constantFrom(-21, -27),
+        unit: fc.constant('C'),
+      }),
+    }),
+    { numRuns: 500, unbiased: true },
+  )
+  .map(({ earlier, latest, latestHours, underWay, current, limit, offsetMin, ...times }) => {
+    const asOfMs = NOW_MS + times.asOfMin * MINUTE_MS;
+    const stamp = (ms: number) => formatStamp({ ms, offsetMin });
+    const make = (readings: typeof latest) => {
+      const forecast = makeForecast({
+        asOfMs,
+        offsetAt: () => offsetMin,
+        readingAt: (_, index) => readings[index] ?? null,
+        current: { ...current, time: stamp(asOfMs - times.currentAgeMin * MINUTE_MS) },
+      });
+      // As the backend sends them: on whole UTC hours, whatever the zone.
+      const hourly = forecast.hourly.map((hour) => ({
+        ...hour,
+        time: stamp(Math.floor(Date.parse(hour.time) / HOUR_MS) * HOUR_MS),
+      }));
+      return { ...forecast, hourly };
+    };
+    const forecast = mergeForecast(
+      earlier ? make(earlier) : undefined,
+      make([underWay, ...latest.slice(1, latestHours)]),
+    );
+    const nowMs = asOfMs + times.clockMin * MINUTE_MS;
+    return { forecast, nowMs, limit, view: viewOf(forecast, nowMs), ...dataAt(forecast, nowMs, offsetMin) };
+  });
+
+/** Straight from the stored data: each hour not yet over, and the headline. `index` counts hours from now. */
+function dataAt(forecast: StoredForecast, nowMs: number, offsetMin: number) {
+  const judge = ({ time, tempC, windKmh }: HourPoint, ms = Math.max(nowMs, Date.parse(time))) => ({
+    ...assess(tempC, windKmh),
+    index: Math.floor(ms / HOUR_MS) - Math.floor(nowMs / HOUR_MS),
+    date: localDate({ ms, offsetMin }),
+  });
+  const coming = [forecast, ...(forecast.kept ?? [])]
+    .flatMap(({ hourly }) => hourly)
+    .filter(({ time }) => Date.parse(time) + HOUR_MS > nowMs)
+    .map((hour) => judge(hour));
+  const ageMin = (nowMs - Date.parse(forecast.current.time)) / MINUTE_MS;
+  const headline =
+    ageMin >= -5 && ageMin < 60 ? judge(forecast.current, nowMs) : coming.find(({ index }) => index === 0);
+  return { headline, covered: headline ? [headline, ...coming] : coming };
+}
+
+const LASTING = CASES.filter(({ view }) => view.status !== 'runOut');
+const worstSeverity = (each: readonly (Pick<Exposure, 'category'> | null)[]) =>
+  Math.max(0, ...each.map((one) => severity(one?.category ?? null)));
+
+function expectColdest(coldest: Coldest<Exposure> | null, covered: Exposure[]) {
+  const chills = covered.filter(({ kind }) => kind === 'windChill').map(({ valueC }) => valueC);
+  expect(coldest?.windChill?.valueC ?? Infinity).toBeLessThanOrEqual(Math.min(...chills));
+  expect(worstSeverity(Object.values(coldest ?? {}))).toBeGreaterThanOrEqual(worstSeverity(covered));
+}
+
+test('the cases hold every kind of trouble', () => {
+  const kinds = LASTING.flatMap(({ view, headline, covered }) => {
+    const hour = covered.findLast(({ index }) => index === 0);
+    const split = headline && hour && headline.rankC < hour.rankC && headline.tempC > hour.tempC;
+    return [
+      view.status,
+      view.headline?.hour.kind,
+      view.source.kept && 'kept',
+      view.fromFuture && 'slow clock',
+      split && 'split',
+    ];
+  });
+  for (const kind of ['gap', 'tooCalm', 'tooWarm', 'kept', 'slow clock', 'split']) {
+    expect(kinds.filter((each) => each === kind).length, kind).toBeGreaterThan(5);
+  }
+});
+
+test('the chart and "Coldest" are never milder than the headline or an hour that they cover', () => {
+  for (const { view, covered } of LASTING) {
+    const next24 = covered.filter(({ index }) => index < 24);
+    const milder = next24.filter(({ index, rankC, tempC }) => {
+      const { hour } = view.next24[index];
+      return !hour || hour.rankC > rankC || hour.tempC > tempC;
+    });
+    expect(milder).toEqual([]);
+    expectColdest(view.coldest, next24);
+  }
+});
+
+test('nor is a day’s row', () => {
+  for (const { view, covered } of LASTING) {
+    expect(view.days.map(({ date }) => date)).toEqual(
+      expect.arrayContaining([...new Set(covered.map(({ date }) => date))]),
+    );
+    for (const day of view.days) {
+      const own = covered.filter(({ date }) => date === day.date);
+      expectColdest(day.coldest, own);
+      expect(day.tempMinC).toBeLessThanOrEqual(Math.min(...own.map(({ tempC }) => tempC)));
+      expect(worstSeverity([describeDay(day, view.now, undefined, format).lowest])).toBeGreaterThanOrEqual(
+        worstSeverity(own),
+      );
+    }
+  }
+});
+
+test('nor is a verdict on the limit: the badge’s, the plan’s, a day’s or an outing’s', () => {
+  for (const { view, covered, headline, limit, nowMs } of LASTING) {
+    const past = covered.filter((each) => isPast(limit, each));
+    const { next, days } = limitOutlookOf(view, limit);
+    expect(past.filter(({ date }) => days.get(date) !== 'past')).toEqual([]);
+    if (past[0]) expect(next?.from.ms).toBeLessThanOrEqual(nowMs + past[0].index * HOUR_MS);
+    if (past[0]?.index === 0) expect(limitBadge(view, limit, format)).toMatch(/^Past your limit/);
+    if (past.some((each) => each === headline || each.index === 1)) {
+      expect(outingOf(view, nowMs, nowMs + HOUR_MS, limit).verdict).toBe('past');
+    }
+    expect(view.days.filter(({ date, complete }) => !complete && days.get(date) === 'notPast')).toEqual([]);
+  }
+});
+
+test('nor is the shared text', () => {
+  for (const { view, headline, covered } of LASTING) {
+    if (!headline) continue;
+    const text = view.headline && sharedText(WINNIPEG, view, format, readingBody(view, view.headline));
+    const risks = Object.values(weatherText.en.risk);
+    const said = risks.findLastIndex((risk) => text?.toLowerCase().includes(risk.toLowerCase())) + 1;
+    expect(text).toContain(format.tempWithUnit(headline.valueC));
+    expect(said).toBe(worstSeverity(covered.filter(({ index }) => index === 0)));
+  }
+});
+
+test('nor is a widget’s entry, from its first instant to its last', () => {
+  const degrees = (shown: string) => parseFloat(shown.replace('\u2212', '-'));
+  for (const { forecast, nowMs } of LASTING.slice(0, 40)) {
+    const entries = widgetTimeline({ place: WINNIPEG, forecast }, format, nowMs);
+    const wrong = entries.filter(({ fromMs, snapshot }, position) => {
+      if (snapshot.kind === 'notice') return false;
+      return [fromMs, entries[position + 1].fromMs - 1].some((ms) => {
+        const { headline, covered } = dataAt(forecast, ms, parseStamp(forecast.asOf).offsetMin);
+        const differs = (shown: string, { valueC }: Exposure) => degrees(shown) !== shownTemp(valueC, 'C');
+        return (
+          (headline && (differs(snapshot.number, headline) || snapshot.category !== headline.category)) ||
+          covered.some(
+            (hour) => snapshot.hours[hour.index - 1] && differs(snapshot.hours[hour.index - 1].number, hour),
+          )
+        );
+      });
+    });
+    expect(wrong).toEqual([]);
+  }
+});
