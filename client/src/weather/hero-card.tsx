@@ -133,7 +133,7 @@ export function HeroCard({
                   </Text>
                   {sky.detail !== '' && (
                     <Text size="secondary" color={ink} center={beside === true}>
-                      {sky.detail}
+                      {sky.detail.replace(/(\d\+?) /g, '$1\u00a0')}
                     </Text>
                   )}
                 </View>

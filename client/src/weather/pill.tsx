@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
   },
   large: { minWidth: 72, minHeight: 52, paddingHorizontal: space.s, borderRadius: radius.control },
   small: { minWidth: 0, minHeight: 31, paddingHorizontal: 0 },
-  mark: { position: 'absolute', top: -9, right: -7 },
+  mark: { position: 'absolute', top: -11, right: -8 },
   air: { marginBottom: -3, marginTop: 1 },
   chip: {
     paddingHorizontal: 10,

@@ -60,14 +60,6 @@ export function Disclaimer({ alertStatus }: { alertStatus?: string }): ReactNode
   );
 }
 
-export function GuidanceNote(): ReactNode {
-  return (
-    <Text size="fine" tone="muted" style={styles.print}>
-      {useText(placeText).notAnAlert}
-    </Text>
-  );
-}
-
 const styles = StyleSheet.create({
   provenance: { paddingLeft: 6, columnGap: 0, marginVertical: -space.s },
   share: { width: TARGET },

@@ -7,7 +7,7 @@ import { Platform, RefreshControl } from 'react-native';
 
 import { AlertRow } from './alerts/alert-row';
 import { DayList } from './day-list';
-import { Disclaimer, GuidanceNote, Provenance } from './fine-print';
+import { Disclaimer, Provenance } from './fine-print';
 import { Headline } from './headline';
 import { HeightCard } from './height-row';
 import type { PlaceParts } from './parts';
@@ -121,7 +121,6 @@ export function PlaceWeather({ place, parts, onSettled }: PlaceWeatherProps): Re
                   place={place}
                   Chart={parts.Chart}
                 />
-                <GuidanceNote />
               </>
             }
             second={

@@ -88,7 +88,7 @@ export function gapsOf(slots: readonly Slot[], { x, windChill }: Geometry): Gap[
     .sort((a, b) => a.left - b.left);
 }
 
-/** The top left corner for a label along the limit's line, where it is furthest from the curves. */
+/** The top left corner for a label along the limit's line, clear of the curves, and if possible of the gaps. */
 export function limitLabelSpot(
   geometry: Geometry,
   lineY: number,
@@ -97,7 +97,7 @@ export function limitLabelSpot(
   const { air, windChill, width, height, x, y } = geometry;
   const points = [air, windChill].flatMap((series) =>
     series.flatMap((value, index) =>
-      value === null ? { x: x(index), y: height - label.height / 2 } : { x: x(index), y: y(value) },
+      value === null ? { x: x(index), y: null } : { x: x(index), y: y(value) },
     ),
   );
   const spots = [0.5, 0.25, 0.75, 0, 1].flatMap((share) =>
@@ -107,7 +107,9 @@ export function limitLabelSpot(
       const inside = top >= 0 && top + label.height <= height;
       const clearance = Math.min(
         label.height,
-        ...crossing.map((point) => Math.abs(point.y - top - label.height / 2)),
+        ...crossing.map((point) =>
+          point.y === null ? label.height * 0.7 : Math.abs(point.y - top - label.height / 2),
+        ),
       );
       return { left, top, clearance: inside ? clearance : -1 };
     }),

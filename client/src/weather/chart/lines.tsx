@@ -7,6 +7,8 @@ import { useColors } from '../../ui/preferences';
 
 /** The library keeps this much of its height for labels that we draw ourselves. */
 const RESERVED = 40;
+/** Not enumerable: the library reads it, and also spreads these props onto a DOM element that knows no such one. */
+const NO_TRANSITION = Object.defineProperty({}, 'isTransitionEnabled', { value: false });
 
 /** The library draws a missing value as 0°. So each path is transparent, and only its known stretches are inked. */
 export function Lines({ geometry }: { geometry: Geometry }): ReactNode {
@@ -37,7 +39,7 @@ export function Lines({ geometry }: { geometry: Geometry }): ReactNode {
               color="transparent"
               showInactivePath={false}
               animationDuration={0}
-              pathProps={{ isTransitionEnabled: false }}
+              pathProps={NO_TRANSITION}
             >
               {runsOf(series).map((run) => (
                 <LineChart.Highlight
