@@ -3,6 +3,7 @@ import { DAY_MS, HOUR_MS } from '@windchill/core/forecast/local-time';
 import { defaultSettings } from '@windchill/core/user/settings';
 
 import { makeForecast, NOW_MS, type Scene, WINNIPEG } from '../forecasts';
+import { CLEAR, RAIN, startingWith } from '../scenes';
 import { button, pass, press, type Start, startApp, type } from './app';
 
 const headline = () => screen.queryByTestId('headline');

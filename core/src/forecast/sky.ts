@@ -1,5 +1,5 @@
 import type { Hour } from './hours';
-import { DAY_MS } from './local-time';
+import { DAY_MS, HOUR_MS } from './local-time';
 import type { Sky } from './schema';
 import { type Spell, spellsOf } from './spells';
 import type { View } from './view';
@@ -58,14 +58,24 @@ export function summariseSky(hours: readonly (Hour | null)[]): SkySummary {
   };
 }
 
+/** Only a known sky can end a spell. */
+export function hasKnownEnd({ after }: Spell): boolean {
+  return !summariseSky([after]).partial;
+}
+
 export interface PrecipSpell extends Spell {
   /** In the order in which they come. */
   types: PrecipType[];
 }
 
-/** The rain or snow that is falling, or else the first to start within 24 hours. */
+/** The rain or snow that is falling, or else the first to start within 24 hours. One dry hour does not end it. */
 export function nextPrecipOf({ timeline, now }: View): PrecipSpell | null {
-  const [spell] = spellsOf(timeline, (hour) => precipTypeOf(hour) !== null);
-  if (!spell || spell.from.ms >= now.ms + DAY_MS) return null;
+  const [first, ...later] = spellsOf(timeline, (hour) => precipTypeOf(hour) !== null);
+  if (!first || first.from.ms >= now.ms + DAY_MS) return null;
+  let spell = first;
+  for (const next of later) {
+    if (next.from.ms - spell.to.ms > HOUR_MS || !hasKnownEnd(spell)) break;
+    spell = { ...next, from: spell.from, hours: [...spell.hours, ...next.hours] };
+  }
   return { ...spell, types: [...new Set(spell.hours.flatMap((hour) => precipTypeOf(hour) ?? []))] };
 }

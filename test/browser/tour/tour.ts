@@ -13,8 +13,16 @@ import { savedEmpty, savedOffline } from './saved';
 import { search } from './search';
 import { settings } from './settings';
 import { makeAlert, NOW_MS, type Scene } from '../../forecasts';
+import { CLEAR, SNOW } from '../../scenes';
 import { expect, goOffline, shown, stage, test } from '../app';
 import { messagesIn } from '../catalogues';
+
+const SKIES = [
+  { ...SNOW, snowCm: 12.5 },
+  { sky: 'freezingRain', precipMm: 14, precipChance: 100 },
+  CLEAR,
+  {},
+] as const;
 
 /** The longest numbers first, then every category, with calm, warm and missing hours. */
 const EVERY_WEATHER: Scene = {
@@ -24,6 +32,7 @@ const EVERY_WEATHER: Scene = {
       tempC: Math.min(15, -76 + index / 2),
       windKmh: index % 7 === 3 ? 4.7 : 188 / (1 + index),
       gustKmh: 240,
+      ...SKIES[Math.floor(index / 2) % SKIES.length],
     };
   },
 };

@@ -1,4 +1,5 @@
 import { assess } from '@windchill/core/exposure/exposure';
+import { BLOWING_SNOW_KMH, WET_COLD_C, WET_COLD_MM } from '@windchill/core/exposure/hazards';
 import { MAX_TEMP_C } from '@windchill/core/exposure/wind-chill';
 import { STATION_WITHIN_HEIGHT_M, STATION_WITHIN_KM } from '@windchill/core/forecast/observations';
 import type { ReactNode } from 'react';
@@ -73,6 +74,13 @@ export function MethodPage(): ReactNode {
             <Example tempC={-45} windKmh={3} />
           </Section>
           <Section {...text.age} />
+          <Section
+            {...text.sky(
+              format.water(WET_COLD_MM),
+              format.tempWithUnit(WET_COLD_C),
+              format.speed(BLOWING_SNOW_KMH),
+            )}
+          />
           <Section
             {...text.measured(format.distance(STATION_WITHIN_KM), format.height(STATION_WITHIN_HEIGHT_M))}
           />

@@ -40,8 +40,16 @@ export const en = {
     paragraphs: [
       'A reading counts as current for an hour. After that you see the forecast for the present hour, labelled as a forecast. Old data is marked in amber, and once the forecast has run out there is no number.',
       'A day shows its lowest hourly wind chill and the category of its worst hour. Where hours are lacking, its lowest temperature is paired with its highest wind and marked “est.”',
+      'The hour under way counts both its forecast and the current reading, and takes the worse. Where a new forecast is shorter than the last, the later hours are kept, with their own age and source.',
     ],
   },
+  sky: (wet: string, cold: string, wind: string) => ({
+    title: 'Rain, snow and hazards',
+    paragraphs: [
+      'Sky and amounts are for the hour that starts at the time shown. They never change the wind chill or its category. Where there is no icon the sky is unknown, which does not mean dry.',
+      `Wet cold is rain or sleet of at least ${wet} an hour, at ${cold} or colder. Blowing snow is falling snow in a sustained wind of at least ${wind}. Freezing rain is named only where the provider forecasts it. These are this app’s own flags, not official alerts.`,
+    ],
+  }),
   measured: (distance: string, height: string) => ({
     title: 'Measured beside forecast',
     paragraphs: [

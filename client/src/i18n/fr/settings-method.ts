@@ -37,8 +37,16 @@ export const fr: typeof en = {
     paragraphs: [
       'Une valeur reste actuelle pendant une heure. Ensuite, vous voyez la prévision pour l’heure en cours, présentée comme telle. Les données anciennes sont signalées en ambre, et une prévision échue ne donne plus aucune valeur.',
       'Chaque jour montre son refroidissement horaire le plus bas et la catégorie de sa pire heure. S’il manque des heures, sa température minimale est associée à son vent maximal, avec la mention «\u00a0est.\u00a0»',
+      'L’heure en cours tient compte de sa prévision et de la valeur actuelle, et retient la pire. Si une nouvelle prévision est plus courte que la précédente, les heures suivantes sont conservées, avec leur âge et leur source.',
     ],
   },
+  sky: (wet, cold, wind) => ({
+    title: 'Pluie, neige et dangers',
+    paragraphs: [
+      'Le ciel et les quantités valent pour l’heure qui commence au moment indiqué. Ils ne changent ni le refroidissement éolien ni sa catégorie. Sans icône, le ciel est inconnu, ce qui ne veut pas dire un temps sec.',
+      `Le froid humide est une pluie ou une neige fondante d’au moins ${wet} par heure, à ${cold} ou moins. La poudrerie est une chute de neige par un vent soutenu d’au moins ${wind}. La pluie verglaçante n’est nommée que si le fournisseur la prévoit. Ces repères sont propres à l’application, et ne sont pas des alertes officielles.`,
+    ],
+  }),
   measured: (distance, height) => ({
     title: 'Mesure et prévision',
     paragraphs: [

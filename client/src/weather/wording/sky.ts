@@ -2,6 +2,7 @@ import type { Hour } from '@windchill/core/forecast/hours';
 import type { LocalTime } from '@windchill/core/forecast/local-time';
 import {
   type Amount,
+  hasKnownEnd,
   nextPrecipOf,
   skyOf,
   type SkySummary,
@@ -65,11 +66,6 @@ export function skyLine(summary: SkySummary, format: Format): string {
 
 export function hourSkyLine(hour: Hour, format: Format): string {
   return skyLine(summariseSky([hour]), format);
-}
-
-/** Only a known sky can end a spell. */
-function hasKnownEnd({ after }: Spell): boolean {
-  return !summariseSky([after]).partial;
 }
 
 function untilLine(spell: Spell, now: LocalTime, format: Format): string {

@@ -7,8 +7,8 @@ import { openMeteoRecording } from './recordings';
 import { launchOptions, phone } from '../browser/chromium';
 import { startServer } from '../server/live-server';
 
-test('the Lac Mann recording goes through the real provider to the Place screen in Chromium', async () => {
-  const { point, nowMs, respond } = openMeteoRecording('lac-mann-quebec-2025-01-deep-cold.json');
+async function openRecording(file: string) {
+  const { point, nowMs, respond } = openMeteoRecording(file);
   const server = await startServer({}, { nowMs, webRoot: resolve('dist/web') });
   server.openMeteo.respond = respond;
   const origin = await server.app.listen({ host: '127.0.0.1', port: 0 });
@@ -16,8 +16,12 @@ test('the Lac Mann recording goes through the real provider to the Place screen 
   onTestFinished(() => browser.close());
   const page = await browser.newPage({ ...phone, serviceWorkers: 'block' });
   await page.clock.install({ time: nowMs });
-  await page.goto(`${origin}/?lat=${point.lat}&lon=${point.lon}&name=Lac%20Mann`);
+  await page.goto(`${origin}/?lat=${point.lat}&lon=${point.lon}&name=Recorded`);
+  return page;
+}
 
+test('the Lac Mann recording goes through the real provider to the Place screen in Chromium', async () => {
+  const page = await openRecording('lac-mann-quebec-2025-01-deep-cold.json');
   await expectPage(page.getByTestId('headline')).toHaveText('−37°', { timeout: 60_000 });
   await expectPage(page.getByText('Coldest: Tue 09:00, −40°')).toBeVisible();
   await expectPage(page.getByRole('button', { name: /, air from / })).toContainText([
@@ -29,4 +33,15 @@ test('the Lac Mann recording goes through the real provider to the Place screen 
     '−22°',
     '−32°',
   ]);
+});
+
+test('so does the Andes one, whose rows of 06:00 to 21:00 are snow from 05:00 until 21:00', async () => {
+  const page = await openRecording('andes-chile-2026-07-southern-winter.json');
+  await expectPage(page.getByTestId('headline')).toHaveText('−4°', { timeout: 60_000 });
+  await expectPage(page.getByTestId('hero')).toContainText('Snow until 21:00, 16 cm');
+  await expectPage(page.getByTestId('precipitation-bar')).toHaveCount(15, { timeout: 60_000 });
+  await expectPage(page.getByText('16 cm of snow', { exact: true })).toBeVisible();
+  await expectPage(page.getByRole('button', { name: /, air from / })).toContainText(
+    [16, 6, 25, 9, 0.9, 14].map((cm) => `, ${cm} cm of snow`),
+  );
 });
