@@ -15,15 +15,31 @@ test('acceptance check 4, search, open and save: the place is in Saved with its 
   await button(page, 'Save place').click();
   await page.route('**/weather?*', (route) => route.abort());
   await openTab(page, 'Saved');
-  await expect(button(page, /^Winnipeg, wind chill minus 33, high risk, 18:0\d, Updated/)).toContainText(
-    '−33°',
-  );
+  await expect(
+    button(page, /^Winnipeg, Manitoba, wind chill minus 33, high risk, northwest 30 km\/h, Updated/),
+  ).toContainText('−33°');
   await expect(shown(page, 'Weather data by Open-Meteo.com')).toBeInViewport();
 });
 
 for (const [device, pointerOf] of Object.entries({ mouse, finger })) {
   test.describe(`with a ${device}`, () => {
     test.use({ hasTouch: device === 'finger' });
+
+    test('the slider and its keys choose an hour, and the header says which, on whose clock', async ({
+      page,
+    }) => {
+      await savePlaces(page, 'A');
+      const slider = page.getByRole('slider', { name: 'Time' });
+      await page.getByRole('radio', { name: 'Sat', exact: true }).click();
+      const { width } = await slider.boundingBox();
+      await stroke(await pointerOf(page), slider, { x: -(width - 32) / 4, y: 0 });
+      await expect(shown(page, 'Sat 06:00, A time')).toBeInViewport();
+      await slider.press('End');
+      await expect(slider).toHaveAttribute('aria-valuetext', 'Sat 16 Jan 23:00, A time');
+      await expect(page.getByRole('radio', { name: 'Sat 16', checked: true })).toBeInViewport();
+      await slider.press('Home');
+      await expect(page.getByRole('radio', { name: 'Now', checked: true })).toBeInViewport();
+    });
 
     test('field case: a stray swipe is undone in place; a handle drags, a long press renames and a tap opens', async ({
       page,

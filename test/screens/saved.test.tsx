@@ -4,10 +4,11 @@ import { defaultSettings } from '@windchill/core/user/settings';
 
 import { pass, press, savedPlaces, type Start, startApp, type } from './app';
 import { palettes } from '../../client/src/ui/tokens';
-import { IQALUIT, makeForecast, NOW_MS, WINNIPEG, YELLOWKNIFE } from '../forecasts';
+import { IQALUIT, makeAlert, makeForecast, NOW_MS, WINNIPEG, YELLOWKNIFE } from '../forecasts';
 
 const THREE = savedPlaces(WINNIPEG, YELLOWKNIFE, IQALUIT);
 const ORDER = ['Winnipeg', 'Yellowknife', 'Iqaluit'];
+const UNCHECKED = 'Official alerts could not be checked';
 const NOT_STORED = 'That could not be stored on this device.';
 
 const many = (length: number) =>
@@ -43,20 +44,23 @@ describe('saving', () => {
     await press(/Winnipeg/);
     await press('Save place');
     await press('Saved', 'tab');
-    expect(row('Winnipeg')).toHaveTextContent('WinnipegHigh risk18:04 · Updated just now−33°');
+    expect(row('Winnipeg')).toHaveTextContent('WinnipegManitobaHigh risk · NW 30 km/hUpdated just now−33°');
     expect(row('Winnipeg')).toHaveAccessibleName(
-      'Winnipeg, wind chill minus 33, high risk, 18:04, Updated just now',
+      'Winnipeg, Manitoba, wind chill minus 33, high risk, northwest 30 km/h, Updated just now',
     );
     expect(screen.getByRole('link', { name: 'Weather data by Open-Meteo.com' })).toBeVisible();
     expect(ports.weather.getForecast).toHaveBeenCalledTimes(1);
   });
 
   test('a place within 0.01° of a saved one is “Already saved”', async () => {
-    await startApp({ url: '/?lat=49.89&lon=-97.14&name=Forks', stored: { saved: THREE } });
-    await press('Save place');
+    const { store } = await startApp({ url: '/?lat=49.89&lon=-97.14&name=Forks', stored: { saved: THREE } });
+    expect(screen.getByRole('heading', { name: 'Winnipeg' })).toBeVisible();
+    await press('Remove from Saved');
+    await pass(0, () => store.places.save({ name: 'Forks', lat: 49.89, lon: -97.14 }));
+    await press('Undo');
     expect(screen.getByText('Already saved')).toBeVisible();
     await press('Saved', 'tab');
-    expect(names()).toEqual(ORDER);
+    expect(names()).toEqual(['Yellowknife', 'Iqaluit', 'Forks']);
   });
 
   test('the 51st place is refused until one is deleted', async () => {
@@ -92,13 +96,15 @@ describe('a row', () => {
       makeForecast({ asOfMs: Date.now(), current: { tempC: 15, windKmh: 20 } }),
     );
     await pass(20 * MINUTE_MS);
-    expect(row('Winnipeg')).toHaveTextContent(/^WinnipegWind chill not applicable: above 10 °C[^−]*Air15°$/);
+    expect(row('Winnipeg')).toHaveTextContent(
+      /^WinnipegManitobaWind chill not applicable: above 10 °C[^−]*Air15°$/,
+    );
   });
 
   test('in calm air it labels the air temperature, keeps the risk and shows another zone’s offset', async () => {
     await openSaved({ scene: { current: { tempC: -45, windKmh: 3 }, offsetAt: () => 540 } });
     expect(row('Winnipeg')).toHaveTextContent(
-      'WinnipegSevere risk · Wind chill not applicable: too calm · It will feel colder in the gusts.08:04 (UTC+9) · Updated just nowAir−45°',
+      'WinnipegManitobaSevere risk · Wind chill not applicable: too calm · It will feel colder in the gusts.08:04 (UTC+9) · Updated just nowAir−45°',
     );
   });
 
@@ -107,8 +113,10 @@ describe('a row', () => {
       scene: { readingAt: (time) => time.includes('T07') && { tempC: -28 } },
     });
     await openSaved({ disk, online: false, nowMs: NOW_MS + 13 * HOUR_MS });
-    expect(row('Iqaluit')).toHaveTextContent(/Very high risk · forecast for 07:00.*−43°$/);
-    expect(within(row('Iqaluit')).getByText('07:04 · Updated 13 h ago')).toHaveStyle({
+    expect(row('Iqaluit')).toHaveTextContent(
+      /Very high risk · NW 30 km\/h · forecast for 07:00.*−43°Official alerts could not be checked$/,
+    );
+    expect(within(row('Iqaluit')).getByText('Updated 13 h ago')).toHaveStyle({
       color: palettes.light.stale,
     });
     expect(screen.getByText('Offline – showing what is on this device')).toBeVisible();
@@ -117,18 +125,22 @@ describe('a row', () => {
   test('has no number once its forecast has run out', async () => {
     const { disk } = await openSaved();
     await openSaved({ disk, online: false, nowMs: NOW_MS + 11 * DAY_MS });
-    expect(row('Winnipeg')).toHaveTextContent('WinnipegThis forecast has run out18:04 · Updated 11 days ago');
+    expect(row('Winnipeg')).toHaveTextContent(
+      `WinnipegManitobaThis forecast has run outUpdated 11 days ago${UNCHECKED}`,
+    );
   });
 
   test('loses its number while the screen stays open, in an hour that the forecast lacks', async () => {
     const { online } = await openSaved({ scene: { readingAt: (_, index) => (index === 1 ? null : {}) } });
     await pass(HOUR_MS, () => online.set(false));
-    expect(row('Winnipeg')).toHaveTextContent('WinnipegNo forecast for this hour19:04 · Updated 1 h ago');
+    expect(row('Winnipeg')).toHaveTextContent(
+      `WinnipegManitobaNo forecast for this hourUpdated 1 h ago${UNCHECKED}`,
+    );
   });
 
   test('that was never fetched has no number, and gets one on reconnecting', async () => {
     const { online } = await openSaved({ online: false });
-    expect(row('Winnipeg')).toHaveTextContent('WinnipegNo forecast on this deviceManitoba, Canada');
+    expect(row('Winnipeg')).toHaveTextContent(`WinnipegManitobaNo forecast on this device${UNCHECKED}`);
     await pass(0, () => online.set(true));
     expect(row('Winnipeg')).toHaveTextContent(/−33°$/);
     expect(screen.queryByText(/Offline/)).toBeNull();
@@ -138,6 +150,81 @@ describe('a row', () => {
     await openSaved();
     await press(/^Iqaluit,/);
     expect(screen.getByRole('heading', { name: 'Iqaluit' })).toBeVisible();
+  });
+});
+
+describe('comparing', () => {
+  const SATURDAY_AT_6 = '2027-01-09T06:00:00-05:00';
+  const slider = () => screen.getByLabelText('Time');
+  const step = (actionName: string, times = 1) =>
+    Array.from({ length: times }).forEach(() =>
+      fireEvent(slider(), 'accessibilityAction', { nativeEvent: { actionName } }),
+    );
+
+  test('offline, rows follow the chosen hour, and “Mildest first” leaves the stored order alone', async () => {
+    // Now Winnipeg is the mildest. On Saturday at 06:00 it is the coldest, and Iqaluit lacks that hour.
+    const getForecast = async (lat: number) =>
+      makeForecast({
+        current: { tempC: lat === WINNIPEG.lat ? -10 : -20, windKmh: 30 },
+        readingAt: (time) =>
+          time === SATURDAY_AT_6 &&
+          (lat === IQALUIT.lat ? null : { tempC: lat === WINNIPEG.lat ? -30 : -5, sky: 'snow' }),
+      });
+    const { disk } = await openSaved({
+      stored: { saved: THREE, limit: { measure: 'windChill', valueC: -40 } },
+      ports: { weather: { getForecast } },
+    });
+    const { store } = await openSaved({ disk, online: false });
+    await press('Sat', 'radio');
+    step('decrement', 11);
+    await press('One hour earlier');
+    await press('Mildest first');
+    expect(screen.getByText('Sat 06:00, Winnipeg time · mildest first')).toBeVisible();
+    expect(names()).toEqual(['Yellowknife', 'Winnipeg', 'Iqaluit']);
+    expect(row('Winnipeg')).toHaveAccessibleName(
+      /wind chill minus 46, very high risk, Past your limit, .*Snow/,
+    );
+    expect(row('Yellowknife')).not.toHaveAccessibleName(/limit/);
+    expect(row('Iqaluit')).toHaveTextContent(/No forecast for this hour[^°]*$/);
+    const cells = within(row('Winnipeg')).getByTestId('strip-veryHigh', { includeHiddenElements: true });
+    expect(cells.props.d.match(/M\d+/g)).toEqual([`M${6 * 12}`]);
+    expect(screen.queryByTestId('drag-handle')).toBeNull();
+    expect(store.user.current().data.saved.map(({ name }) => name)).toEqual(ORDER);
+    await press('My own order');
+    expect(names()).toEqual(ORDER);
+  });
+
+  test('a chosen time returns to now after a long absence, when it arrives, and after a restart', async () => {
+    const { disk, foreground } = await openSaved({ stored: { saved: savedPlaces(WINNIPEG) } });
+    const away = async (ms: number) => {
+      await pass(0, () => foreground.set(false));
+      jest.setSystemTime(Date.now() + ms);
+      await pass(0, () => foreground.set(true));
+    };
+    await press('Sat', 'radio');
+    await away(5 * MINUTE_MS);
+    expect(slider()).toHaveAccessibilityValue({ text: 'Sat 18:00, Winnipeg time' });
+    await away(45 * MINUTE_MS);
+    expect(slider()).toHaveAccessibilityValue({ text: 'Now' });
+    await press('One hour later');
+    expect(slider()).toHaveAccessibilityValue({ text: '19:00, Winnipeg time' });
+    await away(7 * MINUTE_MS);
+    expect(screen.getByRole('radio', { name: 'Now' })).toBeChecked();
+    await press('Sat', 'radio');
+    await openSaved({ disk });
+    expect(screen.getByRole('radio', { name: 'Now' })).toBeChecked();
+  });
+
+  test('a row has its place’s alert, or says that the check failed', async () => {
+    const checkedAt = makeForecast().asOf;
+    const getAlerts = async (lat: number) =>
+      lat === IQALUIT.lat
+        ? Promise.reject(new Error('502'))
+        : { covered: true, checkedAt, alerts: lat === WINNIPEG.lat ? [makeAlert()] : [] };
+    await openSaved({ ports: { alerts: { getAlerts } } });
+    expect(row('Winnipeg')).toHaveTextContent(/Extreme Cold Warning until /);
+    expect(row('Yellowknife')).toHaveTextContent(/−33°$/);
+    expect(row('Iqaluit')).toHaveAccessibleName(/alerts could not be checked/i);
   });
 });
 

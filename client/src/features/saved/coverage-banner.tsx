@@ -1,4 +1,5 @@
 import { coverageOf } from '@windchill/core/forecast/coverage';
+import type { StoredForecast } from '@windchill/core/forecast/merge';
 import { viewOf } from '@windchill/core/forecast/view';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
@@ -6,12 +7,14 @@ import type { ReactNode } from 'react';
 
 import { commonText } from '../../i18n/catalogues/common';
 import { savedText } from '../../i18n/catalogues/saved';
-import type { SavedForecasts } from '../../state/forecasts/use-saved-forecasts';
 import { useNow } from '../../state/use-now';
 import { Banner } from '../../ui/banner';
 import { useFormat, useText } from '../../ui/preferences';
 
-interface CoverageBannerProps extends Pick<SavedForecasts, 'forecasts' | 'failed'> {
+interface CoverageBannerProps {
+  forecasts: (StoredForecast | undefined)[];
+  /** How many places' last fetch failed. */
+  failed: number;
   onClose: () => void;
 }
 

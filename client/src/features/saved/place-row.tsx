@@ -21,7 +21,8 @@ interface PlaceRowProps {
   place: SavedPlace;
   /** It is being dragged. */
   held: boolean;
-  onGrab: () => void;
+  /** Without it there is no handle. */
+  onGrab?: () => void;
   actions: RowActions;
 }
 
@@ -89,14 +90,18 @@ export function PlaceRow({ place, held, onGrab, actions }: PlaceRowProps): React
           { backgroundColor: colors.card, borderColor: held ? colors.accent : colors.card },
         ]}
       >
-        <View
-          testID="drag-handle"
-          onStartShouldSetResponder={() => true}
-          onResponderGrant={onGrab}
-          style={styles.handle}
-        >
-          <Icon of={GripVertical} size={18} tone="muted" />
-        </View>
+        {onGrab ? (
+          <View
+            testID="drag-handle"
+            onStartShouldSetResponder={() => true}
+            onResponderGrant={onGrab}
+            style={styles.handle}
+          >
+            <Icon of={GripVertical} size={18} tone="muted" />
+          </View>
+        ) : (
+          <View style={styles.margin} />
+        )}
         <PlaceSummary
           place={place}
           onPress={() => unlessSwiped(() => actions.open(place))}
@@ -126,6 +131,7 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', borderRadius: radius.card, borderWidth: 1 },
   // Both reach a little over the summary, which leaves it more room than two whole targets would.
   handle: { ...side, ...grip, paddingRight: 10, marginRight: -10, zIndex: 1 },
+  margin: { width: space.l },
   menu: { ...side, paddingLeft: 10, marginLeft: -10, borderRadius: radius.card },
   ground: {
     flex: 1,

@@ -1,21 +1,30 @@
+import { placeTime } from '@windchill/core/forecast/hours';
+import { localDate } from '@windchill/core/forecast/local-time';
+import { viewOf } from '@windchill/core/forecast/view';
 import type { SavedPlace } from '@windchill/core/places/place';
-import type { ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { type ReactNode, use } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { commonText } from '../../i18n/catalogues/common';
-import { savedText } from '../../i18n/catalogues/saved';
-import { dotted, listed } from '../../i18n/format/format';
-import { useFetchFailed } from '../../state/forecasts/use-saved-forecasts';
-import { useFormat, useText } from '../../ui/preferences';
-import { Statement } from '../../ui/statement';
+import { ChosenAtContext } from './chosen-at';
+import { DayStrip } from './day-strip';
+import { describeRow } from './row-wording';
+import { listed } from '../../i18n/format/format';
+import { FORECAST } from '../../state/forecasts/resources';
+import { useResource } from '../../state/forecasts/use-resource';
+import { useNow } from '../../state/use-now';
+import { useLimit } from '../../state/user/use-limit';
+import { Icon } from '../../ui/icon';
+import { Row } from '../../ui/layout';
+import { useFormat } from '../../ui/preferences';
+import { StatementButton } from '../../ui/statement-button';
 import { Text } from '../../ui/text';
 import { useTextScale } from '../../ui/text-scale';
 import { radius, space } from '../../ui/tokens';
-import { Touchable } from '../../ui/touchable';
 import { Pill } from '../../weather/pill';
-import { useStoredView } from '../../weather/use-weather';
-import { describeReading } from '../../weather/wording/reading';
-import { forecastLabel, noReadingLine, updatedLine } from '../../weather/wording/source';
+import { HourSkyIcon } from '../../weather/sky-icon';
+import { useAlerts } from '../../weather/use-alerts';
+import { describeAlerts } from '../../weather/wording/alerts';
 
 interface PlaceSummaryProps {
   place: SavedPlace;
@@ -23,68 +32,81 @@ interface PlaceSummaryProps {
   onLongPress: () => void;
 }
 
-/** A place's number for this minute, with what it is and how old. Where there is none, it says why. */
+/** A place at the chosen time, with that day's hours and any alert. Where there is no number, it says why. */
 export function PlaceSummary({ place, ...presses }: PlaceSummaryProps): ReactNode {
   const format = useFormat();
-  const { noForecast } = useText(savedText);
-  const { loading } = useText(commonText);
   const scale = useTextScale();
-  const view = useStoredView(place);
-  const failed = useFetchFailed(place);
+  const chosenAt = use(ChosenAtContext);
+  const nowMs = useNow();
+  const { data: forecast, failed } = useResource(FORECAST, place, { fetch: false });
+  const view = forecast && viewOf(forecast, nowMs);
+  const limit = useLimit();
+  const { summary: alert, caveat } = describeAlerts(useAlerts(place, { fetch: false }), format, forecast);
+  const row = describeRow({ place, view, chosenAt, limit, failed }, format);
 
-  const hour = view?.headline?.hour;
-  const qualifier = view && forecastLabel(view, format);
-  const provenance = view
-    ? [format.zoned(format.time(view.now), view.now), updatedLine(view.source, view.now.ms, format)]
-    : [format.area(place)];
+  const at = view && placeTime(view.forecast, (chosenAt ?? view.now).ms);
+  const date = at && localDate(at);
+  const slots = view?.days.find((day) => day.date === date)?.slots;
+  const { hour } = row;
 
-  const words = hour && describeReading(hour, format);
-  const absence = view ? noReadingLine(view, format) : failed ? noForecast : loading;
-  const reason = words ? words.reason : absence;
-  const verdict = dotted(dotted(words?.risk, reason) || words?.name, ...(words?.notes ?? []));
-
-  const spoken = listed(place.name, words?.spoken, reason, qualifier, ...provenance);
-
-  const shown = (
-    <>
-      <View style={[styles.lines, { flexBasis: 120 * scale }]}>
-        <Text testID="saved-name" size="heading" weight="semibold">
-          {place.name}
-        </Text>
-        <Text size="secondary">{dotted(verdict, qualifier)}</Text>
-        <Text size="fine" tone={view?.stale ? 'stale' : 'muted'}>
-          {dotted(...provenance)}
-        </Text>
+  return (
+    <StatementButton {...presses} says={listed(row.spoken, alert?.spoken, caveat)} style={styles.target}>
+      <View style={styles.summary}>
+        <View style={[styles.lines, { flexBasis: 120 * scale }]}>
+          <Row wrap gap="xs" style={styles.title}>
+            <Text testID="saved-name" size="heading" weight="semibold">
+              {place.name}
+            </Text>
+            <Text size="secondary" tone="muted">
+              {row.area}
+            </Text>
+          </Row>
+          <Row style={styles.iconLine}>
+            {hour && <HourSkyIcon hour={hour} place={place} size={16} tone="muted" />}
+            <Text size="secondary">{row.conditions}</Text>
+          </Row>
+          <Text size="fine" tone={row.stale ? 'stale' : 'muted'}>
+            {row.age}
+          </Text>
+        </View>
+        {hour && <Pill large exposure={hour} past={row.past} />}
       </View>
-      {hour && <Pill large exposure={hour} />}
-    </>
-  );
-  // In a browser a label must repeat the visible text, which "minus 33" does not.
-  return Platform.OS === 'web' ? (
-    <Touchable {...presses} style={styles.target}>
-      <Statement says={spoken} style={styles.summary}>
-        {shown}
-      </Statement>
-    </Touchable>
-  ) : (
-    <Touchable {...presses} aria-label={spoken} style={[styles.target, styles.summary]}>
-      {shown}
-    </Touchable>
+      {at && slots && <DayStrip slots={slots} atMs={at.ms} />}
+      {alert && (
+        <Row style={styles.iconLine}>
+          <Icon of={TriangleAlert} size={16} tone="danger" />
+          <Text size="secondary" weight="semibold">
+            {[alert.name, alert.when, alert.more].filter(Boolean).join(' ')}
+          </Text>
+        </Row>
+      )}
+      {caveat !== undefined && (
+        <Text size="fine" tone="stale">
+          {caveat}
+        </Text>
+      )}
+    </StatementButton>
   );
 }
 
 const styles = StyleSheet.create({
-  // The padding is room for the focus ring.
-  target: { flex: 1, paddingHorizontal: 6, marginHorizontal: -6, borderRadius: radius.control },
+  // The horizontal padding is room for the focus ring.
+  target: {
+    flex: 1,
+    gap: 6,
+    paddingVertical: space.m,
+    paddingHorizontal: 6,
+    marginHorizontal: -6,
+    borderRadius: radius.control,
+  },
   summary: {
-    minHeight: 80,
     flexDirection: 'row',
     // With large text the number goes above the words.
     flexWrap: 'wrap-reverse',
     alignItems: 'center',
-    alignContent: 'center',
     gap: 6,
-    paddingVertical: space.m,
   },
-  lines: { flexGrow: 1, flexShrink: 1 },
+  lines: { flexGrow: 1, flexShrink: 1, gap: 1 },
+  title: { alignItems: 'baseline', rowGap: 0 },
+  iconLine: { columnGap: 6 },
 });

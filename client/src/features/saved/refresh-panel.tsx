@@ -6,9 +6,10 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { CoverageBanner } from './coverage-banner';
 import { savedText } from '../../i18n/catalogues/saved';
-import { useSavedForecasts } from '../../state/forecasts/use-saved-forecasts';
+import { useCachedForecasts } from '../../state/forecasts/use-cached-forecasts';
 import { useSavedRefresh } from '../../state/forecasts/use-saved-refresh';
 import { useOnline } from '../../state/use-online';
+import { useUserData } from '../../state/user/use-user-data';
 import { Button } from '../../ui/button';
 import { Card, Row, useWide } from '../../ui/layout';
 import { ExternalLink } from '../../ui/link';
@@ -27,7 +28,9 @@ export function RefreshPanel(): ReactNode {
   const scale = useTextScale();
   const inSight = useIsFocused();
   const { status, refreshAll, dismiss } = useSavedRefresh(inSight);
-  const { forecasts, failed } = useSavedForecasts();
+  const cached = useCachedForecasts(useUserData(({ saved }) => saved));
+  const forecasts = cached.map(({ forecast }) => forecast);
+  const failed = cached.filter((each) => each.failed).length;
   const online = useOnline();
 
   const failing = failed > 0 && online;

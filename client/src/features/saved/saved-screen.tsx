@@ -1,67 +1,67 @@
-import { router } from 'expo-router';
-import Search from 'lucide-react-native/icons/search';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { type ReactNode, useDeferredValue, useEffect, useRef } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ChosenAtContext } from './chosen-at';
 import { NoPlaces } from './no-places';
 import { PlaceDialog } from './place-dialog';
-import { FIRST_ROWS, PlaceList } from './place-list';
+import { PlaceList } from './place-list';
 import { RefreshPanel } from './refresh-panel';
-import { useRowActions } from './use-row-actions';
-import { commonText } from '../../i18n/catalogues/common';
+import { SavedHeader } from './saved-header';
+import { type RowActions, useRowActions } from './use-row-actions';
 import { savedText } from '../../i18n/catalogues/saved';
-import { useStore } from '../../state/store-context';
-import { useOnline } from '../../state/use-online';
+import { dotted } from '../../i18n/format/format';
 import { useUserData } from '../../state/user/use-user-data';
-import { Banner } from '../../ui/banner';
-import { IconButton } from '../../ui/button';
-import { useWide } from '../../ui/layout';
+import { Fill, useWide } from '../../ui/layout';
+import { LowPriority } from '../../ui/low-priority';
 import { useText } from '../../ui/preferences';
-import { Frame, Header, Page } from '../../ui/screen';
+import { Frame, Page } from '../../ui/screen';
+import { Text } from '../../ui/text';
 import { PAGE_WIDTH, space } from '../../ui/tokens';
+import { useTimeChoice } from '../../weather/time-control/use-chosen-time';
 
-function SavedHeader(): ReactNode {
-  const { saved, search } = useText(commonText);
-  const { offline } = useText(savedText);
-  const online = useOnline();
+/** The header stays in sight, so that Saturday's numbers are never taken for now. */
+function Comparison({ actions }: { actions: RowActions }): ReactNode {
+  const [sorted, setSorted] = useState(false);
+  const { mildestFirst } = useText(savedText);
+  const { at, label } = useTimeChoice();
   return (
-    <View style={styles.header}>
-      <Header
-        title={saved}
-        actions={<IconButton label={search} icon={Search} onPress={() => router.navigate('/search')} />}
-      />
-      {!online && <Banner stale icon={WifiOff} message={offline} />}
-    </View>
+    <Fill>
+      <View style={styles.header}>
+        <SavedHeader sorted={sorted} onSort={setSorted} />
+        <Text
+          size="secondary"
+          weight={at ? 'semibold' : 'regular'}
+          tone={at ? 'accent' : 'muted'}
+          style={styles.time}
+        >
+          {dotted(label, sorted && mildestFirst.toLowerCase())}
+        </Text>
+      </View>
+      <ChosenAtContext value={at}>
+        <LowPriority>
+          <PlaceList sorted={sorted} actions={actions} />
+        </LowPriority>
+      </ChosenAtContext>
+    </Fill>
   );
-}
-
-/** The tab answers with its header at once. The rows are then drawn in slices, while their forecasts are read. */
-function useRowsReady(): boolean {
-  const { user, weather } = useStore();
-  useEffect(() => {
-    for (const place of user.current().data.saved.slice(0, FIRST_ROWS)) void weather.cachedForecast(place);
-  }, [user, weather]);
-  return useDeferredValue(true, false);
 }
 
 export function SavedScreen(): ReactNode {
   const wide = useWide();
   const empty = useUserData(({ saved }) => saved.length === 0);
-  const rowsReady = useRowsReady();
   const page = useRef<View>(null);
   const { actions, dialog } = useRowActions(page);
   return (
     <Frame>
       <View ref={page} tabIndex={-1} style={[styles.page, wide && styles.columns]}>
-        {empty || !rowsReady ? (
+        {empty ? (
           <Page columns>
             <SavedHeader />
-            {empty && <NoPlaces />}
+            <NoPlaces />
           </Page>
         ) : (
           <>
-            <PlaceList Header={SavedHeader} actions={actions} />
+            <Comparison actions={actions} />
             <RefreshPanel />
           </>
         )}
@@ -72,7 +72,8 @@ export function SavedScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: space.m },
+  header: { paddingHorizontal: space.l, paddingTop: space.l, paddingBottom: space.s },
+  time: { paddingLeft: space.xs },
   page: {
     flex: 1,
     width: '100%',

@@ -5,6 +5,8 @@ export const en = {
   unreadable: 'Your saved places could not be read',
   unreadableBody: 'They have been left untouched. No place can be saved until they can be read again.',
   noForecast: 'No forecast on this device',
+  mildestFirst: 'Mildest first',
+  myOrder: 'My own order',
   options: (name: string) => `Options for ${name}`,
   position: (position: number, count: number) => `Position ${position} of ${count}`,
   moved: (name: string, position: number, count: number) =>

@@ -8,6 +8,8 @@ export const fr: typeof en = {
   unreadableBody:
     'Ils n’ont pas été modifiés. Aucun lieu ne peut être ajouté tant qu’ils restent illisibles.',
   noForecast: 'Aucune prévision sur cet appareil',
+  mildestFirst: 'Les plus doux d’abord',
+  myOrder: 'Mon propre ordre',
   options: (name) => `Options pour ${name}`,
   position: (position, count) => `Position ${position} sur ${count}`,
   moved: (name, position, count) => `${name} est maintenant en position ${position} sur ${count}`,

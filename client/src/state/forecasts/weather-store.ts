@@ -31,7 +31,12 @@ export interface WeatherStore {
   cached<Data, Params>(resource: Resource<Data, Params>, params: Params): Promise<Data | undefined>;
   cachedForecast(site: Site): Promise<StoredForecast | undefined>;
   allCached<Data>(resource: Resource<Data, never>): Promise<Data[]>;
-  /** Reuses a forecast that is still fresh, and otherwise fetches. A failure rejects and loses nothing. */
+  /** Reuses a response that is still fresh, and otherwise fetches. A failure rejects and loses nothing. */
+  fresh<Data, Params>(
+    resource: Resource<Data, Params>,
+    params: Params,
+    options?: FetchOptions,
+  ): Promise<Data>;
   freshForecast(site: Site, options?: FetchOptions): Promise<StoredForecast>;
   /** Hears of every response that arrives, is restored or is dropped. */
   subscribe(listener: () => void): () => void;
@@ -91,6 +96,12 @@ export function createWeatherStore(
     return client.getQueryData<Data>(queryKey);
   }
 
+  const fetchUnlessFresh: WeatherStore['fresh'] = async (resource, params, options) => {
+    await cached(resource, params);
+    // A retry waits for the foreground, which a background task never reaches.
+    return client.fetchQuery({ ...query(resource, params, options), retry: false });
+  };
+
   return {
     query,
     forecastQuery: (site) => query(FORECAST, site),
@@ -106,11 +117,8 @@ export function createWeatherStore(
         .getQueriesData<Data>({ queryKey: [BACKEND, resource.name] })
         .flatMap(([, data]) => (data === undefined ? [] : [data]));
     },
-    async freshForecast(site, options) {
-      await cached(FORECAST, site);
-      // A retry waits for the foreground, which a background task never reaches.
-      return client.fetchQuery({ ...query(FORECAST, site, options), retry: false });
-    },
+    fresh: fetchUnlessFresh,
+    freshForecast: (site, options) => fetchUnlessFresh(FORECAST, site, options),
     subscribe: (listener) =>
       client.getQueryCache().subscribe((event) => {
         const changed =

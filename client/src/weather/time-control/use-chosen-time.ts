@@ -25,6 +25,8 @@ export interface TimeChoice {
   /** The first stands for now. */
   stops: [TimeStop, ...TimeStop[]];
   index: number;
+  /** On that clock. Null for now. */
+  at: TimeStop['at'] | null;
   /** "Now", or "Sat 06:00, Winnipeg time". */
   label: string;
   choose(index: number): void;
@@ -53,6 +55,7 @@ export function useTimeChoice(): TimeChoice {
 
   return {
     stops,
+    at: chosenMs === null ? null : clockAt(chosenMs),
     // After a change of clock the choice can lie between two stops, or past the last. It is still not now.
     index:
       chosenMs === null
