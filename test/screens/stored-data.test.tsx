@@ -118,6 +118,13 @@ describe('a place’s height', () => {
     expect(headline()).toHaveTextContent('−27°');
   });
 
+  test('a forecast for another height does not pass for the one that was set', async () => {
+    await visit({ scene: { elevationM: 232 }, stored: { lastViewed: { ...WINNIPEG, elevationM: 1_917 } } });
+    expect(
+      screen.getByRole('button', { name: /height of 232.m, The service gave none for 1,917.m/ }),
+    ).toBeVisible();
+  });
+
   test('a link brings it, and says what is wrong with an impossible one', async () => {
     const { ports } = await startApp({ url: '/?lat=44.27&lon=-71.3&name=Top&elevation=1917' });
     expect(ports.weather.getForecast.mock.calls).toEqual([[44.27, -71.3, { elevationM: 1_917 }]]);

@@ -41,7 +41,9 @@ function Height(props: HeightProps): ReactNode {
   const { place } = props;
   const heightM = forecastHeightM(props);
   const title = heightM === undefined ? text.setOne : text.forecastFor(format.height(heightM));
-  const detail = place.elevationM === undefined ? text.ofTerrain : text.ridges;
+  const ownM = place.elevationM;
+  const detail =
+    ownM === undefined ? text.ofTerrain : ownM === heightM ? text.ridges : text.notFor(format.height(ownM));
   return (
     <>
       <OutingRow
@@ -54,9 +56,7 @@ function Height(props: HeightProps): ReactNode {
       >
         <Icon of={ChevronRight} tone="muted" />
       </OutingRow>
-      {editing && (
-        <HeightForm place={place} startM={place.elevationM ?? heightM} onClose={() => setEditing(false)} />
-      )}
+      {editing && <HeightForm place={place} startM={ownM ?? heightM} onClose={() => setEditing(false)} />}
     </>
   );
 }

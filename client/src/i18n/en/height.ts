@@ -4,6 +4,7 @@ export const en = {
   setOne: 'Set a height',
   ofTerrain: 'Going higher or lower? Set your own',
   ridges: 'Ridges are windier than forecast',
+  notFor: (height: string) => `The service gave none for ${height}`,
   explanation:
     'A height corrects the temperature, not the wind. Expect more wind than forecast on ridges and summits.',
   clear: 'Clear the height',

@@ -8,21 +8,22 @@ export const en = {
   device: {
     title: 'Kept on this device',
     paragraphs: [
-      'Your list of saved places and their names, the last viewed place, your settings and recent forecasts are stored on this device. What you type in Search and the Calculator is handled here too.',
+      'Your list of saved places and their names, the places you viewed last, your routines and settings and recent forecasts are stored on this device. What you type in Search and the Calculator is handled here too.',
+      'A backup that you export holds your saved places’ exact coordinates, unencrypted. It goes only where you send it.',
       '“Delete all saved places” erases the places and forecasts. Your system or browser can keep copies of its own, in its cache, history or backups.',
     ],
   },
   backend: {
     title: 'Our server',
     paragraphs: [
-      'For each place that you open, save or tap on the map, the app’s backend receives the coordinates rounded to two decimals, about a kilometre. A request for alerts also carries your language. Like any server, it sees your IP address and the kind of device or browser.',
+      'For each place that you open, save or tap on the map, the app’s backend receives the coordinates rounded to two decimals, about a kilometre, and any height rounded to ten metres. A request for alerts also carries your language. Like any server, it sees your IP address and the kind of device or browser.',
       'It logs no coordinates and no addresses. It holds your address only in memory, to limit floods of requests, and keeps a place’s weather for some hours with no record of who asked.',
     ],
   },
   providers: {
     title: 'Weather services',
     paragraphs: [
-      'Our server passes the rounded coordinates to Open-Meteo, or to MET Norway when that fails. For alerts it passes them to the US National Weather Service for a place in or beside the United States, and to Environment and Climate Change Canada for one in or beside Canada.',
+      'Our server passes the rounded coordinates and height to Open-Meteo, or to MET Norway when that fails. For alerts it passes the coordinates to the US National Weather Service for a place in or beside the United States, and to Environment and Climate Change Canada for one in or beside Canada.',
       'They see our server’s address, never yours. They may log the coordinates: Open-Meteo for up to 90 days.',
       'Station reports reach our server from NOAA’s Aviation Weather Center in one file for the whole world, so it receives no coordinates.',
     ],

@@ -10,21 +10,22 @@ export const fr: typeof en = {
   device: {
     title: 'Gardé sur cet appareil',
     paragraphs: [
-      'La liste de vos favoris et leurs noms, le dernier lieu consulté, vos réglages et les prévisions récentes sont enregistrés sur cet appareil. Ce que vous tapez dans la recherche et le calculateur y est aussi traité.',
+      'La liste de vos favoris et leurs noms, les derniers lieux consultés, vos horaires, vos réglages et les prévisions récentes sont enregistrés sur cet appareil. Ce que vous tapez dans la recherche et le calculateur y est aussi traité.',
+      'Une sauvegarde exportée contient, sans chiffrement, les coordonnées exactes de vos favoris. Elle ne va que là où vous l’envoyez.',
       '«\u00a0Supprimer tous les favoris\u00a0» efface les lieux et les prévisions. Votre système ou votre navigateur peut en garder ses propres copies, dans son cache, son historique ou ses sauvegardes.',
     ],
   },
   backend: {
     title: 'Notre serveur',
     paragraphs: [
-      'Pour chaque lieu que vous ouvrez, enregistrez ou touchez sur la carte, le serveur de l’application reçoit les coordonnées arrondies à deux décimales, soit environ un kilomètre. Une demande d’alertes indique aussi votre langue. Comme tout serveur, il voit votre adresse IP et le type d’appareil ou de navigateur.',
+      'Pour chaque lieu que vous ouvrez, enregistrez ou touchez sur la carte, le serveur de l’application reçoit les coordonnées arrondies à deux décimales, soit environ un kilomètre, et l’altitude éventuelle arrondie à dix mètres. Une demande d’alertes indique aussi votre langue. Comme tout serveur, il voit votre adresse IP et le type d’appareil ou de navigateur.',
       'Il ne consigne ni coordonnées ni adresses. Il ne garde votre adresse qu’en mémoire, pour limiter les afflux de requêtes, et conserve la météo d’un lieu quelques heures sans noter qui l’a demandée.',
     ],
   },
   providers: {
     title: 'Services météo',
     paragraphs: [
-      'Notre serveur transmet les coordonnées arrondies à Open-Meteo ou, à défaut, à MET Norway. Pour les alertes, il les transmet au National Weather Service si le lieu est aux États-Unis ou tout près, et à Environnement et Changement climatique Canada s’il est au Canada ou tout près.',
+      'Notre serveur transmet les coordonnées et l’altitude arrondies à Open-Meteo ou, à défaut, à MET Norway. Pour les alertes, il transmet les coordonnées au National Weather Service si le lieu est aux États-Unis ou tout près, et à Environnement et Changement climatique Canada s’il est au Canada ou tout près.',
       'Ils voient l’adresse de notre serveur, jamais la vôtre. Ils peuvent consigner les coordonnées\u00a0: jusqu’à 90 jours pour Open-Meteo.',
       'Notre serveur obtient les relevés des stations en un seul fichier mondial de l’Aviation Weather Center de la NOAA, qui ne reçoit donc aucune coordonnée.',
     ],
