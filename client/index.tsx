@@ -19,6 +19,7 @@ import { createStore } from './src/state/store';
 const backend = createBackend(backendUrl);
 const store = createStore({
   weather: backend,
+  observations: backend,
   alerts: backend,
   serverClock: backend,
   places: createPlaceSearch(openGazetteer),

@@ -1,5 +1,6 @@
 import type { AlertReport } from '@windchill/core/forecast/alerts';
 import type { CacheEntry } from '@windchill/core/forecast/eviction';
+import type { Observations } from '@windchill/core/forecast/observations';
 import type { Forecast } from '@windchill/core/forecast/schema';
 import type { Language } from '@windchill/core/languages';
 import type { Coordinates, NearbyTown, Town } from '@windchill/core/places/place';
@@ -33,6 +34,11 @@ export interface WeatherSource {
     lon: number,
     options?: { background?: boolean; elevationM?: number },
   ): Promise<Forecast>;
+}
+
+export interface ObservationSource {
+  /** With a height, only stations at a similar one. */
+  getObservations(lat: number, lon: number, elevationM?: number): Promise<Observations>;
 }
 
 export interface AlertSource {
@@ -114,6 +120,7 @@ export interface WidgetHost {
 
 export interface Ports {
   weather: WeatherSource;
+  observations: ObservationSource;
   alerts: AlertSource;
   serverClock: ServerClock;
   places: PlaceSearch;

@@ -15,15 +15,23 @@ const answering = (body: unknown, status = 200, headers = {}) =>
   );
 
 test('coordinates leave the device rounded to two decimals, and heights to ten metres', async () => {
-  const send = answering({ ...makeForecast(), covered: false, checkedAt: makeForecast().asOf, alerts: [] });
+  const send = answering({
+    ...makeForecast(),
+    covered: false,
+    checkedAt: makeForecast().asOf,
+    alerts: [],
+    stations: [],
+  });
   const backend = createBackend('https://api.example.org/', send);
   await expect(backend.getForecast(49.89514, -97.13841)).resolves.toEqual(makeForecast());
   await backend.getForecast(1, 2, { background: true, elevationM: 1_916.6 });
   await backend.getAlerts(49.89514, -97.13841, 'fr');
+  await backend.getObservations(49.89514, -97.13841, 232);
   expect(send.mock.calls.map(([url]) => url)).toEqual([
     'https://api.example.org/weather?lat=49.9&lon=-97.14&days=10',
     'https://api.example.org/weather?lat=1&lon=2&days=10&elevation=1920&background=true',
     'https://api.example.org/alerts?lat=49.9&lon=-97.14&lang=fr',
+    'https://api.example.org/observations?lat=49.9&lon=-97.14&elevation=230',
   ]);
 });
 

@@ -9,11 +9,13 @@ import {
   type AlertSource,
   type Files,
   type Locator,
+  type ObservationSource,
   type PlaceSearch,
   UnreachableError,
   type WeatherSource,
 } from '../../client/src/ports';
 import { IQALUIT, makeForecast, type Scene, WINNIPEG, YELLOWKNIFE } from '../forecasts';
+import { makeObservations } from '../stations';
 import { createDisk, type Disk } from './sqlite';
 
 const TOWNS = [WINNIPEG, YELLOWKNIFE, IQALUIT];
@@ -75,6 +77,7 @@ export function createStandIns({
     weather: spied<WeatherSource>({
       getForecast: () => reached(makeForecast({ asOfMs: serverMs(), ...scene })),
     }),
+    observations: spied<ObservationSource>({ getObservations: () => reached(makeObservations()) }),
     alerts: spied<AlertSource>({
       getAlerts: () =>
         reached({ covered: true, checkedAt: formatStamp({ ms: serverMs(), offsetMin: -300 }), alerts: [] }),

@@ -1,16 +1,21 @@
 import { AlertReportSchema } from '@windchill/core/forecast/alerts';
+import { ObservationsSchema } from '@windchill/core/forecast/observations';
 import { FORECAST_DAYS, ForecastSchema } from '@windchill/core/forecast/schema';
 import { coarseElevation, coarsen, type Coordinates } from '@windchill/core/places/place';
 import * as v from 'valibot';
 
 import { createJsonClient } from './http';
-import type { AlertSource, ServerClock, WeatherSource } from '../ports';
+import type { AlertSource, ObservationSource, ServerClock, WeatherSource } from '../ports';
 
-type Backend = WeatherSource & AlertSource & ServerClock;
+type Backend = WeatherSource & ObservationSource & AlertSource & ServerClock;
 
 function at(point: Coordinates): string {
   const { lat, lon } = coarsen(point);
   return `lat=${lat}&lon=${lon}`;
+}
+
+function atHeight(elevationM: number | undefined): string {
+  return elevationM === undefined ? '' : `&elevation=${coarseElevation(elevationM)}`;
 }
 
 export function createBackend(baseUrl: string, send: typeof fetch = fetch): Backend {
@@ -32,10 +37,11 @@ export function createBackend(baseUrl: string, send: typeof fetch = fetch): Back
 
   return {
     getForecast(lat, lon, { background, elevationM } = {}) {
-      const elevation = elevationM === undefined ? '' : `&elevation=${coarseElevation(elevationM)}`;
-      const query = `${at({ lat, lon })}&days=${FORECAST_DAYS}${elevation}${background ? '&background=true' : ''}`;
+      const query = `${at({ lat, lon })}&days=${FORECAST_DAYS}${atHeight(elevationM)}${background ? '&background=true' : ''}`;
       return get(`/weather?${query}`, ForecastSchema, { setsClock: true });
     },
+    getObservations: (lat, lon, elevationM) =>
+      get(`/observations?${at({ lat, lon })}${atHeight(elevationM)}`, ObservationsSchema),
     getAlerts: (lat, lon, language) =>
       get(`/alerts?${at({ lat, lon })}&lang=${language}`, AlertReportSchema, { setsClock: true }),
     watchTime(listener) {

@@ -1,4 +1,5 @@
 import type { Hour } from '@windchill/core/forecast/hours';
+import type { Measurement } from '@windchill/core/forecast/measured';
 import type { View as ForecastView } from '@windchill/core/forecast/view';
 import type { Place } from '@windchill/core/places/place';
 import type { ReactNode } from 'react';
@@ -18,6 +19,7 @@ import { Text } from '../../ui/text';
 import { space } from '../../ui/tokens';
 import { HeroCard } from '../../weather/hero-card';
 import { HourSkyIcon } from '../../weather/sky-icon';
+import { stationNote } from '../../weather/wording/measured';
 import { describeSkyAhead } from '../../weather/wording/sky';
 import { forecastLabel } from '../../weather/wording/source';
 
@@ -52,7 +54,13 @@ function Conditions({ hour, ink }: { hour: Hour; ink: string }): ReactNode {
   );
 }
 
-export function Headline({ place, view }: { place: Place; view: ForecastView }): ReactNode {
+interface HeadlineProps {
+  place: Place;
+  view: ForecastView;
+  station: Measurement | undefined;
+}
+
+export function Headline({ place, view, station }: HeadlineProps): ReactNode {
   const format = useFormat();
   const text = useText(weatherText);
   const { runOutBody } = useText(placeText);
@@ -72,7 +80,7 @@ export function Headline({ place, view }: { place: Place; view: ForecastView }):
             icon: (ink) => <HourSkyIcon hour={hour} place={place} size={54} strokeWidth={1.4} color={ink} />,
           }
         }
-        remarks={headlineRemarks(view, limit, format)}
+        remarks={[stationNote(station, view, limit, format), ...headlineRemarks(view, limit, format)]}
         wetLater={isWetLater(view)}
         footer={(ink) => <Conditions hour={hour} ink={ink} />}
       />

@@ -27,6 +27,7 @@ import { useToast } from '../../ui/toast';
 import { WeatherGate } from '../../weather/gate/weather-gate';
 import { HoursCard } from '../../weather/hours-card';
 import { useAlerts } from '../../weather/use-alerts';
+import { useMeasured } from '../../weather/use-measured';
 import { useWeather } from '../../weather/use-weather';
 import { describeAlerts } from '../../weather/wording/alerts';
 
@@ -45,6 +46,7 @@ export function PlaceWeather({ place, parts, onSettled }: PlaceWeatherProps): Re
   const navigation = useNavigation();
   const weather = useWeather(place);
   const alerts = useAlerts(place);
+  const measured = useMeasured(place, weather.view?.forecast);
   const limit = useLimit();
   const [pulled, setPulled] = useState(false);
 
@@ -67,6 +69,7 @@ export function PlaceWeather({ place, parts, onSettled }: PlaceWeatherProps): Re
   async function refresh(): Promise<void> {
     setPulled(true);
     alerts.refresh();
+    measured.refresh();
     const outcome = await weather.refresh();
     setPulled(false);
     if (outcome === 'reused') toast({ message: text.reused });
@@ -104,14 +107,14 @@ export function PlaceWeather({ place, parts, onSettled }: PlaceWeatherProps): Re
           <Columns
             first={
               <>
-                <Headline place={place} view={view} />
+                <Headline place={place} view={view} station={measured.stations[0]} />
                 <Provenance
                   view={view}
                   refreshing={fetching}
                   onRefresh={onRefresh}
                   share={<parts.Share place={place} view={view} />}
                 />
-                <PlaceRows place={place} view={view} />
+                <PlaceRows place={place} view={view} measured={measured} />
                 <HoursCard
                   title={text.next24}
                   slots={view.next24}

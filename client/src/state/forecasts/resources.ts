@@ -2,6 +2,7 @@ import { type AlertReport, AlertReportSchema, reportEndMs } from '@windchill/cor
 import { forecastEndMs } from '@windchill/core/forecast/hours';
 import { MINUTE_MS } from '@windchill/core/forecast/local-time';
 import { mergeForecast, type StoredForecast, StoredForecastSchema } from '@windchill/core/forecast/merge';
+import type { Observations } from '@windchill/core/forecast/observations';
 import type { Language } from '@windchill/core/languages';
 import { coarseElevation, type Coordinates, coordinatesKey, type Site } from '@windchill/core/places/place';
 import type * as v from 'valibot';
@@ -48,4 +49,11 @@ export const ALERTS: Resource<AlertReport, Coordinates & { language: Language }>
   freshMs: 5 * MINUTE_MS,
   asOfMs: ({ checkedAt }) => Date.parse(checkedAt),
   stored: { schema: AlertReportSchema, endMs: reportEndMs },
+};
+
+export const OBSERVATIONS: Resource<Observations, Site> = {
+  name: 'observations',
+  keyOf: FORECAST.keyOf,
+  fetch: (ports, { lat, lon, elevationM }) => ports.observations.getObservations(lat, lon, elevationM),
+  freshMs: 5 * MINUTE_MS,
 };

@@ -2,7 +2,7 @@ import { measurementsOf } from '@windchill/core/forecast/measured';
 import { viewOf } from '@windchill/core/forecast/view';
 import { expect, test } from 'vitest';
 
-import { stationName, stationNote, whenAndWhere } from './measured';
+import { stationNote, stationRow } from './measured';
 import { makeForecast, NOW_MS } from '../../../../test/forecasts';
 import { makeStation } from '../../../../test/stations';
 import { createFormat } from '../../i18n/format/format';
@@ -36,7 +36,7 @@ test('the note follows the language, and the distance the units', () => {
     /^Winnipeg \(aéroport\) a mesuré −42° à 18.*: risque très élevé\.$/,
   );
   const american = createFormat({ ...METRIC, tempUnit: 'F' }, 'en');
-  expect(whenAndWhere(measured({}), view, american)).toBe('18:00 · 4\u00a0mi away');
+  expect(stationRow(measured({}), view, {}, american).detail).toBe('18:00 · 4\u00a0mi away · air −8°');
 });
 
 test.each([
@@ -44,5 +44,13 @@ test.each([
   ['Winnipeg/The Forks', 'Winnipeg/The Forks'],
   ['CYWG', 'CYWG'],
 ])('%s is called %s', (name, expected) => {
-  expect(stationName(measured({ name }), format)).toBe(expected);
+  expect(stationRow(measured({ name }), view, {}, format).title).toBe(expected);
+});
+
+test("a row carries its reading's notes, and when opened its risk and wind", () => {
+  const gusty = measured({ windKmh: 3.7, gustKmh: 37 });
+  expect(stationRow(gusty, view, {}, format).detail).toMatch(/\nIt will feel colder in the gusts/);
+  expect(stationRow(measured({}), view, { open: true }, format).detail).toMatch(
+    /High risk\nAir −22° · NW.28.km\/h$/,
+  );
 });

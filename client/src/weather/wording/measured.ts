@@ -4,6 +4,7 @@ import type { Measurement } from '@windchill/core/forecast/measured';
 import type { View } from '@windchill/core/forecast/view';
 import { isPast, type ShownLimit } from '@windchill/core/plan/limit';
 
+import type { RowWords } from './next-up';
 import { describeReading } from './reading';
 import { measuredText } from '../../i18n/catalogues/measured';
 import { dotted, type Format, listed } from '../../i18n/format/format';
@@ -11,7 +12,7 @@ import { dotted, type Format, listed } from '../../i18n/format/format';
 /** How the station list abbreviates the kinds of airport. */
 const AIRPORT_WORDS = /(?: (?:Intl|Rgnl|Muni|Arpt|Airport))+$/;
 
-export function stationName({ name }: Measurement, { language }: Format): string {
+function stationName({ name }: Measurement, { language }: Format): string {
   return AIRPORT_WORDS.test(name) ? measuredText[language].airport(name.replace(AIRPORT_WORDS, '')) : name;
 }
 
@@ -19,10 +20,25 @@ function reportTime({ time }: Measurement, { forecast, now }: View, format: Form
   return format.moment(placeTime(forecast, Date.parse(time)), now);
 }
 
-/** "06:00 · 7 km away" */
-export function whenAndWhere(station: Measurement, view: View, format: Format): string {
-  const { away } = measuredText[format.language];
-  return dotted(reportTime(station, view, format), away(format.distance(station.distanceKm)));
+/** "Measured at Winnipeg airport", over "06:00 · 7 km away · air −22°". Opened, it adds the risk and the wind. */
+export function stationRow(
+  station: Measurement,
+  view: View,
+  { nearest, open, past }: Record<'nearest' | 'open' | 'past', boolean>,
+  format: Format,
+): RowWords {
+  const text = measuredText[format.language];
+  const { risk, conditions, notes, spoken } = describeReading(station, format);
+  const name = stationName(station, format);
+  const title = nearest ? text.measuredAt(name) : name;
+  const origin = dotted(reportTime(station, view, format), text.away(format.distance(station.distanceKm)));
+  const air = station.kind === 'windChill' && text.air(format.temp(station.tempC));
+  const lines = open ? [dotted(origin, risk), conditions] : [dotted(origin, air)];
+  return {
+    title,
+    detail: [...lines, ...notes].join('\n'),
+    says: format.aloud(title, origin, spoken, past && text.pastLimit, open ? conditions : air),
+  };
 }
 
 /** For the main card, where the station is in a worse category than the headline, or alone past the limit. */

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { HOUR_MS } from '@windchill/core/forecast/local-time';
+import { HOUR_MS, MINUTE_MS } from '@windchill/core/forecast/local-time';
 
 import { makeAlert, makeForecast, NOW_MS, WINNIPEG } from '../forecasts';
+import { THREE_STATIONS } from '../stations';
 import { pass, press, startApp } from './app';
 
 const stored = { lastViewed: WINNIPEG };
@@ -47,8 +48,39 @@ test('a failed check stands where alerts would, and keeps its row until a retry 
   expect(screen.queryByLabelText('Check alerts again')).toBeNull();
 });
 
-test('where no agency covers the place, that is said', async () => {
-  await openWith(async () => report({ covered: false }));
+test('where no agency covers the place, that is said, and a failure of the stations costs only their row', async () => {
+  await startApp({
+    stored,
+    ports: {
+      alerts: { getAlerts: async () => report({ covered: false }) },
+      observations: { getObservations: () => Promise.reject(new Error('502')) },
+    },
+  });
   shows('−33°', /^This app has no source of official alerts/);
-  expect(screen.queryByText(/^No official alerts/)).toBeNull();
+  expect(screen.queryByText(/^No official alerts|Measured|could not/)).toBeNull();
+});
+
+test('the nearest station opens the next two, and each goes when it is 90 minutes old, offline too', async () => {
+  const getObservations = jest
+    .fn()
+    .mockResolvedValueOnce(THREE_STATIONS)
+    .mockRejectedValue(new Error('offline'));
+  const { online } = await startApp({
+    stored,
+    scene: { elevationM: 232 },
+    ports: { observations: { getObservations } },
+  });
+  expect(getObservations.mock.calls).toEqual([[WINNIPEG.lat, WINNIPEG.lon, 232]]);
+  shows('−33°', '18:00 · 7 km away · air −28°', 'Winnipeg airport measured −42° at 18:00: very high risk.');
+  expect(screen.queryByText('Winnipeg/The Forks')).toBeNull();
+  await press(/^Measured at Winnipeg airport, 18:00, 7.km away, wind chill minus 42, very high risk/);
+  shows('Winnipeg/The Forks', 'St Andrews airport', 'NOAA Aviation Weather Center');
+
+  jest.setSystemTime(NOW_MS + 26 * MINUTE_MS);
+  await pass(1000, () => online.set(false));
+  shows('Winnipeg/The Forks');
+  expect(screen.queryByText('St Andrews airport')).toBeNull();
+  jest.setSystemTime(NOW_MS + 86 * MINUTE_MS);
+  await pass(1000);
+  expect(screen.queryByText(/measured/i)).toBeNull();
 });
