@@ -56,7 +56,8 @@ test('no screen or state has an axe violation, and only our backend, with two-de
     .filter(({ pathname, search }) => search && pathname !== '/')
     .map(({ pathname, search }) => pathname + search);
   expect(asked).toContain('/weather?lat=62.4&lon=-114.51&days=10');
-  const coarse = /^\/(weather|alerts)\?lat=-?\d+(\.\d\d?)?&lon=-?\d+(\.\d\d?)?&(days=10|lang=en)$/;
+  const coarse =
+    /^\/(weather|alerts|observations)\?lat=-?\d+(\.\d\d?)?&lon=-?\d+(\.\d\d?)?(&days=10|&lang=en)?$/;
   expect(asked.filter((address) => !coarse.test(address))).toEqual([]);
   expect(await context.cookies()).toEqual([]);
 });

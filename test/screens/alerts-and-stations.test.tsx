@@ -16,7 +16,7 @@ test('a stored warning is readable offline, after a change of language too, unti
   const { store } = await startApp({ disk, online: false, nowMs: NOW_MS + 17 * HOUR_MS });
   await press('Extreme Cold Warning, until 12:00, Not checked since Thu 18:04');
   shows(
-    'Environment and Climate Change Canada · Issued Thu 15:30',
+    'Issued Thu 15:30 · Environment and Climate Change Canada',
     'Wind chills near minus 45.',
     'Cover <all> skin.',
   );

@@ -2,6 +2,7 @@ import { DAY_MS } from '@windchill/core/forecast/local-time';
 
 import { type Leg, LONGEST_NAME } from './leg';
 import { makeForecast, NOW_MS, WINNIPEG } from '../../forecasts';
+import { THREE_STATIONS } from '../../stations';
 import { button, closeDialog, expect, headline, openPlace, openTab } from '../app';
 
 export const placeFromSearch: Leg = async ({ page, text: { common, weather }, at }) => {
@@ -20,14 +21,16 @@ export const placeFromSearch: Leg = async ({ page, text: { common, weather }, at
   await at('Place, too warm', new RegExp(weather.tooWarm('')));
 };
 
-export const place: Leg = async ({ page, text: { common, guidance, height, place }, at }) => {
+export const place: Leg = async ({ page, text: { common, guidance, height, measured, place }, at }) => {
+  await page.route('**/observations?*', (route) => route.fulfill({ json: THREE_STATIONS }), { times: 1 });
   await openPlace(page, { ...WINNIPEG, name: LONGEST_NAME });
   await button(page, /Extreme Cold Warning/).click();
   await at('The list of alerts', 'Cover <all> skin.');
   await closeDialog(page, common.close);
   await button(page, new RegExp(guidance.whatToDo)).click();
+  await button(page, new RegExp(measured.measuredAt('Winnipeg'))).click();
   await page.getByRole('slider').press('End');
-  await at('Place, with an alert, the advice and a readout');
+  await at('Place, with an alert, the advice, stations and a readout');
   await button(page, new RegExp(height.setOne)).click();
   await page.getByLabel(height.height, { exact: true }).fill('99999');
   await at('Place, a height out of range', height.explanation);

@@ -44,8 +44,9 @@ export function PlaceWeather({ place, parts, onSettled }: PlaceWeatherProps): Re
   const common = useText(commonText);
   const toast = useToast();
   const navigation = useNavigation();
-  const weather = useWeather(place);
+  // Alerts first: stored data is read in turn, and a warning must not wait behind the drawing of the forecast.
   const alerts = useAlerts(place);
+  const weather = useWeather(place);
   const measured = useMeasured(place, weather.view?.forecast);
   const limit = useLimit();
   const [pulled, setPulled] = useState(false);

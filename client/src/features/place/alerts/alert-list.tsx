@@ -50,7 +50,7 @@ function Entry({ event, words, alone }: { event: AlertEvent; words: AlertWords; 
       {open && (
         <View style={styles.body}>
           <Text size="fine" tone="muted">
-            {dotted(event.issuer, text.issued(words.time(event.issuedAt)))}
+            {dotted(text.issued(words.time(event.issuedAt)), event.issuer)}
           </Text>
           <AgencyWords alert={event} />
           {event.earlier.map((issue) => (

@@ -11,11 +11,12 @@ import { alertText } from '../../../i18n/catalogues/alerts';
 import { listed } from '../../../i18n/format/format';
 import { IconButton } from '../../../ui/button';
 import { Icon } from '../../../ui/icon';
-import { Fill, Row } from '../../../ui/layout';
+import { Row } from '../../../ui/layout';
 import { useColors, useFormat, useText } from '../../../ui/preferences';
 import { Statement } from '../../../ui/statement';
 import { StatementButton } from '../../../ui/statement-button';
 import { Text } from '../../../ui/text';
+import { useTextScale } from '../../../ui/text-scale';
 import { radius, space, TARGET } from '../../../ui/tokens';
 import type { Alerts } from '../../../weather/use-alerts';
 import { type AlertWords, describeAlerts } from '../../../weather/wording/alerts';
@@ -27,16 +28,17 @@ interface SummaryProps {
 }
 
 function Summary({ alerts, words, summary }: SummaryProps): ReactNode {
+  const scale = useTextScale();
   const [open, setOpen] = useState(false);
   return (
     <>
       <StatementButton
         says={listed(summary.spoken, words.caveat)}
         onPress={() => setOpen(true)}
-        style={styles.line}
+        style={[styles.line, styles.summary, { flexBasis: 150 * scale }]}
       >
         <Icon of={TriangleAlert} size={19} tone="danger" />
-        <Fill>
+        <View style={[styles.words, { flexBasis: 110 * scale }]}>
           <Row wrap gap="xs" style={styles.title}>
             <Text weight="semibold">{summary.name}</Text>
             {summary.when && (
@@ -50,7 +52,7 @@ function Summary({ alerts, words, summary }: SummaryProps): ReactNode {
               {words.caveat}
             </Text>
           )}
-        </Fill>
+        </View>
         {summary.more && (
           <Text size="secondary" weight="semibold" tone="muted">
             {summary.more}
@@ -93,7 +95,7 @@ export function AlertRow({
       {summary ? (
         <Summary alerts={alerts} words={words} summary={summary} />
       ) : (
-        <Statement says={status} style={styles.line}>
+        <Statement says={status} style={[styles.line, styles.status]}>
           <Icon of={TriangleAlert} size={19} tone="stale" />
           <Text size="secondary" weight="semibold">
             {status}
@@ -114,9 +116,19 @@ export function AlertRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', borderWidth: 1, borderRadius: radius.control },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    borderWidth: 1,
+    borderRadius: radius.control,
+  },
   line: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexWrap: 'wrap',
+    alignContent: 'center',
     minHeight: TARGET,
     flexDirection: 'row',
     alignItems: 'center',
@@ -124,6 +136,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.m,
     paddingVertical: space.xs,
   },
+  summary: { justifyContent: 'flex-end' },
+  status: { flexBasis: 0, flexWrap: 'nowrap' },
+  words: { flexGrow: 1, flexShrink: 1 },
   title: { alignItems: 'baseline', rowGap: 0 },
   retry: { backgroundColor: 'transparent' },
 });
