@@ -61,8 +61,9 @@ describe('on Place', () => {
 
   test('a limit is called unreached only as far as the hours are known', async () => {
     await open('/', { scene: without('09T06'), stored: { limit: { ...limit, valueC: -50 } } });
-    sees('Limit not reached before Sat 06:00');
     hears(/^Saturday 9 January.*, some hours unknown$/);
+    await press('Plan', 'tab');
+    sees('Limit not reached before Sat 06:00');
   });
 
   test('light wind is named where it puts an hour past the limit', async () => {
