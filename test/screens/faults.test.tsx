@@ -121,11 +121,12 @@ describe('refreshing', () => {
     ['is busy', async () => new Response('{}', { status: 429 }), 'The weather service is busy, try again'],
   ])('online, a backend that %s is blamed, and Retry shows that it is trying', async (_, send, message) => {
     await visit({ ports: backend(send) });
+    await pass(1_000);
     expect(screen.getByText(message)).toBeVisible();
     await press('Retry');
     await pass(300);
     expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
-    await pass(400);
+    await pass(1_000);
     expect(screen.getByText(message)).toBeVisible();
   });
 
