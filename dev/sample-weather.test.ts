@@ -1,5 +1,5 @@
 import { CATEGORIES } from '@windchill/core/exposure/exposure';
-import { hoursOf } from '@windchill/core/forecast/hours';
+import { assessed } from '@windchill/core/forecast/hours';
 import { addDays, HOUR_MS } from '@windchill/core/forecast/local-time';
 import { viewOf } from '@windchill/core/forecast/view';
 import fc from 'fast-check';
@@ -21,7 +21,7 @@ test('any point at any time gets a current reading, unbroken hours and ten days 
   fc.assert(
     fc.property(degrees(90), degrees(180), instant, (lat, lon, nowMs) => {
       const forecast = sampleForecast({ lat, lon }, nowMs);
-      const hours = hoursOf(forecast);
+      const hours = assessed(forecast).hours;
       const date = addDays(forecast.asOf.slice(0, 10), 9);
       const lastTemps = hours.filter((hour) => hour.date === date).map(({ tempC }) => tempC);
       expect(viewOf(forecast, nowMs).headline?.kind).toBe('current');
@@ -48,7 +48,7 @@ test.each([
   ['Singapore is warm', { lat: 1.35, lon: 103.82 }, [24, 32], [0, 0.3]],
 ] as const)('%s, in July as in January', (_, point, [coldestC, warmestC], [leastCalm, mostCalm]) => {
   for (const nowMs of [JANUARY_MS, Date.parse('2027-07-14')]) {
-    const hours = hoursOf(sampleForecast(point, nowMs));
+    const hours = assessed(sampleForecast(point, nowMs)).hours;
     expect(mean(hours.map(({ tempC }) => tempC))).toSatisfy(
       (tempC: number) => tempC >= coldestC && tempC <= warmestC,
     );
@@ -67,7 +67,7 @@ test('afternoons are warmer than the small hours', () => {
 
 test('every exposure category occurs somewhere', () => {
   const latitudes = Array.from({ length: 37 }, (_, step) => step * 5 - 90);
-  const hours = latitudes.flatMap((lat) => hoursOf(sampleForecast({ lat, lon: -97 }, JANUARY_MS)));
+  const hours = latitudes.flatMap((lat) => assessed(sampleForecast({ lat, lon: -97 }, JANUARY_MS)).hours);
   expect(new Set(hours.map(({ category }) => category))).toEqual(new Set([null, ...CATEGORIES]));
 });
 

@@ -10,7 +10,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { makeForecast, NOW_MS, WINNIPEG } from './forecasts';
-import { METRIC as format } from './scenes';
+import { METRIC as format } from './formats';
 import { describeDay } from '../client/src/features/place/day-wording';
 import { limitBadge } from '../client/src/features/place/headline-wording';
 import { weatherText } from '../client/src/i18n/catalogues/weather';

@@ -1,7 +1,6 @@
 import { viewOf } from '@windchill/core/forecast/view';
 
 import { makeForecast, NOW_MS, type Scene } from './forecasts';
-import { createFormat } from '../client/src/i18n/format/format';
 
 type Weather = ReturnType<NonNullable<Scene['readingAt']>>;
 
@@ -15,7 +14,3 @@ export function startingWith(hours: Weather[], rest: Weather = CLEAR): Scene {
 }
 
 export const viewOfScene = (scene: Scene) => viewOf(makeForecast(scene), NOW_MS);
-
-export const METRIC = createFormat({ tempUnit: 'C', windUnit: 'kmh', clock: '24h' }, 'en');
-export const IMPERIAL = createFormat({ tempUnit: 'F', windUnit: 'mph', clock: '24h' }, 'en');
-export const FRENCH = createFormat({ tempUnit: 'C', windUnit: 'kmh', clock: '24h' }, 'fr');

@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { hoursOf } from './hours';
 import { DAY_MS, formatStamp, HOUR_MS } from './local-time';
 import type { DayPoint } from './schema';
 import { viewOf } from './view';
@@ -115,6 +114,6 @@ test('field case: after clocks go forward, days still begin at midnight', () => 
   const { days } = outlook(scene);
   expect(days.filter(({ tempMinC }) => tempMinC === -40).map(({ date }) => date)).toEqual(['2026-03-09']);
   expect(new Set(days.map(({ date }) => date)).size).toBe(10);
-  expect(hoursOf(makeForecast(scene)).filter(({ date }) => date === '2026-03-08')).toHaveLength(23);
+  expect(days.find(({ date }) => date === '2026-03-08')?.slots).toHaveLength(23);
   expect(outlook(scene, Date.parse('2026-03-09T05:30Z')).days[0].date).toBe('2026-03-09');
 });

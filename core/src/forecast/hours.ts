@@ -79,10 +79,6 @@ export function assessed(forecast: StoredForecast): Assessed {
   return result;
 }
 
-export function hoursOf(forecast: StoredForecast): readonly Hour[] {
-  return assessed(forecast).hours;
-}
-
 export function forecastEndMs(forecast: StoredForecast): number {
   return assessed(forecast).end.ms;
 }

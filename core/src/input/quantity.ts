@@ -44,7 +44,7 @@ export interface Typed<Unit> {
   unit: Unit;
 }
 
-export type QuantityReading =
+export type ParsedQuantity =
   { kind: 'value'; metric: number } | { kind: 'unfinished' | 'invalid' | 'outOfRange' };
 
 /** The limits as a field states them, to one decimal. */
@@ -52,7 +52,7 @@ export function limitsIn<Unit>({ min, max, fromMetric }: Quantity<Unit>, unit: U
   return [round(fromMetric(min, unit), 1), round(fromMetric(max, unit), 1)];
 }
 
-export function readQuantity<Unit>(quantity: Quantity<Unit>, { text, unit }: Typed<Unit>): QuantityReading {
+export function readQuantity<Unit>(quantity: Quantity<Unit>, { text, unit }: Typed<Unit>): ParsedQuantity {
   const read = (quantity.read ?? readNumber)(text);
   if (read.kind !== 'number') return read;
   const [min, max] = limitsIn(quantity, unit);

@@ -69,7 +69,7 @@ export type BackupProblem =
   /** `field` is a path such as `places.2.lat`. */
   | { kind: 'badField'; field: string };
 
-export type BackupReading = { kind: 'backup'; backup: Backup } | BackupProblem;
+export type ParsedBackup = { kind: 'backup'; backup: Backup } | BackupProblem;
 
 /** Without the viewed and recent places: they may be where the person stood, and the file will travel. */
 export function writeBackup({ saved, routines, limit, windowSearch, settings }: UserData): string {
@@ -79,7 +79,7 @@ export function writeBackup({ saved, routines, limit, windowSearch, settings }: 
   return `${JSON.stringify({ app: APP, version: VERSION, ...backup }, null, 2).replaceAll('\ufffd', '\\ufffd')}\n`;
 }
 
-export function readBackup(text: string): BackupReading {
+export function readBackup(text: string): ParsedBackup {
   let file: unknown;
   try {
     // Trimming also drops a byte order mark.

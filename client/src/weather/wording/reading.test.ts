@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 
 import { briefAdvice, fullAdvice } from './advice';
 import { describeReading, type Reading, shownValue } from './reading';
-import { FRENCH, IMPERIAL, METRIC } from '../../../../test/scenes';
+import { FRENCH, IMPERIAL, METRIC } from '../../../../test/formats';
 
 const wet = (tempC: number): Reading => ({ ...assess(tempC, 24), hazards: ['wetCold'] });
 

@@ -5,16 +5,8 @@ import { readingBody, sharedText } from './shared-text';
 import { describeSkyAhead, skyLine } from './sky';
 import { widgetTimeline } from './widget-timeline';
 import { makeForecast, NOW_MS, WINNIPEG } from '../../../../test/forecasts';
-import {
-  CLEAR,
-  FRENCH,
-  IMPERIAL,
-  METRIC,
-  RAIN,
-  SNOW,
-  startingWith,
-  viewOfScene,
-} from '../../../../test/scenes';
+import { FRENCH, IMPERIAL, METRIC } from '../../../../test/formats';
+import { CLEAR, RAIN, SNOW, startingWith, viewOfScene } from '../../../../test/scenes';
 
 const snowing = startingWith([SNOW, SNOW, { ...SNOW, windKmh: 45 }]);
 

@@ -5,7 +5,7 @@ import { creditsOf } from '@windchill/core/forecast/credits';
 import { type Hour, knownHours, type Slot } from '@windchill/core/forecast/hours';
 import { HOUR_MS } from '@windchill/core/forecast/local-time';
 import { skyOf } from '@windchill/core/forecast/sky';
-import { sourcesOf } from '@windchill/core/forecast/source';
+import { type Age, ageOf, sourcesOf } from '@windchill/core/forecast/source';
 import { isNightHour } from '@windchill/core/forecast/sun';
 import { type Headline, nextSlots, type View } from '@windchill/core/forecast/view';
 import type { Place } from '@windchill/core/places/place';
@@ -68,7 +68,7 @@ function conditionLines(hour: Hour, format: Format): string[] {
 
 /** The age is a lower bound, which stays true however long the widget goes undrawn. */
 function staleness(
-  { stale, fromFuture, ageMs }: View,
+  { stale, fromFuture, ageMs }: Age,
   format: Format,
 ): { line: string; spoken: string } | null {
   const text = widgetText[format.language];
@@ -97,11 +97,14 @@ export function widgetReading(
   const isChill = hour.kind === 'windChill';
   const category = hour.category ? weather.category[hour.category] : '';
   const forecastFor = kind === 'forecast' ? [text.forecastFor(format.weekdayTime(hour.at))] : [];
-  const asOf = format.zoned(format.weekdayTime(hour.source.asOf), hour.source.asOf);
-  const details = [...conditionLines(hour, format), ...forecastFor];
-  const age = staleness(view, format);
   const slots = nextSlots(view, NEXT_HOURS + 1).slice(1);
-  const credit = dotted(...creditsOf(sourcesOf([hour, ...knownHours(slots)])).map((each) => each.text));
+  const sources = sourcesOf([hour, ...knownHours(slots)]);
+  // There is room for one time, so hours kept from an earlier forecast give theirs.
+  const oldest = sources.at(-1) ?? hour.source;
+  const asOf = format.zoned(format.weekdayTime(oldest.asOf), oldest.asOf);
+  const details = [...conditionLines(hour, format), ...forecastFor];
+  const age = staleness(ageOf(oldest, view.now.ms), format) ?? staleness(view, format);
+  const credit = dotted(...creditsOf(sources).map((each) => each.text));
   const spoken = listed(
     place.name,
     format.aloud(
@@ -126,8 +129,8 @@ export function widgetReading(
   );
 
   return {
-    ...skyAt(place, hour),
     kind: 'reading',
+    ...skyAt(place, hour),
     place: place.name,
     link: widgetLink(place),
     category: hour.category,
@@ -137,7 +140,7 @@ export function widgetReading(
     details: { small: details, medium: [dotted(...details.slice(0, 2)), ...details.slice(2)] },
     age: age?.line ?? '',
     updated: age ? asOf : text.updated(asOf),
-    credit: credit,
+    credit,
     hours: nextHours(place, slots, format),
     brief: {
       name: isChill ? text.chill : weather.air,

@@ -1,5 +1,5 @@
 import { localDate } from '@windchill/core/forecast/local-time';
-import { type BackupReading, MAX_BACKUP_BYTES, readBackup, writeBackup } from '@windchill/core/user/backup';
+import { type ParsedBackup, MAX_BACKUP_BYTES, readBackup, writeBackup } from '@windchill/core/user/backup';
 import { languageOf } from '@windchill/core/user/settings';
 import FileDown from 'lucide-react-native/icons/file-down';
 import FileUp from 'lucide-react-native/icons/file-up';
@@ -23,7 +23,7 @@ export function BackupRows(): ReactNode {
   const text = useText(backupText);
   const common = useText(commonText);
   const toast = useToast();
-  const [picked, setPicked] = useState<BackupReading | typeof NOT_OPENED>();
+  const [picked, setPicked] = useState<ParsedBackup | typeof NOT_OPENED>();
   const close = (): void => setPicked(undefined);
 
   function exportBackup(): void {
