@@ -3,7 +3,7 @@ import { constants, deflateRawSync, inflateRawSync } from 'node:zlib';
 import { toKmh } from '@windchill/core/exposure/units';
 import { MAX_TEMP_C } from '@windchill/core/exposure/wind-chill';
 
-import { decodeField, type Field } from './grib/message';
+import { decodeField, type Field, MAX_POINTS } from './grib/message';
 import { insist } from './grib/refusal';
 import type { Quantity, Step, StepMessages } from './model';
 
@@ -31,6 +31,10 @@ const EXPECTED: Record<Quantity, { parameter: string; heightM: number; least: nu
   northward: { parameter: '0.2.3', heightM: 10, least: -120, most: 120 },
 };
 
+// Used again for every step: made anew, they left 100 MB waiting for the garbage collector.
+const fieldRoom = new Float64Array(MAX_POINTS);
+const planesRoom = new Uint8Array(fieldRoom.buffer);
+
 function isWithin(values: Float64Array, least: number, most: number): boolean {
   for (let at = 0; at < values.length; at++) {
     const value = values[at] ?? NaN;
@@ -40,7 +44,7 @@ function isWithin(values: Float64Array, least: number, most: number): boolean {
 }
 
 function readQuantity(messages: StepMessages, quantity: Quantity, step: Step): Field {
-  const field = decodeField(messages[quantity]);
+  const field = decodeField(messages[quantity], fieldRoom);
   const { parameter, heightM, least, most } = EXPECTED[quantity];
   insist(field.parameter === parameter && field.heightM === heightM, 'the quantity that was asked for');
   insist(field.runMs === step.runMs && field.stepHours === step.stepHours, 'the time that was asked for');
@@ -48,20 +52,25 @@ function readQuantity(messages: StepMessages, quantity: Quantity, step: Step): F
   return field;
 }
 
+function wholes(values: Float64Array, zero: number, perUnit: number): Int16Array {
+  const result = new Int16Array(values.length);
+  for (let at = 0; at < values.length; at++) result[at] = Math.floor(perUnit * ((values[at] ?? 0) - zero) + 0.5);
+  return result;
+}
+
 /** Wind becomes a speed here: between opposed winds, interpolated components would invent a calm. */
 export function readGrid(messages: StepMessages, step: Step): Grid {
   const { columns, rows, values: kelvins } = readQuantity(messages, 'temp', step);
-  const eastward = readQuantity(messages, 'eastward', step).values;
+  const temps = wholes(kelvins, FREEZING_K, 10);
+  const winds = wholes(readQuantity(messages, 'eastward', step).values, 0, 100);
   const northward = readQuantity(messages, 'northward', step).values;
-  insist(eastward.length === kelvins.length && northward.length === kelvins.length, 'one grid for all');
+  insist(winds.length === temps.length && northward.length === temps.length, 'one grid for all');
 
-  const temps = new Int16Array(kelvins.length);
-  const winds = new Int16Array(kelvins.length);
   const tenthsPerMs = toKmh(10, 'ms');
-  for (let at = 0; at < temps.length; at++) {
-    temps[at] = Math.round(10 * ((kelvins[at] ?? 0) - FREEZING_K));
-    const [east, north] = [eastward[at] ?? 0, northward[at] ?? 0];
-    winds[at] = Math.round(tenthsPerMs * Math.sqrt(east * east + north * north));
+  for (let at = 0; at < winds.length; at++) {
+    const east = (winds[at] ?? 0) / 100;
+    const north = northward[at] ?? 0;
+    winds[at] = Math.floor(tenthsPerMs * Math.sqrt(east * east + north * north) + 0.5);
   }
   return { columns, rows, temps, winds };
 }
@@ -88,7 +97,7 @@ export function packGrid(grid: Grid): PackedGrid {
   const count = temps.length;
   const matters = nearCold(grid);
   // Low and high bytes lie apart, and the bias leaves nearly every high byte 0.
-  const planes = new Uint8Array(4 * count);
+  const planes = planesRoom.subarray(0, 4 * count);
   [temps, winds].forEach((values, plane) => {
     let last = 0;
     for (let at = 0; at < count; at++) {

@@ -17,7 +17,7 @@ export type Reading = PackedGrid | { refusal: string };
 
 /** 4 MB each. */
 const unpacked = new LRUCache<string, Grid, PackedGrid>({
-  max: 4,
+  max: 3,
   memoMethod: (_name, _old, { context }) => unpackGrid(context),
 });
 

@@ -21,6 +21,7 @@ type Sections = Record<'identification' | 'grid' | 'product' | 'packing' | 'bitm
 
 /** A quarter of a degree. */
 const MAX_COLUMNS = 1440;
+export const MAX_POINTS = MAX_COLUMNS * (MAX_COLUMNS / 2 + 1);
 const DEGREE = 1_000_000;
 const HOURS = 1;
 const ABOVE_GROUND = 103;
@@ -70,14 +71,16 @@ function readGrid(grid: Buffer): Pick<Field, 'columns' | 'rows'> {
   return { columns, rows };
 }
 
-/** Throws a `GribRefusal`, and nothing else, for any bytes that are not such a message. */
-export function decodeField(bytes: Uint8Array): Field {
+/** The values are written into `room`. Bytes that are no such message throw a `GribRefusal`, and nothing else. */
+export function decodeField(bytes: Uint8Array, room = new Float64Array(MAX_POINTS)): Field {
   const message = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
   const { identification, grid, product, packing, bitmap, data } = splitSections(message);
   insist(product.readUInt16BE(7) === 0 && product[17] === HOURS, 'product template 4.0, in hours');
   insist(product[22] === ABOVE_GROUND, 'a height above the ground');
   insist(bitmap[5] === NO_BITMAP, 'no bitmap');
   const { columns, rows } = readGrid(grid);
+  const values = room.subarray(0, columns * rows);
+  unpackValues(packing, data, values);
   return {
     parameter: [message[6], product[9], product[10]].join('.'),
     heightM: product.readUInt32BE(24) / 10 ** readSigned(product, 23, 1),
@@ -85,6 +88,6 @@ export function decodeField(bytes: Uint8Array): Field {
     stepHours: product.readUInt32BE(18),
     columns,
     rows,
-    values: unpackValues(packing, data, columns * rows),
+    values,
   };
 }

@@ -44,8 +44,9 @@ function readPacking(section: Buffer, count: number): Packing {
   return packing;
 }
 
-/** The values of a message, from its sections 5 and 7. The work is bounded by `count`, whatever they hold. */
-export function unpackValues(section: Buffer, dataSection: Buffer, count: number): Float64Array {
+/** Fills `values` from sections 5 and 7. Its length bounds the work, whatever they hold. */
+export function unpackValues(section: Buffer, dataSection: Buffer, values: Float64Array): void {
+  const count = values.length;
   const packing = readPacking(section, count);
   const { offset, scale, groups, baseBits, widthBits, lengthBits, order, leadBytes } = packing;
   const data = dataSection.subarray(5);
@@ -59,7 +60,6 @@ export function unpackValues(section: Buffer, dataSection: Buffer, count: number
   insist(position <= 8 * data.length, 'whole tables of groups');
   const leastDifference = readSigned(data, order * leadBytes, leadBytes);
 
-  const values = new Float64Array(count);
   let index = 0;
   let last = 0;
   let slope = 0;
@@ -82,5 +82,4 @@ export function unpackValues(section: Buffer, dataSection: Buffer, count: number
     }
   }
   insist(index === count && position <= 8 * data.length, 'data for the whole grid');
-  return values;
 }
