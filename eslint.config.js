@@ -25,7 +25,7 @@ const MAY_IMPORT = [
   [...app('widgets'), app('state', 'ports.ts', 'i18n', 'ui/tokens.ts', 'weather/wording')],
   ...features.map((name) => [
     ...app(`features/${name}`),
-    [...app('weather', 'state', 'ui', 'i18n'), './gazetteer/generated'],
+    [...app('weather', 'state', 'ui', 'i18n'), './gazetteer/generated', './client/generated'],
   ]),
   [...app('app'), app('features', 'ui', 'lazy.tsx')],
   [...app('deferred.ts'), app('features', 'weather')],

@@ -55,7 +55,7 @@ function project(platform) {
     transform: {
       '\\.[jt]sx?$': babel,
       '\\.mjs$': babel,
-      '\\.db$': Object.values(preset.transform).at(-1),
+      '\\.(db|geojson)$': Object.values(preset.transform).at(-1),
     },
     transformIgnorePatterns: [
       `/node_modules/(?!(${SHIPPED_AS_MODULES.join('|')}))`,

@@ -124,6 +124,7 @@ const config: ExpoConfig = {
     ],
     // Built with Xcode 27, an app without a scene manifest dies at launch.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    './plugins/with-layer-under-labels.ts',
     ['expo-router', { sitemap: false }],
     ['expo-localization', { supportedLocales: ['en', 'fr'] }],
     [

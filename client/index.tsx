@@ -20,6 +20,7 @@ const backend = createBackend(backendUrl);
 const store = createStore({
   weather: backend,
   observations: backend,
+  layer: backend,
   alerts: backend,
   serverClock: backend,
   places: createPlaceSearch(openGazetteer),

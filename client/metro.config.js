@@ -1,7 +1,7 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
-config.resolver.assetExts.push('wasm');
+config.resolver.assetExts.push('wasm', 'geojson');
 config.resolver.sourceExts.push('sql');
 // On two cores Metro would use only one.
 config.maxWorkers = Math.max(2, config.maxWorkers);

@@ -62,8 +62,10 @@ for (const port of [APP_PORT, BACKEND_PORT]) {
   }
 }
 
-const built = await run(['--import', 'tsx', 'gazetteer/build/main.ts'], ROOT);
-if (built !== 0) process.exit(built);
+for (const script of ['gazetteer/build/main.ts', 'scripts/outline.ts']) {
+  const built = await run(['--import', 'tsx', script], ROOT);
+  if (built !== 0) process.exit(built);
+}
 
 console.log('Starting the backend and bundling the app (a minute or two the first time)');
 announce().catch((error: unknown) => stopping || console.error(`Open http://localhost:${APP_PORT}.`, error));

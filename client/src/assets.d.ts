@@ -4,6 +4,11 @@ declare module '*.db' {
   export default asset;
 }
 
+declare module '*.geojson' {
+  const asset: number;
+  export default asset;
+}
+
 /** Written by drizzle-kit. */
 declare module '*/migrations/migrations' {
   const migrations: Parameters<typeof import('drizzle-orm/expo-sqlite/migrator').migrate>[1];

@@ -3,6 +3,7 @@ import type { CacheEntry } from '@windchill/core/forecast/eviction';
 import type { Observations } from '@windchill/core/forecast/observations';
 import type { Forecast } from '@windchill/core/forecast/schema';
 import type { Language } from '@windchill/core/languages';
+import type { Layer } from '@windchill/core/layer/schema';
 import type { Coordinates, NearbyTown, Town } from '@windchill/core/places/place';
 import type { DeviceLocale } from '@windchill/core/user/settings';
 import type { UserData } from '@windchill/core/user/user-data';
@@ -39,6 +40,13 @@ export interface WeatherSource {
 export interface ObservationSource {
   /** With a height, only stations at a similar one. */
   getObservations(lat: number, lon: number, elevationM?: number): Promise<Observations>;
+}
+
+export interface LayerSource {
+  /** Its frames' tiles are whole addresses, which a map can load. */
+  getLayer(): Promise<Layer>;
+  /** Rejects unless the tile arrives. */
+  loadTile(url: string): Promise<void>;
 }
 
 export interface AlertSource {
@@ -121,6 +129,7 @@ export interface WidgetHost {
 export interface Ports {
   weather: WeatherSource;
   observations: ObservationSource;
+  layer: LayerSource;
   alerts: AlertSource;
   serverClock: ServerClock;
   places: PlaceSearch;

@@ -3,6 +3,8 @@ import type { Alert } from '@windchill/core/forecast/alerts';
 import type { Place } from '@windchill/core/places/place';
 
 import { makeForecast, NOW_MS, type Scene } from '../forecasts';
+import { makeLayer } from '../layer';
+import { tileOf } from './layer-tiles';
 import { startProduction } from './production';
 
 export { expect };
@@ -33,6 +35,8 @@ export async function stage(page: Page, scene: Scene = {}, alerts: Alert[] = [])
   const forecast = makeForecast(scene);
   await context.clock.install({ time: NOW_MS });
   await context.route('**/weather?*', (route) => route.fulfill({ json: forecast }));
+  await context.route('**/layer', (route) => route.fulfill({ json: makeLayer(NOW_MS) }));
+  await context.route('**/layer/**/*.png', tileOf('transparent'));
   await context.route('**/alerts?*', (route) =>
     route.fulfill({ json: { covered: true, checkedAt: forecast.asOf, alerts } }),
   );

@@ -109,12 +109,31 @@ test('of quick taps the last wins, and beyond the date line its longitude is wra
 test.describe('by touch', () => {
   test.use({ hasTouch: true });
 
+  test('a double tap or a double click only zooms', async ({ page, context }) => {
+    await page.emulateMedia({ reducedMotion: 'reduce' });
+    await openMap(page);
+    const touch = await context.newCDPSession(page);
+    async function doubleTap() {
+      const startS = Date.now() / 1000;
+      for (const [index, type] of (['touchStart', 'touchEnd', 'touchStart', 'touchEnd'] as const).entries()) {
+        const touchPoints = type === 'touchStart' ? [{ x: 120, y: 300 }] : [];
+        await touch.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp: startS + index * 0.05 });
+      }
+    }
+    for (const [index, zoom] of [doubleTap, () => page.mouse.dblclick(120, 300)].entries()) {
+      await Promise.all([page.waitForRequest(`**/layer/*/${4 + index}/*/*.png`), zoom()]);
+      await page.clock.fastForward(1000);
+      await nextFrame(page);
+      await expect(page.getByTestId('pin')).toHaveCount(0);
+    }
+  });
+
   test('a pin under the sheet is brought into view, and dragging the sheet down closes it', async ({
     page,
     context,
   }) => {
     await openMap(page);
-    await page.touchscreen.tap(100, 700);
+    await page.touchscreen.tap(100, 490);
     await expect.poll(async () => (await page.getByTestId('pin').boundingBox())?.y).toBeLessThan(400);
     await button(page, 'Open').tap({ trial: true });
     const touch = await context.newCDPSession(page);

@@ -1,15 +1,18 @@
 import getPort from 'get-port';
 
 import { startChild } from '../server/child-process';
-import { allProvidersAt, json, startLoopback, text } from '../server/loopback';
+import { gfsFiles, steadyWeather } from '../server/gfs-files';
+import { allProvidersAt, json, startLoopback } from '../server/loopback';
 import { nwsBody, openMeteoBody } from '../server/provider-bodies';
+
+const COLD_WORLD = gfsFiles(steadyWeather(() => ({ tempC: -24, windKmh: 30 })));
 
 /** The production build, as `npm start` runs it, with providers on loopback: by default −20 °C at 30 km/h. */
 export async function startProduction({
   dist = 'dist',
   port: wanted = 0,
   weather = {},
-  gfs = text('', 404),
+  gfs = COLD_WORLD,
 } = {}) {
   const providers = await startLoopback((response, call) => {
     if (call.url.pathname.startsWith('/gfs.')) return gfs(response, call);

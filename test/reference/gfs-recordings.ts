@@ -1,6 +1,8 @@
 import { readFileSync } from 'node:fs';
 
 import { readRecording, referencePath } from './recordings';
+import { gfsFiles, restamped } from '../server/gfs-files';
+import type { Responder } from '../server/loopback';
 
 /** What ecCodes reads from one message. */
 interface Figures {
@@ -27,4 +29,13 @@ export function readGfsRecording(name: string): (Figures & { message: Buffer })[
     ...field,
     message: file.subarray(field.offset, field.offset + field.totalLength),
   }));
+}
+
+/** NOAA's bucket, with the grid of 15 January 2011 at every step. */
+export function january2011(): Responder {
+  const [temp, eastward, northward] = readGfsRecording('gfs-2011-01-15T12-2p5deg.grib2').map(
+    ({ message }) => message,
+  );
+  if (!temp || !eastward || !northward) throw new Error('The recording lacks a message.');
+  return gfsFiles((step) => restamped({ temp, eastward, northward }, step));
 }

@@ -57,3 +57,20 @@ export function moves() {
         zoom,
       }));
 }
+
+/** The values that the map's native children have for a prop. */
+function nativeProps(name: string) {
+  const map = screen.getByTestId('map');
+  return map
+    .findAll(({ type, props }: typeof map) => typeof type === 'string' && name in props)
+    .map(({ props }: typeof map) => props[name]);
+}
+
+/** The tiles of the layer's frames, lowest first. */
+export function drawnFrames(): string[] {
+  return nativeProps(ios ? 'urlTemplate' : 'tiles').flat();
+}
+
+export function drawnGaps(): number {
+  return (ios ? nativeProps('coordinates') : JSON.parse(nativeProps('data')[0]).coordinates).length;
+}

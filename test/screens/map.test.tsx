@@ -2,11 +2,14 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@windchill/core/forecast/local-time';
 import type { Forecast } from '@windchill/core/forecast/schema';
 import type { Coordinates, NearbyTown } from '@windchill/core/places/place';
+import { Asset } from 'expo-asset';
+import type { StyleSpecification } from 'maplibre-gl';
 import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 
 import { pass, press, savedPlaces, type Start, startApp } from './app';
-import { dragTo, emit, layOut, moves, startingPoint, tap } from './map-surface';
+import { dragTo, drawnFrames, drawnGaps, emit, layOut, moves, startingPoint, tap } from './map-surface';
 import { IQALUIT, makeForecast, NOW_MS, WINNIPEG, YELLOWKNIFE } from '../forecasts';
+import { makeLayer } from '../layer';
 import { nativeMaps } from '../stand-ins/native-maps';
 
 const ARCTIC = { lat: 80.5, lon: -100.25 };
@@ -56,7 +59,7 @@ describe('the sheet', () => {
     const { ports } = await openMap();
     ports.weather.getForecast.mockResolvedValue({ ...makeForecast(), elevationM: 1917 });
     await tap(SUMMIT);
-    expect(ports.weather.getForecast.mock.calls).toEqual([[SUMMIT.lat, SUMMIT.lon, undefined]]);
+    expect(ports.weather.getForecast.mock.calls).toEqual([[SUMMIT.lat, SUMMIT.lon, {}]]);
     expect(title('Near Iqaluit')).toBeOnTheScreen();
     expect(sheet().getByText('Nunavut, Canada · 6 km away')).toBeOnTheScreen();
     await press('Open');
@@ -100,7 +103,7 @@ describe('the sheet', () => {
     const { ports } = await openMap();
     await tap({ lat: ARCTIC.lat, lon: ARCTIC.lon + 720 });
     expect(title('80.50°N 100.25°W')).toBeOnTheScreen();
-    expect(ports.weather.getForecast).toHaveBeenCalledWith(ARCTIC.lat, ARCTIC.lon, undefined);
+    expect(ports.weather.getForecast).toHaveBeenCalledWith(ARCTIC.lat, ARCTIC.lon, {});
   });
 
   test.each([
@@ -219,6 +222,21 @@ describe('markers', () => {
     expect(title('Home')).toBeOnTheScreen();
   });
 
+  test('that overlap merge, show their worst, count the unknown, and part when pressed', async () => {
+    const [gimli, selkirk] = [
+      { name: 'Gimli', lat: 50.33, lon: -96.99 },
+      { name: 'Selkirk', lat: 50.14, lon: -96.5 },
+    ];
+    const { ports, store } = await openMap({ stored: { saved: savedPlaces(WINNIPEG, gimli, selkirk) } });
+    ports.weather.getForecast.mockResolvedValueOnce(makeForecast({ current: { tempC: -28 } }));
+    for (const place of [gimli, WINNIPEG]) await pass(0, () => store.weather.freshForecast(place));
+    await dragTo(WINNIPEG);
+    expect(marker('Worst of 3 places')).toHaveTextContent('−43°1 unknown3');
+    await press(/^Worst of 3 places, Gimli, wind chill minus 43/);
+    expect(moves()).toMatchObject([{ lat: gimli.lat, lon: gimli.lon }]);
+    expect(moves()[0]?.zoom).toBeGreaterThan(6.5);
+  });
+
   test('a native press on one does not reach the ground beneath', async () => {
     await withCachedWinnipeg();
     const native = screen
@@ -252,7 +270,77 @@ describe('markers', () => {
     await skip(10 * DAY_MS);
     expect(marker('Home')).toHaveAccessibleName('Home, no current weather');
     expect(sheet().getByText('This forecast has run out')).toBeOnTheScreen();
-    expect(screen.queryByText(/−\d+°/)).toBeNull();
+    expect(sheet().queryByText(/−\d+°/)).toBeNull();
+    expect(marker('Home')).not.toHaveTextContent(/°/);
+  });
+});
+
+describe('the layer', () => {
+  const tilesOf = (time: string) => `/layer/${time}/{z}/{x}/{y}.png`;
+  const notice = () => screen.queryByText(/does not mean mild|may be cold/);
+  async function stepAhead(hours: number) {
+    for (let hour = 0; hour < hours; hour++) await press('One hour later');
+    await pass(100);
+  }
+
+  test('has its source, age and a legend in the chosen unit, and stays off once switched off', async () => {
+    const { disk } = await openMap({ locale: { regionCode: 'US', languageCodes: ['en'] } });
+    expect(drawnFrames()).toEqual([tilesOf('01-08T00')]);
+    expect(screen.getByRole('link', { name: 'NOAA GFS' })).toBeVisible();
+    expect(screen.getByText('· 16 mi · 6 h old · colours for 7:00 PM')).toBeVisible();
+    expect(screen.getByLabelText(/^Colours, Low risk from 32.*, High risk from minus 18/)).toHaveTextContent(
+      '32°14°−18°−40°−54°−67°',
+    );
+    await press('Wind chill colours', 'switch');
+    expect(drawnFrames()).toEqual([]);
+    const { ports } = await openMap({ disk });
+    expect(screen.getByRole('switch')).not.toBeChecked();
+    expect(ports.layer.getLayer).not.toHaveBeenCalled();
+  });
+
+  test('layer, marker and sheet follow the chosen time, and a frame stays until the next has come', async () => {
+    const { ports } = await openMap({
+      stored: { saved: savedPlaces(WINNIPEG) },
+      scene: { readingAt: (_, index) => index === 3 && { tempC: -28, sky: 'snow', snowCm: 2, precipMm: 2 } },
+    });
+    await press(/^Winnipeg,/);
+    const tiles = later<undefined>();
+    ports.layer.loadTile.mockReturnValue(tiles.promise);
+    await stepAhead(3);
+    expect(marker('Winnipeg')).toHaveTextContent('−43°');
+    expect(screen.getByTestId('sheet')).toHaveTextContent(/forecast for 21:00.*2\scm of snow.*−43°/);
+    await pass(5_000);
+    expect(screen.getByText('Loading colours…')).toBeVisible();
+    expect(drawnFrames()).toEqual(['01-08T00', '01-08T03'].map(tilesOf));
+    await tiles.arrive(undefined);
+    await pass(1_000);
+    expect(drawnFrames()).toEqual([tilesOf('01-08T03')]);
+    expect(screen.getByText(/colours for 22:00$/)).toBeVisible();
+  });
+
+  test('a single failed tile is greyed and said, the map still takes taps, and Retry mends it', async () => {
+    const { ports } = await openMap();
+    expect(notice()).toBeNull();
+    ports.layer.loadTile.mockRejectedValueOnce(new Error('502'));
+    await stepAhead(3);
+    expect(notice()).toHaveTextContent(/^Some colours are missing/);
+    expect(drawnGaps()).toBe(1);
+    await tap(ARCTIC);
+    expect(sheet().getByText('−33°')).toBeOnTheScreen();
+    await press('Retry');
+    expect([notice(), drawnGaps()]).toEqual([null, 0]);
+  });
+
+  test('offline, failed or past its last frame it says so, and shows no legend', async () => {
+    const { online, ports } = await openMap({ online: false });
+    expect(notice()).toHaveTextContent(/^Colours need a connection/);
+    ports.layer.getLayer.mockRejectedValue(new Error('502'));
+    await pass(0, () => online.set(true));
+    expect(notice()).toHaveTextContent(/^The colours could not be loaded/);
+    ports.layer.getLayer.mockResolvedValue(makeLayer(NOW_MS - 11 * DAY_MS));
+    await press('Retry');
+    expect(notice()).toHaveTextContent(/^The colours do not reach this time/);
+    expect([drawnFrames(), screen.queryByLabelText(/^Colours, /)]).toEqual([[], null]);
   });
 });
 
@@ -334,8 +422,19 @@ describe('location', () => {
 if (Platform.OS === 'android') {
   describe('tiles', () => {
     const fetch = jest.spyOn(globalThis, 'fetch');
-    const sources = () => Object.keys(JSON.parse(screen.getByTestId('map').props.mapStyle).sources);
-    const outlineShown = () => screen.queryByRole('link', { name: 'Natural Earth' }) !== null;
+    const mapStyle = () => JSON.parse(screen.getByTestId('map').props.mapStyle);
+    const sources = () => Object.keys(mapStyle().sources);
+    const shownLayers = () =>
+      (mapStyle() as StyleSpecification).layers
+        .filter(({ layout }) => layout?.visibility !== 'none')
+        .map(({ id }) => id);
+    function outlineShown() {
+      const drawn = shownLayers().includes('coasts');
+      expect(screen.queryByRole('link', { name: 'Natural Earth' }) !== null).toBe(drawn);
+      return drawn;
+    }
+    const files = ['land', 'borders', 'towns'].map((name) => ({ localUri: `file:///${name}` }) as Asset);
+    jest.spyOn(Asset, 'loadAsync').mockResolvedValue(files);
     const style = { version: 8, sources: { planet: { type: 'vector' } }, layers: [] };
 
     beforeEach(() => fetch.mockResolvedValue({ json: async () => style } as Response));
@@ -347,20 +446,22 @@ if (Platform.OS === 'android') {
       expect(fetch).not.toHaveBeenCalled();
     });
 
-    test('the outline names towns, and no coast of it jumps across the world', async () => {
+    test('the outline is read from files, and the layer lies over the ground and under lines and names', async () => {
       await openMap();
-      const { land, towns } = JSON.parse(screen.getByTestId('map').props.mapStyle).sources;
-      const rings: number[][][] = land.data.features.flatMap(
-        (island: { geometry: { coordinates: unknown } }) => island.geometry.coordinates,
-      );
-      const jumps = rings.flatMap((ring) =>
-        ring.filter(
-          ([lon = 0, lat], index) => lat !== -90 && Math.abs(lon - (ring[index - 1]?.[0] ?? lon)) > 90,
-        ),
-      );
-      expect(rings.length).toBeGreaterThan(1000);
-      expect(jumps).toEqual([]);
-      expect(JSON.stringify(towns)).toContain('"name":"Cambridge Bay"');
+      expect(mapStyle().sources.land.data).toBe('file:///land');
+      expect(shownLayers()).toEqual(['sea', 'land', 'coasts', 'borders', 'town-dots', 'town-names']);
+      const ids = mapStyle().layers.map(({ id }: { id: string }) => id);
+      const { beforeId } = screen.UNSAFE_getAllByProps({ type: 'raster' })[0].props;
+      expect(ids.indexOf(beforeId)).toBeGreaterThan(ids.indexOf('land'));
+      expect(ids.indexOf(beforeId)).toBeLessThan(ids.indexOf('coasts'));
+    });
+
+    test("a tile of the layer that only the map's own request lost is said too", async () => {
+      await openMap();
+      const { id } = screen.UNSAFE_getAllByProps({ type: 'raster' })[0].props;
+      const log = nativeMaps.MLRNLogModule.onLog.mock.lastCall?.[0];
+      act(() => log?.({ level: 'error', message: `Failed to load tile 4/3/5=>4 for source ${id}: 503` }));
+      expect(screen.getByText(/^Some colours are missing/)).toBeVisible();
     });
 
     test('hide the outline only while they arrive, and are asked for again after a failure', async () => {

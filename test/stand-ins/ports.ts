@@ -8,6 +8,7 @@ import { createStorage } from '../../client/src/adapters/sqlite/storage';
 import {
   type AlertSource,
   type Files,
+  type LayerSource,
   type Locator,
   type ObservationSource,
   type PlaceSearch,
@@ -15,6 +16,7 @@ import {
   type WeatherSource,
 } from '../../client/src/ports';
 import { IQALUIT, makeForecast, type Scene, WINNIPEG, YELLOWKNIFE } from '../forecasts';
+import { makeLayer } from '../layer';
 import { makeObservations } from '../stations';
 import { createDisk, type Disk } from './sqlite';
 
@@ -78,6 +80,10 @@ export function createStandIns({
       getForecast: () => reached(makeForecast({ asOfMs: serverMs(), ...scene })),
     }),
     observations: spied<ObservationSource>({ getObservations: () => reached(makeObservations()) }),
+    layer: spied<LayerSource>({
+      getLayer: () => reached(makeLayer(serverMs())),
+      loadTile: () => reached(undefined),
+    }),
     alerts: spied<AlertSource>({
       getAlerts: () =>
         reached({ covered: true, checkedAt: formatStamp({ ms: serverMs(), offsetMin: -300 }), alerts: [] }),

@@ -1,13 +1,14 @@
 import { AlertReportSchema } from '@windchill/core/forecast/alerts';
 import { ObservationsSchema } from '@windchill/core/forecast/observations';
 import { FORECAST_DAYS, ForecastSchema } from '@windchill/core/forecast/schema';
+import { LayerSchema } from '@windchill/core/layer/schema';
 import { coarseElevation, coarsen, type Coordinates } from '@windchill/core/places/place';
 import * as v from 'valibot';
 
-import { createJsonClient } from './http';
-import type { AlertSource, ObservationSource, ServerClock, WeatherSource } from '../ports';
+import { createJsonClient, withinDeadline } from './http';
+import type { AlertSource, LayerSource, ObservationSource, ServerClock, WeatherSource } from '../ports';
 
-type Backend = WeatherSource & ObservationSource & AlertSource & ServerClock;
+type Backend = WeatherSource & ObservationSource & LayerSource & AlertSource & ServerClock;
 
 function at(point: Coordinates): string {
   const { lat, lon } = coarsen(point);
@@ -42,6 +43,16 @@ export function createBackend(baseUrl: string, send: typeof fetch = fetch): Back
     },
     getObservations: (lat, lon, elevationM) =>
       get(`/observations?${at({ lat, lon })}${atHeight(elevationM)}`, ObservationsSchema),
+    async getLayer() {
+      const layer = await get('/layer', LayerSchema);
+      return { ...layer, frames: layer.frames.map((frame) => ({ ...frame, tiles: origin + frame.tiles })) };
+    },
+    loadTile: (url) =>
+      withinDeadline(async (signal) => {
+        const response = await send(url, { signal });
+        if (!response.ok || response.headers.get('content-type') !== 'image/png') throw new Error('No tile');
+        await response.arrayBuffer();
+      }),
     getAlerts: (lat, lon, language) =>
       get(`/alerts?${at({ lat, lon })}&lang=${language}`, AlertReportSchema, { setsClock: true }),
     watchTime(listener) {

@@ -39,6 +39,20 @@ function retryAtMs(headers: Headers): number | undefined {
   return waitMs > 0 ? Date.now() + Math.min(waitMs, LONGEST_WAIT_MS) : undefined;
 }
 
+export function withinDeadline<Result>(read: (signal: AbortSignal) => Promise<Result>): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const request = new AbortController();
+    // Aborting is not enough: on iOS, Expo's fetch never settles a body after an error or an abort (expo/expo 50213).
+    const deadline = setTimeout(() => {
+      reject(new Error('The backend took too long'));
+      request.abort();
+    }, TIMEOUT_MS);
+    void read(request.signal)
+      .then(resolve, reject)
+      .finally(() => clearTimeout(deadline));
+  });
+}
+
 /** Gives the function that fetches JSON within a deadline, and leaves a busy address alone for as long as it asks. */
 export function createJsonClient(send: typeof fetch): (url: string) => Promise<JsonResponse> {
   // By address, because a backend that refuses one place still serves those in its cache.
@@ -61,21 +75,11 @@ export function createJsonClient(send: typeof fetch): (url: string) => Promise<J
     return { body, serverMs: prompt ? serverTimeMs(response.headers) : undefined };
   }
 
-  return (url) =>
-    new Promise((resolve, reject) => {
-      const refusal = refusals.get(url);
-      if (refusal && refusal.sinceMs <= Date.now() && Date.now() < (refusal.error.retryAtMs ?? 0))
-        throw refusal.error;
-      refusals.delete(url);
-
-      const request = new AbortController();
-      // Aborting is not enough: on iOS, Expo's fetch never settles a body after an error or an abort (expo/expo 50213).
-      const deadline = setTimeout(() => {
-        reject(new Error('The backend took too long'));
-        request.abort();
-      }, TIMEOUT_MS);
-      void read(url, request.signal)
-        .then(resolve, reject)
-        .finally(() => clearTimeout(deadline));
-    });
+  return async (url) => {
+    const refusal = refusals.get(url);
+    if (refusal && refusal.sinceMs <= Date.now() && Date.now() < (refusal.error.retryAtMs ?? 0))
+      throw refusal.error;
+    refusals.delete(url);
+    return withinDeadline((signal) => read(url, signal));
+  };
 }

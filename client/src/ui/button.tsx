@@ -49,6 +49,8 @@ interface IconButtonProps extends Pick<ButtonProps, 'label' | 'onPress' | 'disab
   filled?: boolean;
   /** A spinner takes the icon's place. */
   busy?: boolean;
+  role?: 'switch';
+  'aria-checked'?: boolean;
 }
 
 export function IconButton({

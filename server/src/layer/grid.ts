@@ -31,7 +31,7 @@ const EXPECTED: Record<Quantity, { parameter: string; heightM: number; least: nu
   northward: { parameter: '0.2.3', heightM: 10, least: -120, most: 120 },
 };
 
-// Used again for every step: made anew, they left 100 MB waiting for the garbage collector.
+// Used again for every step: made anew, they left 50 MB waiting for the garbage collector.
 const fieldRoom = new Float64Array(MAX_POINTS);
 const planesRoom = new Uint8Array(fieldRoom.buffer);
 
@@ -52,19 +52,38 @@ function readQuantity(messages: StepMessages, quantity: Quantity, step: Step): F
   return field;
 }
 
-function wholes(values: Float64Array, zero: number, perUnit: number): Int16Array {
-  const result = new Int16Array(values.length);
-  for (let at = 0; at < values.length; at++) result[at] = Math.floor(perUnit * ((values[at] ?? 0) - zero) + 0.5);
-  return result;
+/** Memory for the largest grid, which another can take over. */
+function gridRoom(): ArrayBufferLike {
+  return new ArrayBuffer(4 * MAX_POINTS);
+}
+
+function gridIn(room: ArrayBufferLike, columns: number, rows: number): Grid {
+  const count = columns * rows;
+  return {
+    columns,
+    rows,
+    temps: new Int16Array(room, 0, count),
+    winds: new Int16Array(room, 2 * count, count),
+  };
+}
+
+function roundInto(wholes: Int16Array, values: Float64Array, zero: number, perUnit: number): void {
+  for (let at = 0; at < wholes.length; at++)
+    wholes[at] = Math.floor(perUnit * ((values[at] ?? 0) - zero) + 0.5);
 }
 
 /** Wind becomes a speed here: between opposed winds, interpolated components would invent a calm. */
-export function readGrid(messages: StepMessages, step: Step): Grid {
+export function readGrid(messages: StepMessages, step: Step, room = gridRoom()): Grid {
   const { columns, rows, values: kelvins } = readQuantity(messages, 'temp', step);
-  const temps = wholes(kelvins, FREEZING_K, 10);
-  const winds = wholes(readQuantity(messages, 'eastward', step).values, 0, 100);
-  const northward = readQuantity(messages, 'northward', step).values;
-  insist(winds.length === temps.length && northward.length === temps.length, 'one grid for all');
+  function readWind(quantity: Quantity): Float64Array {
+    const field = readQuantity(messages, quantity, step);
+    insist(field.columns === columns, 'one grid for all');
+    return field.values;
+  }
+  const { temps, winds } = gridIn(room, columns, rows);
+  roundInto(temps, kelvins, FREEZING_K, 10);
+  roundInto(winds, readWind('eastward'), 0, 100);
+  const northward = readWind('northward');
 
   const tenthsPerMs = toKmh(10, 'ms');
   for (let at = 0; at < winds.length; at++) {
@@ -111,17 +130,16 @@ export function packGrid(grid: Grid): PackedGrid {
   return { columns, rows, bytes: deflateRawSync(planes, { strategy: constants.Z_RLE }) };
 }
 
-export function unpackGrid({ columns, rows, bytes }: PackedGrid): Grid {
+export function unpackGrid({ columns, rows, bytes }: PackedGrid, room = gridRoom()): Grid {
+  const grid = gridIn(room, columns, rows);
   const count = columns * rows;
   const planes = inflateRawSync(bytes, { chunkSize: 4 * count + 64 });
-  function restore(plane: number): Int16Array {
-    const values = new Int16Array(count);
+  [grid.temps, grid.winds].forEach((values, plane) => {
     const lows = planes.subarray(2 * plane * count);
     const highs = lows.subarray(count);
     for (let at = 0, last = 0; at < count; at++) {
       values[at] = last = (last + (lows[at] ?? 0) + ((highs[at] ?? 0) << 8) - 128) & 0xffff;
     }
-    return values;
-  }
-  return { columns, rows, temps: restore(0), winds: restore(1) };
+  });
+  return grid;
 }

@@ -16,14 +16,22 @@ export type Job =
 export type Reading = PackedGrid | { refusal: string };
 
 /** 4 MB each. */
-const unpacked = new LRUCache<string, Grid, PackedGrid>({
-  max: 3,
-  memoMethod: (_name, _old, { context }) => unpackGrid(context),
-});
+const unpacked = new LRUCache<string, Grid>({ max: 6 });
+
+/** A new grid takes the memory of the one that it displaces, which the garbage collector would be slow to free. */
+function hold(step: Step, make: (room?: ArrayBufferLike) => Grid): Grid {
+  const grid = make(unpacked.size === unpacked.max ? unpacked.pop()?.temps.buffer : undefined);
+  unpacked.set(stepName(step), grid);
+  return grid;
+}
+
+function draw(step: Step, packed: PackedGrid, tile: Tile): Uint8Array {
+  return drawTile(unpacked.get(stepName(step)) ?? hold(step, (room) => unpackGrid(packed, room)), tile);
+}
 
 function read(step: Step, messages: StepMessages): Reading {
   try {
-    const packed = packGrid(readGrid(messages, step));
+    const packed = packGrid(hold(step, (room) => readGrid(messages, step, room)));
     // Shared, so that sending it back with each tile copies nothing.
     const bytes = new Uint8Array(new SharedArrayBuffer(packed.bytes.length));
     bytes.set(packed.bytes);
@@ -36,8 +44,6 @@ function read(step: Step, messages: StepMessages): Reading {
 
 parentPort?.on('message', (job: Job) => {
   parentPort?.postMessage(
-    job.kind === 'read'
-      ? read(job.step, job.messages)
-      : drawTile(unpacked.memo(stepName(job.step), { context: job.packed }), job.tile),
+    job.kind === 'read' ? read(job.step, job.messages) : draw(job.step, job.packed, job.tile),
   );
 });

@@ -1,4 +1,4 @@
-import { type Coordinates, wrapLongitude } from '@windchill/core/places/place';
+import { type Coordinates, distanceKm, wrapLongitude } from '@windchill/core/places/place';
 
 /** The centre of the view. At zoom 0 the world is 512 points wide, and each step doubles it. */
 export interface Camera extends Coordinates {
@@ -14,7 +14,12 @@ export const MIN_ZOOM = 0;
 /** A forecast covers about a kilometre, so streets are as close as is useful. */
 export const MAX_ZOOM = 15;
 export const MOVE_MS = 300;
+export const REGION_ZOOM = 5;
+/** How far from the centre a marker is still clear of a phone's edges, buttons and card. */
+export const CLEAR_RADIUS = 105;
 
+const CLOSEST_REGION_ZOOM = 7;
+const REGION_KM = 300;
 const WORLD_POINTS = 512;
 const RADIAN = 180 / Math.PI;
 
@@ -51,4 +56,19 @@ export function positionOf(
 export function lifted(camera: Camera, points: number): Camera {
   const degrees = degreesAcross(northing(camera.lat, camera.zoom) - points, camera.zoom);
   return { ...camera, lat: Math.atan(Math.sinh(degrees / RADIAN)) * RADIAN };
+}
+
+/** The closest zoom at which all these places stand within `radius` points of the centre, across and up. */
+export function zoomHolding(centre: Coordinates, places: readonly Coordinates[], radius: number): number {
+  const reaches = places.flatMap((place) =>
+    Object.values(positionOf(place, { ...centre, zoom: 0 }, { width: 0, height: 0 })).map(Math.abs),
+  );
+  return Math.min(MAX_ZOOM, Math.log2(radius / Math.max(0, ...reaches)));
+}
+
+/** A place with the saved ones within a day's trip of it, and alone about 600 km of its surroundings. */
+export function regionAround({ lat, lon }: Coordinates, saved: readonly Coordinates[]): Camera {
+  const near = saved.filter((place) => distanceKm(place, { lat, lon }) <= REGION_KM);
+  const zoom = zoomHolding({ lat, lon }, near, CLEAR_RADIUS);
+  return { lat, lon, zoom: zoom === MAX_ZOOM ? REGION_ZOOM : Math.min(zoom, CLOSEST_REGION_ZOOM) };
 }

@@ -1,22 +1,23 @@
-import { type Coordinates, wrapLongitude } from '@windchill/core/places/place';
-import { isAt } from '@windchill/core/user/user-data';
+import { creditsOf } from '@windchill/core/forecast/credits';
+import { type Coordinates, isSamePlace, wrapLongitude } from '@windchill/core/places/place';
 import { useNavigation } from 'expo-router';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import type { Size } from './camera';
-import { Overlay } from './overlay';
+import { tilesInView } from './layer/tiles-in-view';
+import { useLayer } from './layer/use-layer';
+import { SavedMarker } from './markers/saved-marker';
+import { useMarkers } from './markers/use-markers';
+import { CARD_WIDTH, Overlay } from './overlay';
 import { Pin } from './pin';
-import { SavedMarker } from './saved-marker';
 import { PointSheet } from './sheet/point-sheet';
 import type { Mark } from './surface/contract';
 import { Surface } from './surface/surface';
 import { useCamera } from './use-camera';
 import { commonText } from '../../i18n/catalogues/common';
 import { useLocate } from '../../state/use-locate';
-import { useUserData } from '../../state/user/use-user-data';
-import { useWide } from '../../ui/layout';
 import { usePageTitle } from '../../ui/page-title';
 import { useColors, useText } from '../../ui/preferences';
 import { Text } from '../../ui/text';
@@ -24,12 +25,15 @@ import { Text } from '../../ui/text';
 export function MapScreen(): ReactNode {
   const colors = useColors();
   const { map: title } = useText(commonText);
-  const wide = useWide();
-  const saved = useUserData((data) => data.saved);
+  const screen = useWindowDimensions();
   const camera = useCamera();
   const [pin, setPin] = useState<Coordinates | null>(null);
   const [view, setView] = useState<Size>();
-  const [sheet, setSheet] = useState<Size>();
+  const [sheetHeight, setSheetHeight] = useState(0);
+  const [covered, setCovered] = useState(0);
+  const layer = useLayer(tilesInView(camera.settled, view ?? screen));
+  const groups = useMarkers(camera.settled.zoom);
+  const markerCredits = creditsOf(groups.map(([{ glance }]) => glance?.source));
   usePageTitle(title);
 
   const locating = useLocate((fix) => {
@@ -44,7 +48,7 @@ export function MapScreen(): ReactNode {
 
   function close(): void {
     setPin(null);
-    setSheet(undefined);
+    setSheetHeight(0);
   }
 
   const navigation = useNavigation();
@@ -56,16 +60,26 @@ export function MapScreen(): ReactNode {
 
   const reveal = useEffectEvent(camera.reveal);
   useEffect(() => {
-    if (pin && view && sheet) reveal(pin, view, sheet);
-  }, [pin, view, sheet]);
+    if (view && covered > 0) reveal(pin, view, { width: CARD_WIDTH, height: covered });
+  }, [pin, view, covered]);
 
-  const isPicked = (place: Coordinates): boolean => pin !== null && isAt(place, pin);
-  const marks = saved.map((place): Mark => ({
-    id: place.id,
-    point: place,
-    view: <SavedMarker place={place} picked={isPicked(place)} onPress={() => pick(place)} />,
-  }));
-  const pins = pin && !saved.some(isPicked) ? [{ id: 'pin', point: pin, view: <Pin />, raised: true }] : [];
+  // The pin marks a place that a group hides, since the group's number is another's.
+  const picked = pin && groups.find(([{ place }]) => isSamePlace(place, pin));
+  const marks = groups.map((group): Mark => {
+    const [{ place }, ...others] = group;
+    function onPress(): void {
+      if (
+        !camera.spread(
+          place,
+          others.map((other) => other.place),
+        )
+      )
+        pick(place);
+    }
+    const marker = <SavedMarker group={group} picked={group === picked} onPress={onPress} />;
+    return { id: place.id, point: place, view: marker, onPress };
+  });
+  const pins = pin && !picked ? [{ id: 'pin', point: pin, view: <Pin />, raised: true }] : [];
 
   return (
     <GestureHandlerRootView
@@ -76,19 +90,27 @@ export function MapScreen(): ReactNode {
       <Text heading={1} style={styles.unseen}>
         {title}
       </Text>
-      <Surface target={camera.target} marks={[...marks, ...pins]} onSettle={camera.onSettle} onPick={pick}>
+      <Surface
+        target={camera.target}
+        marks={[...marks, ...pins]}
+        picture={layer.picture}
+        onSettle={camera.onSettle}
+        onPick={(point) => (point ? pick(point) : close())}
+      >
         {(credits) => (
           <Overlay
             height={view?.height}
-            coveredHeight={sheet && !wide ? sheet.height : 0}
-            credits={credits}
+            sheetHeight={sheetHeight}
+            credits={[markerCredits, credits]}
+            layer={layer}
+            onCovered={setCovered}
             locating={locating}
             onZoom={camera.zoomBy}
             onPickCentre={() => pick(camera.centre())}
           />
         )}
       </Surface>
-      {pin && <PointSheet point={pin} mapHeight={view?.height} onSize={setSheet} onClose={close} />}
+      {pin && <PointSheet point={pin} mapHeight={view?.height} onHeight={setSheetHeight} onClose={close} />}
     </GestureHandlerRootView>
   );
 }

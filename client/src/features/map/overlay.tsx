@@ -1,80 +1,74 @@
 import type { Attribution } from '@windchill/core/forecast/schema';
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactNode, useEffect, useState } from 'react';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Buttons, BUTTONS_LENGTH, type ButtonsProps } from './buttons';
 import { Credits } from './credits';
+import { LayerCard } from './layer/layer-card';
 import { useFloating } from './use-floating';
 import { commonText } from '../../i18n/catalogues/common';
 import { mapText } from '../../i18n/catalogues/map';
 import type { Locating } from '../../state/use-locate';
 import { useOnline } from '../../state/use-online';
 import { Banner } from '../../ui/banner';
-import { IconButton } from '../../ui/button';
 import { LocationNotice } from '../../ui/location-notice';
 import { goTo } from '../../ui/navigation';
 import { useText } from '../../ui/preferences';
-import { SettingsGear } from '../../ui/settings-gear';
 import { useTextScale } from '../../ui/text-scale';
-import { radius, space, TARGET } from '../../ui/tokens';
+import { radius, space } from '../../ui/tokens';
 
-const COLUMN_HEIGHT = 5 * TARGET + 5 * space.m;
+export const CARD_WIDTH = 416;
 const CREDITS_HEIGHT = 48;
+/** What the card leaves of the map above it, for the buttons, the credits and a place to tap. */
+const LEAST_OPEN_HEIGHT = 210;
+const LEAST_CARD_HEIGHT = 130;
+const APPLE_NOTICE_HEIGHT = 24;
 
-interface OverlayProps {
+interface OverlayProps extends ButtonsProps {
   /** The map's, once it is known. */
   height: number | undefined;
-  /** How much of that the sheet takes. */
-  coveredHeight: number;
-  credits: Attribution[];
+  sheetHeight: number;
+  /** Of the markers' weather, and of the map. */
+  credits: Attribution[][];
   locating: Locating;
-  onZoom: (steps: number) => void;
-  onPickCentre: () => void;
+  /** How much of the map the sheet and the card take together. */
+  onCovered: (height: number) => void;
 }
 
-/** The buttons, notices and credits that float over the map, clear of the sheet. */
+/** The buttons, notices, credits and card that float over the map, clear of the sheet. */
 export function Overlay({
   height = Infinity,
-  coveredHeight,
+  sheetHeight,
   credits,
   locating,
-  onZoom,
-  onPickCentre,
+  onCovered,
+  ...buttons
 }: OverlayProps): ReactNode {
   const floating = useFloating();
   const text = useText(mapText);
   const { calculator } = useText(commonText);
   const { top, left, right } = useSafeAreaInsets();
   const online = useOnline();
-  const low = height - top - coveredHeight < COLUMN_HEIGHT + CREDITS_HEIGHT * useTextScale();
-  // A sheet that leaves little room speaks for itself: it has its own credit and offline notice.
-  const crowded = low && coveredHeight > 0;
-  const offline = !online && !crowded;
-  const round = [floating, styles.round];
+  const scale = useTextScale();
+  const [cardHeight, setCardHeight] = useState(0);
+
+  const cardRoom = height - top - sheetHeight - LEAST_OPEN_HEIGHT - CREDITS_HEIGHT * (scale - 1);
+  // A sheet that leaves little room speaks for itself: it has its own time, credit and offline notice.
+  const crowded = sheetHeight > 0 && cardRoom < cardHeight;
+  const maxHeight = Math.max(LEAST_CARD_HEIGHT, cardRoom);
+  const covered = sheetHeight + (crowded ? 0 : Math.min(cardHeight, maxHeight) + CREDITS_HEIGHT * scale);
+  const low = height - top - covered < BUTTONS_LENGTH + 2 * space.xl;
+  const offline = !online && sheetHeight === 0;
+  useEffect(() => {
+    if (cardHeight > 0) onCovered(covered);
+  }, [cardHeight, covered, onCovered]);
 
   return (
-    <View style={[styles.overlay, { top, left, right, bottom: coveredHeight }]}>
+    <View style={[styles.overlay, { top, left, right, bottom: sheetHeight }]}>
       <View style={[styles.top, !low && styles.sideBySide]}>
-        <View style={[styles.buttons, low && styles.row]}>
-          <SettingsGear style={round} />
-          <IconButton
-            label={text.myLocation}
-            icon={LocateFixed}
-            tone="accent"
-            onPress={locating.locate}
-            style={round}
-          />
-          <View style={[round, low && styles.row]}>
-            <IconButton label={text.zoomIn} icon={Plus} onPress={() => onZoom(1)} />
-            <IconButton label={text.zoomOut} icon={Minus} onPress={() => onZoom(-1)} />
-          </View>
-          <IconButton label={text.pickCentre} icon={MapPin} onPress={onPickCentre} style={round} />
-        </View>
+        <Buttons {...buttons} inRow={low} onLocate={locating.locate} />
         <ScrollView
           style={[
             styles.notices,
@@ -94,7 +88,19 @@ export function Overlay({
           )}
         </ScrollView>
       </View>
-      {!crowded && <Credits map={credits} />}
+      {!crowded && (
+        <>
+          <Credits groups={credits} />
+          <ScrollView
+            style={[styles.card, floating, cardHeight > maxHeight && { maxHeight }]}
+            bounces={false}
+            onContentSizeChange={(_width, contentHeight) => setCardHeight(contentHeight)}
+          >
+            <LayerCard {...buttons.layer} />
+          </ScrollView>
+          {Platform.OS === 'ios' && sheetHeight === 0 && <View style={styles.appleNotice} />}
+        </>
+      )}
     </View>
   );
 }
@@ -110,9 +116,6 @@ const styles = StyleSheet.create({
   },
   top: { flex: 1, alignItems: 'flex-end', gap: space.s, pointerEvents: 'box-none' },
   sideBySide: { flexDirection: 'row-reverse', alignItems: 'flex-start', justifyContent: 'space-between' },
-  buttons: { gap: space.m, pointerEvents: 'box-none' },
-  row: { flexDirection: 'row-reverse' },
-  round: { borderRadius: radius.round },
   // With large text they scroll, so that some of the map is left to tap.
   notices: {
     flexGrow: 0,
@@ -123,4 +126,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   stack: { gap: space.s },
+  card: { flexGrow: 0, maxWidth: CARD_WIDTH, borderRadius: radius.card },
+  appleNotice: { height: APPLE_NOTICE_HEIGHT, pointerEvents: 'none' },
 });

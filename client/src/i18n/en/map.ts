@@ -15,5 +15,7 @@ export const en = {
   away: (distance: string) => `${distance} away`,
   forecast: 'Forecast',
   old: 'Old data',
+  worstOf: (count: number) => `Worst of ${count} places`,
+  unknown: (count: number) => `${count} unknown`,
   noWeather: 'no current weather',
 };

@@ -17,5 +17,7 @@ export const fr: typeof en = {
   away: (distance) => `à ${distance}`,
   forecast: 'Prévision',
   old: 'Pas à jour',
+  worstOf: (count) => `Le pire de ${count} lieux`,
+  unknown: (count) => `${count} sans météo`,
   noWeather: 'aucune météo actuelle',
 };

@@ -31,8 +31,6 @@ export interface PlaceStore {
   viewPoint(point: Coordinates, namer: PointNamer): void;
   /** Grows with every place opened, so that slow work can tell whether it was overtaken. */
   viewCount(): number;
-  /** Null also where the gazetteer cannot be had: coordinates then serve as the name. */
-  nearestTown(point: Coordinates): Promise<NearbyTown | null>;
   save(place: Place): Promise<SaveOutcome>;
   /** Saves a point at once, and names it like `viewPoint`. */
   savePoint(point: Coordinates, namer: PointNamer): Promise<SaveOutcome>;
@@ -108,7 +106,6 @@ export function createPlaceStore(
     view,
     viewPoint: (point, namer) => view(namer(point, null)),
     viewCount: () => viewCount,
-    nearestTown: (point) => ports.places.nearest(point, language()).catch(() => null),
     save,
     savePoint: (point, namer) => save(namer(point, null)),
     remove(id) {

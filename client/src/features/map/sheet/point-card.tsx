@@ -49,7 +49,7 @@ export function PointCard({ point, risen, onClose }: PointCardProps): ReactNode 
           style={{ backgroundColor: colors.background }}
         />
       </Row>
-      <PointWeather point={point} />
+      <PointWeather place={place} />
       <Actions place={place} named={named} />
     </View>
   );

@@ -9,17 +9,17 @@ import { useDismissal } from './sheet-access';
 import { useWide } from '../../../ui/layout';
 import { useColors } from '../../../ui/preferences';
 import { radius, space } from '../../../ui/tokens';
-import { MOVE_MS, type Size } from '../camera';
+import { MOVE_MS } from '../camera';
+import { CARD_WIDTH } from '../overlay';
 
 const HANDLE_HEIGHT = 16;
-const WIDE_SHEET_WIDTH = 400;
 const MAX_SHARE_OF_MAP = 0.7;
 const MOTION = { duration: MOVE_MS };
 
 interface PointSheetProps {
   point: Coordinates;
   mapHeight: number | undefined;
-  onSize: (size: Size) => void;
+  onHeight: (height: number) => void;
   onClose: () => void;
 }
 
@@ -34,7 +34,7 @@ function Handle(): ReactNode {
 }
 
 /** Shown while mounted. The map stays usable behind it. */
-export function PointSheet({ point, mapHeight, onSize, onClose }: PointSheetProps): ReactNode {
+export function PointSheet({ point, mapHeight, onHeight, onClose }: PointSheetProps): ReactNode {
   const colors = useColors();
   const wide = useWide();
   const { left, right } = useSafeAreaInsets();
@@ -62,10 +62,7 @@ export function PointSheet({ point, mapHeight, onSize, onClose }: PointSheetProp
           <View
             onAccessibilityEscape={onClose}
             onLayout={({ nativeEvent: { layout } }) =>
-              onSize({
-                width: layout.width,
-                height: Math.min(layout.height + HANDLE_HEIGHT, maxHeight ?? Infinity),
-              })
+              onHeight(Math.min(layout.height + HANDLE_HEIGHT, maxHeight ?? Infinity))
             }
           >
             <PointCard key={`${point.lat},${point.lon}`} point={point} risen={risen} onClose={onClose} />
@@ -78,7 +75,7 @@ export function PointSheet({ point, mapHeight, onSize, onClose }: PointSheetProp
 
 const styles = StyleSheet.create({
   room: { position: 'absolute', top: 0, bottom: 0, zIndex: 2, pointerEvents: 'box-none' },
-  aside: { left: space.l, width: WIDE_SHEET_WIDTH },
+  aside: { left: space.m, width: CARD_WIDTH },
   sheet: {
     borderTopLeftRadius: radius.hero,
     borderTopRightRadius: radius.hero,

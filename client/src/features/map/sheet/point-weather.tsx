@@ -1,4 +1,4 @@
-import type { Coordinates } from '@windchill/core/places/place';
+import type { Site } from '@windchill/core/places/place';
 import type { ReactNode } from 'react';
 import { type DimensionValue, StyleSheet, View } from 'react-native';
 
@@ -10,8 +10,9 @@ import { Text } from '../../../ui/text';
 import { radius, space } from '../../../ui/tokens';
 import { Credit } from '../../../weather/credit';
 import { WeatherGate } from '../../../weather/gate/weather-gate';
+import { useChosenMs } from '../../../weather/time-control/use-chosen-time';
 import { useWeather } from '../../../weather/use-weather';
-import { noReadingLine } from '../../../weather/wording/source';
+import { glanceAt } from '../../../weather/wording/glance';
 
 function Skeleton(): ReactNode {
   const colors = useColors();
@@ -33,21 +34,25 @@ function Skeleton(): ReactNode {
   );
 }
 
-export function PointWeather({ point }: { point: Coordinates }): ReactNode {
+export function PointWeather({ place }: { place: Site }): ReactNode {
   const format = useFormat();
+  const chosenMs = useChosenMs();
   return (
     <View style={styles.stack}>
-      <WeatherGate compact weather={useWeather(point)} skeleton={<Skeleton />}>
-        {(view) => (
-          <>
-            {view.headline ? (
-              <PointReading view={view} hour={view.headline.hour} />
-            ) : (
-              <Text weight="semibold">{noReadingLine(view, format)}</Text>
-            )}
-            <Credit view={view} sources={[view.source]} />
-          </>
-        )}
+      <WeatherGate compact weather={useWeather(place)} skeleton={<Skeleton />}>
+        {(view) => {
+          const { hour, ...glance } = glanceAt(view, chosenMs, format);
+          return (
+            <>
+              {hour ? (
+                <PointReading {...glance} hour={hour} place={place} now={view.now} />
+              ) : (
+                <Text weight="semibold">{glance.remark}</Text>
+              )}
+              <Credit view={view} sources={[glance.source]} />
+            </>
+          );
+        }}
       </WeatherGate>
     </View>
   );

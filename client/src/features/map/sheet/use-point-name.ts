@@ -1,10 +1,10 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
-import { shownSpeed } from '@windchill/core/exposure/units';
 import { type Coordinates, type Place } from '@windchill/core/places/place';
 import { savedAt } from '@windchill/core/user/user-data';
+import { useState } from 'react';
 
 import { mapText } from '../../../i18n/catalogues/map';
-import { dotted, type Format } from '../../../i18n/format/format';
+import { dotted } from '../../../i18n/format/format';
+import { createLoader, useLoader } from '../../../state/loader';
 import { useStore } from '../../../state/store-context';
 import { useUserData } from '../../../state/user/use-user-data';
 import { useFormat, useText } from '../../../ui/preferences';
@@ -17,27 +17,21 @@ export interface PointName {
   whereabouts: string;
 }
 
-/** In miles for those who measure wind in them. Empty where it rounds to nothing. */
-function distance(km: number, { windUnit }: Format): string {
-  const miles = windUnit === 'mph';
-  const size = shownSpeed(km, miles ? 'mph' : 'kmh');
-  return size > 0 ? `${size}\u00a0${miles ? 'mi' : 'km'}` : '';
-}
-
+/** For one point: another needs a new component. */
 export function usePointName(point: Coordinates): PointName {
-  const { places } = useStore();
+  const { ports } = useStore();
   const format = useFormat();
   const text = useText(mapText);
   const saved = useUserData((data) => savedAt(data.saved, point));
-  const { data: town, isLoading } = useQuery({
-    queryKey: ['nearest-town', point.lat, point.lon, format.language],
-    queryFn: saved ? skipToken : () => places.nearestTown(point),
-    refetchOnReconnect: true,
-    gcTime: 0,
-  });
+  const [loader] = useState(() =>
+    createLoader(async () => (saved ? null : ports.places.nearest(point, format.language))),
+  );
+  const nearest = useLoader(loader);
+  const town = nearest.status === 'loaded' ? nearest.value : null;
+  const isLoading = !saved && (nearest.status === 'idle' || nearest.status === 'loading');
 
-  const place = saved ?? format.namePoint(point, town ?? null);
-  const away = town && distance(town.distanceKm, format);
+  const place = saved ?? format.namePoint(point, town);
+  const away = town && town.distanceKm >= 1 && format.distance(town.distanceKm);
   return {
     place,
     named: Boolean(saved ?? town),

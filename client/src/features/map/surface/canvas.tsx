@@ -8,6 +8,7 @@ import type { Engine } from './engine';
 import { mapColors } from './style';
 import { useCanvasStyle } from './use-canvas-style';
 import { useMapEvent } from './use-map-event';
+import { useSingleTap } from './use-single-tap';
 import { mapText } from '../../../i18n/catalogues/map';
 import { useScheme, useText } from '../../../ui/preferences';
 import { MOVE_MS } from '../camera';
@@ -31,6 +32,7 @@ export function Canvas({
   engine,
   target,
   marks,
+  picture,
   onSettle,
   onPick,
   onNoGraphics,
@@ -41,7 +43,7 @@ export function Canvas({
   const container = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<MapLibre | null>(null);
   const [aiming, setAiming] = useState(false);
-  const credits = useCanvasStyle(map, engine.outline);
+  const credits = useCanvasStyle(map, engine.outline, picture);
 
   const create = useEffectEvent(() => {
     const created = container.current && createMap(engine, container.current, target);
@@ -55,9 +57,9 @@ export function Canvas({
   // MapLibre itself obeys "reduce motion".
   useEffect(() => void map?.easeTo({ center: target, zoom: target.zoom, duration: MOVE_MS }), [map, target]);
 
-  const pick = ({ lat, lng }: LngLat): void => onPick({ lat, lon: lng });
+  const pick = (point: LngLat | null): void => onPick(point && { lat: point.lat, lon: point.lng });
   const onCanvas = (event: { target: unknown }): boolean => event.target === map?.getCanvas();
-  useMapEvent(map, 'click', ({ lngLat, originalEvent }) => onCanvas(originalEvent) && pick(lngLat));
+  useSingleTap(map, pick);
   useMapEvent(map, 'moveend', ({ target: moved }) => {
     const { lat, lng } = moved.getCenter();
     onSettle({ lat, lon: lng, zoom: moved.getZoom() });

@@ -11,15 +11,37 @@ export interface Mark {
   view: ReactElement;
   /** The pin, which lies over the others. */
   raised?: boolean;
+  onPress?: () => void;
 }
+
+export interface PictureFrame {
+  /** Another id has the map ask for its tiles again. */
+  id: string;
+  /** An address with `{z}`, `{x}` and `{y}`. */
+  tiles: string;
+}
+
+/** The wind chill layer, as a map draws it. */
+export interface Picture {
+  /** Lowest first. The frame before stays beneath a new one until that has come, so the map is never blank. */
+  frames: PictureFrame[];
+  /** Closed rings around the tiles that could not be loaded. */
+  gaps: Coordinates[][];
+  /** For a map that can tell that a tile of this frame failed. */
+  onFault: (id: string) => void;
+}
+
+/** Neither the ground, which means mild, nor a category's colour. */
+export const GAP_COLOR = '#8C8C8C';
 
 export interface SurfaceProps {
   /** Where the map starts. It moves to each new one. */
   target: Camera;
   marks: Mark[];
+  picture: Picture;
   onSettle: (camera: Camera) => void;
-  /** The longitude may lie beyond ±180 on a map that has scrolled around the world. */
-  onPick: (point: Coordinates) => void;
+  /** The longitude may lie beyond ±180 on a map that has scrolled around the world. Null takes the pick back. */
+  onPick: (point: Coordinates | null) => void;
   /** Draws what lies over a working map, given the credits for what that shows. */
   children: (credits: Attribution[]) => ReactNode;
 }

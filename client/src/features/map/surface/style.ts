@@ -1,38 +1,60 @@
-import type { LayerSpecification, StyleSpecification } from 'maplibre-gl';
+import type {
+  LayerSpecification,
+  LineLayerSpecification,
+  StyleSpecification,
+  SymbolLayerSpecification,
+} from 'maplibre-gl';
 
 import type { Outline } from './outline';
 import { palettes, type Scheme } from '../../../ui/tokens';
 
-/** The tiles' own background. Opaque, it hides the outline; clear, it lets that fill in for missing tiles. */
-export const GROUND_LAYER = 'ground';
 export const TOWN_FONT = 'system-ui';
+/** The picture's parts go just below these layers: over the ground, and under every line and name. */
+export const OVER = { gaps: 'over-gaps', frames: 'over-frames' };
 
+// Grey, because a blue sea would look like the mildest category.
 export const mapColors = {
-  light: { sea: '#D5E3EE', land: '#F9FBFD', coast: '#B9CBDB', border: '#B3C3D4' },
-  dark: { sea: '#0A121C', land: '#1D2D40', coast: '#30465E', border: '#435B75' },
+  light: { sea: '#E9ECEF', land: '#F9FBFD', coast: '#B9CBDB', line: 'rgba(11, 27, 43, 0.4)' },
+  dark: { sea: '#0A121C', land: '#1D2D40', coast: '#30465E', line: 'rgba(74, 98, 124, 0.9)' },
 } satisfies Record<Scheme, object>;
 
-function outlineLayers(scheme: Scheme): LayerSpecification[] {
-  const { sea, land, coast, border } = mapColors[scheme];
-  const { muted } = palettes[scheme];
-  const line = (source: keyof Outline, color: string, width: number): LayerSpecification => ({
-    id: `${source}-line`,
+function lineLook(scheme: Scheme): Required<Pick<LineLayerSpecification, 'type' | 'layout' | 'paint'>> {
+  return {
     type: 'line',
-    source,
     layout: { 'line-join': 'round' },
-    paint: { 'line-color': color, 'line-width': width },
-  });
+    paint: { 'line-color': mapColors[scheme].line, 'line-width': 0.7 },
+  };
+}
+
+/** The halo keeps a name legible on any of the layer's colours. */
+function namePaint(scheme: Scheme): SymbolLayerSpecification['paint'] {
+  const { text, card } = palettes[scheme];
+  return { 'text-color': text, 'text-halo-color': card, 'text-halo-width': 1.4, 'text-halo-blur': 0 };
+}
+
+function outlineLayers(scheme: Scheme): LayerSpecification[] {
+  const { sea, land } = mapColors[scheme];
+  const { text, card } = palettes[scheme];
   const towns = {
     source: 'towns',
     filter: ['<=', ['get', 'minZoom'], ['zoom']],
   } satisfies Partial<LayerSpecification>;
   return [
     { id: 'sea', type: 'background', paint: { 'background-color': sea } },
-    // Under the land, which hides the seam where Antarctica's ends meet.
-    line('land', coast, 1.6),
     { id: 'land', type: 'fill', source: 'land', paint: { 'fill-color': land } },
-    line('borders', border, 0.8),
-    { ...towns, id: 'town-dots', type: 'circle', paint: { 'circle-radius': 1.75, 'circle-color': muted } },
+    { id: 'coasts', source: 'land', ...lineLook(scheme) },
+    { id: 'borders', source: 'borders', ...lineLook(scheme) },
+    {
+      ...towns,
+      id: 'town-dots',
+      type: 'circle',
+      paint: {
+        'circle-radius': 1.5,
+        'circle-color': text,
+        'circle-stroke-color': card,
+        'circle-stroke-width': 1,
+      },
+    },
     {
       ...towns,
       id: 'town-names',
@@ -41,38 +63,58 @@ function outlineLayers(scheme: Scheme): LayerSpecification[] {
         'symbol-sort-key': ['get', 'minZoom'],
         'text-field': ['get', 'name'],
         'text-font': [TOWN_FONT],
-        'text-size': 11,
+        'text-size': 12,
         'text-anchor': 'top',
         'text-offset': [0, 0.35],
       },
-      paint: { 'text-color': muted, 'text-halo-color': land, 'text-halo-width': 1 },
+      paint: namePaint(scheme),
     },
   ];
 }
 
+function tileLayers({ layers }: StyleSpecification, scheme: Scheme): LayerSpecification[] {
+  return layers.flatMap((layer): LayerSpecification[] => {
+    if (layer.type === 'symbol') return [{ ...layer, paint: { ...layer.paint, ...namePaint(scheme) } }];
+    if (layer.type !== 'fill' || layer['source-layer'] !== 'water') return [layer];
+    // The picture covers water as it does land, so shores need a line.
+    return [layer, { ...layer, id: `${layer.id}-shore`, ...lineLook(scheme) }];
+  });
+}
+
+function hidden(layer: LayerSpecification): LayerSpecification {
+  return { ...layer, layout: { ...layer.layout, visibility: 'none' } };
+}
+
 /** The one style of Android and the web: the bundled outline, and over it whatever tiles have arrived. */
 export function mapStyle(
-  outline: Outline | Outline<string>,
+  outline: Outline<string> | undefined,
   scheme: Scheme,
   tiles: StyleSpecification | undefined,
-  hideOutline = false,
+  hideOutline: boolean,
 ): StyleSpecification {
-  const sources = Object.entries(outline).map(([id, data]) => [id, { type: 'geojson', data, maxzoom: 10 }]);
-  const layers = tiles?.layers ?? [];
-  const ground = layers.find((layer) => layer.type === 'background');
+  const sources = Object.entries(outline ?? {}).map(([id, data]) => [
+    id,
+    { type: 'geojson', data, maxzoom: 10 },
+  ]);
+  const layers = [
+    ...outlineLayers(scheme)
+      .filter(({ type }) => outline ?? type === 'background')
+      .map((layer) => (hideOutline ? hidden(layer) : layer)),
+    // Their background would cover the outline, which fills in for missing tiles.
+    ...(tiles ? tileLayers(tiles, scheme) : []).map((layer) =>
+      layer.type === 'background' && !hideOutline ? hidden(layer) : layer,
+    ),
+  ];
+  const isMark = ({ type }: LayerSpecification): boolean => ['line', 'circle', 'symbol'].includes(type);
   return {
     version: 8,
     ...(tiles?.glyphs && { glyphs: tiles.glyphs }),
     ...(tiles?.sprite && { sprite: tiles.sprite }),
     sources: { ...Object.fromEntries(sources), ...tiles?.sources },
     layers: [
-      ...outlineLayers(scheme),
-      {
-        id: GROUND_LAYER,
-        type: 'background',
-        paint: { ...ground?.paint, 'background-opacity': hideOutline ? 1 : 0 },
-      },
-      ...layers.filter((layer) => layer.type !== 'background'),
+      ...layers.filter((layer) => !isMark(layer)),
+      ...Object.values(OVER).map((id) => hidden({ id, type: 'background' })),
+      ...layers.filter(isMark),
     ],
   };
 }

@@ -1,12 +1,16 @@
+import { MAX_TILE_ZOOM } from '@windchill/core/layer/tile';
 import { wrapLongitude } from '@windchill/core/places/place';
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import MapView, { Marker, type Region } from 'react-native-maps';
+import MapView, { Marker, Polygon, type Region, UrlTile } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import type { SurfaceProps } from './contract';
+import { GAP_COLOR, type SurfaceProps } from './contract';
 import { useScheme } from '../../../ui/preferences';
 import { type Camera, degreesAcross, MOVE_MS, zoomShowing } from '../camera';
+
+/** The library enlarges a tile at most 256 times, and from any closer would draw no colour. */
+const CLOSEST_LEVEL = MAX_TILE_ZOOM + 6;
 
 /** MapKit shows at least the region asked for, so with next to no height its width sets the zoom. */
 function regionOf({ lat, lon, zoom }: Camera, width: number): Region {
@@ -19,7 +23,7 @@ function regionOf({ lat, lon, zoom }: Camera, width: number): Region {
   };
 }
 
-export function Surface({ target, marks, onSettle, onPick, children }: SurfaceProps): ReactNode {
+export function Surface({ target, marks, picture, onSettle, onPick, children }: SurfaceProps): ReactNode {
   const scheme = useScheme();
   const still = useReducedMotion();
   const map = useRef<MapView>(null);
@@ -42,6 +46,8 @@ export function Surface({ target, marks, onSettle, onPick, children }: SurfacePr
         initialRegion={start.region}
         userInterfaceStyle={scheme}
         mapType="mutedStandard"
+        // Not its successor, `cameraZoomRange`, whose native setter is handed the wrong type in 1.27.
+        maxZoomLevel={CLOSEST_LEVEL}
         rotateEnabled={false}
         pitchEnabled={false}
         showsPointsOfInterests={false}
@@ -53,13 +59,24 @@ export function Surface({ target, marks, onSettle, onPick, children }: SurfacePr
           onSettle({ lat: latitude, lon: longitude, zoom: zoomShowing(longitudeDelta, width) })
         }
       >
-        {marks.map(({ id, point, view, raised }) => (
+        {picture.frames.map(({ id, tiles }) => (
+          <UrlTile key={id} urlTemplate={tiles} maximumNativeZ={MAX_TILE_ZOOM} />
+        ))}
+        {picture.gaps.map((ring) => (
+          <Polygon
+            key={JSON.stringify(ring)}
+            coordinates={ring.map(({ lat, lon }) => ({ latitude: lat, longitude: lon }))}
+            fillColor={GAP_COLOR}
+            strokeColor={GAP_COLOR}
+          />
+        ))}
+        {marks.map(({ id, point, view, raised, onPress }) => (
           <Marker
             key={id}
             coordinate={{ latitude: point.lat, longitude: point.lon }}
             zIndex={raised ? 1 : 0}
             stopPropagation
-            onPress={() => onPick(point)}
+            onPress={onPress}
           >
             {view}
           </Marker>

@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
@@ -10,6 +9,7 @@ import type { SurfaceProps } from './contract';
 import type { Engine } from './engine';
 import { commonText } from '../../../i18n/catalogues/common';
 import { mapText } from '../../../i18n/catalogues/map';
+import { createLoader, useLoader } from '../../../state/loader';
 import { Button } from '../../../ui/button';
 import { EmptyState } from '../../../ui/empty-state';
 import { goTo } from '../../../ui/navigation';
@@ -27,21 +27,18 @@ async function loadEngine(): Promise<Engine> {
   return startEngine(workerUrl);
 }
 
+const engineLoader = createLoader(loadEngine);
+
 export function Surface(props: SurfaceProps): ReactNode {
   const colors = useColors();
   const text = useText(mapText);
   const common = useText(commonText);
   const [drawable, setDrawable] = useState(true);
-  const { data, isError, refetch } = useQuery({
-    queryKey: ['map-engine'],
-    queryFn: loadEngine,
-    staleTime: Infinity,
-    structuralSharing: false,
-    refetchOnReconnect: true,
-  });
+  const engine = useLoader(engineLoader);
 
-  if (data && drawable) return <Canvas {...props} engine={data} onNoGraphics={() => setDrawable(false)} />;
-  if (!data && !isError) {
+  if (engine.status === 'loaded' && drawable)
+    return <Canvas {...props} engine={engine.value} onNoGraphics={() => setDrawable(false)} />;
+  if (engine.status !== 'failed' && drawable) {
     return (
       <ActivityIndicator aria-label={common.loading} color={colors.accent} style={StyleSheet.absoluteFill} />
     );
@@ -49,7 +46,7 @@ export function Surface(props: SurfaceProps): ReactNode {
   return (
     <Page>
       <EmptyState icon={drawable ? CloudOff : MapPinOff} {...(drawable ? text.notLoaded : text.noGraphics)}>
-        {drawable && <Button label={common.retry} onPress={() => void refetch()} />}
+        {drawable && <Button label={common.retry} onPress={engineLoader.load} />}
         <Button
           kind={drawable ? 'raised' : 'primary'}
           label={common.search}

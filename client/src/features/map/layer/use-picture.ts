@@ -1,0 +1,99 @@
+import { onlineManager, useQueries } from '@tanstack/react-query';
+import { type Tile, tileAddress } from '@windchill/core/layer/tile';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { cornersOf } from './tiles-in-view';
+import { useStore } from '../../../state/store-context';
+import type { Picture, PictureFrame } from '../surface/contract';
+
+/** A slider that passes over a frame does not load it. */
+const REST_MS = 100;
+/** The map draws a tile a little after the app has seen it arrive. */
+const LINGER_MS = 600;
+const RETRY_EVERY_MS = 20_000;
+
+interface PictureState {
+  picture: Picture;
+  loading: boolean;
+  /** Some of the view has no colours. */
+  incomplete: boolean;
+  retry(): void;
+}
+
+/**
+ * The app loads the tiles in view beside the map, to know which have come: Apple's map reports nothing of its
+ * tiles, and MapLibre takes a 404 for an empty one.
+ */
+export function usePicture(wanted: string | undefined, inView: Tile[]): PictureState {
+  const { ports } = useStore();
+  const focused = useIsFocused();
+  const [rested, setRested] = useState<string>();
+  const [attempt, setAttempt] = useState(0);
+  const [faultyId, setFaultyId] = useState<string>();
+  const [beneath, setBeneath] = useState<PictureFrame>();
+
+  if (wanted && !rested) setRested(wanted);
+  const tiles = wanted && rested;
+  const frame = tiles ? { id: `layer-${attempt}-${tiles}`, tiles } : undefined;
+  const loads = useQueries({
+    queries: (tiles ? inView.map((tile) => tileAddress(tiles, tile)) : []).map((url) => ({
+      queryKey: ['layer-tile', url],
+      queryFn: () => ports.layer.loadTile(url).then(() => true),
+      enabled: focused,
+      staleTime: Infinity,
+      gcTime: 0,
+      // Only `retry` may ask again, because the map must then ask again too.
+      refetchOnWindowFocus: false,
+    })),
+    combine: (results) => ({
+      pending: results.some(({ isPending }) => isPending),
+      failed: results.map(({ isSuccess, errorUpdateCount }) => !isSuccess && errorUpdateCount > 0),
+      refetches: results.filter(({ isError }) => isError).map(({ refetch }) => refetch),
+    }),
+  });
+  const gaps = inView.filter((_, index) => loads.failed[index]);
+  const incomplete = gaps.length > 0 || (frame !== undefined && frame.id === faultyId);
+
+  const moveOn = useEffectEvent(() => {
+    if (!loads.pending) setBeneath(frame);
+    setRested(wanted);
+  });
+  useEffect(() => {
+    const timer = setTimeout(() => moveOn(), REST_MS);
+    return () => clearTimeout(timer);
+  }, [wanted]);
+
+  const dropBeneath = useEffectEvent(() => setBeneath(frame));
+  useEffect(() => {
+    const timer = loads.pending ? undefined : setTimeout(() => dropBeneath(), LINGER_MS);
+    return () => clearTimeout(timer);
+  }, [frame?.id, loads.pending]);
+
+  function retry(): void {
+    for (const refetch of loads.refetches) void refetch();
+    setAttempt((count) => count + 1);
+  }
+
+  const retryByItself = useEffectEvent(retry);
+  useEffect(() => {
+    if (!incomplete || !focused) return;
+    const timer = setInterval(() => retryByItself(), RETRY_EVERY_MS);
+    const unsubscribe = onlineManager.subscribe((online) => online && retryByItself());
+    return () => {
+      clearInterval(timer);
+      unsubscribe();
+    };
+  }, [incomplete, focused]);
+
+  return {
+    picture: {
+      frames: frame ? [...(beneath && beneath.id !== frame.id ? [beneath] : []), frame] : [],
+      gaps: gaps.map(cornersOf),
+      onFault: (id) => id === frame?.id && setFaultyId(id),
+    },
+    loading: loads.pending || tiles !== wanted,
+    incomplete,
+    retry,
+  };
+}

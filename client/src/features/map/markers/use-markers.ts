@@ -1,0 +1,39 @@
+import { viewOf } from '@windchill/core/forecast/view';
+import type { SavedPlace } from '@windchill/core/places/place';
+
+import { mergeMarkers } from './merge';
+import { useCachedForecasts } from '../../../state/forecasts/use-cached-forecasts';
+import { useNow } from '../../../state/use-now';
+import { useUserData } from '../../../state/user/use-user-data';
+import { useFormat } from '../../../ui/preferences';
+import { useTextScale } from '../../../ui/text-scale';
+import { useChosenMs } from '../../../weather/time-control/use-chosen-time';
+import { type Glance, glanceAt } from '../../../weather/wording/glance';
+
+/** With its caption and badges. */
+const MARKER = { width: 72, height: 58 };
+
+interface Marker {
+  place: SavedPlace;
+  /** Undefined where the device has no forecast for the place. */
+  glance: Glance | undefined;
+}
+
+/** The worst first. */
+export type MarkerGroup = [Marker, ...Marker[]];
+
+/** The saved places at the chosen time, from what the device has. */
+export function useMarkers(zoom: number): MarkerGroup[] {
+  const format = useFormat();
+  const scale = useTextScale();
+  const nowMs = useNow();
+  const chosenMs = useChosenMs();
+  const saved = useUserData((data) => data.saved);
+  const cached = useCachedForecasts(saved);
+  const markers = saved.map((place, index) => {
+    const forecast = cached[index]?.forecast;
+    const glance = forecast && glanceAt(viewOf(forecast, nowMs), chosenMs, format);
+    return { place, glance, rankC: glance?.hour?.rankC };
+  });
+  return mergeMarkers(markers, zoom, { width: MARKER.width * scale, height: MARKER.height * scale });
+}
