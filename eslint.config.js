@@ -22,7 +22,8 @@ const MAY_IMPORT = [
   [...app('state'), app('ports.ts')],
   [...app('weather'), app('state', 'ui', 'i18n')],
   [...app('adapters'), [...app('ports.ts'), './gazetteer']],
-  [...app('widgets'), app('state', 'ports.ts', 'i18n', 'ui/tokens.ts', 'weather/wording')],
+  [...app('widgets'), app('ports.ts', 'i18n', 'ui/tokens.ts', 'ui/sky-icons.ts')],
+  [...app('background'), app('state', 'ports.ts', 'i18n', 'weather/wording')],
   ...features.map((name) => [
     ...app(`features/${name}`),
     [...app('weather', 'state', 'ui', 'i18n'), './gazetteer/generated', './client/generated'],

@@ -3,7 +3,7 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { randomUUID } from 'expo-crypto';
 
-import { startPlatform } from './platform';
+import { platformPorts, startPlatform } from './platform';
 import { createBackend } from './src/adapters/backend';
 import { backendUrl } from './src/adapters/backend-url';
 import { device } from './src/adapters/device';
@@ -29,6 +29,7 @@ const store = createStore({
   locator,
   device,
   newId: randomUUID,
+  ...platformPorts,
 });
 
 startPlatform(store);

@@ -40,6 +40,8 @@ async function drawTabsAhead(): Promise<void> {
   }
 }
 
+export const platformPorts = {};
+
 /** The part of the composition root that only browsers have. */
 export function startPlatform(store: Store): void {
   // With nothing cached yet, a link's forecast need not wait for the database to open.

@@ -5,6 +5,7 @@ import type { Forecast } from '@windchill/core/forecast/schema';
 import type { Language } from '@windchill/core/languages';
 import type { Layer } from '@windchill/core/layer/schema';
 import type { Coordinates, NearbyTown, Town } from '@windchill/core/places/place';
+import type { NoticeTarget } from '@windchill/core/plan/notices';
 import type { DeviceLocale } from '@windchill/core/user/settings';
 import type { UserData } from '@windchill/core/user/user-data';
 import type { WidgetTimeline } from '@windchill/core/widget/snapshot';
@@ -67,8 +68,8 @@ export type LocationRefusal = 'denied' | 'off';
 export interface Locator {
   /** Asks for permission if need be. The person may take any time to answer. */
   requestAccess(): Promise<'granted' | LocationRefusal>;
-  /** May never settle. */
-  getPosition(): Promise<Coordinates>;
+  /** May reject, or never settle. `noService`: Android finds a position only through Google Play services. */
+  getPosition(): Promise<Coordinates | 'denied' | 'noService'>;
 }
 
 export interface CachedResponse extends CacheEntry {
@@ -123,7 +124,35 @@ export interface Device {
 export interface WidgetHost {
   /** Whether the system moves on through a timeline by itself. Otherwise it keeps showing the first entry. */
   playsTimeline: boolean;
+  mayBeInUse(): Promise<boolean>;
   show(timeline: WidgetTimeline): Promise<void>;
+  /** Where the system wakes the app for its widgets. */
+  onWake?(refresh: () => Promise<unknown>): void;
+}
+
+/** Once `refused`, only the phone's settings can grant it. */
+export type NotifyAccess = 'granted' | 'askable' | 'refused';
+
+export interface LocalNotification {
+  id: string;
+  /** On the device's clock. */
+  atMs: number;
+  title: string;
+  body: string;
+  /** What a tap opens. */
+  target: NoticeTarget;
+}
+
+export interface Notifier {
+  access(): Promise<NotifyAccess>;
+  /** Prompts if the system still will. The person may take any time to answer. */
+  requestAccess(): Promise<NotifyAccess>;
+  /** Replaces all that are pending, except those counted as `sent`: Android may deliver late. */
+  schedule(notifications: LocalNotification[], options: { sent: string[]; channel: string }): Promise<void>;
+  /** Cancels those that are pending, and takes back those delivered. */
+  clear(): Promise<void>;
+  /** Also hears of the tap that started the app. */
+  watchTaps(listener: (target: NoticeTarget) => void): () => void;
 }
 
 export interface Ports {
@@ -138,4 +167,6 @@ export interface Ports {
   locator: Locator;
   device: Device;
   newId(): string;
+  /** A browser has none. */
+  notifier?: Notifier;
 }

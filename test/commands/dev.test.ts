@@ -16,7 +16,7 @@ function isFree(port: number) {
   );
 }
 
-test('`npm run dev` opens Winnipeg with sample weather, contacts nothing outside, and Ctrl-C frees both ports', async () => {
+test('`npm run dev` opens Winnipeg with sample weather and a clean console, contacts nothing outside, and Ctrl-C frees both ports', async () => {
   // A process group of its own, which is what a terminal interrupts.
   const dev = spawn('npm', ['run', 'dev'], {
     detached: true,
@@ -40,12 +40,28 @@ test('`npm run dev` opens Winnipeg with sample weather, contacts nothing outside
   page.setDefaultTimeout(240_000);
   const origins = new Set();
   page.on('request', (request) => origins.add(new URL(request.url()).origin));
+  const complaints: string[] = [];
+  page.on('console', (line) => {
+    // Software WebGL remarks on its own speed.
+    const fromDriver = line.text().includes('GL Driver Message (OpenGL, Performance');
+    if (['error', 'warning'].includes(line.type()) && !fromDriver) complaints.push(line.text());
+  });
+  page.on('pageerror', (error) => complaints.push(String(error)));
   await page.goto('http://localhost:8081');
   await page.getByRole('button', { name: 'Search' }).click();
   await page.getByLabel('Search places').fill('winnipeg');
   await page.getByRole('button', { name: 'Winnipeg Manitoba, Canada' }).click();
   await expectPage(page.getByTestId('headline')).toHaveText(/^−\d+°$/, { timeout: 60_000 });
   await expectPage(page.getByRole('link', { name: /Sample weather, not a forecast/ })).toBeInViewport();
+  await page.getByRole('slider').first().press('End');
+  await page.getByRole('button', { name: 'Save place' }).click();
+  for (const name of ['Plan', 'Saved', 'Calculator', 'Map']) {
+    await page.getByRole('tab', { name }).dispatchEvent('click');
+    await expectPage(page).toHaveTitle(new RegExp(`^${name}`), { timeout: 60_000 });
+  }
+  await page.getByRole('button', { name: 'Pin the centre of the map' }).click();
+  await expectPage(page.getByRole('dialog')).toContainText('°', { timeout: 60_000 });
+  expect(complaints).toEqual([]);
   expect(origins).toEqual(new Set(['http://localhost:8081', 'http://localhost:8787']));
 
   interrupt();

@@ -1,3 +1,5 @@
+import './libraries';
+
 import { act, cleanupAsync, fireEvent, screen } from '@testing-library/react-native';
 import type { Place } from '@windchill/core/places/place';
 import type { UserData } from '@windchill/core/user/user-data';

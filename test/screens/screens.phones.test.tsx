@@ -1,9 +1,18 @@
 // A short pass of each screen under both presets. What is the same on both is tested in depth under one.
 import { screen } from '@testing-library/react-native';
+import * as Location from 'expo-location';
 import { Platform } from 'react-native';
 
 import { pass, press, savedPlaces, startApp, tab, type } from './app';
+import { locator } from '../../client/src/adapters/locator';
 import { WINNIPEG, YELLOWKNIFE } from '../forecasts';
+
+jest.mock('expo-location', () => ({
+  Accuracy: { Balanced: 3 },
+  hasServicesEnabledAsync: async () => true,
+  requestForegroundPermissionsAsync: async () => ({ granted: true }),
+  getCurrentPositionAsync: jest.fn(),
+}));
 
 const onApple = Platform.OS === 'ios';
 const stored = { saved: savedPlaces(WINNIPEG, YELLOWKNIFE), lastViewed: WINNIPEG };
@@ -55,6 +64,20 @@ test('a height that is set on Place goes through a backup into an empty app', as
   await press('Import');
   await press('Back');
   expectShown('Winnipeg', 'Forecast for a height of 1,917 m');
+});
+
+test('a location that is on and allowed, and still fails, says what failed', async () => {
+  await startApp({ ports: { locator } });
+  for (const [code, message] of [
+    ['ERR_LOCATION_REQUEST_REJECTED', /needs Google Play services/],
+    ['ERR_CURRENT_LOCATION_IS_UNAVAILABLE', /could not work out its location/],
+    ['ERR_LOCATION_SETTINGS_UNSATISFIED', /with Location Accuracy on/],
+    ['ERR_LOCATION_UNAUTHORIZED', /enable in system settings/],
+  ] as const) {
+    jest.mocked(Location.getCurrentPositionAsync).mockRejectedValueOnce({ code });
+    await press('Use my location');
+    expectShown(message);
+  }
 });
 
 test('the Calculator answers', async () => {

@@ -1,9 +1,5 @@
-import 'expo-router/testing-library';
+import 'react-native-gesture-handler/jestSetup';
 import '../stand-ins/native-maps';
-
-// The router's helpers replace Reanimated with a stub, under which the chart and the sheet draw nothing.
-jest.dontMock('react-native-reanimated');
-jest.requireActual('react-native-reanimated').setUpTests();
 
 // jest-expo's mock of the native module has only the functions of iOS.
 jest.mock('expo-haptics', () => ({

@@ -10,12 +10,23 @@ interface Node {
 const SIZES = { WindChillSmall: { width: 150, height: 190 }, WindChillMedium: { width: 320, height: 190 } };
 type Name = keyof typeof SIZES;
 
-const mockSystem = { sizes: SIZES, drawn: {} as Partial<Record<Name, Record<string, Node>>> };
+const UPRIGHT = { screenWidthDp: 400, screenHeightDp: 860 };
+
+const mockSystem = {
+  added: true,
+  screenInfo: UPRIGHT,
+  sizes: SIZES,
+  drawn: {} as Partial<Record<Name, Record<string, Node>>>,
+};
 export { mockSystem as system };
 
 jest.mock('../../node_modules/react-native-android-widget/lib/commonjs/AndroidWidget', () => ({
   AndroidWidget: {
-    getWidgetInfo: async (widgetName: Name) => [{ widgetName, widgetId: 1, ...mockSystem.sizes[widgetName] }],
+    getWidgetInfo: async (widgetName: Name) => {
+      const { added, screenInfo, sizes } = mockSystem;
+      const widgetId = Object.keys(sizes).indexOf(widgetName);
+      return added ? [{ widgetName, widgetId, screenInfo, ...sizes[widgetName] }] : [];
+    },
     drawWidgetById: (trees: object, widgetName: Name) =>
       Object.assign(mockSystem.drawn, { [widgetName]: trees }),
   },
@@ -24,8 +35,12 @@ jest.mock('../../node_modules/react-native-android-widget/lib/commonjs/AndroidWi
 const registerHeadlessTask = jest.spyOn(AppRegistry, 'registerHeadlessTask').mockImplementation();
 
 beforeEach(() => {
-  Object.assign(mockSystem, { sizes: { ...SIZES }, drawn: {} });
+  Object.assign(mockSystem, { added: true, screenInfo: UPRIGHT, sizes: { ...SIZES }, drawn: {} });
 });
+
+export function removeWidgets() {
+  mockSystem.added = false;
+}
 
 const flatten = (node?: Node): Node[] => (node ? [node, ...(node.children ?? []).flatMap(flatten)] : []);
 

@@ -1,2 +1,2 @@
 // What both home screens offer. Jest's preset picks the platform's file.
-export { leaveUntil, look, runBackgroundTask } from './widget-home.android';
+export { leaveUntil, look, removeWidgets, runBackgroundTask } from './widget-home.android';

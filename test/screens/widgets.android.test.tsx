@@ -1,7 +1,7 @@
 import { Linking } from 'react-native';
 
+import { launch, settle } from './phone';
 import { look, runBackgroundTask, system } from './widget-home.android';
-import { launch, settle } from './widget-phone';
 import { redirectSystemPath } from '../../client/src/app/+native-intent';
 
 test('a newly added widget is drawn, though nothing else has changed', async () => {
@@ -21,6 +21,20 @@ test('a widget gains the hours when it is widened, and loses them when it is nar
   await runBackgroundTask('WIDGET_RESIZED');
   expect(medium.length - small.length).toBe(12);
   expect([look('small').texts, look('medium').texts]).toEqual([medium, small]);
+});
+
+test('drawn while the phone lies sideways, also by a new process, a widget still fits it upright', async () => {
+  const { disk } = await launch();
+  const { texts } = look('small');
+  system.screenInfo = { screenWidthDp: 860, screenHeightDp: 400 };
+  system.sizes = {
+    WindChillSmall: { width: 300, height: 130 },
+    WindChillMedium: { width: 620, height: 130 },
+  };
+  await launch({ disk, inBackground: true });
+  await runBackgroundTask();
+  expect(look('small').texts).toEqual(texts);
+  expect([look('small'), look('medium')].map(({ nodes }) => nodes[0].props.width)).toEqual([150, 320]);
 });
 
 test('leaving the app redraws the picture for the hour that it now is', async () => {

@@ -4,10 +4,11 @@ import { extractExpoPathFromURL } from 'expo-router/build/fork/extractPathFromUR
 import { Platform } from 'react-native';
 
 import { savedPlaces, startApp } from './app';
+import { launch, settle } from './phone';
 import { leaveUntil, look, runBackgroundTask } from './widget-home';
-import { launch, settle } from './widget-phone';
 import { redirectSystemPath } from '../../client/src/app/+native-intent';
 import { IQALUIT, makeForecast, NOW_MS, type Scene, WINNIPEG, YELLOWKNIFE } from '../forecasts';
+import { registerTask, runSystemTask } from '../stand-ins/native-tasks';
 
 const CREDIT = 'Weather data by Open-Meteo.com';
 const AMBER = '#FFEFCB';
@@ -84,6 +85,21 @@ describe('what a widget shows', () => {
     ]);
     expect(fill).toBe('#8F1680');
     expect(spoken).toContain('Wind chill not applicable: too calm');
+  });
+
+  test('the sky is drawn for now and for each hour that has one, with a moon at night', async () => {
+    const skies = ['snow', 'clear', undefined, 'partlyCloudy'] as const;
+    await launch({ scene: { readingAt: (_, index) => skies[index] && { sky: skies[index] } } });
+    const drawn = (size) =>
+      look(size).nodes.flatMap(({ props }) => props.systemName ?? props.svgString ?? []);
+    const svgOf = (name: string) => {
+      const [[, { d }]] = jest.requireActual(`lucide-react-native/icons/${name}`).__iconData.node;
+      return expect.stringMatching(new RegExp(`^<svg .*stroke="#FFFFFF".*<path d="${d}"/>.*</svg>$`));
+    };
+    const icons = ['cloud-snow', 'moon', 'cloud-moon'].map((name) =>
+      Platform.OS === 'ios' ? name.replace('-', '.') : svgOf(name),
+    );
+    expect([drawn('small'), drawn('medium')]).toEqual([icons.slice(0, 1), icons]);
   });
 
   test('in the dark theme a plain widget is dark, and the worst risks are outlined', async () => {
@@ -276,6 +292,16 @@ describe('the background task', () => {
     for (const port of [ports.alerts.getAlerts, ...Object.values(ports.locator)])
       expect(port).not.toHaveBeenCalled();
     expect(look('small').texts).toContain('Updated Thu 19:04');
+  });
+
+  test('asks for every 30 minutes, and tells the system whether it worked', async () => {
+    const { online } = await launch();
+    const { Success, Failed } = jest.requireActual('expo-background-task').BackgroundTaskResult;
+    expect(registerTask).toHaveBeenLastCalledWith(expect.any(String), { minimumInterval: 30 });
+    expect(await runSystemTask()).toBe(Success);
+    online.set(false);
+    await leaveUntil(NOW_MS + HOUR_MS);
+    expect(await runSystemTask()).toBe(Failed);
   });
 
   test('draws from the cache before the backend answers, and keeps that when it fails', async () => {

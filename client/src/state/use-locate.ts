@@ -6,7 +6,7 @@ import { useStore } from './store-context';
 
 const FIX_TIMEOUT_MS = 10_000;
 
-type Failure = LocationRefusal | 'timedOut';
+type Failure = LocationRefusal | 'noService' | 'failed' | 'timedOut';
 
 export interface Locating {
   status: 'idle' | 'locating' | Failure;
@@ -47,7 +47,7 @@ export function useLocate(onFix: (point: Coordinates) => void): Locating {
     const attempt = attempts.current;
     const viewCount = places.viewCount();
     setStatus('locating');
-    const outcome = await findPosition(ports.locator).catch(() => 'off' as const);
+    const outcome = await findPosition(ports.locator).catch(() => 'failed' as const);
     if (attempt !== attempts.current) return;
     const overtaken = viewCount !== places.viewCount();
     setStatus(typeof outcome === 'string' && !overtaken ? outcome : 'idle');

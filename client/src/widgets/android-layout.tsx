@@ -11,6 +11,7 @@ import type {
 import type { JSX } from 'react';
 import { FlexWidget, TextWidget, type TextWidgetStyle } from 'react-native-android-widget';
 
+import { AndroidSky } from './android-sky';
 import { type WidgetColors, widgetColors } from './colors';
 import { commonText } from '../i18n/catalogues/common';
 import { radius, type Scheme } from '../ui/tokens';
@@ -80,7 +81,10 @@ function Head({ reading, look }: { reading: WidgetReading; look: Look }): JSX.El
   const width = Math.min(92, 0.54 * size * reading.number.length) * look.scale;
   return (
     <FlexWidget style={{ width: look.size === 'medium' ? 108 * look.scale : FULL }}>
-      <Words text={reading.place} size={13} look={look} />
+      <FlexWidget style={{ width: FULL, flexDirection: 'row', alignItems: 'center', flexGap: 4 }}>
+        {reading.sky && <AndroidSky sky={reading.sky} size={16 * look.scale} color={look.colors.text} />}
+        <Words text={reading.place} size={13} look={look} style={SHARE} />
+      </FlexWidget>
       <FlexWidget style={{ flexDirection: 'row' }}>
         <Line text={reading.number} size={size} look={look} style={{ width, fontWeight: '600' }} />
         <Words text={reading.unit} size={14} look={look} style={{ fontWeight: '400' }} />
@@ -95,12 +99,13 @@ function HourColumn({ hour, look }: { hour: WidgetHour; look: Look }): JSX.Eleme
   return (
     <FlexWidget style={{ ...SHARE, alignItems: 'center', paddingHorizontal: 1 }}>
       <Line text={hour.time} size={11} look={look} style={{ textAlign: 'center' }} />
+      <AndroidSky sky={hour.sky} size={15 * look.scale} color={look.colors.text} />
       <FlexWidget
         style={{
           width: dot,
           height: dot,
           borderRadius: dot / 2,
-          marginTop: Math.round((6 + 36 * (hour.drop ?? 0.5)) * look.scale),
+          marginTop: Math.round((4 + 22 * (hour.drop ?? 0.5)) * look.scale),
           marginBottom: 2,
           backgroundColor: look.colors.text,
         }}
@@ -175,7 +180,7 @@ export function androidLayout(
       clickActionData={{ uri: snapshot.link }}
       accessibilityLabel={snapshot.spoken[size]}
       style={{
-        width: FULL,
+        width,
         height: FULL,
         padding: Math.floor(12 * look.scale),
         borderRadius: radius.card,

@@ -25,7 +25,7 @@ import {
   strokeBorder,
   widgetURL,
 } from '@expo/ui/swift-ui/modifiers';
-import type { WidgetHour, WidgetNotice, WidgetReading } from '@windchill/core/widget/snapshot';
+import type { WidgetHour, WidgetNotice, WidgetReading, WithSky } from '@windchill/core/widget/snapshot';
 import type { WidgetEnvironment } from 'expo-widgets';
 import type { JSX } from 'react';
 
@@ -72,9 +72,34 @@ export function iosLayout(props: IosWidgetProps, environment: Environment): JSX.
   );
   const symbol = <Image systemName="wind.snow" size={22} color={colors ? colors.accent : 'primary'} />;
 
+  const byDay = {
+    clear: 'sun.max',
+    partlyCloudy: 'cloud.sun',
+    cloudy: 'cloud',
+    fog: 'cloud.fog',
+    rain: 'cloud.rain',
+    freezingRain: 'cloud.hail',
+    sleet: 'cloud.sleet',
+    snow: 'cloud.snow',
+    thunder: 'cloud.bolt',
+  } as const;
+  const skyIcon = (sky: NonNullable<WithSky['sky']>, size: number): JSX.Element => {
+    const moon = sky.key === 'clear' ? 'moon' : sky.key === 'partlyCloudy' && 'cloud.moon';
+    return (
+      <Image
+        systemName={(sky.night && moon) || byDay[sky.key]}
+        size={size}
+        color={colors ? colors.text : 'primary'}
+      />
+    );
+  };
+
   const head = (face: Reading): JSX.Element => (
     <VStack alignment="leading" spacing={0}>
-      {name(face.place)}
+      <HStack spacing={4}>
+        {face.sky !== undefined && skyIcon(face.sky, 13)}
+        {name(face.place)}
+      </HStack>
       <HStack alignment="firstTextBaseline" spacing={0}>
         {line(face.number, face.details[form].length < 3 ? 40 : 30, 'semibold')}
         {line(face.unit, 14, 'regular')}
@@ -102,7 +127,10 @@ export function iosLayout(props: IosWidgetProps, environment: Environment): JSX.
   const hourColumn = (hour: WidgetHour): JSX.Element => (
     <VStack spacing={0} modifiers={[frame({ maxWidth: Infinity })]}>
       {line(hour.time, 11, 'regular')}
-      <VStack spacing={3} modifiers={[padding({ top: 6 + 28 * (hour.drop ?? 0.5) })]}>
+      <VStack modifiers={[frame({ height: 16 })]}>
+        {hour.sky ? skyIcon(hour.sky, 12) : <Spacer minLength={0} />}
+      </VStack>
+      <VStack spacing={2} modifiers={[padding({ top: 2 + 18 * (hour.drop ?? 0.5) })]}>
         {hour.drop !== undefined && <Circle modifiers={[frame({ width: 7, height: 7 })]} />}
         {line(hour.number, 12, 'semibold')}
         {hour.note !== '' && line(hour.note, 10, 'regular')}

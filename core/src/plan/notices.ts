@@ -12,9 +12,9 @@ import { type Place, placeKey } from '../places/place';
 import type { UserData } from '../user/user-data';
 
 /** "The evening before", on the place's clock. */
-export const EVENING_HOUR = 19;
+const EVENING_HOUR = 19;
 const NIGHT = { fromHour: 22, toHour: 6 };
-export const TRUSTED_FOR_HOURS = 48;
+const TRUSTED_FOR_HOURS = 48;
 /** iOS keeps no more. */
 const MAX_PENDING = 64;
 
@@ -41,6 +41,16 @@ export interface Notice {
   outing: Occurrence | null;
   /** Its own time has passed, and the forecast has since turned worse. */
   update: boolean;
+}
+
+/** The place and the instant that a notice tells of. */
+export interface NoticeTarget {
+  place: Place;
+  at: LocalTime;
+}
+
+export function targetOf({ place, outing, span }: Notice): NoticeTarget {
+  return { place, at: outing?.deciding?.at ?? span.from };
 }
 
 export interface NoticePlan {

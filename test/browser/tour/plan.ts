@@ -1,7 +1,7 @@
 import { choose, field, type Leg, LONGEST_NAME } from './leg';
 import { button, closeDialog } from '../app';
 
-export const plan: Leg = async ({ page, text: { common, form, plan }, at }) => {
+export const plan: Leg = async ({ page, text: { common, form, notify, plan }, at }) => {
   await page.goto('/plan');
   await at('Plan, not set up', plan.noLimit);
   await button(page, plan.setLimit).click();
@@ -23,6 +23,12 @@ export const plan: Leg = async ({ page, text: { common, form, plan }, at }) => {
   await field(page, form.name).fill(LONGEST_NAME);
   await field(page, form.from).fill('22');
   await field(page, form.toOptional).fill('6');
+  await choose(page, notify.when.always);
+  await at(
+    'Plan, the hours’ form with its notification',
+    notify.phoneOnly,
+    new RegExp(`^${notify.next('')}`),
+  );
   await closeDialog(page, common.save);
   await button(page, plan.changeWindow).click();
   await at('Plan, the window’s form', form.ahead);

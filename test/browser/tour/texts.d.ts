@@ -15,3 +15,4 @@ export * from '../../../client/src/i18n/catalogues/search';
 export * from '../../../client/src/i18n/catalogues/settings';
 export * from '../../../client/src/i18n/catalogues/shell';
 export * from '../../../client/src/i18n/catalogues/weather';
+export * from '../../../client/src/i18n/catalogues/notify';

@@ -9,6 +9,7 @@ import { RoutineForm } from './forms/routine-form';
 import { WindowForm } from './forms/window-form';
 import { GridCard } from './grid/grid-card';
 import { LimitCard } from './limit-card';
+import { SilencedBanner } from './notify/access-banner';
 import { planBody } from './plan-message';
 import { RoutinesCard } from './routines/routines-card';
 import { WindowsCard } from './windows-card';
@@ -54,6 +55,7 @@ function PlanCards({ place, onEdit }: { place: Place; onEdit: (editing: Editing)
             first={
               <>
                 <LimitCard plan={plan} onEdit={() => onEdit({ form: 'limit' })} />
+                <SilencedBanner />
                 <RoutinesCard
                   schedules={schedules}
                   viewed={viewed}

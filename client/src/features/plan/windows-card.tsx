@@ -7,13 +7,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { CardAction } from './card-action';
 import { Finding } from './finding';
-import { openHour } from './open-hour';
 import { noWindowWords, searchLine, windowWords } from './window-words';
 import { planText } from '../../i18n/catalogues/plan';
 import { Card } from '../../ui/layout';
 import { useFormat, useText } from '../../ui/preferences';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/tokens';
+import { openHour } from '../../weather/open-hour';
 import { OutingPill } from '../../weather/routines/outing-pill';
 import { OutingRow } from '../../weather/routines/outing-row';
 import { SkyIcon } from '../../weather/sky-icon';

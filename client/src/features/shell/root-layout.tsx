@@ -3,6 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 
+import { NotificationTaps } from './notification-taps';
 import { Preferences } from './preferences';
 import { ScreenFocus } from './screen-focus';
 import { BesideRail } from './side-rail';
@@ -33,6 +34,7 @@ export function RootLayout(): ReactNode {
               <Stack.Screen name="(tabs)" />
             </Stack>
           </BesideRail>
+          <NotificationTaps />
         </StorageGate>
       </ToastProvider>
     </Preferences>

@@ -6,6 +6,7 @@ import { Fill, Row } from '../../ui/layout';
 import { useColors } from '../../ui/preferences';
 import { Text } from '../../ui/text';
 import { radius, space } from '../../ui/tokens';
+import { SkyIcon } from '../../weather/sky-icon';
 
 /** A generous mean width of a character, because browsers cannot shrink text to fit. */
 const CHARACTER_EM = { regular: 0.55, semibold: 0.62 };
@@ -41,10 +42,13 @@ function HourColumn({ hour, ...fit }: { hour: WidgetHour; room: number; ink: str
   return (
     <Fill style={styles.hour}>
       <Line text={hour.time} size={11} {...fit} />
+      <View style={styles.sky}>
+        <SkyIcon sky={hour.sky?.key} night={hour.sky?.night} size={styles.sky.height} color={fit.ink} />
+      </View>
       <View
         style={[
           styles.dot,
-          { marginTop: 6 + 36 * (hour.drop ?? 0.5) },
+          { marginTop: 4 + 22 * (hour.drop ?? 0.5) },
           hour.drop !== undefined && { backgroundColor: fit.ink },
         ]}
       />
@@ -73,9 +77,12 @@ export function TileReading({ reading, size, room, ink }: TileReadingProps): Rea
     <>
       <Fill style={styles.top}>
         <View style={{ width: head.room }}>
-          <Text size="secondary" weight="semibold" color={ink} numberOfLines={1} maxFontSizeMultiplier={1}>
-            {reading.place}
-          </Text>
+          <Row gap="xs">
+            <SkyIcon sky={reading.sky?.key} night={reading.sky?.night} size={16} color={ink} />
+            <Text size="secondary" weight="semibold" color={ink} numberOfLines={1} maxFontSizeMultiplier={1}>
+              {reading.place}
+            </Text>
+          </Row>
           <View style={styles.number}>
             <Line
               text={reading.number}
@@ -117,6 +124,7 @@ const styles = StyleSheet.create({
   top: { flexDirection: 'row' },
   number: { flexDirection: 'row', alignItems: 'baseline' },
   hour: { alignItems: 'center' },
+  sky: { height: 15 },
   dot: { width: 7, height: 7, borderRadius: radius.round, marginBottom: 3 },
   foot: { alignItems: 'flex-start' },
   wideFoot: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },

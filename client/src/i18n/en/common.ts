@@ -40,6 +40,9 @@ export const en = {
     locating: 'Finding your location…',
     denied: 'Location off – enable in system settings',
     off: 'Location is switched off or unavailable on this device',
+    noService:
+      'Finding your location needs Google Play services, with Location Accuracy on. Search and the map work without them',
+    failed: 'This device could not work out its location',
     timedOut: 'Your location was not found in 10 seconds',
   },
   disclaimer:

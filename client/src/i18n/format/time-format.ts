@@ -35,6 +35,10 @@ export interface TimeFormat {
   duration(ms: number): string;
 }
 
+export function deviceTime(ms: number): LocalTime {
+  return { ms, offsetMin: -new Date(ms).getTimezoneOffset() };
+}
+
 export function createTimeFormat(clock: Settings['clock'], language: Language): TimeFormat {
   const words = formatWords[language];
 
@@ -79,8 +83,7 @@ export function createTimeFormat(clock: Settings['clock'], language: Language): 
       dayPrefix(localDate(at), localDate(now)) +
       time(at) +
       (at.offsetMin === now.offsetMin ? '' : ` (${offset(at)})`),
-    zoned: (text, at) =>
-      at.offsetMin === -new Date(at.ms).getTimezoneOffset() ? text : `${text} (${offset(at)})`,
+    zoned: (text, at) => (at.offsetMin === deviceTime(at.ms).offsetMin ? text : `${text} (${offset(at)})`),
     day: (date, now) => (date === localDate(now) ? words.shortToday : dayOfMonth(date, words.shortWeekdays)),
     longDay: (date, now) =>
       date === localDate(now) ? words.today : fullDate(date, words.weekdays, words.months),

@@ -42,6 +42,9 @@ export const fr: typeof en = {
     locating: 'Recherche de votre position…',
     denied: 'Localisation refusée – activez-la dans les réglages du système',
     off: 'La localisation est désactivée ou indisponible sur cet appareil',
+    noService:
+      'La localisation exige les services Google Play, avec la précision de la position activée. La recherche et la carte s’en passent',
+    failed: 'Cet appareil n’a pas pu déterminer sa position',
     timedOut: 'Votre position n’a pas été trouvée en 10 secondes',
   },
   disclaimer:

@@ -129,8 +129,10 @@ export function createPlaceStore(
     clearRecent: () => void user.change({ recent: [] }),
     removeAll() {
       const settings = { ...data().settings, widgetSource: { type: 'last' } as const };
+      // Left on, they would start again for whichever place is opened next.
+      const routines = data().routines.map(({ notify: _, ...routine }) => routine);
       const removal = user.change(
-        { saved: [], lastViewed: null, recent: [], settings },
+        { saved: [], lastViewed: null, recent: [], settings, routines },
         { clearCache: true },
       );
       weather.forget();

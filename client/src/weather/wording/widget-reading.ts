@@ -3,7 +3,7 @@ import { shownTemp } from '@windchill/core/exposure/units';
 import { MAX_TEMP_C } from '@windchill/core/exposure/wind-chill';
 import { creditsOf } from '@windchill/core/forecast/credits';
 import { type Hour, knownHours, type Slot } from '@windchill/core/forecast/hours';
-import { HOUR_MS } from '@windchill/core/forecast/local-time';
+import { HOUR_MS, type LocalTime } from '@windchill/core/forecast/local-time';
 import { skyOf } from '@windchill/core/forecast/sky';
 import { type Age, ageOf, sourcesOf } from '@windchill/core/forecast/source';
 import { isNightHour } from '@windchill/core/forecast/sun';
@@ -28,16 +28,19 @@ function skyAt(place: Place, hour: Hour): WithSky {
   return key ? { sky: { key, night: isNightHour(place, hour) } } : {};
 }
 
+/** "19", "19h", "7 PM" or "7 pm", and off the hour "7:30": a column has room for five characters. */
+function columnTime(at: LocalTime, format: Format): string {
+  const [time = '', halfDay] = format.time(at).replace(/\sh\s/, 'h').split(/\s/);
+  if (!time.endsWith('00')) return time;
+  return halfDay ? `${parseInt(time, 10)}\u00a0${halfDay.replaceAll('.', '')}` : time.replace(/:?00$/, '');
+}
+
 function nextHours(place: Place, slots: Slot[], format: Format): WidgetHour[] {
   const shown = ({ valueC }: Hour): number => shownTemp(valueC, format.tempUnit);
   const values = slots.flatMap(({ hour }) => (hour ? shown(hour) : []));
   const [low, high] = [Math.min(...values), Math.max(...values)];
   return slots.map(({ at, hour }) => {
-    // "19", "7 PM" or "19h": a column is 30 points wide.
-    const time = format
-      .time(at)
-      .replace(/[:\s]00/, '')
-      .replace(/\sh\s?/, 'h');
+    const time = columnTime(at, format);
     if (!hour) return { time, number: '–', note: '' };
     return {
       ...skyAt(place, hour),

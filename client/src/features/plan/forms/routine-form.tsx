@@ -21,6 +21,7 @@ import { Choice } from '../../../ui/choice';
 import { useFormat, useText } from '../../../ui/preferences';
 import { TextField } from '../../../ui/text-field';
 import { useToast } from '../../../ui/toast';
+import { NotifyFields } from '../notify/notify-fields';
 
 interface RoutineFormProps {
   id: string;
@@ -96,6 +97,7 @@ export function RoutineForm({ id, template, onClose }: RoutineFormProps): ReactN
         <PlaceOption form={form} />
         <LimitOption form={form} onSubmit={save} />
         <SpeedOption form={form} onSubmit={save} />
+        <NotifyFields routine={routine} value={draft.notify} onChange={(notify) => form.edit({ notify })} />
       </View>
       {routine && !changed && <FormError message={plan.hoursFull} />}
     </FormDialog>

@@ -3,9 +3,9 @@ import { type ReactNode, useState } from 'react';
 
 import type { Cell } from './cells';
 import { useTextScale } from '../../../ui/text-scale';
+import { openHour } from '../../../weather/open-hour';
 import { OutingPill } from '../../../weather/routines/outing-pill';
 import type { Summary } from '../../../weather/wording/limit';
-import { openHour } from '../open-hour';
 import { Readout } from '../readout';
 
 /** From this text size the words need the pill's room. */

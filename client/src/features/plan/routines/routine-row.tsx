@@ -16,8 +16,8 @@ import { useColors, useFormat, useText } from '../../../ui/preferences';
 import { StatementButton } from '../../../ui/statement-button';
 import { Text } from '../../../ui/text';
 import { space, TARGET } from '../../../ui/tokens';
+import { openHour } from '../../../weather/open-hour';
 import { OtherCredit } from '../../../weather/routines/other-credit';
-import { openHour } from '../open-hour';
 import { Readout } from '../readout';
 
 /** The cells reach this far into the card's padding, so that a week fits from 360 points on. */

@@ -1,0 +1,3 @@
+import type { Storage, WidgetHost } from '../ports';
+
+export function createWidgetHost(storage: Storage): WidgetHost;
