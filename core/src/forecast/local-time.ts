@@ -31,7 +31,8 @@ export function formatStamp(time: LocalTime): string {
 
 /** For example `2027-01-14`. Such dates sort as text. */
 export function localDate(time: LocalTime): string {
-  return wallClock(time).toISOString().slice(0, 10);
+  const wall = wallClock(time);
+  return `${wall.getUTCFullYear()}-${twoDigits(wall.getUTCMonth() + 1)}-${twoDigits(wall.getUTCDate())}`;
 }
 
 export function addDays(date: string, days: number): string {

@@ -7,14 +7,33 @@ import type { Coordinates } from '../places/place';
 
 /** Sunrise's true altitude of −0.833°, with the refraction that suncalc adds to a position. */
 const SUNRISE_ALTITUDE_DEG = -0.349;
+/** The Earth's turn, with a margin. */
+const FASTEST_DEG_PER_DAY = 380;
 
 export type SunDay =
   | { kind: 'polarNight' | 'midnightSun' }
   /** Next to those seasons a date can lack one of the two, or have its sunset first. */
   | { kind: 'crossing'; events: { kind: 'sunrise' | 'sunset'; at: LocalTime }[] };
 
-export function isSunUp({ lat, lon }: Coordinates, ms: number): boolean {
-  return getPosition(new Date(ms), lat, lon).altitude > SUNRISE_ALTITUDE_DEG;
+function heightDeg({ lat, lon }: Coordinates, ms: number): number {
+  return getPosition(new Date(ms), lat, lon).altitude - SUNRISE_ALTITUDE_DEG;
+}
+
+export function isSunUp(point: Coordinates, ms: number): boolean {
+  return heightDeg(point, ms) > 0;
+}
+
+/** `isSunUp` for many instants in order. It looks again only once the sun could have reached the horizon. */
+export function followSun(point: Coordinates): (ms: number) => boolean {
+  let height = 0;
+  let sureUntilMs = -Infinity;
+  return (ms) => {
+    if (ms >= sureUntilMs) {
+      height = heightDeg(point, ms);
+      sureUntilMs = ms + (Math.abs(height) / FASTEST_DEG_PER_DAY) * DAY_MS;
+    }
+    return height > 0;
+  };
 }
 
 /** Whether an hour's sky is drawn with the moon: the sun is down at its middle. */

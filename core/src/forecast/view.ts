@@ -13,7 +13,7 @@ import {
 import { HOUR_MS, localDate, type LocalTime } from './local-time';
 import type { StoredForecast } from './merge';
 import { type Age, ageOf, CLOCK_SKEW_MS, type Source, STALE_AFTER_MS } from './source';
-import { assess, type Coldest, coldestOf } from '../exposure/exposure';
+import { assess, type Coldest, coldestOf, type Exposure } from '../exposure/exposure';
 
 export interface Headline {
   /** A forecast must be labelled as one: only a reading under an hour old counts as current. */
@@ -132,21 +132,34 @@ export function hourAt({ timeline }: View, ms: number): Hour | null {
   return timeline[Math.floor((ms - (timeline[0]?.at.ms ?? 0)) / HOUR_MS)]?.hour ?? null;
 }
 
+function exposureBetween({ byStart }: Assessed, startMs: number, ms: number): Exposure | null {
+  const before = byStart.get(startMs);
+  const after = ms === startMs ? before : byStart.get(startMs + HOUR_MS);
+  if (!before || !after) return null;
+  const share = (ms - startMs) / HOUR_MS;
+  return assess(
+    before.tempC + (after.tempC - before.tempC) * share,
+    before.windKmh + (after.windKmh - before.windKmh) * share,
+  );
+}
+
 /**
  * Hourly values are instants: between two, air and wind are interpolated, and the sky is the earlier one's.
  * Null where either is missing. In the hour under way it is never milder than the headline.
  */
 export function interpolatedAt({ forecast, headline, timeline }: View, ms: number): Hour | null {
-  const { byStart } = assessed(forecast);
+  const all = assessed(forecast);
   const startMs = hourStartMs(forecast, ms);
-  const before = byStart.get(startMs);
-  const after = ms === startMs ? before : byStart.get(startMs + HOUR_MS);
-  if (!before || !after) return null;
-  const share = (ms - startMs) / HOUR_MS;
-  const exposure = assess(
-    before.tempC + (after.tempC - before.tempC) * share,
-    before.windKmh + (after.windKmh - before.windKmh) * share,
-  );
-  const hour = { ...before, ...exposure, at: { ms, offsetMin: before.at.offsetMin } };
+  const before = all.byStart.get(startMs);
+  const exposure = exposureBetween(all, startMs, ms);
+  if (!before || !exposure) return null;
+  const hour = Object.assign({ ...before }, exposure, { at: { ms, offsetMin: before.at.offsetMin } });
   return headline && startMs === timeline[0]?.at.ms ? withReading(hour, headline.hour) : hour;
+}
+
+/** Only the exposure of `interpolatedAt`, which is several times cheaper. */
+export function exposureAt(view: View, ms: number): Exposure | null {
+  const startMs = hourStartMs(view.forecast, ms);
+  if (startMs === view.timeline[0]?.at.ms) return interpolatedAt(view, ms);
+  return exposureBetween(assessed(view.forecast), startMs, ms);
 }

@@ -1,8 +1,9 @@
 import type { WindowSearch } from './choices';
 import { DAY_MIN, wallMinutes } from './daily-span';
-import type { ShownLimit } from './limit';
+import { isPast, type ShownLimit } from './limit';
 import { type Outing, outingOf } from './outing';
 import { type Quarter, QUARTER_MIN, quartersOf } from './quarters';
+import { categoryOf, type Exposure } from '../exposure/exposure';
 import { type PrecipType, precipTypeOf } from '../exposure/hazards';
 import { MAX_TEMP_C } from '../exposure/wind-chill';
 import { HOUR_MS, type LocalTime } from '../forecast/local-time';
@@ -38,49 +39,67 @@ export interface Windows {
   noHours: boolean;
 }
 
-interface Candidate extends Range {
-  rankC: number;
+/** A window's worst exposure and lowest air, and what falls in it. */
+interface Candidate extends Range, Pick<Exposure, 'rankC' | 'tempC'> {
   hazard: boolean;
   wet: boolean;
 }
 
-/** Null unless every quarter hour of it is allowed and known. */
-function candidateAt(quarters: readonly Quarter[], start: number, count: number): Candidate | null {
+/** Judged by its start, its end and the hours between. */
+function candidateOf(quarters: readonly Quarter[], start: number, end: number): Candidate | null {
   const first = quarters[start];
-  if (!first) return null;
-  // Warmer than the standard's range is no better, or the best time would be a heat wave's worst.
-  const candidate = { from: first.from, to: first.to, rankC: MAX_TEMP_C, hazard: false, wet: false };
-  for (let index = start; index < start + count; index++) {
+  const last = quarters[end];
+  if (!first || !last?.exposure) return null;
+  const { rankC, tempC } = last.exposure;
+  const candidate = { from: first.at, to: last.at, rankC, tempC, hazard: false, wet: false };
+  for (let index = start; index < end;) {
     const quarter = quarters[index];
-    if (!quarter?.allowed || !quarter.ends) return null;
-    candidate.to = quarter.to;
-    if (index === start || quarter.onTheHour) candidate.rankC = Math.min(candidate.rankC, quarter.ends.fromC);
-    if (index === start + count - 1) candidate.rankC = Math.min(candidate.rankC, quarter.ends.toC);
+    if (!quarter?.exposure) return null;
+    candidate.rankC = Math.min(candidate.rankC, quarter.exposure.rankC);
+    candidate.tempC = Math.min(candidate.tempC, quarter.exposure.tempC);
     candidate.hazard ||= quarter.hazard;
     candidate.wet ||= quarter.wet;
+    index += quarter.leftInHour;
   }
   return candidate;
 }
 
-function isBetter(a: Candidate, b: Candidate): boolean {
-  if (a.hazard !== b.hazard) return b.hazard;
-  return a.rankC === b.rankC ? b.wet && !a.wet : a.rankC > b.rankC;
+/** The window that ends with each quarter hour, or null unless all of it is allowed and known. */
+function candidatesOf(quarters: readonly Quarter[], count: number): (Candidate | null)[] {
+  let unbroken = 0;
+  return quarters.map(({ allowed }, index) => {
+    unbroken = allowed ? unbroken + 1 : 0;
+    return unbroken >= count ? candidateOf(quarters, index + 1 - count, index + 1) : null;
+  });
 }
 
-function isAsGood(other: Candidate, best: Candidate): boolean {
+/** Warmer than the standard's range is no better, or the best time would be a heat wave's worst. */
+function mildnessC({ rankC }: Candidate): number {
+  return Math.min(rankC, MAX_TEMP_C);
+}
+
+function isBetter(a: Candidate, b: Candidate): boolean {
+  if (a.hazard !== b.hazard) return b.hazard;
+  return mildnessC(a) === mildnessC(b) ? b.wet && !a.wet : mildnessC(a) > mildnessC(b);
+}
+
+function dayOf({ from }: Range): number {
+  return Math.floor(wallMinutes(from) / DAY_MIN);
+}
+
+function isAsGood(other: Candidate | null | undefined, best: Candidate, limit: ShownLimit | null): boolean {
+  if (!other || dayOf(other) !== dayOf(best) || mildnessC(other) < mildnessC(best) - AS_GOOD_C) return false;
   if ((other.hazard && !best.hazard) || (other.wet && !best.wet)) return false;
-  const [day, bestDay] = [other, best].map(({ from }) => Math.floor(wallMinutes(from) / DAY_MIN));
-  return day === bestDay && other.rankC >= best.rankC - AS_GOOD_C;
+  // Even one degree can cross the limit, or into the next category.
+  return (
+    categoryOf(other.rankC) === categoryOf(best.rankC) &&
+    (!limit || isPast(limit, other) === isPast(limit, best))
+  );
 }
 
 function precipBefore(view: View, ms: number): PrecipType | null {
   const hours = [1, 2, 3].map((ago) => hourAt(view, ms - ago * HOUR_MS));
   return hours.map((hour) => hour && precipTypeOf(hour)).find(Boolean) ?? null;
-}
-
-/** One degree can cross the limit, or into the next category. */
-function isNoWorse(other: Outing, best: Outing): boolean {
-  return other.verdict === best.verdict && other.worst?.category === best.worst?.category;
 }
 
 /** Without a hazard first, then by the worst exposure, then dry, then early. None holds a missing hour. */
@@ -91,7 +110,7 @@ export function bestWindows(
   limit: ShownLimit | null,
 ): Windows {
   const quarters = quartersOf(view, point, search);
-  let left = quarters.map((_, start) => candidateAt(quarters, start, search.lengthMin / QUARTER_MIN));
+  let left = candidatesOf(quarters, search.lengthMin / QUARTER_MIN);
   // Two hours when a day is searched, and half a day from six days on.
   const apartMs = Math.min(search.aheadHours / 12, 12) * HOUR_MS;
   const best: Window[] = [];
@@ -100,14 +119,10 @@ export function bestWindows(
     const pick = left.reduce((a, b) => (b && (!a || isBetter(b, a)) ? b : a), null);
     if (!pick) break;
     const outing = outingOf(view, pick.from.ms, pick.to.ms, limit);
-    const fits = (other: Candidate | null | undefined): boolean =>
-      !!other &&
-      isAsGood(other, pick) &&
-      isNoWorse(outingOf(view, other.from.ms, other.to.ms, limit), outing);
     let first = left.indexOf(pick);
     let last = first;
-    while (fits(left[first - 1])) first--;
-    while (fits(left[last + 1])) last++;
+    while (isAsGood(left[first - 1], pick, limit)) first--;
+    while (isAsGood(left[last + 1], pick, limit)) last++;
     const leeway = { from: (left[first] ?? pick).from, to: (left[last] ?? pick).to };
     best.push({
       ...outing,
@@ -124,6 +139,11 @@ export function bestWindows(
     );
   }
 
-  const allowed = quarters.filter((quarter) => quarter.allowed);
-  return { best, complete: allowed.every(({ ends }) => ends), noHours: allowed.length === 0 };
+  return {
+    best,
+    complete: quarters.every(
+      ({ allowed, exposure }, index) => !allowed || (exposure && quarters[index + 1]?.exposure),
+    ),
+    noHours: !quarters.some(({ allowed }) => allowed),
+  };
 }

@@ -13,7 +13,10 @@ export interface ShownLimit extends Limit {
 }
 
 /** At or past it. Calm air has no wind chill, and counts by its exposure. */
-export function isPast({ measure, valueC, unit }: ShownLimit, { tempC, rankC }: Exposure): boolean {
+export function isPast(
+  { measure, valueC, unit }: ShownLimit,
+  { tempC, rankC }: Pick<Exposure, 'tempC' | 'rankC'>,
+): boolean {
   return shownTemp(measure === 'air' ? tempC : rankC, unit) <= shownTemp(valueC, unit);
 }
 

@@ -32,10 +32,15 @@ function samplesOf(view: View, fromMs: number, toMs: number, between: (Hour | nu
   return [{ ...first.hour, at: { ...first.at, ms: fromMs } }, ...samples];
 }
 
-/** The hazards stay those of the real wind. */
-function moving(hour: Hour, ownSpeedKmh: number): Hour {
-  const exposure = withHeadwind(hour, ownSpeedKmh);
-  return exposure.rankC > hour.rankC ? hour : Object.assign({}, hour, exposure);
+/** The worst of these for someone moving into the wind. The hazards stay those of the real wind. */
+function worstMoving(hours: readonly Hour[], ownSpeedKmh: number): Hour | null {
+  const still = worstOf(hours);
+  if (!still || ownSpeedKmh === 0) return still;
+  const exposures = hours.map((hour) => withHeadwind(hour, ownSpeedKmh));
+  const moving = worstOf(exposures);
+  // Just past calm the standard's formula can be a shade milder than that for light wind.
+  if (!moving || moving.rankC > still.rankC) return still;
+  return Object.assign({ ...(hours[exposures.indexOf(moving)] ?? still) }, moving);
 }
 
 export function outingOf(
@@ -50,11 +55,9 @@ export function outingOf(
     hours.push(hourAt(view, ms));
 
   const samples = samplesOf(view, fromMs, toMs, hours.slice(1));
-  const known = samples
-    .filter((hour) => hour !== null)
-    .map((hour) => (ownSpeedKmh ? moving(hour, ownSpeedKmh) : hour));
+  const known = samples.filter((hour) => hour !== null);
   const complete = known.length === samples.length;
-  const worst = worstOf(known);
+  const worst = worstMoving(known, ownSpeedKmh);
   const deciding =
     worst && limit?.measure === 'air' ? known.reduce((a, b) => (b.tempC < a.tempC ? b : a)) : worst;
   const past = limit && deciding && isPast(limit, deciding);

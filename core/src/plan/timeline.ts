@@ -1,7 +1,7 @@
 import type { Slot } from '../forecast/hours';
 import { HOUR_MS, type LocalTime } from '../forecast/local-time';
 import { FORECAST_DAYS } from '../forecast/schema';
-import { isSunUp } from '../forecast/sun';
+import { followSun } from '../forecast/sun';
 import { nextSlots, type View } from '../forecast/view';
 import type { Coordinates } from '../places/place';
 
@@ -24,12 +24,13 @@ function lightOf(upAtStart: boolean, upAtEnd: boolean): Light {
 
 /** Every real hour that a plan can touch, known or not, from the one under way. */
 export function timelineOf(view: View, point: Coordinates): PlanSlot[] {
+  const isSunUp = followSun(point);
   let upAtEnd: boolean | undefined;
   const slots = nextSlots(view, TIMELINE_HOURS);
   return slots.map(({ at, hour }, index) => {
     const end = slots[index + 1]?.at ?? { ...at, ms: at.ms + HOUR_MS };
-    const upAtStart = upAtEnd ?? isSunUp(point, at.ms);
-    upAtEnd = isSunUp(point, end.ms);
+    const upAtStart = upAtEnd ?? isSunUp(at.ms);
+    upAtEnd = isSunUp(end.ms);
     return { at, hour, end, light: lightOf(upAtStart, upAtEnd) };
   });
 }
