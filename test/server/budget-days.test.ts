@@ -8,7 +8,7 @@ import { guard } from '@windchill/server/upstream/guard';
 import { createOpenMeteo } from '@windchill/server/weather/open-meteo';
 import type { WeatherProvider } from '@windchill/server/weather/provider';
 import { createSeriesSource } from '@windchill/server/weather/series-source';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { freeQuota } from './free-quota';
 import { MIDNIGHT_MS, simulateDay, type SimulatedRequest } from './simulated-day';
@@ -17,7 +17,7 @@ import { MIDNIGHT_MS, simulateDay, type SimulatedRequest } from './simulated-day
  * The cache and the budget with their default settings, over forecasts of one hour and without HTTP, so that
  * a day takes seconds. The benchmarks run the same day through the whole server.
  */
-function startBudget() {
+function startBudget(latencyMs = 0) {
   const clock = { nowMs: MIDNIGHT_MS };
   const now = () => clock.nowMs;
   const quota = freeQuota(clock);
@@ -27,6 +27,7 @@ function startBudget() {
     async fetchSeries(_site, _signal, meter) {
       await meter?.spend(1.2);
       quota.take(1.2);
+      if (latencyMs > 0) await new Promise((resolve) => setTimeout(resolve, latencyMs));
       const hours = [{ ms: now() + DAY_MS, tempC: -20, windKmh: 30 }];
       const attribution = { text: '', url: 'https://example.org/' };
       return { timezone: 'UTC', asOfMs: now(), hours, sparse: [], attribution };
@@ -62,6 +63,17 @@ test('the free quota carries a day of 1,000 users, even where no visit refreshes
   expect([day.visits, day.failures, quota.totals.refusals]).toEqual([4000, 0, 0]);
   expect(day.oldestVisitMs).toBeLessThanOrEqual(HOUR_MS);
   expect(day.oldestWidgetMs).toBeLessThanOrEqual(12 * HOUR_MS);
+});
+
+test('300 people who ask at the same instant are all served within 8 s, at 60 ms a call', async () => {
+  vi.useFakeTimers();
+  onTestFinished(() => void vi.useRealTimers());
+  const { ask } = startBudget(60);
+  const answered = vi.fn();
+  for (let index = 0; index < 300; index++)
+    void ask({ lat: index / 100, lon: 0, address: '192.0.2.1', background: false }).then(answered);
+  await vi.advanceTimersByTimeAsync(8000);
+  expect(answered.mock.calls).toEqual(Array(300).fill([MIDNIGHT_MS]));
 });
 
 test('one address gets a fifth of the quota, and others are served after it', async () => {

@@ -2,7 +2,6 @@ import { DAY_MS } from '@windchill/core/forecast/local-time';
 import {
   BrokenCircuitError,
   bulkhead,
-  BulkheadRejectedError,
   circuitBreaker,
   CircuitState,
   ConstantBackoff,
@@ -72,7 +71,6 @@ function toFailure(error: unknown): UpstreamFailure {
   if (error instanceof UpstreamFailure) return error;
   // Not isTaskCancelledError: in cockatiel 3.2.1 it tests for a bulkhead's rejection.
   if (error instanceof TaskCancelledError) return new UpstreamFailure('timeout');
-  if (error instanceof BulkheadRejectedError) return new UpstreamFailure('queue_full');
   return new UpstreamFailure(error instanceof BrokenCircuitError ? 'resting' : 'malformed');
 }
 
@@ -157,29 +155,39 @@ export function guard<Service extends Upstream>(service: Service, log: Logger): 
     }
   }
 
-  function enqueue<Result>(call: Call<Result>, options: CallOptions, signal: AbortSignal): Promise<Result> {
+  async function run<Result>(
+    call: Call<Result>,
+    options: CallOptions = {},
+  ): Promise<Result | UpstreamFailure> {
     const subject = options.subject ?? Symbol();
     const queuedAtMs = performance.now();
-    function start(): Promise<Result> {
-      const waitedMs = performance.now() - queuedAtMs;
-      if (waitedMs > deadlineMs - SHORTEST_CALL_MS) throw new UpstreamFailure('queue_full');
-      const judged = waitedMs > DELAYED_FROM_MS ? timeoutAsQueueFull(call) : call;
-      return breaker.execute(() => retryOnce.execute(() => attempt(judged, subject, signal), signal));
+    let started = false;
+
+    function enqueue(signal: AbortSignal): Promise<Result> {
+      // A bulkhead gets no signal: it stops draining its queue when it meets an aborted entry.
+      return queue.execute(() => {
+        const waitedMs = performance.now() - queuedAtMs;
+        if (waitedMs > deadlineMs - SHORTEST_CALL_MS) throw new UpstreamFailure('queue_full');
+        started = true;
+        const judged = waitedMs > DELAYED_FROM_MS ? timeoutAsQueueFull(call) : call;
+        return breaker.execute(() => retryOnce.execute(() => attempt(judged, subject, signal), signal));
+      });
     }
-    // A bulkhead gets no signal: it stops draining its queue when it meets an aborted entry.
-    return options.background ? backgroundQueue.execute(() => queue.execute(start)) : queue.execute(start);
+
+    try {
+      return await deadline.execute(({ signal }) =>
+        options.background ? backgroundQueue.execute(() => enqueue(signal)) : enqueue(signal),
+      );
+    } catch (error) {
+      const failure = started ? toFailure(error) : new UpstreamFailure('queue_full');
+      if (TURNED_AWAY.includes(failure.kind)) counts.turnedAway += 1;
+      return failure;
+    }
   }
 
   return {
     service,
-    run: (call, options = {}) =>
-      deadline
-        .execute(({ signal }) => enqueue(call, options, signal))
-        .catch((error: unknown) => {
-          const failure = toFailure(error);
-          if (TURNED_AWAY.includes(failure.kind)) counts.turnedAway += 1;
-          return failure;
-        }),
+    run,
     health: () => ({
       name,
       state: isResting() ? 'resting' : lastFailure ? 'failing' : 'ready',

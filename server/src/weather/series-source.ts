@@ -1,18 +1,17 @@
-import { coordinatesKey, placeKey, type Site } from '@windchill/core/places/place';
+import { placeKey, type Site } from '@windchill/core/places/place';
 
-import { bestOf, FRESH_MS, isSound, isUsable, KEEP_MS, needOf, reusableUntilMs } from './freshness';
-import type { Meter, WeatherProvider } from './provider';
+import { askInTurn } from './ask-in-turn';
+import { bestOf, FRESH_MS, isUsable, KEEP_MS, needOf, reusableUntilMs } from './freshness';
+import type { WeatherProvider } from './provider';
 import { LAST_GOOD_MS, type Series, SeriesSchema } from './series';
 import type { Budget } from '../budget/budget';
-import { isBackground, type Need } from '../budget/quota';
 import { singleFlight } from '../cache/single-flight';
 import { createStore, type Kept, type StoreParts } from '../cache/store';
 import { RateLimitError } from '../http/errors';
 import type { Client } from '../http/rate-limit';
-import { explainFailures, UpstreamFailure } from '../upstream/failure';
-import { allResting, type Guarded } from '../upstream/guard';
+import { explainFailures } from '../upstream/failure';
+import type { Guarded } from '../upstream/guard';
 
-type Providers = readonly Guarded<WeatherProvider>[];
 type SeriesSource = (site: Site, background: boolean, client: Client) => Promise<Kept<Series>>;
 
 /** In an outage, a place's providers are tried this often, and not for every request. */
@@ -20,10 +19,10 @@ const RECHECK_MS = 30_000;
 
 /** The cache, else each provider in turn, else the last good answer. */
 export function createSeriesSource(
-  providers: Providers,
+  providers: readonly Guarded<WeatherProvider>[],
   parts: StoreParts & { budget: Budget },
 ): SeriesSource {
-  const { now, budget } = parts;
+  const { now } = parts;
   const store = createStore(parts, {
     name: 'weather',
     schema: SeriesSchema,
@@ -32,45 +31,6 @@ export function createSeriesSource(
   });
   const share = singleFlight<Kept<Series>>();
 
-  function meterFor({ quota }: WeatherProvider, need: Need, { address }: Client): Meter {
-    return {
-      spend: (cost) => budget.spend({ cost, address, endpoint: 'weather', need, quota: quota?.() }),
-      correct(use) {
-        const inForce = quota?.();
-        if (inForce) budget.correct(inForce, use);
-      },
-    };
-  }
-
-  /** Asks until an answer is sound. */
-  async function askInTurn(
-    site: Site,
-    need: Need,
-    client: Client,
-  ): Promise<{ answers: Series[]; failures: UpstreamFailure[] }> {
-    const background = isBackground(need);
-    const allowed = providers.filter(({ service }) => service.allowsBackground || !background);
-    if (!allResting(allowed)) await client.charge();
-
-    // One place is one subject at every height.
-    const options = { subject: coordinatesKey(site), background };
-    const answers: Series[] = [];
-    const failures: UpstreamFailure[] = [];
-    for (const { service, run } of allowed) {
-      const outcome =
-        (await service.unexpiredSeries?.(site)) ??
-        (await run((signal) => service.fetchSeries(site, signal, meterFor(service, need, client)), options));
-      if (outcome instanceof UpstreamFailure) {
-        failures.push(outcome);
-        if (outcome.kind === 'over_budget' && need === 'revisit') break;
-      } else {
-        answers.push(outcome);
-        if (isSound(outcome, now())) break;
-      }
-    }
-    return { answers, failures };
-  }
-
   async function load(site: Site, background: boolean, client: Client): Promise<Kept<Series>> {
     const kept = await store.get(placeKey(site));
     const reusableForMs = kept ? reusableUntilMs(kept, background) - now() : 0;
@@ -78,7 +38,8 @@ export function createSeriesSource(
     if (kept && reusableForMs > 0)
       return { ...kept, freshUntilMs: now() + Math.min(reusableForMs, FRESH_MS) };
 
-    const { answers, failures } = await askInTurn(site, needOf(kept?.value, background, now()), client);
+    const need = needOf(kept?.value, background, now());
+    const { answers, failures } = await askInTurn(providers, { site, need, client }, parts);
     const kinds = failures.map(({ kind }) => kind);
     if (answers.length === 0 && kinds.includes('over_share')) throw explainFailures(failures);
 
