@@ -74,7 +74,11 @@ export function addOpenApiRoute(app: FastifyInstance): void {
     openapi: '3.1.0',
     info: { title: 'Wind Chill Weather', version: '1.0.0' },
     paths: {
-      '/weather': relayed('Temperature and wind at a point.', WeatherQuerySchema.entries, ForecastSchema),
+      '/weather': relayed(
+        'Temperature and wind at a point, with the sky and precipitation of the hour that starts at each time. A missing field is unknown.',
+        WeatherQuerySchema.entries,
+        ForecastSchema,
+      ),
       '/alerts': relayed(
         'Official alerts in force at a point.',
         AlertsQuerySchema.entries,
