@@ -10,7 +10,7 @@ import { device } from './src/adapters/device';
 import { files } from './src/adapters/files';
 import { locator } from './src/adapters/locator';
 import { createPlaceSearch } from './src/adapters/place-search';
-import { openGazetteer } from './src/adapters/sqlite/gazetteer';
+import { gazetteerFiles } from './src/adapters/sqlite/gazetteer';
 import { userDatabase } from './src/adapters/sqlite/open';
 import { createStorage } from './src/adapters/sqlite/storage';
 import { Root } from './src/root';
@@ -23,7 +23,7 @@ const store = createStore({
   layer: backend,
   alerts: backend,
   serverClock: backend,
-  places: createPlaceSearch(openGazetteer),
+  places: createPlaceSearch(gazetteerFiles),
   storage: createStorage(userDatabase),
   files,
   locator,

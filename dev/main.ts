@@ -1,11 +1,13 @@
 import { type ChildProcess, spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 
 import getPort from 'get-port';
 
 import { CLIENT, EXPO_CLI, EXPO_ENV, ROOT } from '../scripts/expo';
+import { publishPlaces } from '../scripts/publish-places';
 
 const APP_PORT = 8081;
 const BACKEND_PORT = 8787;
@@ -66,6 +68,7 @@ for (const script of ['gazetteer/build/main.ts', 'scripts/outline.ts']) {
   const built = await run(['--import', 'tsx', script], ROOT);
   if (built !== 0) process.exit(built);
 }
+await publishPlaces(join(CLIENT, 'public'));
 
 console.log('Starting the backend and bundling the app (a minute or two the first time)');
 announce().catch((error: unknown) => stopping || console.error(`Open http://localhost:${APP_PORT}.`, error));

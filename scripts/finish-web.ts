@@ -5,6 +5,7 @@ import { build } from 'esbuild';
 import { generateSW } from 'workbox-build';
 
 import { CLIENT } from './expo';
+import { publishPlaces } from './publish-places';
 
 /** Adds the theme script, and has SQLite load beside the app's code instead of after it. */
 async function completeHead(web: string): Promise<void> {
@@ -37,7 +38,7 @@ async function writeServiceWorker(web: string): Promise<void> {
     globDirectory: web,
     globPatterns: ['**'],
     // The app keeps the gazetteer itself, and only for those who need it.
-    globIgnores: ['**/*.db'],
+    globIgnores: ['places/**'],
     dontCacheBustURLsMatching: /^(?:_expo|assets)\//,
     maximumFileSizeToCacheInBytes: 4_000_000,
     navigateFallback: '/index.html',
@@ -53,6 +54,7 @@ async function writeServiceWorker(web: string): Promise<void> {
 /** Makes Expo's export an app that starts fast and works offline. */
 export async function finishWeb(web: string): Promise<void> {
   await rm(join(web, 'metadata.json'));
+  await publishPlaces(web);
   await completeHead(web);
   await writeServiceWorker(web);
 }

@@ -7,8 +7,8 @@ const COMPRESSIBLE = /\.(?:m?js|css|html|json|webmanifest|svg|wasm|db)$/;
 
 async function writeTwins(file: string): Promise<void> {
   const bytes = await readFile(file);
-  // The best quality would take over a minute on the gazetteer.
-  const params = { [constants.BROTLI_PARAM_QUALITY]: file.endsWith('.db') ? 9 : 11 };
+  // The best quality would take over a minute on the gazetteer's pieces.
+  const params = { [constants.BROTLI_PARAM_QUALITY]: /[\da-f]{16}\.db$/.test(file) ? 9 : 11 };
   await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes, { params }));
   await writeFile(`${file}.gz`, await promisify(gzip)(bytes));
 }

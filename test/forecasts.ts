@@ -5,7 +5,7 @@ import type { Forecast, HourPoint } from '@windchill/core/forecast/schema';
 /** Thursday 7 January, 18:04 in Winnipeg. */
 export const NOW_MS = Date.parse('2027-01-07T18:04:00-05:00');
 
-const inCanada = { country: 'Canada', countryCode: 'CA' };
+const inCanada = { country: 'Canada', countryCode: 'CA', kind: 'town' as const };
 export const WINNIPEG = {
   id: 1,
   name: 'Winnipeg',

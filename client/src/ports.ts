@@ -4,7 +4,8 @@ import type { Observations } from '@windchill/core/forecast/observations';
 import type { Forecast } from '@windchill/core/forecast/schema';
 import type { Language } from '@windchill/core/languages';
 import type { Layer } from '@windchill/core/layer/schema';
-import type { Coordinates, NearbyTown, Town } from '@windchill/core/places/place';
+import type { Coordinates, NearbyTown } from '@windchill/core/places/place';
+import type { SearchAnswer } from '@windchill/core/places/search-answer';
 import type { NoticeTarget } from '@windchill/core/plan/notices';
 import type { DeviceLocale } from '@windchill/core/user/settings';
 import type { UserData } from '@windchill/core/user/user-data';
@@ -56,10 +57,22 @@ export interface AlertSource {
 
 export type ProgressListener = (fraction: number) => void;
 
+/** The server's list of places is in a format that only a newer app reads. */
+export class OutdatedError extends Error {
+  constructor(readonly update: () => Promise<void>) {
+    super('The app is older than its server');
+  }
+}
+
 export interface PlaceSearch {
-  /** Makes the data ready, which a browser must download once. The other methods wait for the same. */
+  /** Fetches what `searchLargeTowns` needs, ahead of a first search. Never rejects. */
+  prefetch(): Promise<void>;
+  /** Makes the whole list ready. `search` and `nearest` wait for the same. Only a download reports progress. */
   prepare(onProgress?: ProgressListener): Promise<void>;
-  search(text: string, language: Language): Promise<Town[]>;
+  /** Among equals, what lies close to `near` comes first. */
+  search(text: string, language: Language, near?: Coordinates): Promise<SearchAnswer>;
+  /** Answers while the whole list is still on its way. */
+  searchLargeTowns: PlaceSearch['search'];
   nearest(point: Coordinates, language: Language): Promise<NearbyTown | null>;
 }
 

@@ -1,12 +1,16 @@
-/** By GeoNames' region code. */
-export const FRENCH_REGION_NAMES: Record<string, string> = {
-  'CA.02': 'Colombie-Britannique',
-  'CA.04': 'Nouveau-Brunswick',
-  'CA.05': 'Terre-Neuve-et-Labrador',
-  'CA.07': 'Nouvelle-Écosse',
-  'CA.09': 'Île-du-Prince-Édouard',
-  'CA.10': 'Québec',
-  'CA.13': 'Territoires du Nord-Ouest',
+import type { Language } from '@windchill/core/languages';
+
+/** By GeoNames' region code. Any other region has its English name in every language. */
+export const TRANSLATED_REGION_NAMES: Partial<Record<Language, Record<string, string>>> = {
+  fr: {
+    'CA.02': 'Colombie-Britannique',
+    'CA.04': 'Nouveau-Brunswick',
+    'CA.05': 'Terre-Neuve-et-Labrador',
+    'CA.07': 'Nouvelle-Écosse',
+    'CA.09': 'Île-du-Prince-Édouard',
+    'CA.10': 'Québec',
+    'CA.13': 'Territoires du Nord-Ouest',
+  },
 };
 
 /** A US state's postal code is its GeoNames code, and any name's start ("Sask", "Calif") matches anyway. */
@@ -39,7 +43,7 @@ export const REGION_SHORT_FORMS: Record<string, string[]> = {
   'US.WV': ['W. Va'],
 };
 
-/** What people write besides the English and French names that `Intl` gives. */
+/** What people write besides the names that `Intl` gives. */
 export const COUNTRY_OTHER_NAMES: Record<string, string[]> = {
   AE: ['UAE'],
   BA: ['Bosnia and Herzegovina'],

@@ -1,7 +1,10 @@
-import { COUNTRY_OTHER_NAMES, FRENCH_REGION_NAMES, REGION_SHORT_FORMS } from './area-names';
+import { type Language, LANGUAGES } from '@windchill/core/languages';
+
+import { COUNTRY_OTHER_NAMES, REGION_SHORT_FORMS, TRANSLATED_REGION_NAMES } from './area-names';
 import type { Entry } from './entry';
 import { groupBy } from './group-by';
-import { readLongCountryCodes } from './sources';
+import { REGION_NAMES } from './regions';
+import { readLongCountryCodes } from './sources/towns';
 import { mainLocale } from './translations';
 import { foldKey, foldWords } from '../src/fold';
 
@@ -9,13 +12,12 @@ import { foldKey, foldWords } from '../src/fold';
 export interface Area {
   entries: Entry[];
   countryCode: string;
-  countryEn: string;
-  countryFr: string;
-  regionEn?: string;
-  regionFr?: string;
+  /** JSON: a name for each language. */
+  country: string;
+  region?: string;
   timezone?: string;
-  /** Every way to write the region, the country, or one after the other, each between spaces. */
-  keys: string;
+  regionKeys: string[];
+  countryKeys: string[];
 }
 
 const GENERIC_WORDS = new Set(
@@ -29,7 +31,7 @@ function countryName(countryCode: string, language: string): string {
 }
 
 function countryKeys(countryCode: string, longCode = countryCode): string[] {
-  const names = ['en', 'fr', mainLocale(countryCode).language]
+  const names = [...LANGUAGES, mainLocale(countryCode).language]
     .filter(Boolean)
     .map((language) => countryName(countryCode, language));
   // The dot makes a code count as only a key's start, so that "CA" is California before it is Canada.
@@ -50,32 +52,35 @@ function regionKeys(regionCode: string, names: (string | undefined)[]): string[]
     .flatMap((words) => [words.join(''), words.filter((word) => !GENERIC_WORDS.has(word)).join('')]);
 }
 
-function joinKeys(regions: string[], countries: string[]): string {
-  const keys = [
-    ...new Set(['', ...regions].flatMap((region) => ['', ...countries].map((country) => region + country))),
-  ];
-  const isImplied = (key: string): boolean =>
-    key.endsWith('.') && keys.some((other) => other !== key && other.startsWith(key.slice(0, -1)));
-  return `${keys.filter((key) => !isImplied(key)).join(' ')} `;
+/** Every way to write the region, the country, or one after the other, each between spaces. */
+export function joinKeys({ regionKeys: regions, countryKeys: countries }: Area): string {
+  const keys = ['', ...regions].flatMap((region) => ['', ...countries].map((country) => region + country));
+  return `${[...new Set(keys)].join(' ')} `;
 }
 
-export function listAreas(all: Entry[], regionNames: Map<string, string>): Area[] {
+function inEachLanguage(nameIn: (language: Language) => string): Record<string, string> {
+  return Object.fromEntries(LANGUAGES.map((language) => [language, nameIn(language)]));
+}
+
+export function listAreas(all: Entry[]): Area[] {
   const longCodes = readLongCountryCodes();
   return [...groupBy(all, (entry) => entry.countryCode)].flatMap(([countryCode, inCountry]) => {
     const country = {
       countryCode,
-      countryEn: countryName(countryCode, 'en'),
-      countryFr: countryName(countryCode, 'fr'),
+      country: JSON.stringify(inEachLanguage((language) => countryName(countryCode, language))),
+      countryKeys: countryKeys(countryCode, longCodes.get(countryCode)),
     };
-    const countries = countryKeys(countryCode, longCodes.get(countryCode));
-    return [...groupBy(inCountry, (entry) => `${entry.regionCode} ${entry.timezone}`).values()].map(
-      (entries) => {
-        const { regionCode = '', timezone } = entries[0];
-        const regionEn = regionNames.get(regionCode);
-        const regionFr = FRENCH_REGION_NAMES[regionCode];
-        const regions = regionKeys(regionCode, [regionEn, regionFr, agreedAlias(entries)]);
-        return { ...country, entries, regionEn, regionFr, timezone, keys: joinKeys(regions, countries) };
-      },
-    );
+    return [...groupBy(inCountry, (entry) => entry.regionCode ?? '')].flatMap(([regionCode, inRegion]) => {
+      const english = REGION_NAMES.get(regionCode);
+      const names = english
+        ? inEachLanguage((language) => TRANSLATED_REGION_NAMES[language]?.[regionCode] ?? english)
+        : undefined;
+      const region = {
+        region: names && JSON.stringify(names),
+        regionKeys: regionKeys(regionCode, [...Object.values(names ?? {}), agreedAlias(inRegion)]),
+      };
+      const zones = [...groupBy(inRegion, (entry) => entry.timezone)];
+      return zones.map(([timezone, entries]) => ({ ...country, ...region, timezone, entries }));
+    });
   });
 }

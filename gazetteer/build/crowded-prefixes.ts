@@ -5,7 +5,8 @@ export interface Term {
   key: string;
   kind: TermKind;
   placeId: number;
-  placePoints: number;
+  /** For a search that matches its start. */
+  startPoints: number;
 }
 
 interface CrowdedPrefix {
@@ -19,13 +20,16 @@ interface CrowdedPrefix {
 const CROWD = 200;
 
 function bestOf(terms: Term[]): Term[] {
-  const pointsOf = ({ placePoints, kind }: Term): number => placePoints + kind.start;
-  const best = new Map<number, Term>();
-  for (const term of terms.toSorted((a, b) => pointsOf(b) - pointsOf(a) || a.placeId - b.placeId)) {
-    if (!best.has(term.placeId)) best.set(term.placeId, term);
-    if (best.size === MAX_RESULTS) break;
+  const order = (a: Term, b: Term): number => b.startPoints - a.startPoints || a.placeId - b.placeId;
+  let best: Term[] = [];
+  for (const term of terms) {
+    const last = best[MAX_RESULTS - 1];
+    if (last && order(last, term) <= 0) continue;
+    const ranked = [...best, term].sort(order);
+    const once = ranked.filter((each) => each === ranked.find(({ placeId }) => placeId === each.placeId));
+    best = once.slice(0, MAX_RESULTS);
   }
-  return [...best.values()];
+  return best;
 }
 
 function letterAt(key: string, index: number): string {

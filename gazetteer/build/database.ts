@@ -9,8 +9,11 @@ export function writeDatabase(file: string, tables: Tables): void {
   try {
     database.exec(readFileSync(new URL('schema.sql', import.meta.url), 'utf8'));
     for (const [table, rows] of Object.entries(tables)) {
-      const columns = rows[0]?.map((_, column) => `value ->> ${column}`).join(', ');
-      database.run(`INSERT INTO ${table} SELECT ${columns} FROM json_each(?)`, JSON.stringify(rows));
+      if (!rows[0]) continue;
+      const columns = rows[0].map((_, column) => `value ->> '$[${column}]'`).join(', ');
+      // Node encodes the text several times faster than the driver.
+      const json = Buffer.from(JSON.stringify(rows));
+      database.run(`INSERT INTO ${table} SELECT ${columns} FROM jsonb_each(cast(? AS TEXT))`, [json]);
     }
     // The copy has full pages, whatever order the rows arrived in.
     database.run('VACUUM INTO ?', file);

@@ -24,18 +24,15 @@ function findSignpost(
   );
 }
 
-/** For entries that share name, region and country: a town nearby, of a different name for each of them. */
-export function findSignposts(
-  entries: Entry[],
-  surroundings: Surroundings,
-  regionNames: Map<string, string>,
-): Map<Entry, Entry> {
+/** For entries that share name, kind, region and country: a town nearby, of a different name for each of them. */
+export function findSignposts(entries: Entry[], surroundings: Surroundings): Map<Entry, Entry> {
   const signposts = new Map<Entry, Entry>();
-  const groups = groupBy(
-    entries,
-    ({ name, regionCode = '', countryCode }) => `${countryCode}|${regionNames.get(regionCode)}|${name}`,
-  );
-  for (const namesakes of groups.values()) {
+  const groups = [...groupBy(entries, ({ name }) => name).values()]
+    .filter((named) => named.length > 1)
+    .flatMap((named) => [
+      ...groupBy(named, (entry) => entry.kind + (entry.regionCode ?? entry.countryCode)).values(),
+    ]);
+  for (const namesakes of groups) {
     if (namesakes.length === 1) continue;
     const taken = new Set([namesakes[0].name]);
     for (const entry of namesakes) {

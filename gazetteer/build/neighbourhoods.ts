@@ -1,6 +1,6 @@
 import { distanceKm, IN_TOWN_KM } from '@windchill/core/places/place';
 
-import type { Entry } from './entry';
+import { type Entry, isSettlement } from './entry';
 import type { Surroundings } from './surroundings';
 
 const MIN_CITY_POPULATION = 20_000;
@@ -37,7 +37,7 @@ export function findCities(entries: Entry[], surroundings: Surroundings): Map<En
     .sort((a, b) => b.population - a.population);
   for (const city of cities) {
     if (cityOf.has(city)) continue;
-    for (const entry of surroundings.within(city, radiusKm(city, SPRAWL_PEOPLE_PER_KM2))) {
+    for (const entry of surroundings.within(city, radiusKm(city, SPRAWL_PEOPLE_PER_KM2), isSettlement)) {
       if (!isPartOf(city, entry)) continue;
       const rival = cityOf.get(entry);
       if (!rival || remoteness(entry, city) < remoteness(entry, rival)) cityOf.set(entry, city);

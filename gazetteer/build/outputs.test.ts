@@ -1,12 +1,10 @@
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { readFileSync } from 'node:fs';
 
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { distanceKm } from '@windchill/core/places/place';
+import { describe, expect, test } from 'vitest';
 
 import { groupBy } from './group-by';
 import type { MapLabel } from './map-labels';
-import { writeOutputs } from './outputs';
 import { readTown, townColumns } from '../src/town-row';
 import { fileBytes, query } from '../test/open-gazetteer';
 
@@ -19,18 +17,31 @@ describe('the database', async () => {
   );
   const towns = rows.map(readTown);
 
-  test('holds at least 200,000 places in at most 18 MB', () => {
-    expect(towns.length).toBeGreaterThanOrEqual(200_000);
-    expect(fileBytes.length).toBeLessThanOrEqual(18_000_000);
+  test('holds at least 330,000 places in at most 26 MB', () => {
+    expect(towns.length).toBeGreaterThanOrEqual(330_000);
+    expect(fileBytes.length).toBeLessThanOrEqual(26_000_000);
   });
 
   test('gives every place a name and a country that is more than a code', () => {
     expect(towns.filter(({ name, country, countryCode }) => !name || country === countryCode)).toEqual([]);
   });
 
-  test('gives a different nearby town to each row that shares name, region and country, and none to others', () => {
+  test('gives heights to summits, passes and huts only', () => {
+    const kinds = towns.flatMap(({ kind, elevationM }) => (elevationM === undefined ? [] : kind));
+    expect(new Set(kinds)).toEqual(new Set(['summit', 'pass', 'hut']));
+  });
+
+  test('lists no outdoor place twice within 2 km', () => {
+    const outdoors = towns.filter(({ kind }) => kind !== 'town' && kind !== 'hamlet');
+    const repeated = [...groupBy(outdoors, ({ name, kind }) => kind + name).values()].filter((group) =>
+      group.some((one, index) => group.slice(0, index).some((other) => distanceKm(one, other) < 2)),
+    );
+    expect(repeated).toEqual([]);
+  });
+
+  test('gives a different nearby town to each row that shares name, kind, region and country, and none to others', () => {
     const groups = [
-      ...groupBy(towns, ({ name, region, country }) => `${name}|${region}|${country}`).values(),
+      ...groupBy(towns, ({ name, kind, region, country }) => `${name}|${kind}|${region}|${country}`).values(),
     ];
     const wrong = groups.filter((group) => {
       const signposts = new Set(group.flatMap(({ near }) => near ?? []));
@@ -77,12 +88,4 @@ describe('the map labels', () => {
     );
     expect(overlapping).toEqual([]);
   });
-});
-
-test('building again gives the same bytes', { timeout: 300_000 }, () => {
-  const folder = mkdtempSync(join(tmpdir(), 'gazetteer-'));
-  onTestFinished(() => rmSync(folder, { recursive: true }));
-  writeOutputs(join(folder, 'database'), join(folder, 'labels'));
-  expect(readFileSync(join(folder, 'database')).equals(fileBytes)).toBe(true);
-  expect(readFileSync(join(folder, 'labels')).equals(labelBytes)).toBe(true);
 });

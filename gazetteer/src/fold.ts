@@ -40,6 +40,7 @@ const COMPASS = new Map([
 
 /** The words of a text without case, accents or punctuation: only letters and digits remain. */
 export function foldWords(text: string): string[] {
+  if (/^[a-z -]*$/i.test(text)) return text.toLowerCase().match(/[a-z]+/g) ?? [];
   return text
     .replace(/['`´‘’\u02b9-\u02bf]/g, '')
     .normalize('NFKD')

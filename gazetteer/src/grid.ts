@@ -1,7 +1,13 @@
-import type { Coordinates } from '@windchill/core/places/place';
+import { type Coordinates, distanceKm } from '@windchill/core/places/place';
 
 /** Coordinates are stored as whole numbers, to about 11 m. */
 export const UNITS_PER_DEGREE = 10_000;
+
+export const KM_PER_DEGREE = distanceKm({ lat: 0, lon: 0 }, { lat: 1, lon: 0 });
+export const UNITS_PER_KM = UNITS_PER_DEGREE / KM_PER_DEGREE;
+
+/** No lake's open water is taken to reach farther from its middle. */
+export const MAX_LAKE_REACH_KM = 100;
 
 const CELL_DEG = 0.5;
 const COLUMNS = 360 / CELL_DEG;

@@ -1,34 +1,39 @@
-import type { Language } from '@windchill/core/languages';
 import type { Town } from '@windchill/core/places/place';
 
-import type { Query } from './query';
-import { CUT_SHORT, MAX_RESULTS, PENALTIES, TERM_KINDS } from './ranking';
+import { KM_PER_DEGREE, longitudeScale, UNITS_PER_DEGREE } from './grid';
+import { kindId } from './kinds';
+import type { SearchContext } from './query';
+import { CUT_SHORT, MAX_RESULTS, NEARNESS, PENALTIES, TERM_KINDS, type TermKind } from './ranking';
 import type { Reading } from './readings';
 import { readTown, townColumns } from './town-row';
 
 export interface Match {
   town: Town;
   points: number;
-  /** By the town's own name, not by a translation or a later word. */
-  isOwnName: boolean;
-  /** By the whole of its own name. */
-  isExact: boolean;
+  reading: Reading;
+  term: TermKind;
+  isWholeTerm: boolean;
+  /** The reading's area is only the start of the place's, as "ma" is of Maine. */
+  isAreaUnfinished: boolean;
 }
 
 function kindPoints(extent: 'whole' | 'start'): string {
   const cases = Object.values(TERM_KINDS).map((kind) => `WHEN ${kind.id} THEN ${kind[extent]}`);
-  return `CASE kind % ${CUT_SHORT} ${cases.join(' ')} END`;
+  return `CASE terms.kind % ${CUT_SHORT} ${cases.join(' ')} END`;
 }
 
-const IS_WHOLE = `kind < ${CUT_SHORT} AND length(term) = letter_count`;
+const IS_WHOLE = `terms.kind < ${CUT_SHORT} AND length(term) = letter_count`;
 
 const TERM_POINTS = `CASE WHEN ${IS_WHOLE} THEN ${kindPoints('whole')}
   ELSE ${kindPoints('start')} - (probe.area NOTNULL) * ${PENALTIES.startOfNameBeforeArea} END`;
 
 /** Null for a place outside the reading's area. */
 const AREA_PENALTY = `CASE WHEN probe.area ISNULL THEN 0 ELSE (
-  SELECT CASE WHEN instr(keys, probe.area || ' ') THEN ${PENALTIES.wholeArea} ELSE ${PENALTIES.startOfArea} END
+  SELECT CASE WHEN instr(keys, rtrim(probe.area) || ' ') THEN ${PENALTIES.wholeArea} ELSE ${PENALTIES.startOfArea} END
   FROM areas WHERE areas.id = places.area AND instr(keys, probe.area)) END`;
+
+const HALVED_AT_UNITS = (NEARNESS.halvedAtKm / KM_PER_DEGREE) * UNITS_PER_DEGREE;
+const NEARNESS_POINTS = `?2 / (1 + ((lat - ?3) * (lat - ?3) + (lon - ?4) * (lon - ?4) * ?5) / ${HALVED_AT_UNITS ** 2})`;
 
 /** After a crowded prefix, a `?` becomes each letter that follows it. After any other, the scan is short. */
 const NEXT_LETTERS = `coalesce(
@@ -41,44 +46,64 @@ const LAST_TERM = `CASE WHEN is_open AND first_term NOT IN (SELECT prefix FROM c
 // CROSS JOIN fixes the order of the loops, which SQLite cannot estimate for json_each.
 const BEST_PLACES = `
   WITH reading AS MATERIALIZED (
-    SELECT value -> 'patterns' AS patterns, value ->> 'ending' AS ending, value ->> 'area' AS area
-    FROM json_each(?)
+    SELECT key AS reading, value -> 'patterns' AS patterns, value ->> 'ending' AS ending,
+      value ->> 'area' AS area, value ->> 'kinds' AS kinds, value ->> 'penalty' AS penalty
+    FROM json_each(?1)
   ), probe AS MATERIALIZED (
     SELECT coalesce(replace(pattern.key, '?', letter.value), pattern.value) AS first_term,
       ending = '*' OR (pattern.value <> pattern.key AND letter.value ISNULL) AS is_open,
-      pattern.key || ending AS shape, length(pattern.key) AS letter_count, area
+      pattern.key || ending AS shape, length(pattern.key) AS letter_count, reading, area, kinds, penalty
     FROM reading CROSS JOIN json_each(patterns) AS pattern CROSS JOIN json_each(${NEXT_LETTERS}) AS letter
   ), found AS (
-    SELECT place, max(points + ${TERM_POINTS} - ${AREA_PENALTY}) AS total,
-      kind % ${CUT_SHORT} = ${TERM_KINDS.name.id} AS is_own_name, ${IS_WHOLE} AS is_whole
+    SELECT place, max(points + ${NEARNESS_POINTS} + ${TERM_POINTS} - penalty - ${AREA_PENALTY}) AS total,
+      reading, probe.area AS typed_area, terms.kind % ${CUT_SHORT} AS term_kind, ${IS_WHOLE} AS is_whole
     FROM probe
-    CROSS JOIN terms ON term BETWEEN first_term AND ${LAST_TERM} AND term GLOB shape
-    CROSS JOIN places ON places.id = place
+    CROSS JOIN term_places AS terms ON term BETWEEN first_term AND ${LAST_TERM} AND term GLOB shape
+    CROSS JOIN places ON places.id = place AND kinds >> places.kind & 1
     GROUP BY place
   )
   SELECT * FROM found ORDER BY total DESC, place LIMIT ${MAX_RESULTS}`;
 
-/** Each pattern goes with its letters before any `?`, by which the index finds it. */
-function encode({ patterns, isUnfinished, area }: Reading): object {
-  const heads = Object.fromEntries(patterns.map((pattern) => [pattern, pattern.split('?')[0]]));
-  return { patterns: heads, ending: isUnfinished ? '*' : '', area };
+/** Each pattern goes with its letters before any `?`, by which the index finds it. Kinds go as bits. */
+function encode({ patterns, isUnfinished, area, kinds, penalty = 0 }: Reading): object {
+  return {
+    patterns: Object.fromEntries(patterns.map((pattern) => [pattern, pattern.split('?')[0]])),
+    ending: isUnfinished ? '*' : '',
+    area,
+    kinds: kinds?.reduce((bits, kind) => bits | (1 << kindId(kind)), 0) ?? ~0,
+    penalty,
+  };
 }
 
 /** The best places for any of the readings, best first, in one query. */
-export async function findMatches(query: Query, readings: Reading[], language: Language): Promise<Match[]> {
+export async function findMatches(
+  { query, language, near }: SearchContext,
+  readings: Reading[],
+): Promise<Match[]> {
   if (readings.every(({ patterns }) => patterns.length === 0)) return [];
+  const { lat, lon } = near ?? { lat: 0, lon: 0 };
   const rows = await query(
-    `SELECT total, is_own_name, is_whole, ${townColumns(language)}
+    `SELECT total, reading, term_kind, is_whole,
+      NOT (instr(keys, rtrim(typed_area) || ' ') OR instr(keys, typed_area || '.')) AS is_area_unfinished,
+      ${townColumns(language)}
     FROM (${BEST_PLACES})
     CROSS JOIN places AS town ON town.id = place
     CROSS JOIN areas ON areas.id = town.area
     WHERE total NOTNULL ORDER BY total DESC, place`,
-    [JSON.stringify(readings.map(encode))],
+    [
+      JSON.stringify(readings.map(encode)),
+      near ? NEARNESS.points : 0,
+      lat * UNITS_PER_DEGREE,
+      lon * UNITS_PER_DEGREE,
+      longitudeScale(lat) ** 2,
+    ],
   );
-  return rows.map(([points, isOwnName, isWhole, ...town]) => ({
+  return rows.map(([points, reading, termId, isWholeTerm, isAreaUnfinished, ...town]) => ({
     town: readTown(town),
     points: Number(points),
-    isOwnName: isOwnName === 1,
-    isExact: isOwnName === 1 && isWhole === 1,
+    reading: readings[Number(reading)] as Reading,
+    term: Object.values(TERM_KINDS).find(({ id }) => id === termId) as TermKind,
+    isWholeTerm: isWholeTerm === 1,
+    isAreaUnfinished: isAreaUnfinished === 1,
   }));
 }

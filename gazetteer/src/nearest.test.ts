@@ -2,13 +2,18 @@ import { type Coordinates, distanceKm, IN_TOWN_KM, NEAR_TOWN_KM } from '@windchi
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
+import { createGazetteer } from './gazetteer';
 import { UNITS_PER_DEGREE } from './grid';
 import { gazetteer, query } from '../test/open-gazetteer';
 
-const places = (await query('SELECT lat, lon FROM places', [])).map(([lat, lon]) => ({
+const places = (await query('SELECT lat, lon FROM places WHERE kind = 0', [])).map(([lat, lon]) => ({
   lat: Number(lat) / UNITS_PER_DEGREE,
   lon: Number(lon) / UNITS_PER_DEGREE,
 }));
+
+const townsOnly = createGazetteer(async (sql, params) =>
+  sql.includes('FROM lakes') ? [] : query(sql.replace(' OR reaches <= 1', ''), params),
+);
 
 function scanForNearestKm(point: Coordinates): number {
   return places
@@ -34,7 +39,7 @@ test.each([
       fc.asyncProperty(origin, share, share, async ({ lat, lon }, north, east) => {
         const point = { lat: Math.max(-90, lat + north * 0.4), lon: lon + east * lonSpreadDeg };
         const km = scanForNearestKm(point);
-        const town = await gazetteer.nearest(point, 'en');
+        const town = await townsOnly.nearest(point, 'en');
         expect(town?.distanceKm).toEqual(km <= NEAR_TOWN_KM ? expect.closeTo(km, 6) : undefined);
       }),
     );
@@ -49,8 +54,21 @@ test('a point in an outer neighbourhood is in its city, however far the centre i
   expect(town && distanceKm(town, point)).toBeGreaterThan(IN_TOWN_KM);
 });
 
-test('a summit above a village is near the village, not in it', async () => {
-  const town = await gazetteer.nearest({ lat: 46.039, lon: 7.668 }, 'fr');
+test.each([
+  ['Mount Washington', 'summit', 44.272, -71.3],
+  ['Ober Gabelhorn', 'summit', 46.039, 7.668],
+  ['Anjavasshytta', 'hut', 68.684, 19.77],
+  ['Lake Louise', 'lake', 51.411, -116.232],
+  ['Mille Lacs Lake', 'lake', 46.28, -93.6],
+  ['Lake Ontario', 'lake', 43.65, -77.9],
+])('a point on %s takes the name of that %s', async (name, kind, lat, lon) => {
+  const place = await gazetteer.nearest({ lat, lon }, 'en');
+  expect(place).toMatchObject({ name, kind });
+  expect(place?.distanceKm).toBeLessThan(IN_TOWN_KM);
+});
+
+test('a glacier above a village is near the village, not in it', async () => {
+  const town = await gazetteer.nearest({ lat: 45.968, lon: 7.79 }, 'fr');
   expect(town).toMatchObject({ name: 'Zermatt', country: 'Suisse' });
   expect(town?.distanceKm).toBeGreaterThan(IN_TOWN_KM);
 });

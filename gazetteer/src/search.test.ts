@@ -2,19 +2,22 @@ import fc from 'fast-check';
 import { describe, expect, test, vi } from 'vitest';
 
 import { createGazetteer } from './gazetteer';
-import { gazetteer, query } from '../test/open-gazetteer';
+import { gazetteer, query, rowsFor } from '../test/open-gazetteer';
 
 async function labels(text: string): Promise<string[]> {
-  return (await gazetteer.search(text, 'en')).map(({ name, region }) => `${name}, ${region}`);
+  return (await rowsFor(text, 'en')).map(({ name, region }) => `${name}, ${region}`);
 }
 
 describe('a result', () => {
   test.each(['Brandon, Manitoba', 'brandon manitoba '])(
     'for %j has its region, country, position and zone',
     async (text) => {
-      expect((await gazetteer.search(text, 'en'))[0]).toStrictEqual({
+      expect((await rowsFor(text, 'en'))[0]).toStrictEqual({
         id: expect.any(Number),
         name: 'Brandon',
+        kind: 'town',
+        isGuess: false,
+        isExact: true,
         region: 'Manitoba',
         country: 'Canada',
         countryCode: 'CA',
@@ -26,15 +29,15 @@ describe('a result', () => {
   );
 
   test('in French has the French name of its country, and of a Canadian province', async () => {
-    expect((await gazetteer.search('fargo', 'fr'))[0]).toMatchObject({
+    expect((await rowsFor('fargo', 'fr'))[0]).toMatchObject({
       region: 'North Dakota',
       country: 'États-Unis',
     });
-    expect((await gazetteer.search('halifax', 'fr'))[0]).toMatchObject({ region: 'Nouvelle-Écosse' });
+    expect((await rowsFor('halifax', 'fr'))[0]).toMatchObject({ region: 'Nouvelle-Écosse' });
   });
 
   test('names a town nearby where its region has another of its name', async () => {
-    const towns = (await gazetteer.search('newport england', 'en')).filter(({ name }) => name === 'Newport');
+    const towns = (await rowsFor('newport england', 'en')).filter(({ name }) => name === 'Newport');
     expect(towns.length).toBeGreaterThan(2);
     expect(new Set(towns.flatMap(({ near }) => near ?? [])).size).toBe(towns.length);
   });
@@ -42,7 +45,7 @@ describe('a result', () => {
 
 describe('ranking', () => {
   test('gives at most 20 towns, each once', async () => {
-    const towns = await gazetteer.search('san', 'en');
+    const towns = await rowsFor('san', 'en');
     expect(towns).toHaveLength(20);
     expect(new Set(towns.map(({ id }) => id)).size).toBe(20);
   });
@@ -64,7 +67,7 @@ describe('ranking', () => {
   });
 
   test('offers a correction after the village of exactly the typed name, never before it', async () => {
-    expect(await labels('milam')).toEqual(['Milam, Texas', 'Milan, Lombardy']);
+    expect(await labels('milam')).toEqual(['Milam, Texas', 'Milan, Lombardy', 'Milam, West Virginia']);
   });
 
   test('offers no correction for a name that is likelier as typed', async () => {
@@ -125,12 +128,14 @@ describe('odd text', () => {
     const { search } = createGazetteer(spy);
     const texts = [
       "'; DROP TABLE places; --",
+      '58102 --',
       'x'.repeat(10_000),
       'san 1, '.repeat(1500),
       'ﷺ'.repeat(10_000),
     ];
     for (const text of [...texts, ...fc.sample(fc.string({ unit: 'binary' }))]) await search(text, 'en');
-    expect(new Set(spy.mock.calls.map(([sql]) => sql)).size).toBe(1);
+    // One statement each for names, areas and postal codes.
+    expect(new Set(spy.mock.calls.map(([sql]) => sql)).size).toBe(3);
     expect(Math.max(...spy.mock.calls.map(([, params]) => String(params).length))).toBeLessThan(50_000);
   });
 });
@@ -139,7 +144,8 @@ test.each([
   ['winnipeg', 1],
   ['brandon mb', 1],
   ['iqal', 2],
-  ['winipeg mb', 2],
+  ['winipeg', 2],
+  ['58102', 1],
 ])('%j takes %i round trips to the database', async (text, count) => {
   const spy = vi.fn(query);
   await createGazetteer(spy).search(text, 'en');

@@ -1,71 +1,111 @@
-import type { Language } from '@windchill/core/languages';
-import type { Town } from '@windchill/core/places/place';
+import type { SearchAnswer, SearchRow } from '@windchill/core/places/search-answer';
 
-import { foldWords, spellOutStart } from './fold';
-import { findMatches, type Match } from './matches';
-import type { Query } from './query';
-import { MAX_RESULTS, PENALTIES, populationPoints } from './ranking';
-import { readAsMistyped, readAsNearMiss, readAsTyped, type Reading } from './readings';
+import { foldWords, nameKey } from './fold';
+import { coreWords } from './kinds';
+import { takePostalCode } from './postal-code-text';
+import { findPostalCode } from './postal-codes';
+import type { SearchContext } from './query';
+import { isByAirportCode, isExact, matchAsTyped, rank, type Ranked } from './rank';
+import { MAX_RESULTS, PENALTIES } from './ranking';
+import { findTypedArea } from './typed-area';
 
 const MAX_CHARACTERS = 200;
 const MAX_WORDS = 12;
-/** A match as good as the start of a city this large is not suspected of a typo. */
-const CONVINCING_POINTS = populationPoints(500_000);
-/** How far behind the best match as typed a correction may be and still be worth a row. */
-const CORRECTION_SLACK = 50;
 
-function firstWord(words: string[]): string {
-  return spellOutStart(words.slice(0, 1));
-}
-
-function mindingSpace(match: Match, words: string[]): Match {
-  const isLoose = words.length > 1 && match.isOwnName && !match.isExact;
-  const ignoresSpace = isLoose && firstWord(words) !== firstWord(foldWords(match.town.name));
-  return ignoresSpace ? { ...match, points: match.points - PENALTIES.ignoredSpace } : match;
-}
-
-function asCorrection(match: Match): Match {
+function toRow(match: Ranked): SearchRow {
   return {
-    ...match,
-    points: match.points - PENALTIES.typo - (match.isOwnName ? 0 : PENALTIES.typoInOtherName),
+    ...match.town,
+    isGuess: match.isGuess,
+    isExact: !match.isGuess && !match.isAreaUnfinished && isExact(match),
   };
 }
 
-/** However large its town, a correction never comes before a town of exactly the typed name. */
-function withCorrections(asTyped: Match[], corrected: Match[]): Town[] {
-  const floor = (asTyped[0]?.points ?? -Infinity) - CORRECTION_SLACK;
-  const ceiling = asTyped.find(({ isExact }) => isExact)?.points ?? Infinity;
-  const corrections = corrected
-    .map(asCorrection)
-    .filter(({ points }) => points > floor)
-    .map((match) => ({ ...match, points: Math.min(match.points, ceiling - 1) }));
-  const ranked = [...asTyped, ...corrections].sort((a, b) => b.points - a.points);
-  return [...new Map(ranked.map(({ town }) => [town.id, town])).values()].slice(0, MAX_RESULTS);
+function asGuess(row: SearchRow): SearchRow {
+  return { ...row, isGuess: true, isExact: false };
 }
 
-function suspectedTypos(words: string[], best: Match | undefined): Reading[] {
-  if (!best) return readAsMistyped(words);
-  // "paris t" is on its way to Texas, not a mistyped Paris.
-  const isConvincing = best.points >= CONVINCING_POINTS || (best.isExact && words.length > 1);
-  return isConvincing ? [] : readAsNearMiss(words);
+function isSure({ rows }: SearchAnswer): boolean {
+  return rows.some(({ isGuess }) => !isGuess);
 }
 
-async function searchWords(query: Query, words: string[], language: Language): Promise<Town[]> {
-  if (words.length === 0) return [];
-  const asTyped = await findMatches(query, readAsTyped(words), language);
-  const corrected = await findMatches(query, suspectedTypos(words, asTyped[0]), language);
-  return withCorrections(
-    asTyped.map((match) => mindingSpace(match, words)),
-    corrected,
+/** Three capitals are an airport before they are a town: "ORD", but "Ord". */
+function withAirportFirst(ranked: Ranked[], text: string): Ranked[] {
+  const isTyped = (match: Ranked): boolean => isByAirportCode(match) && match.isWholeTerm;
+  return /^[A-Z]{3}$/.test(text) ? [...ranked.filter(isTyped), ...ranked] : ranked;
+}
+
+async function searchName(context: SearchContext, text: string): Promise<SearchAnswer> {
+  const words = foldWords(text).slice(0, MAX_WORDS);
+  const ranked = withAirportFirst(
+    await rank(context, { words, hasComma: /\S\s*,\s*[^\s,]/.test(text) }),
+    text,
   );
+  const rows = ranked.map(toRow);
+  if (ranked.some(({ isGuess, isAreaUnfinished }) => !isGuess && !isAreaUnfinished)) return { rows };
+
+  // "Paris, MA" asks for Massachusetts, although Maine starts the same way.
+  const area = await findTypedArea(context, words);
+  const name = area?.name ?? words;
+  const elsewhere = area ? await rank(context, { words: name, hasComma: false }) : [];
+  // A park that no source lists often has a town of its name.
+  const core = coreWords(name);
+  const otherKinds =
+    core.length < name.length ? await matchAsTyped(context, { words: core, hasComma: false }) : [];
+  const looser = [...elsewhere, ...otherKinds.filter(({ isGuess }) => !isGuess)];
+  if (!area) return { rows: [...rows, ...looser.map(toRow).map(asGuess)] };
+  const guesses = [
+    ...ranked,
+    ...looser.map((match) => ({ ...match, points: match.points - PENALTIES.otherArea })),
+  ];
+  return {
+    rows: guesses
+      .sort((a, b) => b.points - a.points)
+      .map(toRow)
+      .map(asGuess),
+    missedArea: area.areaName,
+  };
 }
 
-export async function searchTowns(query: Query, text: string, language: Language): Promise<Town[]> {
-  const kept = text.trim().slice(0, MAX_CHARACTERS);
-  // The file knows no postcodes or counties, so a search that finds nothing is tried without them.
-  for (const attempt of new Set([kept, kept.replace(/\s\S*\d[^]*/, ''), kept.replace(/,[^]*/, '')])) {
-    const towns = await searchWords(query, foldWords(attempt).slice(0, MAX_WORDS), language);
-    if (towns.length > 0) return towns;
+/** The file knows no streets, counties or foreign postcodes, so an address is also tried without them. */
+async function searchAddress(context: SearchContext, text: string): Promise<SearchAnswer> {
+  const parts = text
+    .replace(/[^\s,]*\d[^\s,]*/g, '')
+    .split(/[,(]/)
+    .filter((part) => part.trim() !== '');
+  const ends = parts.length > 2 ? [parts[0], parts.at(-1)] : parts;
+  const answers: SearchAnswer[] = [];
+  for (const attempt of new Set([text, parts.join(',')])) {
+    const answer = await searchName(context, attempt);
+    if (isSure(answer)) return answer;
+    answers.push(answer);
   }
-  return [];
+  const guessed = answers.find(({ rows }) => rows.length > 0);
+  if (guessed) return guessed;
+  for (const attempt of parts.length > 2 ? [ends, parts.slice(1)] : []) {
+    const answer = await searchName(context, attempt.join(','));
+    if (isSure(answer)) return { rows: answer.rows.map(asGuess) };
+  }
+  const byFirstPart = parts.length > 1 ? await searchName(context, parts[0] ?? '') : { rows: [] };
+  return { ...answers[0], rows: byFirstPart.rows.map(asGuess) };
+}
+
+/** Beside a name, five digits may be a house or another country's code, so the two must agree. */
+async function searchText(context: SearchContext, text: string): Promise<SearchAnswer> {
+  const postal = takePostalCode(text);
+  if (!postal) return searchAddress(context, text);
+  const byCode = await findPostalCode(context, postal.code);
+  const rest = nameKey(postal.rest);
+  if (rest === '' || byCode.rows.some(({ name }) => rest.includes(nameKey(name)))) return byCode;
+  const area = await findTypedArea(context, [postal.code, ...foldWords(postal.rest).slice(0, MAX_WORDS)]);
+  const isInArea = ({ region, country }: SearchRow): boolean => [region, country].includes(area?.areaName);
+  if (area?.name.length === 1 && byCode.rows.some(isInArea)) return byCode;
+  const byName = await searchAddress(context, postal.rest);
+  return isSure(byName) ? byName : { ...byName, rows: [...byCode.rows.map(asGuess), ...byName.rows] };
+}
+
+export async function searchPlaces(context: SearchContext, text: string): Promise<SearchAnswer> {
+  const kept = text.trim().slice(0, MAX_CHARACTERS).normalize('NFKC').slice(0, MAX_CHARACTERS);
+  const answer = await searchText(context, kept);
+  const rows = answer.rows.filter(({ id }, index, all) => all.findIndex((row) => row.id === id) === index);
+  return { ...answer, rows: rows.slice(0, MAX_RESULTS) };
 }

@@ -2,10 +2,10 @@ import { distanceKm } from '@windchill/core/places/place';
 import { expect, test } from 'vitest';
 
 import cases from './located-cases.json';
-import { gazetteer } from './open-gazetteer';
+import { gazetteer, rowsFor } from './open-gazetteer';
 
 test.each(cases.search)('$kind: $query finds $name, in its place, by rank $withinRank', async (wanted) => {
-  const towns = (await gazetteer.search(wanted.query, 'en')).slice(0, wanted.withinRank);
+  const towns = (await rowsFor(wanted.query, 'en')).slice(0, wanted.withinRank);
   expect(towns.filter((town) => distanceKm(town, wanted) <= cases.toleranceKm)).toContainEqual(
     expect.objectContaining({ name: wanted.name, countryCode: wanted.country }),
   );

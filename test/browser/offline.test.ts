@@ -58,7 +58,7 @@ withOwnServer(
   async ({ page, context, server }) => {
     await visitOnce(page);
     await button(page, 'Save place').click();
-    await expect.poll(() => keptPaths(page)).toContainEqual(expect.stringMatching(/\.db$/));
+    await expect.poll(() => keptPaths(page)).toContainEqual(expect.stringMatching(/index\.json$/));
     await server.stop();
     await context.setOffline(true);
 
@@ -76,7 +76,7 @@ withOwnServer(
 
     await page.goto('/search');
     await page.getByLabel('Search places').fill('yellowknife');
-    await button(page, /^Yellowknife/).click();
+    await button(page, 'Yellowknife Northwest Territories, Canada').click();
     await expect(shown(page, /^There is no connection/)).toBeVisible();
   },
 );

@@ -9,7 +9,7 @@ import { deleteDatabaseAsync, importDatabaseFromAssetAsync, openDatabaseAsync } 
 import { device } from '../../client/src/adapters/device';
 import { files } from '../../client/src/adapters/files';
 import { locator } from '../../client/src/adapters/locator';
-import { openGazetteer } from '../../client/src/adapters/sqlite/gazetteer';
+import { gazetteerFiles } from '../../client/src/adapters/sqlite/gazetteer';
 import { userDatabase } from '../../client/src/adapters/sqlite/open';
 import { createStorage } from '../../client/src/adapters/sqlite/storage';
 import { WINNIPEG } from '../forecasts';
@@ -27,7 +27,7 @@ jest.mock('expo-location', () => ({
 }));
 jest.mock('expo-sqlite', () => ({
   openDatabaseAsync: jest.fn(),
-  deleteDatabaseAsync: jest.fn(),
+  deleteDatabaseAsync: jest.fn(async () => undefined),
   importDatabaseFromAssetAsync: jest.fn(),
 }));
 
@@ -113,16 +113,18 @@ test.each([
   expect(copy.exists).toBe(false);
 });
 
-test('the gazetteer is copied once, and again for another edition', async () => {
+test('the gazetteer is copied to the cache once, and again for another edition', async () => {
   let file = createDisk();
   mocked(openDatabaseAsync).mockImplementation(async () => nativeDatabase(file));
   mocked(importDatabaseFromAssetAsync).mockImplementation(
     async () => (file = createDisk('create table places (name)')),
   );
-  const sql = await openGazetteer(jest.fn());
-  await openGazetteer(jest.fn());
-  expect(importDatabaseFromAssetAsync).toHaveBeenCalledTimes(1);
+  const sql = await gazetteerFiles.openWhole(jest.fn());
+  await gazetteerFiles.openWhole(jest.fn());
+  expect(mocked(importDatabaseFromAssetAsync).mock.calls).toEqual([
+    ['places.db', expect.anything(), Paths.cache.uri],
+  ]);
   await sql("update copied set edition = 'older'", []);
-  await openGazetteer(jest.fn());
+  await gazetteerFiles.openWhole(jest.fn());
   expect(importDatabaseFromAssetAsync).toHaveBeenCalledTimes(2);
 });

@@ -2,9 +2,10 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { DAY_MS, HOUR_MS } from '@windchill/core/forecast/local-time';
 import { defaultSettings } from '@windchill/core/user/settings';
 
-import { makeForecast, NOW_MS, type Scene, WINNIPEG } from '../forecasts';
+import { IQALUIT, makeForecast, NOW_MS, type Scene, WINNIPEG, YELLOWKNIFE } from '../forecasts';
 import { CLEAR, RAIN, startingWith } from '../scenes';
-import { button, pass, press, type Start, startApp, type } from './app';
+import { button, pass, press, savedPlaces, type Start, startApp, type } from './app';
+import { createStandIns } from '../stand-ins/ports';
 
 const headline = () => screen.queryByTestId('headline');
 const hero = () => within(screen.getByTestId('hero'));
@@ -46,6 +47,57 @@ describe('finding a place', () => {
     expect(headline()).toHaveTextContent('−33°');
     await startApp({ disk });
     expect(screen.getByRole('heading', { name: 'Winnipeg' })).toBeVisible();
+  });
+
+  test('a guess is marked and never opened by Enter, and a summit opens with its height', async () => {
+    const { ports, pathname } = await openPlace({}, { url: '/search' });
+    const summit = {
+      ...YELLOWKNIFE,
+      kind: 'summit' as const,
+      elevationM: 1917,
+      isGuess: true,
+      isExact: false,
+    };
+    ports.places.search.mockResolvedValue({ rows: [summit], missedArea: 'Yukon' });
+    await type('Search places', 'yellowknife, yukon');
+    await pass(0, () => fireEvent(screen.getByLabelText('Search places'), 'submitEditing'));
+    shows('Nothing by that name in Yukon', 'Similar names elsewhere:', 'Choose on the map');
+    expect(pathname()).toBe('/search');
+    expect(ports.places.search.mock.lastCall?.[2]).toMatchObject({ name: 'Winnipeg' });
+    await press(/^Summit, 1,917\sm/);
+    expect(ports.weather.getForecast.mock.lastCall?.[2]).toMatchObject({
+      elevationM: expect.closeTo(1917, -1),
+    });
+  });
+
+  test('while the list is on its way large towns answer, nothing is called missing, and Enter waits', async () => {
+    const { places } = createStandIns().ports;
+    places.prepare.mockImplementation((onProgress) => {
+      onProgress?.(0.25);
+      return new Promise((resolve) => setTimeout(resolve, 5_000));
+    });
+    await startApp({ url: '/search', ports: { places } });
+    await type('Search places', 'winn');
+    await pass(300);
+    shows('Winnipeg', /^Only large towns so far/);
+    await type('Search places', 'iqaluit');
+    await pass(300, () => fireEvent(screen.getByLabelText('Search places'), 'submitEditing'));
+    expect(screen.queryByText('No places found')).toBeNull();
+    expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 25 });
+    await pass(5_000);
+    expect(screen.getByRole('heading', { name: 'Iqaluit' })).toBeVisible();
+  });
+
+  test('an empty field offers each recent and saved place once, and the recent ones can be cleared', async () => {
+    const saved = savedPlaces({ ...WINNIPEG, name: 'Home' }, IQALUIT);
+    await startApp({ url: '/search', stored: { saved, recent: [YELLOWKNIFE, WINNIPEG] } });
+    expect(
+      screen.getAllByText(/^(Home|Iqaluit|Yellowknife|Winnipeg)$/).map(({ props }) => props.children),
+    ).toEqual(['Yellowknife', 'Home', 'Iqaluit']);
+    await press('Clear recent');
+    expect(screen.queryByText('Yellowknife')).toBeNull();
+    await press('Home');
+    expect(screen.getByRole('heading', { name: 'Home' })).toBeVisible();
   });
 
   test('search says when nothing is found, offline too', async () => {

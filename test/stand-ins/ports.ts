@@ -22,6 +22,15 @@ import { createDisk, type Disk } from './sqlite';
 
 const TOWNS = [WINNIPEG, YELLOWKNIFE, IQALUIT];
 
+function searchAmong(towns: typeof TOWNS, text: string) {
+  const found = towns.filter(({ name }) =>
+    name.toLowerCase().startsWith(text.toLowerCase().replace(/,.*/, '')),
+  );
+  return {
+    rows: found.map((town) => ({ ...town, isGuess: false, isExact: town.name.length === text.length })),
+  };
+}
+
 function signal(value: boolean) {
   const listeners = new Set<(value: boolean) => void>();
   return {
@@ -91,8 +100,9 @@ export function createStandIns({
     serverClock: { watchTime: (listener: (serverMs: number) => void) => void (tellTime = listener) },
     places: spied<PlaceSearch>({
       prepare: async () => undefined,
-      search: async (text) =>
-        TOWNS.filter(({ name }) => name.toLowerCase().startsWith(text.toLowerCase().split(',')[0])),
+      prefetch: async () => undefined,
+      search: async (text) => searchAmong(TOWNS, text),
+      searchLargeTowns: async (text) => searchAmong([WINNIPEG], text),
       nearest: async (point) =>
         TOWNS.map((town) => ({ ...town, distanceKm: distanceKm(town, point) })).find(
           (town) => town.distanceKm <= NEAR_TOWN_KM,

@@ -1,27 +1,54 @@
-import { createGazetteer, type Query } from '@windchill/gazetteer/gazetteer';
+import type { Gazetteer, Query } from '@windchill/gazetteer/gazetteer';
 
 import type { PlaceSearch, ProgressListener } from '../ports';
 
-type Gazetteer = ReturnType<typeof createGazetteer>;
+export interface GazetteerFiles {
+  openWhole(onProgress: ProgressListener): Promise<Query>;
+  /** Only where the whole file has to be downloaded. */
+  largeTowns?: { prefetch(): Promise<unknown>; open(): Promise<Query> };
+}
 
-export function createPlaceSearch(open: (onProgress: ProgressListener) => Promise<Query>): PlaceSearch {
-  let opening: Promise<Gazetteer> | undefined;
-  let listener: ProgressListener | undefined;
-
-  function ready(): Promise<Gazetteer> {
-    opening ??= open((fraction) => listener?.(fraction)).then(createGazetteer, (error: unknown) => {
-      opening = undefined;
+/** Shares one attempt among its callers, and makes another after a failure. */
+export function untilDone<Value>(attempt: () => Promise<Value>): () => Promise<Value> {
+  let current: Promise<Value> | undefined;
+  return () =>
+    (current ??= attempt().catch((error: unknown) => {
+      current = undefined;
       throw error;
-    });
-    return opening;
-  }
+    }));
+}
+
+const loadCode = untilDone(() => import('@windchill/gazetteer/gazetteer'));
+
+async function gazetteerOf(opening: Promise<Query>): Promise<Gazetteer> {
+  const [{ createGazetteer }, query] = await Promise.all([loadCode(), opening]);
+  return createGazetteer(query);
+}
+
+export function createPlaceSearch({ openWhole, largeTowns }: GazetteerFiles): PlaceSearch {
+  let listener: ProgressListener | undefined;
+  let progress: number | undefined;
+  const whole = untilDone(() =>
+    gazetteerOf(
+      openWhole((fraction) => {
+        progress = fraction;
+        listener?.(fraction);
+      }),
+    ).finally(() => (progress = undefined)),
+  );
+  const large = largeTowns ? untilDone(() => gazetteerOf(largeTowns.open())) : whole;
 
   return {
+    async prefetch() {
+      if (largeTowns) await Promise.allSettled([loadCode(), largeTowns.prefetch()]);
+    },
     async prepare(onProgress) {
       listener = onProgress ?? listener;
-      await ready();
+      if (progress !== undefined) onProgress?.(progress);
+      await whole();
     },
-    search: async (text, language) => (await ready()).search(text, language),
-    nearest: async (point, language) => (await ready()).nearest(point, language),
+    search: async (...asked) => (await whole()).search(...asked),
+    searchLargeTowns: async (...asked) => (await large()).search(...asked),
+    nearest: async (...asked) => (await whole()).nearest(...asked),
   };
 }

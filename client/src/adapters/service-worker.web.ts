@@ -16,3 +16,13 @@ export async function takeWaitingRelease(): Promise<void> {
   workers?.addEventListener('controllerchange', () => location.reload());
   waiting.postMessage({ type: 'SKIP_WAITING' });
 }
+
+/** Fetches the server's release and starts it now, for a person who asked for that. */
+export async function takeNewRelease(): Promise<void> {
+  const registration = await workers?.getRegistration();
+  await registration?.update();
+  const installing = registration?.installing;
+  if (installing) await new Promise((resolve) => installing.addEventListener('statechange', resolve));
+  if (registration?.waiting) await takeWaitingRelease();
+  else location.reload();
+}

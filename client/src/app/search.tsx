@@ -1,3 +1,1 @@
-import { lazy } from '../lazy';
-
-export default lazy('SearchScreen');
+export { LazySearch as default } from '../lazy';

@@ -8,6 +8,7 @@ import { type Clock, createClock } from './clock';
 import { ALERTS } from './forecasts/resources';
 import { createWeatherStore, type WeatherStore } from './forecasts/weather-store';
 import { createLoader, type Loader } from './loader';
+import { createPlaceList, type PlaceList } from './place-list';
 import { createPlaceStore, type PlaceStore } from './user/place-store';
 import { createUserStore, type UserStore } from './user/user-store';
 
@@ -20,6 +21,7 @@ export interface Store {
   chosenTime: ChosenTime;
   user: UserStore;
   places: PlaceStore;
+  placeList: PlaceList;
   weather: WeatherStore;
   /** The settings and the viewed place's stored weather, so that one drawing shows it all. */
   firstScreen: Loader<void>;
@@ -57,6 +59,7 @@ export function createStore(ports: Ports): Store {
     chosenTime: createChosenTime(clock),
     user,
     places: createPlaceStore(ports, user, weather, clock),
+    placeList: createPlaceList(ports, user),
     weather,
     firstScreen: createLoader(readFirstScreen),
     changeSettings: (change) =>

@@ -26,14 +26,24 @@ interface ListRowProps extends Omit<ComponentProps<typeof Touchable>, 'children'
   detail?: string;
   icon?: LucideIcon;
   tone?: keyof Palette;
+  iconTone?: keyof Palette;
   after?: ReactNode;
 }
 
-export function ListRow({ title, detail, icon, tone, after, style, ...props }: ListRowProps): ReactNode {
+export function ListRow({
+  title,
+  detail,
+  icon,
+  tone,
+  iconTone = tone ?? 'accent',
+  after,
+  style,
+  ...props
+}: ListRowProps): ReactNode {
   const colors = useColors();
   return (
     <Touchable {...props} style={[styles.row, { borderColor: colors.line }, style]}>
-      {icon && <Icon of={icon} tone={tone ?? 'accent'} />}
+      {icon && <Icon of={icon} tone={iconTone} />}
       <Fill>
         <Text size={16} weight={detail ? 'semibold' : 'regular'} tone={tone}>
           {title}

@@ -68,7 +68,7 @@ export function Page({ columns, children, refreshControl }: PageProps): ReactNod
   );
 }
 
-function BackButton(): ReactNode {
+export function BackButton(): ReactNode {
   return <IconButton label={useText(commonText).back} icon={ChevronLeft} onPress={goBack} />;
 }
 

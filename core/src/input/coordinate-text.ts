@@ -17,6 +17,19 @@ const ANGLE = new RegExp(
 /** Every position at which one angle may end and the other begin. */
 const DIVIDER = /[,;/ ]/g;
 
+/** With a unit, or as the third of three numbers whose first two can only be degrees. */
+const HEIGHT_WITH_UNIT =
+  /[\s,;(]+(?:(?:alt|[eé]l[eé]v)[a-z]*[\s.:]*)?-?(?:\d{1,2}[,\s]\d{3}|\d+(?:\.\d+)?)\s*(?:m|m[eè]t[re]+s|ft|feet|pi)\)?$/i;
+const BARE_HEIGHT = /(\d\.\d+[^\d.]+\d+\.\d+|[NS].*\d\D{0,3}[EWO])[\s,;]+-?\d+(?:\.\d+)?$/i;
+
+/** A sentence's full stop, and the height that a GPS adds. */
+function withoutEnding(text: string): string {
+  return text
+    .replace(/[\s.,;!]+$/, '')
+    .replace(HEIGHT_WITH_UNIT, '')
+    .replace(BARE_HEIGHT, (whole, position: string) => (/^\W*[NS]/i.test(text) ? whole : position));
+}
+
 function plain(text: string): string {
   return text
     .replace(/[º˚]/g, '°')
@@ -62,7 +75,7 @@ function readPair(firstText: string, secondText: string): Coordinates | undefine
 
 /** Reads a latitude and longitude as people paste them. Text that could mean two points means none. */
 export function readCoordinates(pasted: string): CoordinateText {
-  const text = pasted.length > MAX_LENGTH ? '' : plain(pasted);
+  const text = pasted.length > MAX_LENGTH ? '' : plain(withoutEnding(pasted));
   const [point, ...others] = [...text.matchAll(DIVIDER)].flatMap(
     ({ 0: divider, index }) => readPair(text.slice(0, index), text.slice(index + divider.length)) ?? [],
   );

@@ -21,7 +21,7 @@ export interface PointWords {
 export interface LabelSources {
   words(language: Language): PointWords;
   nearest(point: Coordinates, language: Language): Promise<NearbyTown | null>;
-  search(text: string, language: Language): Promise<Town[]>;
+  search(text: string, language: Language): Promise<{ rows: Town[] }>;
 }
 
 export type Labels = Pick<Place, 'name' | 'region' | 'country' | 'labelLanguage'>;
@@ -48,7 +48,7 @@ async function townInName(place: Place, { words, search }: LabelSources): Promis
   for (const language of LANGUAGES) {
     const name = endings.find((ending) => words(language).near(ending) === place.name);
     if (!name) continue;
-    const towns = await search([name, place.region].filter(Boolean).join(', '), language);
+    const { rows: towns } = await search([name, place.region].filter(Boolean).join(', '), language);
     // A city lends its name to its farthest suburb, so its centre can be well past the usual distance.
     if (towns.some((town) => town.name === name && distanceKm(town, place) <= 2 * NEAR_TOWN_KM)) return name;
   }

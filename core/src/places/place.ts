@@ -1,3 +1,4 @@
+import type { PlaceKind } from './place-kind';
 import { round } from '../exposure/units';
 import type { Language } from '../languages';
 
@@ -32,6 +33,7 @@ export interface SavedPlace extends Place {
 /** A row of the gazetteer. */
 export interface Town extends Place {
   id: number;
+  kind: PlaceKind;
   countryCode: string;
   /** The nearest larger town, given only where another row has the same name, region and country. */
   near?: string;

@@ -1,35 +1,35 @@
-import type { ProgressListener } from '../../ports';
+import { DOWNLOAD_FOLDER } from '@windchill/gazetteer/download-index';
 
 const STALL_MS = 20_000;
-const HEADER_BYTES = 32;
+const TRIES = 3;
 
-/** Content-Length counts compressed bytes, so the size comes from SQLite's header: page size times pages. */
-async function declaredBytes(start: Blob): Promise<number> {
-  if (!(await start.text()).startsWith('SQLite format 3')) throw new Error('The download is not a database');
-  const header = new DataView(await start.arrayBuffer());
-  return header.getUint16(16) * header.getUint32(28);
+/** The server has no such file, which means that a release has replaced it. */
+export class GoneError extends Error {}
+
+export function urlOf(file: string): string {
+  return `/${DOWNLOAD_FOLDER}/${file}`;
 }
 
-export async function downloadDatabase(url: string, onProgress: ProgressListener): Promise<Blob> {
+/** One of the gazetteer's files. A weak signal often cuts a body short, so that is tried again. */
+export async function download(file: string, triesLeft = TRIES): Promise<Blob> {
   const stall = new AbortController();
   let timer = setTimeout(() => stall.abort(), STALL_MS);
+  const chunks: BlobPart[] = [];
   try {
-    const { ok, status, body } = await fetch(url, { signal: stall.signal });
+    const { ok, status, body } = await fetch(urlOf(file), { signal: stall.signal, cache: 'no-store' });
+    if (status === 404) throw new GoneError(file);
     if (!ok || !body) throw new Error(`The download answered ${status}`);
     const reader = body.getReader();
-    const chunks: BlobPart[] = [];
-    let bytes = 0;
-    let totalBytes: number | undefined;
-    for (let next = await reader.read(); !next.done; next = await reader.read()) {
-      clearTimeout(timer);
-      timer = setTimeout(() => stall.abort(), STALL_MS);
-      chunks.push(next.value);
-      bytes += next.value.length;
-      if (bytes < HEADER_BYTES) continue;
-      totalBytes ??= await declaredBytes(new Blob(chunks).slice(0, HEADER_BYTES));
-      onProgress(bytes / totalBytes);
+    try {
+      for (let next = await reader.read(); !next.done; next = await reader.read()) {
+        clearTimeout(timer);
+        timer = setTimeout(() => stall.abort(), STALL_MS);
+        chunks.push(next.value);
+      }
+    } catch (error) {
+      if (triesLeft === 1) throw error;
+      return download(file, triesLeft - 1);
     }
-    if (bytes !== totalBytes) throw new Error('The download was cut short');
     return new Blob(chunks);
   } finally {
     clearTimeout(timer);

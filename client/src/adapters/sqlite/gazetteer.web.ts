@@ -1,30 +1,37 @@
-import asset from '@windchill/gazetteer/places.db';
-import { Asset } from 'expo-asset';
+import { LARGE_TOWNS_FILE } from '@windchill/gazetteer/download-index';
 import { deserializeDatabaseAsync } from 'expo-sqlite';
 
-import { downloadDatabase } from './download.web';
+import { download } from './download.web';
 import { sqlOf } from './open';
+import { downloadDatabase, keptDatabase } from './pieces.web';
 import type { Sql } from './storage';
-import type { ProgressListener } from '../../ports';
-
-const CACHE = 'gazetteer';
-
-async function keep(url: string, file: Blob): Promise<void> {
-  await caches.delete(CACHE);
-  await (await caches.open(CACHE)).put(url, new Response(file));
-}
-
-async function obtain(url: string, onProgress: ProgressListener): Promise<Response | Blob> {
-  const kept = await caches.match(url, { cacheName: CACHE });
-  if (kept) return kept;
-  const file = await downloadDatabase(url, onProgress);
-  // With no room to keep it, it still serves for this visit.
-  await keep(url, file).catch(() => undefined);
-  return file;
-}
+import { type GazetteerFiles, untilDone } from '../place-search';
 
 /** In memory: importing it as a file would hold SQLite's one worker for seconds, and the person's writes with it. */
-export async function openGazetteer(onProgress: ProgressListener): Promise<Sql> {
-  const file = await obtain(Asset.fromModule(asset).uri, onProgress);
+async function open(file: Blob): Promise<Sql> {
   return sqlOf(await deserializeDatabaseAsync(new Uint8Array(await file.arrayBuffer())));
 }
+
+const downloadLargeTowns = untilDone(async () => {
+  const file = await download(LARGE_TOWNS_FILE);
+  if ((await file.slice(0, 6).text()) !== 'SQLite') throw new Error('The download is not a database');
+  return file;
+});
+
+export const gazetteerFiles: GazetteerFiles = {
+  async openWhole(onProgress) {
+    const kept = await keptDatabase().catch(() => undefined);
+    if (kept) {
+      // Any newer list is fetched for the next visit.
+      return open(kept).finally(() => void downloadDatabase().catch(() => undefined));
+    }
+    onProgress(0);
+    // The large towns get the link to themselves.
+    await downloadLargeTowns().catch(() => undefined);
+    return open(await downloadDatabase(onProgress));
+  },
+  largeTowns: {
+    prefetch: () => keptDatabase().catch(downloadLargeTowns),
+    open: () => downloadLargeTowns().then(open),
+  },
+};

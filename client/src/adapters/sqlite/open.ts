@@ -5,9 +5,9 @@ import type { DatabaseFile, Sql } from './storage';
 
 const USER_FILE = 'wind-chill.db';
 
-export function openFile(file: string): Promise<SQLiteDatabase> {
+export function openFile(file: string, folder?: string): Promise<SQLiteDatabase> {
   // A connection shared with a finished headless task would be closed under the app on Android.
-  return openDatabaseAsync(file, { useNewConnection: true });
+  return openDatabaseAsync(file, { useNewConnection: true }, folder);
 }
 
 export function sqlOf(database: SQLiteDatabase): Sql {

@@ -8,6 +8,8 @@ import { PlaceWeather } from './place-weather';
 import { useLinkedPlace } from './use-linked-place';
 import { commonText } from '../../i18n/catalogues/common';
 import { placeText } from '../../i18n/catalogues/place';
+import type { Store } from '../../state/store';
+import { useStore } from '../../state/store-context';
 import { Button } from '../../ui/button';
 import { MessageScreen } from '../../ui/empty-state';
 import { useText } from '../../ui/preferences';
@@ -16,16 +18,19 @@ interface PlaceScreenProps {
   parts: PlaceParts;
   /** Called once nothing that the person waits for is still loading. */
   onSettled: () => void;
+  /** Called instead where there is no place to show. */
+  onEmpty: (store: Store) => void;
 }
 
-export function PlaceScreen({ parts, onSettled }: PlaceScreenProps): ReactNode {
+export function PlaceScreen({ parts, onSettled, onEmpty }: PlaceScreenProps): ReactNode {
+  const store = useStore();
   const text = useText(placeText);
   const common = useText(commonText);
   const { link, place, dropLink } = useLinkedPlace();
 
   useEffect(() => {
-    if (!place) onSettled();
-  }, [place, onSettled]);
+    if (!place) onEmpty(store);
+  }, [place, onEmpty, store]);
 
   if (link.kind !== 'none' && link.kind !== 'point') {
     return (

@@ -1,81 +1,60 @@
-import type { Town } from '@windchill/core/places/place';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import SearchX from 'lucide-react-native/icons/search-x';
+import type { Place } from '@windchill/core/places/place';
+import type { PlaceKind } from '@windchill/core/places/place-kind';
+import type { LucideIcon } from 'lucide-react-native';
+import Building2 from 'lucide-react-native/icons/building-2';
+import CableCar from 'lucide-react-native/icons/cable-car';
+import House from 'lucide-react-native/icons/house';
+import Mountain from 'lucide-react-native/icons/mountain';
+import MountainSnow from 'lucide-react-native/icons/mountain-snow';
+import Plane from 'lucide-react-native/icons/plane';
+import Signpost from 'lucide-react-native/icons/signpost';
+import Trees from 'lucide-react-native/icons/trees';
+import Waves from 'lucide-react-native/icons/waves';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { commonText } from '../../i18n/catalogues/common';
-import { formatWords } from '../../i18n/catalogues/format-words';
+import { ChooseOnMap, NoticeText } from './notice';
+import { missOf, rowDetail } from './wording';
 import { searchText } from '../../i18n/catalogues/search';
 import { dotted } from '../../i18n/format/format';
-import type { SearchState } from '../../state/use-place-search';
-import { Button } from '../../ui/button';
-import { EmptyState } from '../../ui/empty-state';
-import { Card } from '../../ui/layout';
+import type { Found } from '../../state/use-place-search';
 import { ListCard, ListRow } from '../../ui/list';
-import { goTo } from '../../ui/navigation';
-import { useColors, useFormat, useText } from '../../ui/preferences';
-import { Text } from '../../ui/text';
-import { radius } from '../../ui/tokens';
+import { useFormat, useText } from '../../ui/preferences';
 
-export function Results({
-  search,
-  onOpen,
-}: {
-  search: SearchState;
-  onOpen: (town: Town) => void;
-}): ReactNode {
-  const colors = useColors();
+const ICONS: Record<PlaceKind, LucideIcon> = {
+  town: Building2,
+  hamlet: House,
+  summit: Mountain,
+  pass: Signpost,
+  hut: House,
+  ski: CableCar,
+  lake: Waves,
+  park: Trees,
+  range: MountainSnow,
+  airport: Plane,
+};
+
+export function Results({ found, onOpen }: { found: Found; onOpen: (place: Place) => void }): ReactNode {
   const format = useFormat();
   const text = useText(searchText);
-  const common = useText(commonText);
-  const { near } = useText(formatWords);
-
-  if (search.kind === 'idle') return null;
-  if (search.kind === 'preparing') {
-    return (
-      <Card>
-        <Text>{text.preparing}</Text>
-        <View
-          accessible
-          role="progressbar"
-          aria-label={common.loading}
-          aria-valuemin={0}
-          aria-valuemax={100}
-          aria-valuenow={search.percent}
-          style={[styles.bar, { backgroundColor: colors.line }]}
-        >
-          <View style={[styles.bar, { width: `${search.percent}%`, backgroundColor: colors.accent }]} />
-        </View>
-      </Card>
-    );
-  }
-  if (search.kind === 'failed') {
-    return (
-      <EmptyState icon={CloudOff} title={text.failed} body={text.failedBody}>
-        <Button label={common.retry} onPress={search.retry} />
-      </EmptyState>
-    );
-  }
-  if (search.towns.length === 0) {
-    return (
-      <EmptyState icon={SearchX} title={text.none} body={text.noneBody}>
-        <Button kind="raised" label={common.map} onPress={() => goTo('/map')} />
-      </EmptyState>
-    );
-  }
+  const miss = missOf(found, format);
   return (
-    <ListCard>
-      {search.towns.map((town) => (
-        <ListRow
-          key={town.id}
-          title={town.name}
-          detail={dotted(format.area(town), town.near && near(town.near))}
-          onPress={() => onOpen(town)}
-        />
-      ))}
-    </ListCard>
+    <>
+      {miss && <NoticeText {...miss} />}
+      {found.rows.length > 0 && (
+        <ListCard>
+          {found.rows.map((row) => (
+            <ListRow
+              key={row.id}
+              icon={ICONS[row.kind]}
+              iconTone="muted"
+              title={row.name}
+              detail={dotted(row.isGuess && !miss && text.guess, rowDetail(row, format))}
+              onPress={() => onOpen(row)}
+            />
+          ))}
+        </ListCard>
+      )}
+      {miss && <ChooseOnMap />}
+    </>
   );
 }
-
-const styles = StyleSheet.create({ bar: { height: 6, borderRadius: radius.round } });

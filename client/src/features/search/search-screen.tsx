@@ -1,46 +1,46 @@
-import { readCoordinates } from '@windchill/core/input/coordinate-text';
-import type { Coordinates } from '@windchill/core/places/place';
+import { readSearchText } from '@windchill/core/input/search-text';
+import type { Coordinates, Place } from '@windchill/core/places/place';
+import { Link } from 'expo-router';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { StyleSheet, type TextInput } from 'react-native';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { KnownPlaces } from './known-places';
+import { ListStatus } from './list-status';
+import { ChooseOnMap, NoticeText } from './notice';
 import { Results } from './results';
+import { SearchBar } from './search-bar';
+import { missOf, rowForEnter } from './wording';
 import { commonText } from '../../i18n/catalogues/common';
 import { searchText } from '../../i18n/catalogues/search';
 import { useStore } from '../../state/store-context';
 import { useLocate } from '../../state/use-locate';
 import { usePlaceSearch } from '../../state/use-place-search';
-import { Button, IconButton } from '../../ui/button';
-import { EmptyState } from '../../ui/empty-state';
-import { Row } from '../../ui/layout';
-import { ExternalLink } from '../../ui/link';
 import { ListCard, ListRow } from '../../ui/list';
 import { LocationNotice } from '../../ui/location-notice';
 import { goTo } from '../../ui/navigation';
 import { useFormat, useText } from '../../ui/preferences';
-import { Screen } from '../../ui/screen';
+import { Frame, Page } from '../../ui/screen';
 import { Statement } from '../../ui/statement';
 import { Text } from '../../ui/text';
-import { TextField } from '../../ui/text-field';
+import { space } from '../../ui/tokens';
 
 const DEBOUNCE_MS = 300;
-const MIN_CHARACTERS = 2;
 
 export function SearchScreen(): ReactNode {
   const { places } = useStore();
   const format = useFormat();
   const text = useText(searchText);
   const common = useText(commonText);
-  const field = useRef<TextInput>(null);
   const [typed, setTyped] = useState('');
   const [submitted, setSubmitted] = useState(false);
   const [rested, setRested] = useState<string | null>(null);
 
-  const coordinates = readCoordinates(typed);
-  const wanted = typed.trim().length >= MIN_CHARACTERS && coordinates.kind === 'none' ? typed.trim() : null;
+  const read = readSearchText(typed);
+  const wanted = read.kind === 'name' ? read.name : null;
   const search = usePlaceSearch(wanted && rested, format.language);
+  const { found } = search;
 
   useEffect(() => {
     const timer = setTimeout(() => setRested(wanted), wanted ? DEBOUNCE_MS : 0);
@@ -53,20 +53,20 @@ export function SearchScreen(): ReactNode {
   }
   const locating = useLocate(openPoint);
 
-  const openTown: typeof places.view = (town) => {
-    places.view(town);
+  function openPlace(place: Place): void {
+    places.view(place);
     goTo('/');
-  };
+  }
 
-  // Enter opens the first row, as soon as the rows answer what the field holds.
-  const chosen = submitted && search.kind === 'found' && search.text === wanted && search.towns[0];
-  const openChosen = useEffectEvent(openTown);
+  // Enter acts as soon as the rows answer what the field holds.
+  const chosen = submitted && found?.text === wanted && rowForEnter(found);
+  const openChosen = useEffectEvent(openPlace);
   useEffect(() => {
     if (chosen) openChosen(chosen);
   }, [chosen]);
 
   function submit(): void {
-    if (coordinates.kind === 'point') openPoint(coordinates.point);
+    if (read.kind === 'point') openPoint(read.point);
     setRested(wanted);
     setSubmitted(true);
   }
@@ -76,55 +76,61 @@ export function SearchScreen(): ReactNode {
     setSubmitted(false);
   }
 
-  function clear(): void {
-    edit('');
-    field.current?.focus();
-  }
+  const isUnreadable = read.kind === 'outOfRange' || read.kind === 'shortened' || read.kind === 'noPosition';
+  const unreadable = isUnreadable ? text[read.kind] : undefined;
+  const notice = unreadable ?? (found && missOf(found, format));
+  const count = found && (found.rows.length > 0 ? text.count(found.rows.length) : text.restComing);
 
   return (
-    <Screen back title={common.search}>
-      <TextField
-        ref={field}
-        label={text.field}
-        hideLabel
-        placeholder={text.placeholder}
-        value={typed}
-        onChangeText={edit}
-        onSubmitEditing={submit}
-        autoFocus
-        autoComplete="off"
-        autoCorrect={false}
-        enterKeyHint="search"
-        after={typed !== '' && <IconButton label={text.clear} icon={X} tone="muted" onPress={clear} />}
-      />
-      <Statement live says={search.kind === 'found' ? text.count(search.towns.length) : ''} />
-      {coordinates.kind === 'point' && (
-        <ListCard>
-          <ListRow
-            title={format.coordinates(coordinates.point)}
-            detail={text.openPoint}
-            onPress={() => openPoint(coordinates.point)}
-          />
-        </ListCard>
-      )}
-      {coordinates.kind === 'outOfRange' && (
-        <EmptyState icon={MapPinOff} title={text.outOfRange} body={text.outOfRangeBody} />
-      )}
-      {coordinates.kind === 'none' && search.kind !== 'found' && (
-        <>
-          <Button kind="raised" icon={LocateFixed} label={common.useMyLocation} onPress={locating.locate} />
-          <Text size="secondary" tone="muted" style={styles.aside}>
-            {text.hint}
+    <Frame>
+      <Page>
+        <SearchBar value={typed} onChange={edit} onSubmit={submit} />
+        <Statement live says={notice ? `${notice.title}. ${notice.body}` : (count ?? '')} />
+        {read.kind === 'point' && (
+          <ListCard>
+            <ListRow
+              icon={MapPin}
+              iconTone="muted"
+              title={format.coordinates(read.point)}
+              detail={text.openPoint}
+              onPress={() => openPoint(read.point)}
+            />
+          </ListCard>
+        )}
+        {unreadable && <NoticeText {...unreadable} />}
+        {unreadable && <ChooseOnMap />}
+        {read.kind === 'name' && <ListStatus {...search} />}
+        {found && <Results found={found} onOpen={openPlace} />}
+        {read.kind === 'none' && (
+          <>
+            <ListCard>
+              <ListRow
+                icon={LocateFixed}
+                tone="accent"
+                title={common.useMyLocation}
+                onPress={locating.locate}
+              />
+            </ListCard>
+            <LocationNotice {...locating} />
+            <KnownPlaces onOpen={openPlace} />
+            <Text size="secondary" tone="muted" style={styles.hint}>
+              {text.hint}
+            </Text>
+            <ListStatus {...search} />
+          </>
+        )}
+        <Link href="/settings/attribution" style={styles.credit}>
+          <Text size="fine" tone="muted" style={styles.underlined}>
+            {text.credit}
           </Text>
-        </>
-      )}
-      <LocationNotice {...locating} />
-      {coordinates.kind === 'none' && <Results search={search} onOpen={openTown} />}
-      <Row style={styles.aside}>
-        <ExternalLink text={text.credit} url="https://www.geonames.org/" />
-      </Row>
-    </Screen>
+        </Link>
+      </Page>
+    </Frame>
   );
 }
 
-const styles = StyleSheet.create({ aside: { padding: 6 } });
+const styles = StyleSheet.create({
+  hint: { padding: space.xs },
+  credit: { alignSelf: 'flex-start', paddingVertical: 14, paddingHorizontal: space.xs, lineHeight: 16 },
+  underlined: { textDecorationLine: 'underline' },
+});

@@ -12,17 +12,20 @@ const PROVIDERS = [
   { text: 'Open-Meteo', url: 'https://open-meteo.com/' },
   { text: 'MET Norway', url: 'https://api.met.no/' },
 ];
-const PLACE_DATA = [
-  { text: 'GeoNames', url: 'https://www.geonames.org/' },
-  { text: 'city-timezones', url: 'https://github.com/kevinroberts/city-timezones' },
-];
 const APPLE_MAPS = { text: 'Apple Maps', url: 'https://www.apple.com/maps/' };
 const NATURAL_EARTH = { text: 'Natural Earth', url: 'https://www.naturalearthdata.com/' };
 const OPEN_FREE_MAP = { text: 'OpenFreeMap', url: 'https://openfreemap.org/' };
-const TILE_DATA = [
-  { text: '© OpenMapTiles', url: 'https://openmaptiles.org/' },
-  { text: '© OpenStreetMap', url: 'https://www.openstreetmap.org/copyright' },
+const OPEN_STREET_MAP = { text: '© OpenStreetMap', url: 'https://www.openstreetmap.org/copyright' };
+const PLACE_DATA = [
+  { text: 'GeoNames', url: 'https://www.geonames.org/' },
+  { text: 'Nodin Cutfeet', url: 'https://github.com/NodinCutfeet/canada-place-names-dataset' },
+  { text: 'OpenSkiMap', url: 'https://openskimap.org/' },
+  OPEN_STREET_MAP,
+  { text: 'city-timezones', url: 'https://github.com/kevinroberts/city-timezones' },
+  CC_BY,
+  { text: 'ODbL 1.0', url: 'https://opendatacommons.org/licenses/odbl/1-0/' },
 ];
+const TILE_DATA = [{ text: '© OpenMapTiles', url: 'https://openmaptiles.org/' }, OPEN_STREET_MAP];
 
 function MapCredits(): ReactNode {
   const { title, apple, tiles, outline } = useText(attributionText).map;

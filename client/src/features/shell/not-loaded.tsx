@@ -1,12 +1,16 @@
+import { useNavigation } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { TabBar } from './tab-bar';
 import { commonText } from '../../i18n/catalogues/common';
 import { shellText } from '../../i18n/catalogues/shell';
 import { Banner } from '../../ui/banner';
+import { Row } from '../../ui/layout';
+import { goTo } from '../../ui/navigation';
 import { useColors, useText } from '../../ui/preferences';
-import { Frame, Page } from '../../ui/screen';
+import { BackButton, Frame, Page } from '../../ui/screen';
 
 interface NotLoadedProps {
   screen: boolean;
@@ -24,13 +28,29 @@ export function NotLoaded({ screen, failed, onRetry }: NotLoadedProps): ReactNod
   );
   if (!screen) return failure;
   return (
-    <Frame>
-      <Page>
-        <View style={styles.center}>
-          {failure || <ActivityIndicator aria-label={text.loading} color={colors.accent} />}
-        </View>
-      </Page>
-    </Frame>
+    <BareScreen failed={failed}>
+      {failure || <ActivityIndicator aria-label={text.loading} color={colors.accent} />}
+    </BareScreen>
+  );
+}
+
+/** A screen that opens over the tabs brings its own ways out, so that a failure is no dead end. */
+function BareScreen({ failed, children }: { failed: boolean; children: ReactNode }): ReactNode {
+  const isOverTabs = useNavigation().getState()?.type === 'stack';
+  return (
+    <>
+      <Frame>
+        <Page>
+          {isOverTabs && (
+            <Row>
+              <BackButton />
+            </Row>
+          )}
+          <View style={styles.center}>{children}</View>
+        </Page>
+      </Frame>
+      {isOverTabs && failed && <TabBar selectedRoute={undefined} onSelect={({ path }) => goTo(path)} />}
+    </>
   );
 }
 

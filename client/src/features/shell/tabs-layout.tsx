@@ -1,35 +1,20 @@
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
 
-import { TabList } from './tab-list';
+import { TabBar } from './tab-bar';
 import { TabScene } from './tab-scene';
 import { useWide } from '../../ui/layout';
-import { useColors } from '../../ui/preferences';
 import { Toasts } from '../../ui/toast';
 
-function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
-  const colors = useColors();
-  if (useWide()) return <Toasts />;
+function Footer({ state, navigation }: BottomTabBarProps): ReactNode {
   return (
     <>
-      <Toasts aboveTabs />
-      <View
-        role="navigation"
-        style={{
-          paddingBottom: insets.bottom,
-          paddingLeft: insets.left,
-          paddingRight: insets.right,
-          backgroundColor: colors.card,
-          borderColor: colors.line,
-          borderTopWidth: 1,
-        }}
-      >
-        <TabList
-          selectedRoute={state.routes[state.index]?.name}
-          onSelect={({ route }) => navigation.navigate(route)}
-        />
-      </View>
+      <Toasts aboveTabs={!useWide()} />
+      <TabBar
+        selectedRoute={state.routes[state.index]?.name}
+        onSelect={({ route }) => navigation.navigate(route)}
+      />
     </>
   );
 }
@@ -40,7 +25,7 @@ export function TabsLayout(): ReactNode {
       backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'history'}
       screenOptions={{ headerShown: false }}
       screenLayout={({ children }) => <TabScene>{children}</TabScene>}
-      tabBar={(props) => <TabBar {...props} />}
+      tabBar={(props) => <Footer {...props} />}
     />
   );
 }

@@ -14,7 +14,10 @@ export const en = {
   places: {
     title: 'Place names',
     paragraphs: [
-      'Places come from GeoNames, under the CC BY 4.0 licence, and remote outposts from city-timezones, under the MIT licence. We merged the lists, dropped duplicates, rounded positions and added a few cold places.',
+      'Towns, postal codes and most summits, lakes and parks come from GeoNames, and Canadian communities from Nodin Cutfeet, both under the CC BY 4.0 licence. Remote outposts come from city-timezones, under the MIT licence.',
+      'Ski areas: OpenSkiMap.org, © OpenStreetMap contributors, Skimap.org; ODbL.',
+      'Other places come from the U.S. Geological Survey (GNIS), NGA, NOAA, Natural Earth, Open Peaks, OurAirports and UN/LOCODE.',
+      'We filtered, reformatted and merged the lists. The merged list is under the ODbL.',
     ],
   },
   map: {

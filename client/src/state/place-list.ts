@@ -1,0 +1,32 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import { createLoader, type Loader } from './loader';
+import { OutdatedError, type Ports } from '../ports';
+import type { UserStore } from './user/user-store';
+
+export interface ListDownload {
+  /** Unknown where the list is on the device, and only has to be opened. */
+  percent?: number;
+  /** Given where the server's list needs a newer app. */
+  update?: OutdatedError['update'];
+}
+
+/** The whole gazetteer, which a browser has to download once. */
+export interface PlaceList extends Loader<void> {
+  download: StoreApi<ListDownload>;
+}
+
+export function createPlaceList({ places }: Ports, user: UserStore): PlaceList {
+  const download = createStore<ListDownload>(() => ({}));
+  async function prepare(): Promise<void> {
+    // In a browser, two databases must not be the first to open at once.
+    await user.load();
+    try {
+      await places.prepare((fraction) => download.setState({ percent: Math.floor(fraction * 100) }));
+    } catch (error) {
+      download.setState({ update: error instanceof OutdatedError ? error.update : undefined });
+      throw error;
+    }
+  }
+  return { ...createLoader(prepare), download };
+}

@@ -1,0 +1,112 @@
+import { distanceKm } from '@windchill/core/places/place';
+
+import { foldWords, nameKey, spellOutStart } from './fold';
+import { ALL_KIND_WORDS } from './kinds';
+import { findMatches, type Match } from './matches';
+import type { SearchContext } from './query';
+import { MAX_RESULTS, PENALTIES, populationPoints, TERM_KINDS } from './ranking';
+import { type Phrase, readAsMistyped, readAsNearMiss, readAsTyped, type Reading } from './readings';
+
+export interface Ranked extends Match {
+  isGuess: boolean;
+}
+
+/** A match as good as the start of a city this large is not suspected of a typo. */
+const CONVINCING_POINTS = populationPoints(1_000_000);
+/** How far behind the best match as typed a correction may be and still be worth a row. */
+const CORRECTION_SLACK = 30;
+
+const SAME_VALLEY_KM = 40;
+/** A hamlet has to be this far ahead, by fame or nearness, to lead a town of its name. */
+const HAMLET_LEAD = 50;
+
+export function isExact({ term, isWholeTerm }: Match): boolean {
+  return term === TERM_KINDS.name && isWholeTerm;
+}
+
+export function isByAirportCode({ term }: Match): boolean {
+  return term === TERM_KINDS.airportCode || term === TERM_KINDS.hubCode;
+}
+
+function isByOtherName(match: Match): boolean {
+  return match.term === TERM_KINDS.otherName || match.term === TERM_KINDS.code || isByAirportCode(match);
+}
+
+function ignoresSpace(match: Match, { words }: Phrase): boolean {
+  const firstWord = (all: string[]): string => spellOutStart(all.slice(0, 1));
+  const isLoose = words.length > 1 && match.term === TERM_KINDS.name && !match.isWholeTerm;
+  return isLoose && !match.reading.kinds && firstWord(words) !== firstWord(foldWords(match.town.name));
+}
+
+/** The start of something may be the same letters by chance. */
+function isFarFetched(match: Match): boolean {
+  const { finishedWord } = match.reading;
+  const lacksWord = finishedWord !== undefined && !foldWords(match.town.name).includes(finishedWord);
+  return !match.isWholeTerm && (isByOtherName(match) || match.isAreaUnfinished || lacksWord);
+}
+
+function asTyped(match: Match, phrase: Phrase): Ranked {
+  const crossesComma = phrase.hasComma && !match.reading.area && !match.reading.kinds && isExact(match);
+  if (ignoresSpace(match, phrase) || (crossesComma && foldWords(match.town.name).length === 1))
+    return { ...match, isGuess: true, points: match.points - PENALTIES.ignoredSpace };
+  return { ...match, isGuess: isFarFetched(match) };
+}
+
+/** However large its town, a correction never comes before a place of the typed name. */
+function asCorrections(corrected: Match[], typed: Ranked[]): Ranked[] {
+  const floor = (typed[0]?.points ?? -Infinity) - CORRECTION_SLACK;
+  const ceiling = typed.find((match) => match.isWholeTerm && !isByOtherName(match))?.points ?? Infinity;
+  return corrected.flatMap((match) => {
+    const points = match.points - PENALTIES.typo - (isByOtherName(match) ? PENALTIES.typoInOtherName : 0);
+    const isNew = !typed.some(({ town, isGuess }) => town.id === match.town.id && !isGuess);
+    return points > floor ? [{ ...match, isGuess: isNew, points: Math.min(points, ceiling - 1) }] : [];
+  });
+}
+
+function suspectedTypos(phrase: Phrase, typed: Ranked[]): Reading[] {
+  const sure = typed.filter(({ isGuess }) => !isGuess);
+  const [best] = sure;
+  if (!best) return readAsMistyped(phrase);
+  // A typo seldom spells the start of twenty names, or two words of one.
+  const isConvincing =
+    best.points >= CONVINCING_POINTS ||
+    sure.length === MAX_RESULTS ||
+    (phrase.words.length > 1 && (isExact(best) || !best.reading.area));
+  return isConvincing ? [] : readAsNearMiss(phrase);
+}
+
+/** "rainier" is the town before it is Mount Rainier, and "bos" is Boston before it is Boston's airport. */
+function leads(town: Ranked, first: Ranked): boolean {
+  const { kind, name } = first.town;
+  const isNamedAfterTown = kind === 'ski' || kind === 'airport' || nameKey(name) === nameKey(town.town.name);
+  if (isNamedAfterTown && !first.reading.kinds && distanceKm(town.town, first.town) <= SAME_VALLEY_KM)
+    return true;
+  if (kind === 'hamlet' && isExact(first)) return isExact(town) && first.points - town.points < HAMLET_LEAD;
+  // "Mount Washington" says what is meant, although a town in Kentucky bears that name too.
+  const saysItsKind = isExact(first) && foldWords(name).some((word) => ALL_KIND_WORDS.has(word));
+  return isExact(town) && !saysItsKind;
+}
+
+function withTownFirst(ranked: Ranked[]): Ranked[] {
+  const [first] = ranked;
+  if (!first || first.town.kind === 'town') return ranked;
+  const town = ranked
+    .filter(
+      (match) =>
+        match.town.kind === 'town' && !match.isGuess && !match.isAreaUnfinished && !isByOtherName(match),
+    )
+    .find((match) => leads(match, first));
+  return town ? [town, ...ranked] : ranked;
+}
+
+export async function matchAsTyped(context: SearchContext, phrase: Phrase): Promise<Ranked[]> {
+  return (await findMatches(context, readAsTyped(phrase))).map((match) => asTyped(match, phrase));
+}
+
+/** The places that the phrase names, and those one typo away, best first. One place may come twice. */
+export async function rank(context: SearchContext, phrase: Phrase): Promise<Ranked[]> {
+  if (phrase.words.length === 0) return [];
+  const typed = await matchAsTyped(context, phrase);
+  const corrected = await findMatches(context, suspectedTypos(phrase, typed));
+  return withTownFirst([...typed, ...asCorrections(corrected, typed)].sort((a, b) => b.points - a.points));
+}

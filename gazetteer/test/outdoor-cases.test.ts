@@ -1,0 +1,32 @@
+import { distanceKm } from '@windchill/core/places/place';
+import { expect, test } from 'vitest';
+
+import { rowsFor } from './open-gazetteer';
+import { readCases } from './read-cases';
+
+// No source has these parks or that hut, and GeoNames puts P7B in a village outside Thunder Bay.
+const KNOWN_MISSES: Record<string, string[]> = {
+  ski: ['a-basin'],
+  summit: ['hornli hut'],
+  park: [
+    'algonquin park',
+    'voyageurs national park',
+    'boundary waters',
+    'badlands national park',
+    'jasper national park',
+  ],
+  postal: ['P7B 5E1'],
+};
+
+test.each(readCases('outdoor-cases.txt'))(
+  'every $kind case has its place in the first three rows, but for the known misses',
+  async ({ kind, cases }) => {
+    const misses: string[] = [];
+    for (const [text = '', where = ''] of cases) {
+      const [lat = NaN, lon = NaN, withinKm = 12] = where.split(' ').map(Number);
+      const rows = (await rowsFor(text, 'en')).slice(0, 3);
+      if (!rows.some((row) => distanceKm(row, { lat, lon }) <= withinKm)) misses.push(text);
+    }
+    expect(misses).toEqual(KNOWN_MISSES[kind] ?? []);
+  },
+);
