@@ -239,6 +239,14 @@ describe('a change in the app', () => {
     expect(look('small').link).toBe('windchill:///');
   });
 
+  test('on a phone whose clock is 12 hours fast, the widget shows the true hour', async () => {
+    const scene = {
+      readingAt: (_: string, index: number) => (index < 2 ? { tempC: -30, windKmh: 40 } : { tempC: -5 }),
+    };
+    await launch({ scene, nowMs: NOW_MS + 12 * HOUR_MS, clockErrorMs: 12 * HOUR_MS });
+    expect(look('small').texts).toContain('−48°');
+  });
+
   test('a new name, clock and language reach the widget', async () => {
     const { store } = await launchFollowing();
     await store.places.rename('Yellowknife', 'The cabin');

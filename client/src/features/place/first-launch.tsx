@@ -24,7 +24,7 @@ export function FirstLaunch(): ReactNode {
   const text = useText(placeText);
   const common = useText(commonText);
   const { namePoint } = useFormat();
-  const locating = useLocate((point) => store.places.viewPoint(point, namePoint));
+  const locating = useLocate((point) => store.places.view(namePoint(point, null)));
   usePageTitle(text.choose);
   return (
     <MessageScreen gear icon={ThermometerSnowflake} title={text.choose} body={text.chooseBody}>

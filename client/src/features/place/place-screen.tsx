@@ -13,6 +13,7 @@ import { useStore } from '../../state/store-context';
 import { Button } from '../../ui/button';
 import { MessageScreen } from '../../ui/empty-state';
 import { useText } from '../../ui/preferences';
+import { ScreenFocus } from '../../ui/screen-focus';
 
 interface PlaceScreenProps {
   parts: PlaceParts;
@@ -40,7 +41,10 @@ export function PlaceScreen({ parts, onSettled, onEmpty }: PlaceScreenProps): Re
     );
   }
   return place ? (
-    <PlaceWeather key={placeKey(place)} place={place} parts={parts} onSettled={onSettled} />
+    // A new height starts the screen afresh, and takes away the row that had the focus.
+    <ScreenFocus key={placeKey(place)}>
+      <PlaceWeather place={place} parts={parts} onSettled={onSettled} />
+    </ScreenFocus>
   ) : (
     <FirstLaunch />
   );

@@ -48,7 +48,7 @@ export function SearchScreen(): ReactNode {
   }, [wanted]);
 
   function openPoint(point: Coordinates): void {
-    places.viewPoint(point, format.namePoint);
+    places.view(format.namePoint(point, null));
     goTo('/');
   }
   const locating = useLocate(openPoint);

@@ -5,7 +5,6 @@ import { Platform } from 'react-native';
 
 import { NotificationTaps } from './notification-taps';
 import { Preferences } from './preferences';
-import { ScreenFocus } from './screen-focus';
 import { BesideRail } from './side-rail';
 import { StorageGate } from './storage-gate';
 import { commonText } from '../../i18n/catalogues/common';
@@ -14,6 +13,7 @@ import { useStore } from '../../state/store-context';
 import { Button } from '../../ui/button';
 import { MessageScreen } from '../../ui/empty-state';
 import { useText } from '../../ui/preferences';
+import { ScreenFocus } from '../../ui/screen-focus';
 import { ToastProvider, Toasts } from '../../ui/toast';
 
 export function RootLayout(): ReactNode {

@@ -2,9 +2,9 @@ import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 
-import { ScreenFocus } from './screen-focus';
 import { Fill } from '../../ui/layout';
 import { LowPriority } from '../../ui/low-priority';
+import { ScreenFocus } from '../../ui/screen-focus';
 
 // Out of reach of keyboard and screen reader like `display: none`, but its layout is kept for a quick return.
 const outOfSight = Platform.select<object>({ web: { contentVisibility: 'hidden' } });

@@ -1,6 +1,6 @@
 import type { Language } from '@windchill/core/languages';
 import { labelsIn, type LabelSources } from '@windchill/core/places/labels';
-import type { Coordinates, NearbyTown, Place } from '@windchill/core/places/place';
+import type { Coordinates, Place } from '@windchill/core/places/place';
 import { plainPlace } from '@windchill/core/places/place-schema';
 import { languageOf } from '@windchill/core/user/settings';
 import {
@@ -20,20 +20,14 @@ import type { Ports } from '../../ports';
 import type { Clock } from '../clock';
 import type { WeatherStore } from '../forecasts/weather-store';
 
-/** Puts a point into words, given the town nearest to it. */
-export type PointNamer = (point: Coordinates, town: NearbyTown | null) => Place;
-
 export type SaveOutcome = 'saved' | 'notStored' | SaveRefusal;
 
 export interface PlaceStore {
+  /** A point need not wait for its name, here or in `save`: `relabel` adds it. */
   view(place: Place): void;
-  /** Opens a point at once under its coordinates, which `relabel` then turns into a name. */
-  viewPoint(point: Coordinates, namer: PointNamer): void;
   /** Grows with every place opened, so that slow work can tell whether it was overtaken. */
   viewCount(): number;
   save(place: Place): Promise<SaveOutcome>;
-  /** Saves a point at once, and names it like `viewPoint`. */
-  savePoint(point: Coordinates, namer: PointNamer): Promise<SaveOutcome>;
   /** Gives the names of the routines that were at that place, and the function that undoes it. */
   remove(id: string): { routines: string[]; undo(): Promise<SaveOutcome> };
   rename(id: string, name: string): Promise<boolean>;
@@ -104,10 +98,8 @@ export function createPlaceStore(
 
   return {
     view,
-    viewPoint: (point, namer) => view(namer(point, null)),
     viewCount: () => viewCount,
     save,
-    savePoint: (point, namer) => save(namer(point, null)),
     remove(id) {
       const before = data();
       const place = before.saved.find((each) => each.id === id);

@@ -1,7 +1,7 @@
+import type { Place } from '@windchill/core/places/place';
 import { saveRefusal } from '@windchill/core/user/user-data';
 import { type ReactNode, useState } from 'react';
 
-import type { PointName } from './use-point-name';
 import { commonText } from '../../../i18n/catalogues/common';
 import { mapText } from '../../../i18n/catalogues/map';
 import { useStore } from '../../../state/store-context';
@@ -11,16 +11,15 @@ import { Button } from '../../../ui/button';
 import { lightTap } from '../../../ui/haptics';
 import { Row } from '../../../ui/layout';
 import { goTo } from '../../../ui/navigation';
-import { useFormat, useText } from '../../../ui/preferences';
+import { useText } from '../../../ui/preferences';
 import { Statement } from '../../../ui/statement';
 import { useTextScale } from '../../../ui/text-scale';
 import { useToast } from '../../../ui/toast';
 import { space } from '../../../ui/tokens';
 
 /** Neither button waits for the name: the store adds it when the gazetteer has answered. */
-export function Actions({ place, named }: Pick<PointName, 'place' | 'named'>): ReactNode {
+export function Actions({ place }: { place: Place }): ReactNode {
   const { places } = useStore();
-  const { namePoint } = useFormat();
   const text = useText(mapText);
   const common = useText(commonText);
   const toast = useToast();
@@ -31,15 +30,14 @@ export function Actions({ place, named }: Pick<PointName, 'place' | 'named'>): R
   const done = duplicate && outcome !== 'pending' && common.saveOutcome[outcome ?? 'duplicate'];
 
   function open(): void {
-    if (named) places.view(place);
-    else places.viewPoint(place, namePoint);
+    places.view(place);
     goTo('/');
   }
 
   async function save(): Promise<void> {
     lightTap();
     setOutcome('pending');
-    const result = await (named ? places.save(place) : places.savePoint(place, namePoint));
+    const result = await places.save(place);
     setOutcome(result);
     if (result === 'full' || result === 'notStored') toast({ message: common.saveOutcome[result] });
   }

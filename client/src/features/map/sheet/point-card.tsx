@@ -24,7 +24,7 @@ interface PointCardProps {
 export function PointCard({ point, risen, onClose }: PointCardProps): ReactNode {
   const colors = useColors();
   const text = useText(commonText);
-  const { place, named, whereabouts } = usePointName(point);
+  const { place, whereabouts } = usePointName(point);
   const title = useRef<View>(null);
   useTitleFocus(title, risen);
 
@@ -50,7 +50,7 @@ export function PointCard({ point, risen, onClose }: PointCardProps): ReactNode 
         />
       </Row>
       <PointWeather place={place} />
-      <Actions place={place} named={named} />
+      <Actions place={place} />
     </View>
   );
 }

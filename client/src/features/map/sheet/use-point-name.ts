@@ -9,10 +9,8 @@ import { useStore } from '../../../state/store-context';
 import { useUserData } from '../../../state/user/use-user-data';
 import { useFormat, useText } from '../../../ui/preferences';
 
-export interface PointName {
+interface PointName {
   place: Place;
-  /** False while the point goes by its coordinates. */
-  named: boolean;
   /** "Nunavut, Canada · 3 km away" */
   whereabouts: string;
 }
@@ -34,7 +32,6 @@ export function usePointName(point: Coordinates): PointName {
   const away = town && town.distanceKm >= 1 && format.distance(town.distanceKm);
   return {
     place,
-    named: Boolean(saved ?? town),
     whereabouts: isLoading ? text.naming : dotted(format.area(place), away && text.away(away)),
   };
 }
