@@ -119,6 +119,13 @@ describe.each([
     expect((await forecastFrom(partial)).attribution.text).toContain('MET Norway');
   });
 
+  test('a person does not inherit it from a widget', async () => {
+    const server = await startServer(WITH_MET_NORWAY);
+    server.openMeteo.respond = json(partial);
+    expect((await server.forecast(`${WINNIPEG}&background=true`)).hourly).toHaveLength(hours);
+    expect((await server.forecast()).attribution.text).toContain('MET Norway');
+  });
+
   test('a recent whole forecast stays, and the good hours serve only once it is stale', async () => {
     const server = await startServer();
     server.clock.nowMs -= 170 * MINUTE_MS;

@@ -1,7 +1,7 @@
 import { placeKey, type Site } from '@windchill/core/places/place';
 
 import { askInTurn } from './ask-in-turn';
-import { bestOf, FRESH_MS, isUsable, KEEP_MS, needOf, reusableUntilMs } from './freshness';
+import { bestOf, FRESH_MS, isSound, isUsable, KEEP_MS, needOf, reusableUntilMs } from './freshness';
 import type { WeatherProvider } from './provider';
 import { LAST_GOOD_MS, type Series, SeriesSchema } from './series';
 import type { Budget } from '../budget/budget';
@@ -47,7 +47,8 @@ export function createSeriesSource(
     const value = bestOf(kept ? [...answers, kept.value] : answers, maxAgeMs, now());
     if (!value) throw explainFailures(failures);
     const until = (forMs: number): number => Math.min(now() + forMs, value.asOfMs + maxAgeMs);
-    return answers.length > 0
+    // A poor answer to a widget settles nothing for people, who have more providers to try.
+    return answers.some((answer) => !background || isSound(answer, now()))
       ? store.set(placeKey(site), { value, freshUntilMs: until(FRESH_MS) })
       : { value, freshUntilMs: until(RECHECK_MS) };
   }
