@@ -1,11 +1,23 @@
 import { assess, type Coldest, type Exposure, severity } from '@windchill/core/exposure/exposure';
 import { shownTemp } from '@windchill/core/exposure/units';
-import { formatStamp, HOUR_MS, localDate, MINUTE_MS, parseStamp } from '@windchill/core/forecast/local-time';
+import {
+  formatStamp,
+  HOUR_MS,
+  localDate,
+  MINUTE_MS,
+  parseStamp,
+  weekdayOf,
+} from '@windchill/core/forecast/local-time';
 import { mergeForecast, type StoredForecast } from '@windchill/core/forecast/merge';
 import type { HourPoint } from '@windchill/core/forecast/schema';
 import { viewOf } from '@windchill/core/forecast/view';
+import { MILDEST_HOUR } from '@windchill/core/plan/choices';
+import { DAY_MIN, wallMinutes } from '@windchill/core/plan/daily-span';
 import { isPast, limitOutlookOf } from '@windchill/core/plan/limit';
 import { outingOf } from '@windchill/core/plan/outing';
+import { planOf } from '@windchill/core/plan/plan';
+import { schedulesOf } from '@windchill/core/plan/routines';
+import { defaultSettings } from '@windchill/core/user/settings';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
@@ -13,7 +25,9 @@ import { makeForecast, NOW_MS, WINNIPEG } from './forecasts';
 import { METRIC as format } from './formats';
 import { describeDay } from '../client/src/features/place/day-wording';
 import { limitBadge } from '../client/src/features/place/headline-wording';
+import { planBody } from '../client/src/features/plan/plan-message';
 import { weatherText } from '../client/src/i18n/catalogues/weather';
+import { nextRoutineWords } from '../client/src/weather/wording/next-up';
 import { readingBody, sharedText } from '../client/src/weather/wording/shared-text';
 import { widgetTimeline } from '../client/src/weather/wording/widget-timeline';
 
@@ -95,6 +109,11 @@ const LASTING = CASES.filter(({ view }) => view.status !== 'runOut');
 const worstSeverity = (each: readonly (Pick<Exposure, 'category'> | null)[]) =>
   Math.max(0, ...each.map((one) => severity(one?.category ?? null)));
 
+const riskSaid = (text: string | null) =>
+  Object.values(weatherText.en.risk).findLastIndex((risk) =>
+    text?.toLowerCase().includes(risk.toLowerCase()),
+  ) + 1;
+
 function expectColdest(coldest: Coldest<Exposure> | null, covered: Exposure[]) {
   const chills = covered.filter(({ kind }) => kind === 'windChill').map(({ valueC }) => valueC);
   expect(coldest?.windChill?.valueC ?? Infinity).toBeLessThanOrEqual(Math.min(...chills));
@@ -160,14 +179,38 @@ test('nor is a verdict on the limit: the badge’s, the plan’s, a day’s or a
   }
 });
 
+test('nor is a routine under way: its verdict, its row on Place or its line of the shared plan', () => {
+  const settings = defaultSettings({ regionCode: 'CA', languageCodes: ['en'] });
+  for (const { view, covered, headline, limit } of LASTING.slice(0, 250)) {
+    const startMin = wallMinutes(view.now) % DAY_MIN;
+    const routine = {
+      id: 'a',
+      name: 'Shift',
+      weekdays: [weekdayOf(localDate(view.now))],
+      startMin,
+      endMin: startMin + 180,
+    };
+    const schedules = schedulesOf({ routines: [routine], saved: [], limit, settings }, view, () => null);
+    const [next] = schedules[0].occurrences;
+    const own = covered.filter((each) => each === headline || (each.index >= 1 && each.index <= 3));
+    const plan = planOf(view, WINNIPEG, { limit, windowSearch: MILDEST_HOUR });
+    const [, line] = sharedText(WINNIPEG, view, format, planBody(plan, schedules, view)).match(
+      /Shift .*\n(.*)/,
+    );
+    expect(riskSaid(line)).toBeGreaterThanOrEqual(worstSeverity(own));
+    for (const words of [line, nextRoutineWords(next, schedules[0], false, format).detail]) {
+      if (own.some((each) => isPast(limit, each))) expect(words).toContain('Past your limit');
+      if (own.length < 4) expect(words).not.toMatch(/short of/i);
+    }
+  }
+});
+
 test('nor is the shared text', () => {
   for (const { view, headline, covered } of LASTING) {
     if (!headline) continue;
     const text = view.headline && sharedText(WINNIPEG, view, format, readingBody(view, view.headline));
-    const risks = Object.values(weatherText.en.risk);
-    const said = risks.findLastIndex((risk) => text?.toLowerCase().includes(risk.toLowerCase())) + 1;
     expect(text).toContain(format.tempWithUnit(headline.valueC));
-    expect(said).toBe(worstSeverity(covered.filter(({ index }) => index === 0)));
+    expect(riskSaid(text)).toBe(worstSeverity(covered.filter(({ index }) => index === 0)));
   }
 });
 

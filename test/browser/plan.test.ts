@@ -31,15 +31,16 @@ async function startAsking(page: Page) {
   return () => taps.evaluate((events) => events.length);
 }
 
-test.beforeEach(async ({ page }) => {
+async function planColdWeek(page: Page) {
   await stage(page, COLD_WEEK);
   await openPlace(page, WINNIPEG);
   await openPlan(page);
-});
+}
 
 test('offline, a bus at −45 and a recess at −27, at two places, each show their own verdict on Place with no tap', async ({
   page,
 }) => {
+  await stage(page);
   const selkirk = makeForecast({ readingAt: (time) => ({ tempC: time.includes('01-11') ? -31 : -27 }) });
   await page.context().route('**/weather?*lat=50.14*', (route) => route.fulfill({ json: selkirk }));
   // Saving a place starts the download of the gazetteer, which these places do not need.
@@ -67,6 +68,10 @@ test('offline, a bus at −45 and a recess at −27, at two places, each show th
   await page.keyboard.press('Enter');
   await expect(button(page, /^Bus, Friday 8.*Wind chill/)).toBeVisible();
 
+  // A restart that cannot reach the backend, so that both forecasts come from storage.
+  await page.route('**/weather?*', (route) => route.abort());
+  await page.goto('/');
+  await expect(page.getByRole('slider')).toBeVisible();
   const taps = await startAsking(page);
   const [bus, recess] = [button(page, /^Bus Fri 07:30/), button(page, /^Recess Fri 10:15/)];
   await expect(bus).toHaveText(/Selkirk · 3° short of its limit−42°$/);
@@ -76,7 +81,7 @@ test('offline, a bus at −45 and a recess at −27, at two places, each show th
 
   await bus.click();
   await expect(button(page, /^(Bus|Recess), /).filter({ has: page.getByTestId('mark-past') })).toHaveText([
-    /^Recess, Friday 8.*−33°$/,
+    ...Array(4).fill(/^Recess, .*−33°$/),
     /^Bus, Monday 11.*−47°$/,
   ]);
   await button(page, /^Bus, Monday 11/).click();
@@ -86,6 +91,7 @@ test('offline, a bus at −45 and a recess at −27, at two places, each show th
 });
 
 test('a runner learns offline, in one tap, which hour is least bad', async ({ page }) => {
+  await planColdWeek(page);
   await button(page, 'Change the window').click();
   await choose(page, 'Daylight only');
   await save(page);
@@ -105,6 +111,7 @@ test('a site manager learns offline, in one tap, which days stay short of the li
   page,
   context,
 }) => {
+  await planColdWeek(page);
   await button(page, 'Set my limit').click();
   await button(page, 'Change sign').click();
   await page.keyboard.type('30');
@@ -131,6 +138,7 @@ test('a site manager learns offline, in one tap, which days stay short of the li
 test('at 320 points a tap, a drag or the arrow keys read out a cell of the grid, which leads to its day', async ({
   page,
 }) => {
+  await planColdWeek(page);
   await page.setViewportSize({ width: 320, height: 640 });
   const grid = page.getByRole('slider', { name: /^Ten days by the hour/ });
   const readout = page.getByTestId('grid-readout');
@@ -153,6 +161,7 @@ test('at 320 points a tap, a drag or the arrow keys read out a cell of the grid,
 test('what was typed outlasts the browser’s back button, and Escape asks before dropping it', async ({
   page,
 }) => {
+  await planColdWeek(page);
   await button(page, 'Add hours').click();
   await field(page, 'Name').fill('Night shift');
   await page.goBack();

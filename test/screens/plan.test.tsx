@@ -96,23 +96,25 @@ describe('on Place', () => {
 });
 
 describe('my limit and my hours', () => {
-  test('the first stored format opens whole, then keeps a limit in °F and hours across a restart', async () => {
-    const disk = createDisk(readFileSync('test/client/stored-format-1.sql', 'utf8'));
+  test('what release 1.0.0 stored shows, then keeps a limit in °F and more hours across a restart', async () => {
+    const disk = createDisk(readFileSync('test/client/released-1.0.0.sql', 'utf8'));
     const before = (await startApp({ url: '/plan', disk, online: false })).store.user.current().data;
-    expect(before.saved.map(({ name }) => name)).toEqual(['Winnipeg', 'The cabin', 'Tromsø']);
-    await press('Set my limit');
-    await type('Limit', '-16');
+    sees(/^Air limit −17°/);
+    sees('3 h · daylight only · within 3 days');
+    await press('Change my limit');
+    await type('Limit', '-4');
     await press('Save');
-    await addHours('Night shift', '5.30 pm', '0600');
+    await addHours('Late shift', '5.30 pm', '0600');
     await press('Save');
 
     const { store } = await startApp({ url: '/plan', disk, online: false });
-    sees(/^Limit −16°/);
-    hears(/^Edit Night shift, 5:30 PM.6:00 AM, Mon.Fri$/);
-    hears(
-      /^Night shift, Today, under way.*Past your limit of minus 16, Some hours unknown, Wind chill minus 27, High risk$/,
-    );
-    expect({ ...store.user.current().data, limit: null, routines: [] }).toEqual(before);
+    hears('Edit Late shift, 5:30 PM–6:00 AM, Mon–Fri');
+    hears(/^Late shift, Today, under way.*Past your limit of minus 4, Wind chill minus 27, High risk/);
+    expect(store.user.current().data).toEqual({
+      ...before,
+      limit: { measure: 'air', valueC: -20 },
+      routines: [...before.routines, expect.anything()],
+    });
   });
 
   test('a preset names its source until it is edited, and an empty limit is refused', async () => {
@@ -149,6 +151,7 @@ describe('my limit and my hours', () => {
     hears(
       'School run, Friday 8 January, worst at 07:45, Past your limit of minus 27, Wind chill minus 33, High risk',
     );
+    await press('Later days');
     expect(
       screen.getByLabelText('School run, Monday 11 January, No forecast for this time'),
     ).toHaveTextContent('?');
@@ -180,6 +183,7 @@ describe('my limit and my hours', () => {
   test('under an air limit each cell shows the air, which decides', async () => {
     await open('/plan', { stored: { limit: { measure: 'air', valueC: -20 }, routines: [school] } });
     expect(screen.getByLabelText(/^School run, Friday 8/)).toHaveTextContent('Air−20°');
+    await press('Later days');
     expect(screen.getByLabelText(/^School run, Monday 11/)).toHaveTextContent('Air−5°');
   });
 

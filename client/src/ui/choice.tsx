@@ -11,6 +11,8 @@ interface ChoiceProps<T> {
   label: string;
   /** The label is then only spoken. */
   hideLabel?: boolean;
+  /** Evens out options that need more than one row. */
+  perRow?: number;
   options: readonly T[];
   value: T | undefined;
   nameOf: (option: T) => string;
@@ -21,6 +23,7 @@ interface ChoiceProps<T> {
 export function Choice<T extends string | number>({
   label,
   hideLabel,
+  perRow,
   options,
   value,
   nameOf,
@@ -46,7 +49,11 @@ export function Choice<T extends string | number>({
             role="radio"
             aria-checked={option === value}
             onPress={() => onChange(option)}
-            style={[styles.option, option === value && { backgroundColor: colors.accent }]}
+            style={[
+              styles.option,
+              perRow !== undefined && { minWidth: `${99 / perRow}%` },
+              option === value && { backgroundColor: colors.accent },
+            ]}
           >
             <Text weight="semibold" tone={option === value ? 'onAccent' : 'text'} center>
               {nameOf(option)}

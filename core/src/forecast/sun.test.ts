@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { addDays, formatStamp, MINUTE_MS } from './local-time';
-import { isSunUp, sunOn } from './sun';
+import { followSun, isSunUp, sunOn } from './sun';
 import { SPRING } from '../../../test/clock-changes';
 import { makeForecast, type Scene } from '../../../test/forecasts';
 import { randomWeather } from '../../../test/random-forecasts';
@@ -54,4 +54,13 @@ test('daylight begins and ends at the sunrise and sunset that are shown', () => 
       }
     }),
   );
+});
+
+test.each([0, 49.9, 69.65, -66])('following the sun at %d° misses no sunrise or sunset', (lat) => {
+  const point = { lat, lon: 19 };
+  const instants = Array.from(
+    { length: 3000 },
+    (_, index) => Date.parse('2027-01-10') + index * 5 * MINUTE_MS,
+  );
+  expect(instants.map(followSun(point))).toEqual(instants.map((ms) => isSunUp(point, ms)));
 });

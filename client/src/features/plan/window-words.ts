@@ -41,7 +41,6 @@ export function windowWords(
   const { from, to, leeway, wet, after, hours, verdict } = window;
   const today = localDate(from) === localDate(now) ? `${format.longDay(localDate(now), now)} ` : '';
   const facts = dotted(
-    verdict === 'past' && briefText[format.language].verdict.past,
     wet ? skyLine(summariseSky(hours), format) : after && text.after[after === 'snow' ? 'snow' : 'rain'],
     leeway.to.ms - leeway.from.ms > to.ms - from.ms &&
       text.asGood(format.time(leeway.from), format.time(leeway.to)),
@@ -49,7 +48,11 @@ export function windowWords(
   return {
     title: capitalised(today + timeRange(window, now, format)),
     detail: dotted(facts, outingNotes(window, { limit }, format)),
-    full: dotted(outingLine(window, { limit }, format), facts),
+    full: dotted(
+      outingLine(window, { limit }, format),
+      verdict === 'past' && briefText[format.language].verdict.past,
+      facts,
+    ),
   };
 }
 

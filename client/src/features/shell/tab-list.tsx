@@ -12,7 +12,7 @@ import { arrowKeys } from '../../ui/arrow-keys';
 import { Icon } from '../../ui/icon';
 import { useColors, useText } from '../../ui/preferences';
 import { Text } from '../../ui/text';
-import { radius, space, TARGET } from '../../ui/tokens';
+import { radius, space } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 
 const BAR_TABS = [
@@ -79,10 +79,10 @@ export function TabList({ rail, selectedRoute, onSelect }: TabListProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  barTabs: { flexDirection: 'row' },
+  barTabs: { flexDirection: 'row', justifyContent: 'space-around' },
   barTab: {
-    flexGrow: 1,
-    minWidth: TARGET + space.s,
+    // Nearly equal, with a little to spare for the longest name.
+    minWidth: '19%',
     minHeight: 60,
     alignItems: 'center',
     justifyContent: 'center',

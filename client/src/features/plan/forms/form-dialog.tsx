@@ -6,21 +6,11 @@ import { commonText } from '../../../i18n/catalogues/common';
 import { formText } from '../../../i18n/catalogues/plan-forms';
 import { Button } from '../../../ui/button';
 import { Dialog } from '../../../ui/dialog';
+import { ErrorText } from '../../../ui/error-text';
 import { Row } from '../../../ui/layout';
 import { useText } from '../../../ui/preferences';
 import { Statement } from '../../../ui/statement';
-import { Text } from '../../../ui/text';
 import { space } from '../../../ui/tokens';
-
-export function FormError({ message }: { message: string }): ReactNode {
-  return (
-    <Statement says={message} live>
-      <Text size="secondary" tone="danger">
-        {message}
-      </Text>
-    </Statement>
-  );
-}
 
 interface FormDialogProps {
   title: string;
@@ -46,7 +36,7 @@ export function FormDialog({ title, form, onSave, removal, children }: FormDialo
   return (
     <Dialog form title={asking ? text.discardQuestion : title} onClose={asking ? keep : leave}>
       {!asking && children}
-      {!asking && form.notStored && <FormError message={common.saveOutcome.notStored} />}
+      {!asking && form.notStored && <ErrorText message={common.saveOutcome.notStored} />}
       <Row wrap style={styles.buttons}>
         <Button
           kind="secondary"

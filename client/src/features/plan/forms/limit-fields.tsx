@@ -3,12 +3,12 @@ import { MEASURES } from '@windchill/core/plan/choices';
 import { PRESET_LIMITS, PRESETS } from '@windchill/core/plan/presets';
 import type { ReactNode } from 'react';
 
-import { FormError } from './form-dialog';
 import { type LimitDraft, limitDraftOf } from './limit-draft';
 import { commonText } from '../../../i18n/catalogues/common';
 import { formText } from '../../../i18n/catalogues/plan-forms';
 import { weatherText } from '../../../i18n/catalogues/weather';
 import { Choice } from '../../../ui/choice';
+import { ErrorText } from '../../../ui/error-text';
 import { NumberField } from '../../../ui/number-field';
 import { useFormat, useText } from '../../../ui/preferences';
 import { Text } from '../../../ui/text';
@@ -58,7 +58,7 @@ export function LimitFields({ draft, tried, onChange, onSubmit }: LimitFieldsPro
         onChange={(value) => onChange({ measure, typed: value, exactC: undefined })}
         onSubmit={onSubmit}
       />
-      {tried && readQuantity(TEMPERATURE, typed).kind === 'unfinished' && <FormError message={notANumber} />}
+      {tried && readQuantity(TEMPERATURE, typed).kind === 'unfinished' && <ErrorText message={notANumber} />}
     </>
   );
 }

@@ -6,7 +6,7 @@ import { savedAt } from '@windchill/core/user/user-data';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { FormDialog, FormError } from './form-dialog';
+import { FormDialog } from './form-dialog';
 import { newDraft, readRoutine, routineDraftOf } from './routine-draft';
 import { LimitOption, PlaceOption, SpeedOption } from './routine-options';
 import { SpanFields } from './span-fields';
@@ -18,6 +18,7 @@ import { formText } from '../../../i18n/catalogues/plan-forms';
 import { useStore } from '../../../state/store-context';
 import { useUserData } from '../../../state/user/use-user-data';
 import { Choice } from '../../../ui/choice';
+import { ErrorText } from '../../../ui/error-text';
 import { useFormat, useText } from '../../../ui/preferences';
 import { TextField } from '../../../ui/text-field';
 import { useToast } from '../../../ui/toast';
@@ -75,6 +76,7 @@ export function RoutineForm({ id, template, onClose }: RoutineFormProps): ReactN
         <Choice
           hideLabel
           label={text.templates}
+          perRow={3}
           options={TEMPLATES}
           value={draft.template}
           nameOf={(each) => plan.template[each]}
@@ -92,14 +94,14 @@ export function RoutineForm({ id, template, onClose }: RoutineFormProps): ReactN
       />
       <SpanFields form={form} endOptional onSubmit={save} />
       <WeekdayPicker value={draft.weekdays} onChange={(weekdays) => form.edit({ weekdays })} />
-      {draft.weekdays.length === 0 && <FormError message={text.noWeekday} />}
+      {draft.weekdays.length === 0 && <ErrorText message={text.noWeekday} />}
       <View>
         <PlaceOption form={form} />
         <LimitOption form={form} onSubmit={save} />
         <SpeedOption form={form} onSubmit={save} />
         <NotifyFields routine={routine} value={draft.notify} onChange={(notify) => form.edit({ notify })} />
       </View>
-      {routine && !changed && <FormError message={plan.hoursFull} />}
+      {routine && !changed && <ErrorText message={plan.hoursFull} />}
     </FormDialog>
   );
 }

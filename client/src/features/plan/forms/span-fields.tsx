@@ -20,13 +20,14 @@ interface SpanFieldsProps {
   onSubmit: () => void;
 }
 
-/** Two times of day, and under them how they were understood. */
+/** Two times of day, and under them how they were understood, where that adds anything. */
 export function SpanFields({ form, endOptional, endError, onSubmit }: SpanFieldsProps): ReactNode {
   const format = useFormat();
   const text = useText(formText);
   const scale = useTextScale();
   const { from, to } = form.draft;
   const span = readDailySpan(from, to);
+  const understood = span && fullSpanLine(span, format);
   const badEnd = readTimeOfDay(to) === null && !(endOptional && to.trim() === '');
   const fields = [
     { name: 'from', label: text.from, error: readTimeOfDay(from) === null ? text.badTime : undefined },
@@ -53,9 +54,9 @@ export function SpanFields({ form, endOptional, endError, onSubmit }: SpanFields
           </View>
         ))}
       </Row>
-      {span && (
+      {understood && understood !== (to ? `${from}–${to}` : from) && (
         <Text size="secondary" tone="muted">
-          {fullSpanLine(span, format)}
+          {understood}
         </Text>
       )}
     </>

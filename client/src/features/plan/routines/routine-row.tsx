@@ -106,7 +106,7 @@ export function RoutineRow({ schedule, viewed, dates, onEdit }: RoutineRowProps)
 }
 
 const styles = StyleSheet.create({
-  routine: { borderTopWidth: 1, paddingBottom: space.xs },
+  routine: { borderTopWidth: 1, paddingBottom: 2 },
   title: { minHeight: TARGET, flexDirection: 'row', alignItems: 'center', gap: space.s, paddingTop: space.s },
   cells: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -BLEED },
   readout: { marginVertical: space.s },

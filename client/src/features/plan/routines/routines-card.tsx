@@ -4,11 +4,13 @@ import type { View as ForecastView } from '@windchill/core/forecast/view';
 import { MAX_ROUTINES } from '@windchill/core/plan/choices';
 import { type Template, TEMPLATES } from '@windchill/core/plan/presets';
 import type { PlacedSchedule } from '@windchill/core/plan/routines';
+import type { LucideIcon } from 'lucide-react-native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { HazardKey } from './hazard-key';
 import { BLEED, RoutineRow } from './routine-row';
 import { columnName } from './words';
 import { planText } from '../../../i18n/catalogues/plan';
@@ -57,30 +59,25 @@ export function RoutinesCard({ schedules, viewed, onEdit }: RoutinesCardProps): 
   const add = (template?: Template): void =>
     schedules.length < MAX_ROUTINES ? onEdit(ports.newId(), template) : toast({ message: text.hoursFull });
 
+  const step = (label: string, icon: LucideIcon, to: number, disabled: boolean): ReactNode => (
+    <IconButton
+      label={label}
+      icon={icon}
+      tone={disabled ? 'muted' : 'accent'}
+      disabled={disabled}
+      onPress={() => setFirst(to)}
+    />
+  );
   const aside = (
-    <Row gap="xs">
+    <>
       {schedules.length > 0 && count < all.length && (
-        <>
-          <IconButton
-            label={text.earlierDays}
-            icon={ChevronLeft}
-            tone={first === 0 ? 'muted' : 'accent'}
-            disabled={first === 0}
-            onPress={() => setFirst(first - count)}
-            style={styles.step}
-          />
-          <IconButton
-            label={text.laterDays}
-            icon={ChevronRight}
-            tone={dates.at(-1) === all.at(-1) ? 'muted' : 'accent'}
-            disabled={dates.at(-1) === all.at(-1)}
-            onPress={() => setFirst(first + count)}
-            style={[styles.step, styles.lastStep]}
-          />
-        </>
+        <Row gap="xs" style={styles.steps}>
+          {step(text.earlierDays, ChevronLeft, first - count, first === 0)}
+          {step(text.laterDays, ChevronRight, first + count, first + count === all.length)}
+        </Row>
       )}
       <CardAction label={text.add} name={text.addHours} onPress={add} />
-    </Row>
+    </>
   );
 
   if (schedules.length === 0) {
@@ -130,6 +127,11 @@ export function RoutinesCard({ schedules, viewed, onEdit }: RoutinesCardProps): 
             />
           </LowPriority>
         ))}
+        <HazardKey
+          cells={schedules.flatMap(({ occurrences }) =>
+            occurrences.filter(({ date }) => dates.includes(date)),
+          )}
+        />
       </View>
     </Card>
   );
@@ -137,8 +139,7 @@ export function RoutinesCard({ schedules, viewed, onEdit }: RoutinesCardProps): 
 
 const styles = StyleSheet.create({
   card: { paddingBottom: space.xs },
-  step: { marginVertical: -space.m },
-  lastStep: { marginRight: space.s },
+  steps: { marginVertical: -space.m, marginLeft: 'auto', marginRight: space.xs },
   days: { flexDirection: 'row', marginHorizontal: -BLEED, paddingVertical: space.s },
   templates: { rowGap: space.s },
   template: { flexGrow: 1, minHeight: TARGET, paddingHorizontal: space.m },
