@@ -66,6 +66,7 @@ export function MethodPage(): ReactNode {
             </Statement>
           </Section>
           <Section {...text.limits(format.tempWithUnit(MAX_TEMP_C), format.leastWind)} />
+          <Section {...text.plan} />
         </>
       }
       second={

@@ -57,6 +57,13 @@ export const en = {
       'Most stations are at airports, on open ground that is often windier than a street. The main card says when the station is in a worse category, or is past your limit while the model is not.',
     ],
   }),
+  plan: {
+    title: 'Routines and windows',
+    paragraphs: [
+      'Between two forecast hours, air and wind are taken to change evenly. A routine or window goes by the worst of its start, its end and the hours between. If an hour is missing, it is never called short of a limit.',
+      'The best window is the mildest without a hazard. The next ones lie some hours apart from it.',
+    ],
+  },
   leftOut: {
     title: 'What it leaves out',
     paragraphs: [

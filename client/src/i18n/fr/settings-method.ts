@@ -54,6 +54,13 @@ export const fr: typeof en = {
       'La plupart des stations sont dans des aéroports, en terrain dégagé, souvent plus venteux qu’une rue. La carte principale signale une station qui est dans une pire catégorie, ou qui dépasse votre limite alors que le modèle ne la dépasse pas.',
     ],
   }),
+  plan: {
+    title: 'Horaires et créneaux',
+    paragraphs: [
+      'Entre deux heures de prévision, on suppose que l’air et le vent changent régulièrement. Un horaire ou un créneau est jugé sur le pire de son début, de sa fin et des heures entre les deux. S’il manque une heure, il n’est jamais dit en deçà d’une limite.',
+      'Le meilleur créneau est le plus doux de ceux sans danger signalé. Les suivants en sont éloignés de quelques heures.',
+    ],
+  },
   leftOut: {
     title: 'Ce que l’indice ignore',
     paragraphs: [

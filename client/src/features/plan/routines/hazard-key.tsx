@@ -28,4 +28,4 @@ export function HazardKey({ cells }: { cells: readonly Occurrence[] }): ReactNod
   );
 }
 
-const styles = StyleSheet.create({ entry: { maxWidth: '100%', paddingVertical: 6 } });
+const styles = StyleSheet.create({ entry: { maxWidth: '100%', paddingVertical: space.s } });
