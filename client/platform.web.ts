@@ -1,9 +1,11 @@
 import { readPlaceLink } from '@windchill/core/places/place-link';
+import { languageOf } from '@windchill/core/user/settings';
 import { keptCount } from '@windchill/core/user/user-data';
 import { router } from 'expo-router';
 
 import { installServiceWorker, takeWaitingRelease } from './src/adapters/service-worker.web';
 import { whenChunkLoaded } from './src/lazy';
+import { ALERTS } from './src/state/forecasts/resources';
 import type { Store } from './src/state/store';
 import { isFirstVisit } from './src/ui/system-look.web';
 
@@ -44,10 +46,13 @@ export const platformPorts = {};
 
 /** The part of the composition root that only browsers have. */
 export function startPlatform(store: Store): void {
-  // With nothing cached yet, a link's forecast need not wait for the database to open.
+  // With nothing cached yet, a link's forecast and alerts need not wait for the database to open.
   const link = readPlaceLink(Object.fromEntries(new URLSearchParams(location.search)));
-  if (link.kind === 'point' && isFirstVisit())
+  if (link.kind === 'point' && isFirstVisit()) {
+    const language = languageOf('system', store.ports.device.locale());
     void store.client.prefetchQuery(store.weather.forecastQuery(link.point));
+    void store.client.prefetchQuery(store.weather.query(ALERTS, { ...link.point, language }));
+  }
 
   persistOnFirstSave(store);
   void store.user.load().then(({ status }) => (status === 'elsewhere' ? undefined : takeWaitingRelease()));

@@ -39,3 +39,14 @@ test('five alerts take one row, which leaves the number and its risk in sight an
   );
   await closeDialog(page, 'Close');
 });
+
+test('a first visit by a link asks for alerts without waiting for the database', async ({
+  page,
+  context,
+}) => {
+  await stage(page);
+  await context.route('**/*.wasm', () => undefined);
+  const asked = page.waitForRequest('**/alerts?*');
+  await page.goto('/?lat=49.8844&lon=-97.147');
+  expect(new URL((await asked).url()).search).toBe('?lat=49.88&lon=-97.15&lang=en');
+});

@@ -18,7 +18,9 @@ interface NwsSettings extends StoreParts {
 // The service blocks a caller for a few seconds, at a rate that it does not publish.
 const GAP_MS = 100;
 const GAP_AFTER_BLOCK_MS = 600;
-const WARY_FOR_MS = 10 * MINUTE_MS;
+const WARY_FOR_MS = MINUTE_MS;
+/** A shore takes five turns. Agencies are asked side by side, so the answer still comes within 8 s. */
+const DEADLINE_MS = 7000;
 
 function isBlock({ status, headers }: UpstreamResponse): boolean {
   return status === 403 || (status === 429 && !headers.has('retry-after'));
@@ -56,7 +58,7 @@ export function createNws({ origin, userAgent, now, shared }: NwsSettings): Aler
   return {
     name: 'nws',
     // Few, so that a crowd waits in the guard's queue, where a delay is not blamed on the service.
-    limits: { inFlight: 4, queued: 200 },
+    limits: { inFlight: 4, queued: 200, deadlineMs: DEADLINE_MS },
     reach: (point) => countryReach('US', point),
     async fetchAlerts(request, signal) {
       const own = await askAt(request, signal);

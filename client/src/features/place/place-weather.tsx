@@ -44,9 +44,8 @@ export function PlaceWeather({ place, parts, onSettled }: PlaceWeatherProps): Re
   const common = useText(commonText);
   const toast = useToast();
   const navigation = useNavigation();
-  // Alerts first: stored data is read in turn, and a warning must not wait behind the drawing of the forecast.
-  const alerts = useAlerts(place);
   const weather = useWeather(place);
+  const alerts = useAlerts(place);
   const measured = useMeasured(place, weather.view?.forecast);
   const limit = useLimit();
   const [pulled, setPulled] = useState(false);
