@@ -11,6 +11,10 @@ async function openRecording(file: string) {
   const { point, nowMs, respond } = openMeteoRecording(file);
   const server = await startServer({}, { nowMs, webRoot: resolve('dist/web') });
   server.openMeteo.respond = respond;
+  // The app goes by the server's clock, which Node would otherwise take from the system.
+  server.app.server.prependListener('request', (_, response) =>
+    response.setHeader('date', new Date(nowMs).toUTCString()),
+  );
   const origin = await server.app.listen({ host: '127.0.0.1', port: 0 });
   const browser = await chromium.launch(launchOptions);
   onTestFinished(() => browser.close());

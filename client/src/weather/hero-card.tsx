@@ -10,7 +10,7 @@ import { describeReading, type Reading, shownValue } from './wording/reading';
 import type { SkyAhead } from './wording/sky';
 import { guidanceText } from '../i18n/catalogues/guidance';
 import { weatherText } from '../i18n/catalogues/weather';
-import { dotted, listed } from '../i18n/format/format';
+import { dotted, listed, unbroken } from '../i18n/format/format';
 import { Card, Row } from '../ui/layout';
 import { useFormat, useScheme, useText } from '../ui/preferences';
 import { Statement } from '../ui/statement';
@@ -133,7 +133,7 @@ export function HeroCard({
                   </Text>
                   {sky.detail !== '' && (
                     <Text size="secondary" color={ink} center={beside === true}>
-                      {sky.detail.replace(/(\d\+?) /g, '$1\u00a0')}
+                      {unbroken(sky.detail)}
                     </Text>
                   )}
                 </View>

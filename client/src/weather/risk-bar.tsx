@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Summary } from './wording/limit';
 
 import { guidanceText } from '../i18n/catalogues/guidance';
-import { listed } from '../i18n/format/format';
+import { listed, unbroken } from '../i18n/format/format';
 import { Icon } from '../ui/icon';
 import { Fill, Row } from '../ui/layout';
 import { useText } from '../ui/preferences';
@@ -49,7 +49,7 @@ export function RiskBar({ category, advice, ink, expanded, onPress }: RiskBarPro
       <Row gap="xs" style={styles.advice}>
         <Fill style={styles.lines}>
           <Text size="heading" weight="bold" color={ink} style={styles.title}>
-            {advice.title}
+            {unbroken(advice.title)}
           </Text>
           <Text color={ink}>{advice.detail}</Text>
         </Fill>
