@@ -5,7 +5,8 @@ import { CATEGORY_FILLS } from '@windchill/core/exposure/colors';
 import { button, expect, shown, stage, test } from './app';
 import { tileOf } from './layer-tiles';
 import { expectPainted, openMap, OUTLINE_LAND, serveTiles } from './map-canvas';
-import { GAP_COLOR } from '../../client/src/features/map/surface/contract';
+
+const GAP_COLOR = '#8C8C8C';
 
 test("the built server's layer colours the map, over its tiles in both themes, until it is switched off", async ({
   page,

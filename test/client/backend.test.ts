@@ -1,6 +1,7 @@
 import { createBackend } from '../../client/src/adapters/backend';
 import { BusyError, UnreachableError } from '../../client/src/ports';
 import { makeForecast, NOW_MS } from '../forecasts';
+import { makeLayer } from '../layer';
 
 beforeEach(() =>
   jest.useFakeTimers({ now: NOW_MS, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }),
@@ -103,4 +104,18 @@ test.each([
   backend.watchTime((serverMs) => heard.push(serverMs));
   await backend.getForecast(0, 0).catch(String);
   expect(heard).toEqual(times);
+});
+
+test("the layer's tiles are on the backend and nowhere else, and only a PNG counts as one", async () => {
+  const backendOf = (...answer: Parameters<typeof answering>) =>
+    createBackend('https://api.test', answering(...answer));
+  const layer = makeLayer(NOW_MS);
+  const { frames } = await backendOf(layer).getLayer();
+  expect(frames[0]?.tiles).toBe('https://api.test/layer/01-07T18/{z}/{x}/{y}.png');
+  const elsewhere = { ...layer, frames: [{ time: layer.asOf, tiles: '.other.test/{z}/{x}/{y}.png' }] };
+  await expect(backendOf(elsewhere).getLayer()).rejects.toThrow();
+
+  await backendOf('', 200, { 'content-type': 'image/png' }).loadTile('tile');
+  await expect(backendOf('', 404, { 'content-type': 'image/png' }).loadTile('tile')).rejects.toThrow();
+  await expect(backendOf('<html>Sign in</html>').loadTile('tile')).rejects.toThrow();
 });

@@ -41,6 +41,12 @@ describe.each([
     expect(files().assets).toContainEqual(expect.objectContaining({ ext: 'db' }));
   });
 
+  test('has the map’s outline as files on Android, and never as code', () => {
+    const outline = files().assets.filter(({ ext }: { ext: string }) => ext === 'geojson');
+    expect(outline).toHaveLength(platform === 'android' ? 3 : 0);
+    expect(sources().filter((path) => path.includes('world-atlas'))).toEqual([]);
+  });
+
   test('holds nothing from dev/ or test/', () => {
     const own = sources().filter((path) => path.startsWith('/') && !path.includes('/node_modules/'));
     expect(new Set(own.map((path) => path.split('/')[1]))).toEqual(new Set(['client', 'core', 'gazetteer']));

@@ -2,6 +2,7 @@ import { assess } from '@windchill/core/exposure/exposure';
 import { BLOWING_SNOW_KMH, WET_COLD_C, WET_COLD_MM } from '@windchill/core/exposure/hazards';
 import { MAX_TEMP_C } from '@windchill/core/exposure/wind-chill';
 import { STATION_WITHIN_HEIGHT_M, STATION_WITHIN_KM } from '@windchill/core/forecast/observations';
+import { GRID_KM } from '@windchill/core/layer/frames';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -67,6 +68,7 @@ export function MethodPage(): ReactNode {
           </Section>
           <Section {...text.limits(format.tempWithUnit(MAX_TEMP_C), format.leastWind)} />
           <Section {...text.plan} />
+          <Section {...text.layer(format.distance(GRID_KM))} />
         </>
       }
       second={

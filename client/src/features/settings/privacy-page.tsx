@@ -25,7 +25,7 @@ export function PrivacyPage(): ReactNode {
           {Platform.OS === 'web' && <Section {...website} />}
           <Section
             title={map.title}
-            paragraphs={[source.kind === 'tiles' ? map.tiles(source.host) : map[source.kind]]}
+            paragraphs={[map.layer, source.kind === 'tiles' ? map.tiles(source.host) : map[source.kind]]}
           />
           <Section {...location} />
           <Section

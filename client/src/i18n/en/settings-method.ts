@@ -64,6 +64,13 @@ export const en = {
       'The best window is the mildest without a hazard. The next ones lie some hours apart from it.',
     ],
   },
+  layer: (cell: string) => ({
+    title: 'The map’s colours',
+    paragraphs: [
+      `They come from NOAA’s GFS model, which gives temperature and wind every ${cell} and every three hours. The same formula and categories apply, calm air included. Darker is colder, and where there is no risk there is no colour.`,
+      'A grid so coarse misses valleys and summits. A tap gives that point’s own forecast, from another source, so the two can differ.',
+    ],
+  }),
   leftOut: {
     title: 'What it leaves out',
     paragraphs: [

@@ -41,7 +41,9 @@ export const en = {
     tiles: (host: string) =>
       `When you use the map, its tiles come from ${host}, which receives your IP address and the areas that you look at, as closely as you zoom in.`,
     outline:
-      'The map is drawn from an outline that comes with the app. No map tiles are requested from anyone.',
+      'The map is drawn from an outline that comes with the app. No map tiles are requested from anyone else.',
+    layer:
+      'The wind chill colours come from our server. It learns which squares of the map you look at, each at least 1.4° wide, and for what time, and logs none of it. It fetches the whole world from NOAA, which learns nothing of you. With the colours switched off, nothing is asked.',
   },
   location: {
     title: 'Your location',

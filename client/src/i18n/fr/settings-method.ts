@@ -61,6 +61,13 @@ export const fr: typeof en = {
       'Le meilleur créneau est le plus doux de ceux sans danger signalé. Les suivants en sont éloignés de quelques heures.',
     ],
   },
+  layer: (cell) => ({
+    title: 'Les couleurs de la carte',
+    paragraphs: [
+      `Elles viennent du modèle GFS de la NOAA, qui donne la température et le vent tous les ${cell} et toutes les trois heures. La formule et les catégories sont les mêmes, air calme compris. Plus c’est foncé, plus il fait froid, et une zone sans risque n’a pas de couleur.`,
+      'Une grille aussi large ignore les vallées et les sommets. Toucher un point donne sa propre prévision, d’une autre source, et les deux peuvent différer.',
+    ],
+  }),
   leftOut: {
     title: 'Ce que l’indice ignore',
     paragraphs: [

@@ -43,7 +43,9 @@ export const fr: typeof en = {
     tiles: (host) =>
       `Quand vous utilisez la carte, ses tuiles viennent de ${host}, qui reçoit votre adresse IP et les zones que vous regardez, d’autant plus précises que vous zoomez.`,
     outline:
-      'La carte est tracée d’après un contour fourni avec l’application. Aucune tuile n’est demandée à quiconque.',
+      'La carte est tracée d’après un contour fourni avec l’application. Aucune tuile n’est demandée à un tiers.',
+    layer:
+      'Les couleurs du refroidissement éolien viennent de notre serveur. Il apprend quels carrés de la carte vous regardez, larges d’au moins 1,4°, et pour quelle heure, et n’en consigne rien. Il demande le monde entier à la NOAA, qui n’apprend rien de vous. Couleurs désactivées, rien n’est demandé.',
   },
   location: {
     title: 'Votre position',
