@@ -141,6 +141,7 @@ test.describe('by touch', () => {
     for (const y of [580, 600, 620, 720, 830, 840]) {
       const type = y === 580 ? 'touchStart' : 'touchMove';
       await touch.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x: 250, y }] });
+      await nextFrame(page);
     }
     await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
     await expect(sheet(page)).toHaveCount(0);
@@ -152,6 +153,7 @@ test('offline, the outline stays and a banner points to the Calculator; tiles co
   context,
 }) => {
   await openMap(page);
+  await page.getByRole('switch', { name: 'Wind chill colours' }).uncheck();
   await expectPainted(page, OUTLINE_LAND);
   await goOffline(page);
   await expect(shown(page, /^Offline – .*Calculator/)).toBeVisible();

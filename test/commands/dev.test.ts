@@ -55,12 +55,14 @@ test('`npm run dev` opens Winnipeg with sample weather and a clean console, cont
   await expectPage(page.getByRole('link', { name: /Sample weather, not a forecast/ })).toBeInViewport();
   await page.getByRole('slider').first().press('End');
   await page.getByRole('button', { name: 'Save place' }).click();
+  const tile = page.waitForResponse('**/layer/**/*.png');
   for (const name of ['Plan', 'Saved', 'Calculator', 'Map']) {
     await page.getByRole('tab', { name }).dispatchEvent('click');
     await expectPage(page).toHaveTitle(new RegExp(`^${name}`), { timeout: 60_000 });
   }
   await page.getByRole('button', { name: 'Pin the centre of the map' }).click();
   await expectPage(page.getByRole('dialog')).toContainText('°', { timeout: 60_000 });
+  expect((await tile).status()).toBe(200);
   expect(complaints).toEqual([]);
   expect(origins).toEqual(new Set(['http://localhost:8081', 'http://localhost:8787']));
 

@@ -1,3 +1,5 @@
+import { GFS_CREDIT } from '@windchill/core/layer/frames';
+
 import { type GridModel, type Quantity, runName, type Step } from './model';
 import { UpstreamFailure } from '../upstream/failure';
 import { failureOf, get } from '../upstream/request';
@@ -54,10 +56,7 @@ export function createGfs(origin: string, userAgent: string): GridModel {
   return {
     name: 'gfs',
     limits: { inFlight: 3, queued: 24, deadlineMs: 20_000 },
-    attribution: {
-      text: 'NOAA GFS',
-      url: 'https://www.ncei.noaa.gov/products/weather-climate-models/global-forecast',
-    },
+    attribution: GFS_CREDIT,
     hasStep: async (step, signal) => (await fetchIndex(step, signal)) !== null,
     async fetchStep(step, signal) {
       const index = await fetchIndex(step, signal);

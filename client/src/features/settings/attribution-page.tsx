@@ -1,3 +1,4 @@
+import { GFS_CREDIT } from '@windchill/core/layer/frames';
 import type { ReactNode } from 'react';
 
 import { mapSource } from './map-source';
@@ -43,7 +44,7 @@ function MapCredits(): ReactNode {
 }
 
 export function AttributionPage(): ReactNode {
-  const { received, providers, places } = useText(attributionText);
+  const { received, providers, places, layer } = useText(attributionText);
   const credits = useCredits();
   return (
     <Columns
@@ -61,6 +62,7 @@ export function AttributionPage(): ReactNode {
         <>
           <Section {...places} links={PLACE_DATA} />
           <MapCredits />
+          <Section {...layer} links={[GFS_CREDIT]} />
         </>
       }
     />

@@ -7,6 +7,7 @@ export const en = {
   age: (duration: string) => `${duration} old`,
   shownFor: (time: string) => `colours for ${time}`,
   loading: 'Loading colours…',
+  off: 'Colours are off',
   offline: 'Colours need a connection. No colour does not mean mild.',
   failed: 'The colours could not be loaded. No colour does not mean mild.',
   incomplete: 'Some colours are missing. Grey or blank areas may be cold.',

@@ -20,6 +20,12 @@ export const en = {
       'We filtered, reformatted and merged the lists. The merged list is under the ODbL.',
     ],
   },
+  layer: {
+    title: 'The map’s colours',
+    paragraphs: [
+      'They are worked out from the temperature and wind of NOAA’s Global Forecast System, in the public domain. They are not a NOAA product.',
+    ],
+  },
   map: {
     title: 'Map',
     apple: 'The map is Apple Maps. The “Legal” link on it lists Apple’s sources.',

@@ -9,6 +9,7 @@ export const fr: typeof en = {
   age: (duration) => `il y a ${duration}`,
   shownFor: (time) => `couleurs pour ${time}`,
   loading: 'Chargement des couleurs…',
+  off: 'Couleurs désactivées',
   offline: 'Les couleurs demandent une connexion. Sans couleur, il peut faire froid.',
   failed: 'Les couleurs n’ont pas pu être chargées. Sans couleur, il peut faire froid.',
   incomplete: 'Des couleurs manquent. Il peut faire froid dans les zones grises ou vides.',

@@ -22,6 +22,12 @@ export const fr: typeof en = {
       'Nous avons filtré, remis en forme et fusionné ces listes. La liste obtenue est sous licence ODbL.',
     ],
   },
+  layer: {
+    title: 'Les couleurs de la carte',
+    paragraphs: [
+      'Elles sont calculées d’après la température et le vent du Global Forecast System de la NOAA, dans le domaine public. Elles ne sont pas un produit de la NOAA.',
+    ],
+  },
   map: {
     title: 'Carte',
     apple: 'La carte est celle de Plans d’Apple. Son lien de mentions légales énumère les sources d’Apple.',

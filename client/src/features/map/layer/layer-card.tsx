@@ -52,7 +52,7 @@ function Loading(): ReactNode {
 }
 
 /** What the colours mean or why they are missing, and the time that the whole map shows. */
-export function LayerCard({ shown, loading, trouble, retry }: LayerState): ReactNode {
+export function LayerCard({ on, shown, loading, trouble, retry }: LayerState): ReactNode {
   const text = useText(mapLayerText);
   const common = useText(commonText);
   const { index, label } = useTimeChoice();
@@ -64,6 +64,11 @@ export function LayerCard({ shown, loading, trouble, retry }: LayerState): React
         <Text heading={2} size="heading" weight="bold" tone={index > 0 ? 'accent' : 'text'}>
           {index > 0 ? text.titleAt(label) : text.titleNow}
         </Text>
+        {!on && (
+          <Text size="fine" tone="muted">
+            {text.off}
+          </Text>
+        )}
         {loading ? <Loading /> : shown && <Source {...shown} />}
       </Row>
       {trouble && (
