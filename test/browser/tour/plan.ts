@@ -1,8 +1,8 @@
 import { choose, field, type Leg, LONGEST_NAME } from './leg';
-import { button, closeDialog } from '../app';
+import { button, closeDialog, openTab } from '../app';
 
 export const plan: Leg = async ({ page, text: { common, form, notify, plan }, at }) => {
-  await page.goto('/plan');
+  await openTab(page, common.plan);
   await at('Plan, not set up', plan.noLimit);
   await button(page, plan.setLimit).click();
   await choose(page, form.preset.children);
@@ -33,5 +33,6 @@ export const plan: Leg = async ({ page, text: { common, form, notify, plan }, at
   await button(page, plan.changeWindow).click();
   await at('Plan, the window’s form', form.ahead);
   await closeDialog(page, common.cancel);
-  await at('Plan, set up');
+  await page.getByRole('button', { expanded: false }).first().click();
+  await at('Plan, set up, with a cell’s worst time');
 };

@@ -10,7 +10,7 @@ import { Icon } from '../../ui/icon';
 import { ListCard } from '../../ui/list';
 import { useFormat, useText } from '../../ui/preferences';
 import { space } from '../../ui/tokens';
-import { OutingRow } from '../../weather/routines/outing-row';
+import { SummaryRow } from '../../weather/summary-row';
 
 /** From here up, the ground within one cell of a weather model often spans hundreds of metres. */
 const HIGH_GROUND_M = 1_000;
@@ -46,7 +46,7 @@ function Height(props: HeightProps): ReactNode {
     ownM === undefined ? text.ofTerrain : ownM === heightM ? text.ridges : text.notFor(format.height(ownM));
   return (
     <>
-      <OutingRow
+      <SummaryRow
         icon={<Icon of={Mountain} tone="muted" />}
         title={title}
         detail={detail}
@@ -55,7 +55,7 @@ function Height(props: HeightProps): ReactNode {
         style={{ marginHorizontal: space.l }}
       >
         <Icon of={ChevronRight} tone="muted" />
-      </OutingRow>
+      </SummaryRow>
       {editing && <HeightForm place={place} startM={ownM ?? heightM} onClose={() => setEditing(false)} />}
     </>
   );

@@ -11,7 +11,7 @@ import { ExternalLink } from '../../ui/link';
 import { useFormat } from '../../ui/preferences';
 import { space } from '../../ui/tokens';
 import { Pill } from '../../weather/pill';
-import { OutingRow } from '../../weather/routines/outing-row';
+import { SummaryRow } from '../../weather/summary-row';
 import type { Measured } from '../../weather/use-measured';
 import { stationRow } from '../../weather/wording/measured';
 
@@ -27,7 +27,7 @@ export function MeasuredRows({ measured, view }: { measured: Measured; view: For
       {(open ? stations : stations.slice(0, 1)).map((station, index) => {
         const past = limit !== null && isPast(limit, station);
         return (
-          <OutingRow
+          <SummaryRow
             key={station.id}
             {...stationRow(station, view, { nearest: index === 0, open, past }, format)}
             icon={<Icon of={RadioTower} tone="muted" />}
@@ -36,7 +36,7 @@ export function MeasuredRows({ measured, view }: { measured: Measured; view: For
             style={styles.row}
           >
             <Pill exposure={station} past={past} />
-          </OutingRow>
+          </SummaryRow>
         );
       })}
       {open && attribution && (

@@ -15,8 +15,8 @@ import { Text } from '../../ui/text';
 import { space } from '../../ui/tokens';
 import { openHour } from '../../weather/open-hour';
 import { OutingPill } from '../../weather/routines/outing-pill';
-import { OutingRow } from '../../weather/routines/outing-row';
 import { SkyIcon } from '../../weather/sky-icon';
+import { SummaryRow } from '../../weather/summary-row';
 
 interface WindowsCardProps {
   plan: Plan;
@@ -32,7 +32,7 @@ export function WindowsCard({ plan, place, onEdit }: WindowsCardProps): ReactNod
     const { full, ...words } = windowWords(window, plan, format);
     const night = !isSunUp(place, (window.from.ms + window.to.ms) / 2);
     return (
-      <OutingRow
+      <SummaryRow
         key={rank}
         testID="window"
         {...words}
@@ -41,7 +41,7 @@ export function WindowsCard({ plan, place, onEdit }: WindowsCardProps): ReactNod
         onPress={() => openHour(window.from)}
       >
         <OutingPill outing={window} limit={plan.limit} />
-      </OutingRow>
+      </SummaryRow>
     );
   });
   return (

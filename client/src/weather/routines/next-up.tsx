@@ -9,7 +9,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { OtherCredit } from './other-credit';
 import { OutingPill } from './outing-pill';
-import { OutingRow } from './outing-row';
+import { SummaryRow } from '../summary-row';
 import { useSchedules } from './use-schedules';
 import { useLimit } from '../../state/user/use-limit';
 import { useUserData } from '../../state/user/use-user-data';
@@ -34,9 +34,9 @@ function BestTime({ place, view }: NextUpProps): ReactNode {
   const windows = bestWindows(view, place, { ...search, aheadHours: 24 }, limit);
   const [best] = windows.best;
   return (
-    <OutingRow {...toPlan} {...bestTimeWords(windows, limit, view.now, format)} style={styles.inset}>
+    <SummaryRow {...toPlan} {...bestTimeWords(windows, limit, view.now, format)} style={styles.inset}>
       {best ? <OutingPill outing={best} limit={limit} /> : <Icon of={ChevronRight} tone="muted" />}
-    </OutingRow>
+    </SummaryRow>
   );
 }
 
@@ -47,12 +47,12 @@ export function NextUpRows({ place, view }: NextUpProps): ReactNode {
   if (coming.length === 0) return <BestTime place={place} view={view} />;
   return coming.map(({ schedule, next }) => (
     <View key={schedule.routine.id} style={styles.inset}>
-      <OutingRow
+      <SummaryRow
         {...toPlan}
         {...nextRoutineWords(next, schedule, schedule.view?.forecast !== view.forecast, format)}
       >
         <OutingPill outing={next} limit={schedule.limit} />
-      </OutingRow>
+      </SummaryRow>
       <OtherCredit viewed={view} view={schedule.view} outings={[next]} />
     </View>
   ));

@@ -1,22 +1,22 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useColors } from '../../ui/preferences';
-import { StatementButton, type StatementButtonProps } from '../../ui/statement-button';
-import { Text } from '../../ui/text';
-import { useTextScale } from '../../ui/text-scale';
-import { space } from '../../ui/tokens';
-import type { RowWords } from '../wording/next-up';
+import { useColors } from '../ui/preferences';
+import { StatementButton, type StatementButtonProps } from '../ui/statement-button';
+import { Text } from '../ui/text';
+import { useTextScale } from '../ui/text-scale';
+import { space } from '../ui/tokens';
+import type { RowWords } from './wording/next-up';
 
 /** From this text size the words need the icon's room. */
 const CROWDED_SCALE = 1.5;
 
-interface OutingRowProps extends RowWords, StatementButtonProps {
+interface SummaryRowProps extends RowWords, StatementButtonProps {
   icon?: ReactNode;
 }
 
-/** A time outside in two lines, under a rule. Its children stand opposite the words. */
-export function OutingRow({ icon, title, detail, style, children, ...button }: OutingRowProps): ReactNode {
+/** A reading or a time outside in two lines, under a rule. Its children stand opposite the words. */
+export function SummaryRow({ icon, title, detail, style, children, ...button }: SummaryRowProps): ReactNode {
   const colors = useColors();
   const scale = useTextScale();
   return (
