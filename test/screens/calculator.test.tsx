@@ -129,7 +129,7 @@ test('own speed is added as a headwind, and labelled an estimate beside the stan
 test('one tap takes the viewed place’s present values, credited until they are edited', async () => {
   const { disk } = await startApp({
     stored: { lastViewed: WINNIPEG },
-    scene: { current: { tempC: -20.5, windKmh: 6 } },
+    scene: { current: { tempC: -20.5, windKmh: 6.0001 } },
   });
   await startApp({ disk, url: '/calculator', online: false });
   await press('Use Winnipeg now');

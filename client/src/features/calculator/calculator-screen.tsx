@@ -125,7 +125,7 @@ export function CalculatorScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   // As tall as a result, so that the fields stay put while someone types.
-  result: { minHeight: 220, gap: space.m },
+  result: { minHeight: 221, gap: space.m },
   prompt: { flexGrow: 1, borderRadius: radius.hero, paddingHorizontal: space.xl },
   fields: { alignItems: 'flex-start', rowGap: space.m },
   field: { flexGrow: 1, flexShrink: 1 },

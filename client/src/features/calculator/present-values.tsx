@@ -1,5 +1,6 @@
 import type { Exposure } from '@windchill/core/exposure/exposure';
-import type { Headline } from '@windchill/core/forecast/view';
+import { round } from '@windchill/core/exposure/units';
+import type { Source } from '@windchill/core/forecast/source';
 import type { Place } from '@windchill/core/places/place';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { type ReactNode, useState } from 'react';
@@ -10,21 +11,24 @@ import { useText } from '../../ui/preferences';
 import { Credit } from '../../weather/credit';
 import { useStoredView } from '../../weather/use-weather';
 
+type Values = Pick<Exposure, 'tempC' | 'windKmh'>;
+
 interface PresentValuesProps {
   place: Place;
   /** What the fields hold. */
-  typed: Exposure | null;
-  onTake: (reading: Exposure) => void;
+  typed: Values | null;
+  onTake: (values: Values) => void;
 }
 
 /** Fills the fields from a place's headline. While they hold it, its age and credit are shown. */
 export function PresentValues({ place, typed, onTake }: PresentValuesProps): ReactNode {
   const text = useText(calculatorText);
   const view = useStoredView(place);
-  const [taken, setTaken] = useState<Headline | null>(null);
-  const headline = view?.headline;
-  if (!headline) return null;
-  const held = taken && typed?.tempC === taken.hour.tempC && typed.windKmh === taken.hour.windKmh;
+  const [taken, setTaken] = useState<Values & { source: Source }>();
+  if (!view?.headline) return null;
+  const { tempC, windKmh, source } = view.headline.hour;
+  const present = { tempC: round(tempC, 2), windKmh: round(windKmh, 2), source };
+  const held = taken && typed?.tempC === taken.tempC && typed.windKmh === taken.windKmh;
   return (
     <>
       <Button
@@ -32,11 +36,11 @@ export function PresentValues({ place, typed, onTake }: PresentValuesProps): Rea
         icon={MapPin}
         label={text.presentValues(place.name)}
         onPress={() => {
-          setTaken(headline);
-          onTake(headline.hour);
+          setTaken(present);
+          onTake(present);
         }}
       />
-      {held && <Credit view={view} sources={[taken.hour.source]} />}
+      {held && <Credit view={view} sources={[taken.source]} />}
     </>
   );
 }

@@ -63,7 +63,7 @@ export function DayRow({ day, now, verdict, withSky }: DayRowProps): ReactNode {
       onPress={() => router.navigate(`/day/${day.date}`)}
       style={[styles.day, { borderColor: colors.line }]}
     >
-      <Row gap="xs" wrap={!oneLine}>
+      <Row gap={oneLine ? 'xs' : 'm'} wrap={!oneLine}>
         <Text weight="semibold" style={{ minWidth: NAME_WIDTH * (oneLine ? scale : 1) }}>
           {format.day(day.date, now)}
         </Text>
