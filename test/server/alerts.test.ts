@@ -108,10 +108,13 @@ describe('the United States', () => {
     const server = await startServer();
     server.nws.respond = (...call) =>
       (server.nws.calls.length > 5 ? json(nwsBody({})) : text('', 403))(...call);
+    const startMs = performance.now();
     const statuses = [];
     for (const lat of [44, 45, 46])
       statuses.push((await server.get(`/alerts?lat=${lat}&lon=-95`)).statusCode);
     expect(statuses).toEqual([502, 502, 200]);
+    // A lower bound, which no slow machine can miss.
+    expect(performance.now() - startMs).toBeGreaterThan(5 * 500);
   });
 
   test('test, exercise, cancelled and ended alerts are dropped', async () => {

@@ -56,6 +56,7 @@ test('the dev server answers with labelled samples and calls nothing, whatever t
   const read = async (path: string) => (await fetch(`${origin}${path}?${WINNIPEG}`)).json();
   expect(await read('/weather')).toMatchObject({ attribution: { text: 'Sample weather, not a forecast' } });
   expect(await read('/alerts')).toMatchObject({ covered: true, alerts: [{ event: 'Sample cold warning' }] });
+  expect((await read('/observations')).stations[0]).toMatchObject({ name: 'Sample Arpt' });
   expect(await read('/health')).toMatchObject({ redis: 'off' });
   expect(provider.calls).toEqual([]);
 });

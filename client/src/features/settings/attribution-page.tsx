@@ -12,6 +12,7 @@ const CC_BY = { text: 'CC BY 4.0', url: 'https://creativecommons.org/licenses/by
 const PROVIDERS = [
   { text: 'Open-Meteo', url: 'https://open-meteo.com/' },
   { text: 'MET Norway', url: 'https://api.met.no/' },
+  { text: 'Aviation Weather Center', url: 'https://aviationweather.gov/' },
 ];
 const APPLE_MAPS = { text: 'Apple Maps', url: 'https://www.apple.com/maps/' };
 const NATURAL_EARTH = { text: 'Natural Earth', url: 'https://www.naturalearthdata.com/' };

@@ -8,7 +8,7 @@ export const en = {
     title: 'Weather services',
     paragraphs: [
       'Live forecasts come from Open-Meteo, or from MET Norway when that fails, both under the CC BY 4.0 licence. We convert their units, cut them into local days and derive the wind chill.',
-      'Alerts come from Environment and Climate Change Canada and the US National Weather Service, in their own words.',
+      'Alerts come from Environment and Climate Change Canada and the US National Weather Service, in their own words. Station reports come from NOAA’s Aviation Weather Center, in the public domain.',
     ],
   },
   places: {

@@ -10,7 +10,7 @@ export const fr: typeof en = {
     title: 'Services météo',
     paragraphs: [
       'Les prévisions réelles viennent d’Open-Meteo ou, à défaut, de MET Norway, tous deux sous licence CC BY 4.0. Nous convertissons leurs unités, les découpons en journées locales et en déduisons le refroidissement éolien.',
-      'Les alertes viennent d’Environnement et Changement climatique Canada et du National Weather Service des États-Unis, dans leurs propres termes.',
+      'Les alertes viennent d’Environnement et Changement climatique Canada et du National Weather Service des États-Unis, dans leurs propres termes. Les relevés des stations viennent de l’Aviation Weather Center de la NOAA et sont du domaine public.',
     ],
   },
   places: {
