@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Card } from './layout';
 import { useColors } from './preferences';
+import { useFocusReturn } from './screen-focus';
 import { Text } from './text';
 import { space } from './tokens';
 
@@ -17,10 +18,11 @@ interface DialogProps {
   children: ReactNode;
 }
 
-/** Shown while its screen is. `Modal` moves focus in, keeps it there, and returns it afterwards. */
+/** Shown while its screen is. `Modal` moves focus in and keeps it there. */
 export function Dialog({ title, onClose, form, children }: DialogProps): ReactNode {
   const colors = useColors();
   const { top, bottom } = useSafeAreaInsets();
+  useFocusReturn();
   return (
     <Modal
       visible={useIsFocused()}

@@ -4,3 +4,5 @@ import type { ReactNode } from 'react';
 export function ScreenFocus({ children }: { children: ReactNode }): ReactNode {
   return children;
 }
+
+export function useFocusReturn(): void {}

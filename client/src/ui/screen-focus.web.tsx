@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 
 function isFocusLost(): boolean {
   const { activeElement, body } = document;
@@ -27,5 +27,16 @@ export function ScreenFocus({ children }: { children: ReactNode }): ReactNode {
     <div ref={screen} style={{ display: 'contents' }} onFocus={({ target }) => (last.current = target)}>
       {children}
     </div>
+  );
+}
+
+/** Returns focus to what opened a dialog. `Modal` looks too late where a field inside has taken the focus itself. */
+export function useFocusReturn(): void {
+  const [opener] = useState(() => document.activeElement);
+  useEffect(
+    () => () => {
+      if (isFocusLost() && opener instanceof HTMLElement) opener.focus();
+    },
+    [opener],
   );
 }

@@ -51,7 +51,7 @@ export function HeightForm({ place, startM, onClose }: HeightFormProps): ReactNo
   }
 
   return (
-    <Dialog form title={place.name} onClose={onClose}>
+    <Dialog form title={text.setOne} onClose={onClose}>
       <NumberField
         label={text.height}
         quantity={HEIGHT}
