@@ -41,7 +41,7 @@ test('at any instant a widget says what the app would, through gaps, odd zones a
       (offsetMin, gaps, laterMs) => {
         const forecast = makeForecast({
           offsetAt: () => offsetMin,
-          readingAt: (_, index) => (gaps.includes(index) ? null : { tempC: -index / 4 }),
+          readingAt: (_, index) => (gaps.includes(index) || index > 61 ? null : { tempC: -index / 4 }),
           current: { time: '2027-01-07T17:50:00-05:00' },
         });
         const { moments, endMs } = widgetMoments(forecast, NOW_MS + laterMs);
