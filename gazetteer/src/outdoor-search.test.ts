@@ -48,6 +48,7 @@ describe('field case: a postal code', () => {
   test.each([
     ['X0A 0H0', 'rural'],
     ['00000', 'unknown'],
+    ['SW1A 1AA', 'unknown'],
   ])('%j is %s, and says so', async (text, postalCode) => {
     expect(await gazetteer.search(text, 'en')).toEqual({ rows: [], postalCode });
   });
@@ -82,6 +83,7 @@ test.each([
   ['sudbury', 'Greater Sudbury', 'Ontario', false],
   ['ottowa', 'Ottawa', 'Ontario', true],
   ['minn', 'Minneapolis', 'Minnesota', false],
+  ['orleans, ottawa', 'Orléans', 'Ontario', false],
   ['Fort McKay', 'Fort McKay First Nation', 'Alberta', false],
   ['fort chip', 'Fort Chipewyan', 'Alberta', false],
   ['banff national park', 'Banff', 'Alberta', true],
@@ -96,6 +98,11 @@ test.each(['rainier', 'vail', 'park city', 'lake louise', 'denver', 'Ord'])(
     expect(await first(text)).toMatchObject({ kind: 'town', isExact: true });
   },
 );
+
+test('many towns of one name do not bury the summit and the lake', async () => {
+  const kinds = (await rowsFor('washington', 'en')).slice(0, 7).map(({ kind }) => kind);
+  expect(kinds).toEqual(expect.arrayContaining(['town', 'summit', 'lake']));
+});
 
 test('among equals the one near the last viewed place leads, but no village leads a great city', async () => {
   const [boston, toronto] = [

@@ -20,6 +20,10 @@ const SAME_VALLEY_KM = 40;
 /** A hamlet has to be this far ahead, by fame or nearness, to lead a town of its name. */
 const HAMLET_LEAD = 50;
 
+function eachOnce(ranked: Ranked[]): Ranked[] {
+  return ranked.filter((match) => match === ranked.find(({ town }) => town.id === match.town.id));
+}
+
 export function isExact({ term, isWholeTerm }: Match): boolean {
   return term === TERM_KINDS.name && isWholeTerm;
 }
@@ -99,6 +103,13 @@ function withTownFirst(ranked: Ranked[]): Ranked[] {
   return town ? [town, ...ranked] : ranked;
 }
 
+/** After three rows comes the best of each other kind, or twenty Washingtons would bury the mountain and the lake. */
+function withEachKind(ranked: Ranked[]): Ranked[] {
+  const whole = ranked.filter(({ isGuess, isWholeTerm }) => isWholeTerm && !isGuess);
+  const bestOfKinds = whole.filter((match) => match === whole.find(({ town }) => town.kind === match.town.kind));
+  return [...ranked.slice(0, 3), ...bestOfKinds.filter(({ town }) => town.kind !== 'hamlet'), ...ranked];
+}
+
 export async function matchAsTyped(context: SearchContext, phrase: Phrase): Promise<Ranked[]> {
   return (await findMatches(context, readAsTyped(phrase))).map((match) => asTyped(match, phrase));
 }
@@ -108,5 +119,6 @@ export async function rank(context: SearchContext, phrase: Phrase): Promise<Rank
   if (phrase.words.length === 0) return [];
   const typed = await matchAsTyped(context, phrase);
   const corrected = await findMatches(context, suspectedTypos(phrase, typed));
-  return withTownFirst([...typed, ...asCorrections(corrected, typed)].sort((a, b) => b.points - a.points));
+  const ranked = [...typed, ...asCorrections(corrected, typed)].sort((a, b) => b.points - a.points);
+  return withTownFirst(withEachKind(eachOnce(ranked)));
 }

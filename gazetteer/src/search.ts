@@ -1,5 +1,6 @@
 import type { SearchAnswer, SearchRow } from '@windchill/core/places/search-answer';
 
+import { matchBesideTown } from './beside-town';
 import { foldWords, nameKey } from './fold';
 import { coreWords } from './kinds';
 import { takePostalCode } from './postal-code-text';
@@ -11,6 +12,9 @@ import { findTypedArea } from './typed-area';
 
 const MAX_CHARACTERS = 200;
 const MAX_WORDS = 12;
+const MAX_GUESSES = 5;
+/** Britain's, and those of four or six digits. */
+const FOREIGN_POSTAL_CODE = /^(?:[a-z]{1,2}\d\w? ?\d[a-z]{2}|\d{4}|\d{6})$/i;
 
 function toRow(match: Ranked): SearchRow {
   return {
@@ -45,6 +49,9 @@ async function searchName(context: SearchContext, text: string): Promise<SearchA
 
   // "Paris, MA" asks for Massachusetts, although Maine starts the same way.
   const area = await findTypedArea(context, words);
+  const besideTown = area ? [] : await matchBesideTown(context, words);
+  if (besideTown.length > 0) return { rows: besideTown.map(toRow) };
+
   const name = area?.name ?? words;
   const elsewhere = area ? await rank(context, { words: name, hasComma: false }) : [];
   // A park that no source lists often has a town of its name.
@@ -92,6 +99,7 @@ async function searchAddress(context: SearchContext, text: string): Promise<Sear
 /** Beside a name, five digits may be a house or another country's code, so the two must agree. */
 async function searchText(context: SearchContext, text: string): Promise<SearchAnswer> {
   const postal = takePostalCode(text);
+  if (FOREIGN_POSTAL_CODE.test(text)) return { rows: [], postalCode: 'unknown' };
   if (!postal) return searchAddress(context, text);
   const byCode = await findPostalCode(context, postal.code);
   const rest = nameKey(postal.rest);
@@ -107,5 +115,5 @@ export async function searchPlaces(context: SearchContext, text: string): Promis
   const kept = text.trim().slice(0, MAX_CHARACTERS).normalize('NFKC').slice(0, MAX_CHARACTERS);
   const answer = await searchText(context, kept);
   const rows = answer.rows.filter(({ id }, index, all) => all.findIndex((row) => row.id === id) === index);
-  return { ...answer, rows: rows.slice(0, MAX_RESULTS) };
+  return { ...answer, rows: rows.slice(0, isSure(answer) ? MAX_RESULTS : MAX_GUESSES) };
 }

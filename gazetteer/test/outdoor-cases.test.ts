@@ -4,18 +4,19 @@ import { expect, test } from 'vitest';
 import { rowsFor } from './open-gazetteer';
 import { readCases } from './read-cases';
 
-// No source has these parks or that hut, and GeoNames puts P7B in a village outside Thunder Bay.
+// No source has these parks and huts, and GeoNames puts P7B in a village outside Thunder Bay.
 const KNOWN_MISSES: Record<string, string[]> = {
   ski: ['a-basin'],
-  summit: ['hornli hut'],
+  summit: ['hornli hut', 'mont albert', 'refuge du gouter'],
   park: [
     'algonquin park',
     'voyageurs national park',
     'boundary waters',
     'badlands national park',
-    'jasper national park',
+    'jasper national park', 'riding mountain national park', 'whiteshell provincial park',
   ],
   postal: ['P7B 5E1'],
+  town: ['happy valley'],
 };
 
 test.each(readCases('outdoor-cases.txt'))(

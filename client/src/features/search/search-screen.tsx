@@ -99,7 +99,6 @@ export function SearchScreen(): ReactNode {
         )}
         {unreadable && <NoticeText {...unreadable} />}
         {unreadable && <ChooseOnMap />}
-        {read.kind === 'name' && <ListStatus {...search} />}
         {found && <Results found={found} onOpen={openPlace} />}
         {read.kind === 'none' && (
           <>
@@ -116,9 +115,9 @@ export function SearchScreen(): ReactNode {
             <Text size="secondary" tone="muted" style={styles.hint}>
               {text.hint}
             </Text>
-            <ListStatus {...search} />
           </>
         )}
+        {(read.kind === 'name' || read.kind === 'none') && <ListStatus {...search} />}
         <Link href="/settings/attribution" style={styles.credit}>
           <Text size="fine" tone="muted" style={styles.underlined}>
             {text.credit}
