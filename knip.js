@@ -11,7 +11,7 @@ export default {
         'dev/server.ts',
         'dev/typescript-in-threads.js',
         'scripts/icons.ts',
-        'bench/{app,first-visit,budget,layer,map,plan,view,search,server,server-bare}.ts',
+        'bench/{app,backup,first-visit,budget,layer,map,plan,view,search,server,server-bare}.ts',
         'test/commands/loopback-only.js',
         'test/**/*.{ios,android}.ts',
       ],

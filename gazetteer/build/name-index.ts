@@ -19,12 +19,12 @@ export function createNameIndex(): NameIndex {
     add(key, entry) {
       if (!groups.get(key)?.push(entry)) groups.set(key, [entry]);
     },
-    find(key, point, radiusKm, accepts = () => true) {
+    find(key, point, radiusKm, accepts) {
       let nearest: Entry | undefined;
       let leastKm = Infinity;
       for (const entry of groups.get(key) ?? []) {
         const km = distanceKm(point, entry);
-        if (km <= radiusKm && km < leastKm && accepts(entry)) [nearest, leastKm] = [entry, km];
+        if (km <= radiusKm && km < leastKm && (accepts?.(entry) ?? true)) [nearest, leastKm] = [entry, km];
       }
       return nearest;
     },

@@ -14,6 +14,8 @@ export interface PostalPlace extends Coordinates {
 
 const NAMED_TOWN_KM = 60;
 const NEAREST_TOWN_KM = 30;
+const DISTRICT_KM = 20;
+const FARTHEST_KM = 400;
 const VILLAGE_POPULATION = 150;
 
 /** A ZIP code keeps its own position. Where no list has its town, that becomes a new village. */
@@ -55,15 +57,29 @@ function runsOf(words: string[]): string[][] {
     .sort((a, b) => b.length - a.length);
 }
 
-/** Some prefixes are listed 25 km from where they are, so each leads to the town that its label names. */
+/** Some prefixes are listed 25 km or more from where they are, so each leads to the town that its label names. */
 export function placePrefixes(prefixes: PostalArea[], index: NameIndex, towns: Surroundings): PostalPlace[] {
-  return prefixes.flatMap((prefix) => {
+  return prefixes.map((prefix) => {
+    const { code, label } = prefix;
     const isInRegion = ({ regionCode }: Entry): boolean => regionCode === prefix.regionCode;
-    const named = runsOf(foldWords(prefix.label))
-      .map((run) => index.find(spellOut(run), prefix, NAMED_TOWN_KM, isInRegion))
-      .find(Boolean);
-    const place = named ?? towns.nearest(prefix, NAMED_TOWN_KM, isInRegion);
+    const namedWithin = (radiusKm: number, accepts: (entry: Entry) => boolean): Entry | undefined =>
+      runsOf(foldWords(label))
+        .map((run) => index.find(spellOut(run), prefix, radiusKm, accepts))
+        .find(Boolean);
+    const [largest] = towns
+      .within(prefix, DISTRICT_KM, isInRegion)
+      .sort((a, b) => b.population - a.population);
+    // H is Montréal and M is Toronto, whose districts have namesakes out of town.
+    const named = /^[HM]/.test(code)
+      ? namedWithin(DISTRICT_KM, isInRegion)
+      : (namedWithin(NAMED_TOWN_KM, isInRegion) ??
+        namedWithin(
+          FARTHEST_KM,
+          ({ countryCode, kind }) => !largest && countryCode === 'CA' && kind === 'town',
+        ));
+    const place = named ?? largest ?? towns.nearest(prefix, FARTHEST_KM, isInRegion);
+    if (!place) throw new Error(`No town is near the postal prefix ${code}`);
     const { lat, lon } = named ?? prefix;
-    return place ? { code: prefix.code, lat, lon, place } : [];
+    return { code, lat, lon, place };
   });
 }

@@ -16,7 +16,7 @@ export function indexSurroundings(entries: Entry[]): Surroundings {
   const index = new KDBush(entries.length, 32);
   for (const { lon, lat } of entries) index.add(lon, lat);
   index.finish();
-  const within: Surroundings['within'] = (point, radiusKm, accepts = () => true) => {
+  const within: Surroundings['within'] = (point, radiusKm, accepts = Boolean) => {
     const { lat, lon } = point;
     const northDeg = radiusKm / KM_PER_DEGREE;
     const eastDeg = northDeg / longitudeScale(Math.min(90, Math.abs(lat) + northDeg));

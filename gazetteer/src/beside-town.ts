@@ -8,14 +8,16 @@ import { type Reading, splits } from './readings';
 
 /** For a name followed by the town that it lies in or by: "orleans ottawa", "sulphur mountain, banff". */
 export async function matchBesideTown(context: SearchContext, words: string[]): Promise<Ranked[]> {
-  const endings = splits(words).map(
-    ({ name }): Reading => ({ patterns: [spellOut(words.slice(name.length))], kinds: ['town'] }),
-  );
+  const endings = splits(words).map(({ name }): Reading => ({
+    patterns: [spellOut(words.slice(name.length))],
+    kinds: ['town'],
+  }));
   const [ending] = await findMatches(context, endings);
   if (!ending?.isWholeTerm) return [];
   const name = words.slice(0, endings.indexOf(ending.reading) + 1);
   const matches = await matchAsTyped({ ...context, near: ending.town }, { words: name, hasComma: false });
   return matches.filter(
-    ({ town, isGuess, isWholeTerm }) => isWholeTerm && !isGuess && distanceKm(town, ending.town) <= NEAR_TOWN_KM,
+    ({ town, isGuess, isWholeTerm }) =>
+      isWholeTerm && !isGuess && distanceKm(town, ending.town) <= NEAR_TOWN_KM,
   );
 }

@@ -36,6 +36,7 @@ describe('field case: a postal code', () => {
     ['r3c-4', 'Winnipeg', 49.89, -97.14],
     ['12345 Main St, Winnipeg, MB R3C 4T3', 'Winnipeg', 49.89, -97.14],
     ['T2P', 'Calgary', 51.05, -114.07],
+    ['S6V 1A1', 'Prince Albert', 53.2, -105.77],
     ['58102', 'Fargo', 46.92, -96.83],
     ['ND 58102-1234', 'Fargo', 46.92, -96.83],
     ['Springfield 05156', 'Springfield', 43.3, -72.48],

@@ -16,6 +16,7 @@ const CONVINCING_POINTS = populationPoints(1_000_000);
 /** How far behind the best match as typed a correction may be and still be worth a row. */
 const CORRECTION_SLACK = 30;
 
+const OTHER_KIND_SLACK = 120;
 const SAME_VALLEY_KM = 40;
 /** A hamlet has to be this far ahead, by fame or nearness, to lead a town of its name. */
 const HAMLET_LEAD = 50;
@@ -105,8 +106,13 @@ function withTownFirst(ranked: Ranked[]): Ranked[] {
 
 /** After three rows comes the best of each other kind, or twenty Washingtons would bury the mountain and the lake. */
 function withEachKind(ranked: Ranked[]): Ranked[] {
-  const whole = ranked.filter(({ isGuess, isWholeTerm }) => isWholeTerm && !isGuess);
-  const bestOfKinds = whole.filter((match) => match === whole.find(({ town }) => town.kind === match.town.kind));
+  const floor = (ranked[2]?.points ?? 0) - OTHER_KIND_SLACK;
+  const whole = ranked.filter(
+    ({ isGuess, isWholeTerm, points }) => isWholeTerm && !isGuess && points > floor,
+  );
+  const bestOfKinds = whole.filter(
+    (match) => match === whole.find(({ town }) => town.kind === match.town.kind),
+  );
   return [...ranked.slice(0, 3), ...bestOfKinds.filter(({ town }) => town.kind !== 'hamlet'), ...ranked];
 }
 

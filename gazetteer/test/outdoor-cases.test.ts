@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { rowsFor } from './open-gazetteer';
 import { readCases } from './read-cases';
 
-// No source has these parks and huts, and GeoNames puts P7B in a village outside Thunder Bay.
+// No source has these parks, huts and lakes, and GeoNames puts P7B in a village outside Thunder Bay.
 const KNOWN_MISSES: Record<string, string[]> = {
   ski: ['a-basin'],
   summit: ['hornli hut', 'mont albert', 'refuge du gouter'],
@@ -13,8 +13,11 @@ const KNOWN_MISSES: Record<string, string[]> = {
     'voyageurs national park',
     'boundary waters',
     'badlands national park',
-    'jasper national park', 'riding mountain national park', 'whiteshell provincial park',
+    'jasper national park',
+    'riding mountain national park',
+    'whiteshell provincial park',
   ],
+  lake: ['lake of the prairies'],
   postal: ['P7B 5E1'],
   town: ['happy valley'],
 };
