@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { rowsFor } from './open-gazetteer';
 import { readCases } from './read-cases';
 
-// No source has these parks, huts and lakes, and GeoNames puts P7B in a village outside Thunder Bay.
+// No source has these parks, huts and lakes.
 const KNOWN_MISSES: Record<string, string[]> = {
   ski: ['a-basin'],
   summit: ['hornli hut', 'mont albert', 'refuge du gouter'],
@@ -18,7 +18,6 @@ const KNOWN_MISSES: Record<string, string[]> = {
     'whiteshell provincial park',
   ],
   lake: ['lake of the prairies'],
-  postal: ['P7B 5E1'],
   town: ['happy valley'],
 };
 
