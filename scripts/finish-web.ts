@@ -42,7 +42,7 @@ async function writeServiceWorker(web: string): Promise<void> {
     dontCacheBustURLsMatching: /^(?:_expo|assets)\//,
     maximumFileSizeToCacheInBytes: 4_000_000,
     navigateFallback: '/index.html',
-    navigateFallbackDenylist: [/^\/(?:weather|alerts|observations|health|openapi\.json)/],
+    navigateFallbackDenylist: [/^\/(?:weather|alerts|observations|layer|health|openapi\.json)/],
     clientsClaim: true,
     cleanupOutdatedCaches: true,
     inlineWorkboxRuntime: true,

@@ -287,12 +287,13 @@ describe('the layer', () => {
     const { disk } = await openMap({ locale: { regionCode: 'US', languageCodes: ['en'] } });
     expect(drawnFrames()).toEqual([tilesOf('01-08T00')]);
     expect(screen.getByRole('link', { name: 'NOAA GFS' })).toBeVisible();
-    expect(screen.getByText('· 16 mi · 6 h old · colours for 7:00 PM')).toBeVisible();
+    expect(screen.getByText('16 mi · 6 h old · colours for 7:00 PM')).toBeVisible();
     expect(screen.getByLabelText(/^Colours, Low risk from 32.*, High risk from minus 18/)).toHaveTextContent(
       '32°14°−18°−40°−54°−67°',
     );
     await press('Wind chill colours', 'switch');
     expect(drawnFrames()).toEqual([]);
+    expect(screen.getByText('Colours are off')).toBeVisible();
     const { ports } = await openMap({ disk });
     expect(screen.getByRole('switch')).not.toBeChecked();
     expect(ports.layer.getLayer).not.toHaveBeenCalled();
@@ -333,7 +334,7 @@ describe('the layer', () => {
 
   test('offline, failed or past its last frame it says so, and shows no legend', async () => {
     const { online, ports } = await openMap({ online: false });
-    expect(notice()).toHaveTextContent(/^Colours need a connection/);
+    expect(notice()).toHaveTextContent(/^Offline – colours are missing/);
     ports.layer.getLayer.mockRejectedValue(new Error('502'));
     await pass(0, () => online.set(true));
     expect(notice()).toHaveTextContent(/^The colours could not be loaded/);

@@ -13,6 +13,7 @@ import { mapText } from '../../i18n/catalogues/map';
 import type { Locating } from '../../state/use-locate';
 import { useOnline } from '../../state/use-online';
 import { Banner } from '../../ui/banner';
+import { useWide } from '../../ui/layout';
 import { LocationNotice } from '../../ui/location-notice';
 import { goTo } from '../../ui/navigation';
 import { useText } from '../../ui/preferences';
@@ -51,6 +52,7 @@ export function Overlay({
   const { calculator } = useText(commonText);
   const { top, left, right } = useSafeAreaInsets();
   const online = useOnline();
+  const wide = useWide();
   const scale = useTextScale();
   const [cardHeight, setCardHeight] = useState(0);
 
@@ -59,8 +61,9 @@ export function Overlay({
   const crowded = sheetHeight > 0 && cardRoom < cardHeight;
   const maxHeight = Math.max(LEAST_CARD_HEIGHT, cardRoom);
   const covered = sheetHeight + (crowded ? 0 : Math.min(cardHeight, maxHeight) + CREDITS_HEIGHT * scale);
-  const low = height - top - covered < BUTTONS_LENGTH + 2 * space.xl;
-  const offline = !online && sheetHeight === 0;
+  const low = height - top - (wide ? 0 : covered) < BUTTONS_LENGTH + 2 * space.xl;
+  // With little room, one notice of being offline is enough.
+  const offline = !online && sheetHeight === 0 && !(low && buttons.layer.trouble === 'offline');
   useEffect(() => {
     if (cardHeight > 0) onCovered(covered);
   }, [cardHeight, covered, onCovered]);

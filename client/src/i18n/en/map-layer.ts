@@ -8,7 +8,7 @@ export const en = {
   shownFor: (time: string) => `colours for ${time}`,
   loading: 'Loading colours…',
   off: 'Colours are off',
-  offline: 'Colours need a connection. No colour does not mean mild.',
+  offline: 'Offline – colours are missing. No colour does not mean mild.',
   failed: 'The colours could not be loaded. No colour does not mean mild.',
   incomplete: 'Some colours are missing. Grey or blank areas may be cold.',
   outOfReach: 'The colours do not reach this time. No colour does not mean mild.',

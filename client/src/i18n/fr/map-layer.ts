@@ -10,7 +10,7 @@ export const fr: typeof en = {
   shownFor: (time) => `couleurs pour ${time}`,
   loading: 'Chargement des couleurs…',
   off: 'Couleurs désactivées',
-  offline: 'Les couleurs demandent une connexion. Sans couleur, il peut faire froid.',
+  offline: 'Hors ligne – des couleurs manquent. Sans couleur, il peut faire froid.',
   failed: 'Les couleurs n’ont pas pu être chargées. Sans couleur, il peut faire froid.',
   incomplete: 'Des couleurs manquent. Il peut faire froid dans les zones grises ou vides.',
   outOfReach: 'Pas de couleurs pour cette heure. Sans couleur, il peut faire froid.',

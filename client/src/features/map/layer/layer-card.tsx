@@ -30,10 +30,10 @@ function Source({ layer, frame }: NonNullable<LayerState['shown']>): ReactNode {
   const differs = frameAt.ms !== useChosenMs();
   const age = format.duration(Math.max(1, Math.ceil(ageMs / HOUR_MS)) * HOUR_MS);
   return (
-    <Row wrap gap="xs" style={styles.source}>
+    <Row wrap style={styles.source}>
       <ExternalLink {...layer.attribution} />
       <Text size="fine" tone={ageMs > LAYER_STALE_AFTER_MS ? 'stale' : 'muted'}>
-        · {dotted(format.distance(GRID_KM), text.age(age), differs && text.shownFor(format.time(frameAt)))}
+        {dotted(format.distance(GRID_KM), text.age(age), differs && text.shownFor(format.time(frameAt)))}
       </Text>
     </Row>
   );

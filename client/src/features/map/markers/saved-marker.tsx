@@ -12,6 +12,7 @@ import { Icon } from '../../../ui/icon';
 import { useColors, useFormat, useText } from '../../../ui/preferences';
 import { StatementButton } from '../../../ui/statement-button';
 import { Text } from '../../../ui/text';
+import { useTextScale } from '../../../ui/text-scale';
 import { radius, space, TARGET } from '../../../ui/tokens';
 import { Pill } from '../../../weather/pill';
 import { describeReading } from '../../../weather/wording/reading';
@@ -32,6 +33,8 @@ export function SavedMarker({ group, picked, onPress }: SavedMarkerProps): React
   const floating = useFloating();
   const format = useFormat();
   const text = useText(mapText);
+  // Room for the badges, which a phone's map would cut off at the marker's edge.
+  const padding = 7 * useTextScale();
   const limit = useLimit();
   const { verdict } = useText(briefText);
 
@@ -54,7 +57,7 @@ export function SavedMarker({ group, picked, onPress }: SavedMarkerProps): React
   );
 
   return (
-    <StatementButton says={says} onPress={onPress} style={styles.target}>
+    <StatementButton says={says} onPress={onPress} style={[styles.target, { padding }]}>
       <View style={[styles.ring, picked && { borderColor: colors.text }]}>
         <View style={[styles.rim, floating, stale && { backgroundColor: colors.staleBackground }]}>
           {glance?.hour ? (
@@ -83,8 +86,7 @@ export function SavedMarker({ group, picked, onPress }: SavedMarkerProps): React
 }
 
 const styles = StyleSheet.create({
-  // The padding holds the badges, which a phone's map would cut off at the marker's edge.
-  target: { minWidth: TARGET, minHeight: TARGET, padding: 6, alignItems: 'center', justifyContent: 'center' },
+  target: { minWidth: TARGET, minHeight: TARGET, alignItems: 'center', justifyContent: 'center' },
   ring: { borderWidth: RIM, borderColor: 'transparent', borderRadius: radius.pill + 2 * RIM },
   rim: { padding: RIM, borderRadius: radius.pill + RIM },
   star: { padding: 6 },

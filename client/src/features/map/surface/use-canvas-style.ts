@@ -1,6 +1,6 @@
 import type { Attribution } from '@windchill/core/forecast/schema';
 import type { Map as MapLibre, StyleSpecification } from 'maplibre-gl';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { Picture } from './contract';
 import type { Outline } from './outline';
@@ -20,13 +20,18 @@ export function useCanvasStyle(
   const scheme = useScheme();
   const { style, complete, credits, onLoading, onDrawn, onFailure } = useTiles();
 
-  const draw = useEffectEvent((base: StyleSpecification) => map?.setStyle(withPicture(base, picture)));
+  // MapLibre can compare a style only with one that has loaded, and otherwise starts over.
+  const [loaded, setLoaded] = useState(false);
+  useMapEvent(map, 'style.load', () => setLoaded(true));
+  const draw = useEffectEvent((base: StyleSpecification) => {
+    if (loaded || !map?.style) map?.setStyle(withPicture(base, picture));
+  });
   const pictured = JSON.stringify(picture);
   useEffect(() => {
     // Without a glyph server the browser draws all names itself, so none waits for the network.
     const tiles = style && { ...style, glyphs: undefined };
     draw(mapStyle(outline, scheme, tiles, complete));
-  }, [map, outline, scheme, style, complete, pictured]);
+  }, [map, outline, scheme, style, complete, pictured, loaded]);
 
   useMapEvent(map, 'sourcedataloading', onLoading);
   useMapEvent(map, 'error', (event) => {
