@@ -13,6 +13,6 @@ export const map: Leg = async ({ page, text: { common, map }, at }) => {
   await button(page, common.close).click();
 };
 
-export const mapOffline: Leg = async ({ text: { map }, at }) => {
-  await at('Map, offline', new RegExp(map.old), map.offline);
+export const mapOffline: Leg = async ({ text: { map, mapLayer }, at }) => {
+  await at('Map, offline', new RegExp(map.old), new RegExp(`${map.offline}|${mapLayer.offline}`));
 };

@@ -6,6 +6,7 @@ export * from '../../../client/src/i18n/catalogues/day';
 export * from '../../../client/src/i18n/catalogues/guidance';
 export * from '../../../client/src/i18n/catalogues/height';
 export * from '../../../client/src/i18n/catalogues/map';
+export * from '../../../client/src/i18n/catalogues/map-layer';
 export * from '../../../client/src/i18n/catalogues/measured';
 export * from '../../../client/src/i18n/catalogues/place';
 export * from '../../../client/src/i18n/catalogues/plan';

@@ -64,6 +64,7 @@ export function Overlay({
   const low = height - top - (wide ? 0 : covered) < BUTTONS_LENGTH + 2 * space.xl;
   // With little room, one notice of being offline is enough.
   const offline = !online && sheetHeight === 0 && !(low && buttons.layer.trouble === 'offline');
+  const toCalculator = { label: calculator, onPress: () => goTo('/calculator') };
   useEffect(() => {
     if (cardHeight > 0) onCovered(covered);
   }, [cardHeight, covered, onCovered]);
@@ -81,14 +82,7 @@ export function Overlay({
           bounces={false}
         >
           <LocationNotice {...locating} />
-          {offline && (
-            <Banner
-              stale
-              icon={WifiOff}
-              message={text.offline}
-              action={{ label: calculator, onPress: () => goTo('/calculator') }}
-            />
-          )}
+          {offline && <Banner stale icon={WifiOff} message={text.offline} action={toCalculator} />}
         </ScrollView>
       </View>
       {!crowded && (
@@ -99,7 +93,7 @@ export function Overlay({
             bounces={false}
             onContentSizeChange={(_width, contentHeight) => setCardHeight(contentHeight)}
           >
-            <LayerCard {...buttons.layer} />
+            <LayerCard {...buttons.layer} offlineAction={offline ? undefined : toCalculator} />
           </ScrollView>
           {Platform.OS === 'ios' && sheetHeight === 0 && <View style={styles.appleNotice} />}
         </>

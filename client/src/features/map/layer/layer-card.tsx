@@ -2,7 +2,7 @@ import { HOUR_MS } from '@windchill/core/forecast/local-time';
 import { GRID_KM, LAYER_STALE_AFTER_MS } from '@windchill/core/layer/frames';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Legend } from './legend';
@@ -51,12 +51,17 @@ function Loading(): ReactNode {
   );
 }
 
+interface LayerCardProps extends LayerState {
+  offlineAction: ComponentProps<typeof Banner>['action'];
+}
+
 /** What the colours mean or why they are missing, and the time that the whole map shows. */
-export function LayerCard({ on, shown, loading, trouble, retry }: LayerState): ReactNode {
+export function LayerCard({ on, shown, loading, trouble, retry, offlineAction }: LayerCardProps): ReactNode {
   const text = useText(mapLayerText);
   const common = useText(commonText);
   const { index, label } = useTimeChoice();
-  const retriable = trouble === 'failed' || trouble === 'incomplete';
+  const again = { label: common.retry, onPress: retry };
+  const actions = { offline: offlineAction, failed: again, incomplete: again, outOfReach: undefined };
 
   return (
     <View style={styles.card}>
@@ -76,7 +81,7 @@ export function LayerCard({ on, shown, loading, trouble, retry }: LayerState): R
           stale
           icon={trouble === 'offline' ? WifiOff : CloudOff}
           message={text[trouble]}
-          action={retriable ? { label: common.retry, onPress: retry } : undefined}
+          action={actions[trouble]}
         />
       )}
       {(shown ?? (loading && !trouble)) && <Legend />}
