@@ -73,6 +73,7 @@ test.each([
   ['summit station', { countryCode: 'GL' }],
   ['lake mille lacs', { name: 'Mille Lacs Lake' }],
   ['IAD', { name: 'Washington Dulles (IAD)', kind: 'airport', region: 'Virginia' }],
+  ['Denver (DEN)', { kind: 'airport' }],
   ['winnipeg airp', { kind: 'airport', region: 'Manitoba' }],
 ])('field case: %j, away from any village, is found', async (text, row) => {
   expect(await first(text)).toMatchObject({ ...row, isGuess: false });

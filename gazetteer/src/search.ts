@@ -38,6 +38,16 @@ function withAirportFirst(ranked: Ranked[], text: string): Ranked[] {
   return /^[A-Z]{3}$/.test(text) ? [...ranked.filter(isTyped), ...ranked] : ranked;
 }
 
+/** An airport as its row shows it: "Washington Dulles (IAD)". Its terms leave the code out. */
+async function searchShownAirport(context: SearchContext, text: string): Promise<SearchAnswer | undefined> {
+  const words = foldWords(/^(.+)\(\w{1,4}\)?$/.exec(text)?.[1] ?? '').slice(0, MAX_WORDS);
+  const matches = words.length > 0 ? await matchAsTyped(context, { words, hasComma: false }) : [];
+  const shown = matches.filter(
+    ({ town }) => town.kind === 'airport' && nameKey(town.name).startsWith(nameKey(text)),
+  );
+  return shown.length > 0 ? { rows: shown.map(toRow) } : undefined;
+}
+
 async function searchName(context: SearchContext, text: string): Promise<SearchAnswer> {
   const words = foldWords(text).slice(0, MAX_WORDS);
   const ranked = withAirportFirst(
@@ -113,7 +123,7 @@ async function searchText(context: SearchContext, text: string): Promise<SearchA
 
 export async function searchPlaces(context: SearchContext, text: string): Promise<SearchAnswer> {
   const kept = text.trim().slice(0, MAX_CHARACTERS).normalize('NFKC').slice(0, MAX_CHARACTERS);
-  const answer = await searchText(context, kept);
+  const answer = (await searchShownAirport(context, kept)) ?? (await searchText(context, kept));
   const rows = answer.rows.filter(({ id }, index, all) => all.findIndex((row) => row.id === id) === index);
   return { ...answer, rows: rows.slice(0, isSure(answer) ? MAX_RESULTS : MAX_GUESSES) };
 }

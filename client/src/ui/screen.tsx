@@ -82,15 +82,18 @@ interface HeaderProps {
 }
 
 const LONG_TITLE = 24;
+const LETTER_WIDTH = 14;
 
 /** Names the screen, in a browser's tab too. */
 export function Header({ title, subtitle, back, gear = !back, actions }: HeaderProps): ReactNode {
   usePageTitle(title);
   const scale = useTextScale();
+  // Rather than break a word, the buttons drop below the title.
+  const longestWord = Math.max(...title.split(/[ -]/).map((word) => word.length));
   return (
     <Row wrap style={styles.header}>
       {back && <BackButton />}
-      <View style={[styles.titles, { flexBasis: 110 * scale }]}>
+      <View style={[styles.titles, { flexBasis: Math.max(110, longestWord * LETTER_WIDTH) * scale }]}>
         <Text
           heading={1}
           size={title.length > LONG_TITLE ? 'large' : 'title'}
