@@ -120,7 +120,7 @@ test('by keyboard the menu moves, renames and deletes, and focus returns to the 
     await expect(button(page, 'Rename')).toBeFocused();
   }
 
-  await button(page, 'Search').focus();
+  await button(page, 'One hour later').focus();
   await keys('Tab', 'Tab');
   await openMenu('A');
   await keys('Escape');
