@@ -1,24 +1,29 @@
 import { type Coordinates, distanceKm } from '@windchill/core/places/place';
+import { around } from 'geokdbush';
+import KDBush from 'kdbush';
 
-/** Rounded down, so that it never overstates a distance. */
-const KM_PER_DEG_LAT = 111;
+import type { StationReport } from './network';
 
-/** The `count` nearest of those that `accepts` takes, nearest first. */
-export function nearestTo<Site extends Coordinates>(
+const indexes = new WeakMap<readonly StationReport[], KDBush>();
+
+function indexOf(reports: readonly StationReport[]): KDBush {
+  const built = indexes.get(reports);
+  if (built) return built;
+  const index = new KDBush(reports.length);
+  for (const { lon, lat } of reports) index.add(lon, lat);
+  indexes.set(reports, index.finish());
+  return index;
+}
+
+/** The `count` nearest of the reports that `accepts` takes, nearest first. Each list is indexed once. */
+export function nearestTo(
   point: Coordinates,
-  sites: readonly Site[],
+  reports: readonly StationReport[],
   count: number,
-  accepts: (site: Site) => boolean,
-): (Site & { distanceKm: number })[] {
-  let nearest: { site: Site; km: number }[] = [];
-  let withinKm = Infinity;
-  for (const site of sites) {
-    // Latitude alone rules out most, and needs no care at the poles or the antimeridian.
-    if (Math.abs(site.lat - point.lat) * KM_PER_DEG_LAT > withinKm || !accepts(site)) continue;
-    const km = distanceKm(point, site);
-    if (km >= withinKm) continue;
-    nearest = [...nearest, { site, km }].sort((a, b) => a.km - b.km).slice(0, count);
-    withinKm = nearest[count - 1]?.km ?? Infinity;
-  }
-  return nearest.map(({ site, km }) => ({ ...site, distanceKm: km }));
+  accepts: (report: StationReport) => boolean,
+): (StationReport & { distanceKm: number })[] {
+  const at = (row: number): StationReport => reports[row] as StationReport;
+  return around(indexOf(reports), point.lon, point.lat, count, Infinity, (row) => accepts(at(row)))
+    .map(at)
+    .map((report) => ({ ...report, distanceKm: distanceKm(point, report) }));
 }
