@@ -2,7 +2,9 @@ import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { Coordinates } from '@windchill/core/places/place';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { PointCard } from './point-card';
 import { useDismissal } from './sheet-access';
@@ -42,6 +44,15 @@ export function PointSheet({ point, mapHeight, onHeight, onClose }: PointSheetPr
   const maxHeight = mapHeight && mapHeight * MAX_SHARE_OF_MAP;
   useDismissal(onClose);
 
+  // The library reports a close only after its animation, and has none for a sheet that was dragged all the way.
+  const position = useSharedValue(0);
+  useAnimatedReaction(
+    () => position.get() <= -1,
+    (closed, wasClosed) => {
+      if (risen && closed && wasClosed === false) scheduleOnRN(onClose);
+    },
+  );
+
   return (
     <View style={[styles.room, wide ? styles.aside : { left, right }]}>
       <BottomSheet
@@ -51,6 +62,7 @@ export function PointSheet({ point, mapHeight, onHeight, onClose }: PointSheetPr
         backgroundComponent={null}
         handleComponent={Handle}
         style={[styles.sheet, { backgroundColor: colors.card }]}
+        animatedIndex={position}
         animationConfigs={MOTION}
         maxDynamicContentSize={maxHeight}
         enableOverDrag={false}
