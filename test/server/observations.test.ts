@@ -96,6 +96,12 @@ test('columns are found by name, in a file with a byte order mark and CRLF', asy
   expect(await server.stations()).toMatchObject([{ id: 'CYWG', tempC: -30.5, windKmh: 0 }]);
 });
 
+test('lines of status above the header are passed over', async () => {
+  const server = await startServer();
+  server.metar.respond = metarFiles(gzipped(`No errors\nNo warnings\n1 results\n${metarCsv({})}`));
+  expect(idsOf(await server.stations())).toEqual(['CYWG']);
+});
+
 test('a station that is listed twice gives its later report', async () => {
   const server = await serverWith({ observation_time: '2027-01-14T12:10:00.000Z', temp_c: -25 }, {});
   expect(await server.stations()).toMatchObject([{ tempC: -25 }]);
@@ -129,6 +135,8 @@ test.each([
   ['an oversized file', () => gzipped(NEWER + '\n'.repeat(9_000_000))],
   ['a web page', () => text('<html>')],
   ['a refusal', () => text('', 403)],
+  ['a server error', () => text('', 503)],
+  ['a dropped connection', () => (response) => response.destroy()],
 ])('%s keeps the last good file, and is not asked for again at once', async (_, fault) => {
   const server = await startServer();
   const before = await server.stations();

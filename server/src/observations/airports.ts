@@ -12,7 +12,7 @@ import { guard } from '../upstream/guard';
 
 const ATTRIBUTION = { text: 'NOAA Aviation Weather Center', url: 'https://aviationweather.gov/' };
 const FETCH_EVERY_MS = 5 * MINUTE_MS;
-const LIMITS = { inFlight: 1, queued: 1, deadlineMs: 30_000 };
+const LIMITS = { inFlight: 1, queued: 1, deadlineMs: 30_000, retries: 0 };
 /** A slower download goes on, while requests are answered from what is held. */
 const WAIT_MS = 5000;
 

@@ -71,7 +71,9 @@ function readRow(cells: Record<string, string | undefined>): StationReport | nul
 
 function readReports(csv: string): StationReport[] {
   // Not by Papa's `header` option, which warns on the console about the file's repeated column names.
-  const [header = [], ...rows] = Papa.parse<string[]>(csv, { delimiter: ',', skipEmptyLines: true }).data;
+  const lines = Papa.parse<string[]>(csv, { delimiter: ',', skipEmptyLines: true }).data;
+  // The service has also written this file with lines of status above the header.
+  const [header = [], ...rows] = lines.slice(lines.findIndex((cells) => cells.includes('station_id')));
   const columns = Object.keys(RowSchema.entries).map((name) => [name, header.indexOf(name)] as const);
   const reports = rows
     .filter((row) => row.length === header.length)

@@ -21,7 +21,7 @@ import type { Quota } from '../budget/quota';
 /** An outside service. */
 export interface Upstream {
   name: string;
-  limits: { inFlight: number; queued: number; deadlineMs?: number };
+  limits: { inFlight: number; queued: number; deadlineMs?: number; retries?: number };
   quota?: () => Quota | undefined;
 }
 
@@ -62,10 +62,7 @@ const REST_MS = 15_000;
 const UNAFFORDABLE: FailureKind[] = ['over_budget', 'over_share'];
 const TURNED_AWAY: FailureKind[] = ['queue_full', 'resting', ...UNAFFORDABLE];
 
-const retryOnce = retry(
-  handleType(UpstreamFailure, ({ kind }) => kind === 'unreachable' || kind === 'server_error'),
-  { maxAttempts: 1, backoff: new ConstantBackoff(RETRY_AFTER_MS) },
-);
+const mayPass = handleType(UpstreamFailure, ({ kind }) => kind === 'unreachable' || kind === 'server_error');
 
 function toFailure(error: unknown): UpstreamFailure {
   if (error instanceof UpstreamFailure) return error;
@@ -92,13 +89,14 @@ function timeoutAsQueueFull<Result>(call: Call<Result>): Call<Result> {
     });
 }
 
-/** Gives a service a deadline, a bounded queue, one retry, and a rest when it fails or is out of quota. */
+/** Gives a service a deadline, a bounded queue, a retry, and a rest when it fails or is out of quota. */
 export function guard<Service extends Upstream>(service: Service, log: Logger): Guarded<Service> {
   const { name, limits } = service;
   const counts = { calls: 0, failures: 0, turnedAway: 0 };
   let lastFailure: FailureKind | undefined;
 
-  const { deadlineMs = DEADLINE_MS } = limits;
+  const { deadlineMs = DEADLINE_MS, retries = 1 } = limits;
+  const again = retry(mayPass, { maxAttempts: retries, backoff: new ConstantBackoff(RETRY_AFTER_MS) });
   const deadline = timeout(deadlineMs, { strategy: TimeoutStrategy.Aggressive, abortOnReturn: false });
   const queue = bulkhead(limits.inFlight, limits.queued);
   // Background calls wait apart and take at most half the slots, so that no person queues behind them.
@@ -170,7 +168,7 @@ export function guard<Service extends Upstream>(service: Service, log: Logger): 
         if (waitedMs > deadlineMs - SHORTEST_CALL_MS) throw new UpstreamFailure('queue_full');
         started = true;
         const judged = waitedMs > DELAYED_FROM_MS ? timeoutAsQueueFull(call) : call;
-        return breaker.execute(() => retryOnce.execute(() => attempt(judged, subject, signal), signal));
+        return breaker.execute(() => again.execute(() => attempt(judged, subject, signal), signal));
       });
     }
 
