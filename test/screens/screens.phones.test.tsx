@@ -110,7 +110,11 @@ test('Privacy names every party that receives a request', async () => {
   await startApp({ url: '/settings/privacy' });
   expectShown(/backend receives the coordinates rounded to two decimals/, /Open-Meteo, or to MET Norway/);
   expectShown(/National Weather Service.*Environment and Climate Change Canada/, /location service/);
-  expectShown(/about every 30 minutes/, onApple ? /Apple Maps receives/ : /from tiles\.openfreemap\.org/);
+  expectShown(
+    /about every 30 minutes/,
+    /with no push service/,
+    onApple ? /Apple Maps receives/ : /from tiles\.openfreemap\.org/,
+  );
   expect(screen.queryAllByText(/other apps on the phone can read/)).toHaveLength(onApple ? 0 : 1);
 });
 

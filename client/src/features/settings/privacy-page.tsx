@@ -8,7 +8,8 @@ import { Columns } from '../../ui/layout';
 import { useText } from '../../ui/preferences';
 
 export function PrivacyPage(): ReactNode {
-  const { summary, device, backend, website, providers, map, location, widget } = useText(privacyText);
+  const { summary, device, backend, website, providers, map, location, widget, notifications } =
+    useText(privacyText);
   const source = mapSource();
   return (
     <Columns
@@ -32,6 +33,7 @@ export function PrivacyPage(): ReactNode {
             title={widget.title}
             paragraphs={Platform.OS === 'ios' ? [widget.refresh] : [widget.refresh, widget.android]}
           />
+          <Section {...notifications} />
         </>
       }
     />

@@ -52,6 +52,13 @@ export const en = {
       'The position then counts as any other place: our server receives it only rounded.',
     ],
   },
+  notifications: {
+    title: 'Notifications',
+    paragraphs: [
+      'They are written and scheduled on your phone, with no push service. No server learns your routines or their limits. A notification can show them, and the place, on your lock screen.',
+      'While a routine notifies, the app asks our server for the weather of its place in the background, as it does for the widget.',
+    ],
+  },
   widget: {
     title: 'Widget',
     refresh:

@@ -54,6 +54,13 @@ export const fr: typeof en = {
       'La position devient alors un lieu comme un autre\u00a0: notre serveur ne la reçoit qu’arrondie.',
     ],
   },
+  notifications: {
+    title: 'Notifications',
+    paragraphs: [
+      'Elles sont rédigées et programmées sur votre téléphone, sans service d’envoi. Aucun serveur ne connaît vos horaires ni leurs limites. Une notification peut les afficher, avec le lieu, sur l’écran verrouillé.',
+      'Tant qu’un horaire vous prévient, l’application demande en arrière-plan la météo de son lieu à notre serveur, comme pour le widget.',
+    ],
+  },
   widget: {
     title: 'Widget',
     refresh:
