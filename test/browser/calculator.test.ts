@@ -25,7 +25,7 @@ test('acceptance check 3, calculator, out of range: 15 °C gives the reason and 
   await page.goto('/calculator');
   await field(page, 'Temperature').fill('15');
   await field(page, 'Wind speed').fill('20');
-  await expect(shown(page, 'Wind chill not applicable: above 10 °C')).toBeVisible();
+  await expect(shown(page, 'Not applicable: above 10 °C')).toBeVisible();
   await expect(page.getByTestId('hero')).not.toContainText('risk');
 });
 

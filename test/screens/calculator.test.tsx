@@ -24,7 +24,7 @@ test('acceptance check 3, calculator, out of range: 15 °C gives the reason and 
   expect(headline()).toHaveTextContent('−2°');
   expect(hero().getByText('Low risk')).toBeVisible();
   await enter('15', '20');
-  expect(hero().getByText('Wind chill not applicable: above 10 °C')).toBeVisible();
+  expect(hero().getByText('Not applicable: above 10 °C')).toBeVisible();
   expect(hero().queryByText(/risk/)).toBeNull();
 });
 
@@ -32,7 +32,7 @@ test('reasons and limits are stated in the chosen units', async () => {
   await press('°F', 'radio');
   await press('mph', 'radio');
   await enter('51', '20');
-  expect(screen.getByText('Wind chill not applicable: above 50 °F')).toBeVisible();
+  expect(screen.getByText('Not applicable: above 50 °F')).toBeVisible();
   await enter('0', '2');
   expect(screen.getByText('Wind chill needs a wind of at least 3 mph.')).toBeVisible();
   await enter('-95', '125');

@@ -25,6 +25,8 @@ interface HeroCardProps {
   exposure: Reading;
   /** Follows the number's name, such as "forecast for 09:00". */
   qualifier?: string;
+  /** Why there is no wind chill, in place of the usual words. */
+  reason?: string;
   /** "Past your limit until 12:00" */
   badge?: string;
   sky?: (SkyAhead & { icon: InInk }) | null;
@@ -45,6 +47,7 @@ const SKY_WIDTH = 96;
 export function HeroCard({
   exposure,
   qualifier,
+  reason,
   badge,
   sky,
   remarks = [],
@@ -61,9 +64,10 @@ export function HeroCard({
   const room = useWindowDimensions().width - SIDE_ROOM;
   const [advised, setAdvised] = useState(false);
 
-  const { name, risk, reason, notes } = describeReading({ ...exposure, hazards: [] }, format);
+  const { name, risk, notes, reason: usualReason } = describeReading({ ...exposure, hazards: [] }, format);
   const number = shownValue(exposure, format);
-  const summary = reason ?? text.colderThanAir(degreesColderThanAir(exposure, format.tempUnit));
+  const summary =
+    reason ?? usualReason ?? text.colderThanAir(degreesColderThanAir(exposure, format.tempUnit));
   const lines = [...remarks, ...notes].filter(Boolean);
   const advice = briefAdvice(exposure, format, wetLater);
   const spoken = listed(

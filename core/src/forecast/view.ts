@@ -19,6 +19,8 @@ export interface Headline {
   /** A forecast must be labelled as one: only a reading under an hour old counts as current. */
   kind: 'current' | 'forecast';
   hour: Hour;
+  /** Beside a current reading, what was forecast for the hour under way. It may be colder. */
+  asForecast?: Hour;
 }
 
 /** The part of a view that keeps its identity until the hour or the headline changes. */
@@ -53,7 +55,7 @@ function headlineAt({ current, byStart, end }: Assessed, nowMs: number, startMs:
   const sinceMs = nowMs - current.at.ms;
   const underWay = byStart.get(startMs);
   if (sinceMs >= -CLOCK_SKEW_MS && sinceMs < HOUR_MS) {
-    return { kind: 'current', hour: underWay ? withSkyOf(underWay, current) : current };
+    return { kind: 'current', hour: underWay ? withSkyOf(underWay, current) : current, asForecast: underWay };
   }
   const hour = underWay ?? (sinceMs < 0 ? current : null);
   return hour && { kind: 'forecast', hour };

@@ -1,5 +1,6 @@
 import { assess } from '@windchill/core/exposure/exposure';
 import type { TempUnit, WindUnit } from '@windchill/core/exposure/units';
+import { MAX_TEMP_C } from '@windchill/core/exposure/wind-chill';
 import { readQuantity, SPEED, TEMPERATURE, type Typed } from '@windchill/core/input/quantity';
 import { viewedPlace } from '@windchill/core/user/user-data';
 import { type ReactNode, useState } from 'react';
@@ -51,6 +52,9 @@ export function CalculatorScreen(): ReactNode {
                 <HeroCard
                   compact
                   exposure={exposure}
+                  reason={
+                    exposure.kind === 'tooWarm' ? text.tooWarm(format.tempWithUnit(MAX_TEMP_C)) : undefined
+                  }
                   remarks={exposure.kind === 'tooCalm' ? [words.needsWind(format.leastWind)] : []}
                 />
               ) : (

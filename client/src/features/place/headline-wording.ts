@@ -6,7 +6,7 @@ import { limitOutlookOf, type ShownLimit, verdictOf } from '@windchill/core/plan
 
 import { briefText } from '../../i18n/catalogues/plan-brief';
 import type { Format } from '../../i18n/format/format';
-import { colderThisHour } from '../../weather/wording/hour-under-way';
+import { notablyColderThisHour } from '../../weather/wording/hour-under-way';
 import { limitSummary } from '../../weather/wording/limit';
 import { hazardLine } from '../../weather/wording/sky';
 
@@ -32,7 +32,10 @@ export function headlineRemarks(
     // The risk's line and the sky already tell of wet cold that is under way.
     ({ hazard, spells }) => hazard !== 'wetCold' || spells.some(({ from }) => from.ms > view.now.ms),
   );
-  return [colderThisHour(view, limit, format), ...hazards.map((each) => hazardLine(each, view.now, format))];
+  return [
+    notablyColderThisHour(view.headline, limit, format),
+    ...hazards.map((each) => hazardLine(each, view.now, format)),
+  ];
 }
 
 export function isWetLater({ next24 }: View): boolean {

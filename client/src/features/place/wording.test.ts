@@ -16,6 +16,14 @@ test('a mild current reading does not hide that this hour’s forecast is past t
   ]);
 });
 
+test.each([
+  [{ tempC: -19.5 }, undefined],
+  [{ tempC: -24 }, 'This hour’s forecast is colder: wind chill −38°, air −24°.'],
+])('beside a reading of −30, a forecast of %j in the same category gives the remark %s', (hour, remark) => {
+  const view = viewOfScene({ ...startingWith([hour], MILD), current: { tempC: -18 } });
+  expect(headlineRemarks(view, null, METRIC)).toEqual([remark]);
+});
+
 test('the badge names no end that the forecast cannot tell, and waits until the limit is passed', () => {
   expect(limitBadge(viewOfScene(startingWith([{}, null], MILD)), limit, METRIC)).toBe('Past your limit');
   expect(limitBadge(viewOfScene(startingWith([MILD], {})), limit, METRIC)).toBeUndefined();

@@ -2,7 +2,7 @@ import { type Hour, placeTime } from '@windchill/core/forecast/hours';
 import type { LocalTime } from '@windchill/core/forecast/local-time';
 import type { View } from '@windchill/core/forecast/view';
 import type { Place } from '@windchill/core/places/place';
-import { isPast, type ShownLimit } from '@windchill/core/plan/limit';
+import type { ShownLimit } from '@windchill/core/plan/limit';
 
 import { commonText } from '../../i18n/catalogues/common';
 import { briefText } from '../../i18n/catalogues/plan-brief';
@@ -44,10 +44,10 @@ function timeThere(view: View, chosenAt: LocalTime | null, format: Format): stri
 
 export function describeRow({ place, view, chosenAt, limit, failed }: RowSubject, format: Format): RowWords {
   const { language } = format;
-  const glance = view && glanceAt(view, chosenAt?.ms ?? null, format);
+  const glance = view && glanceAt(view, chosenAt?.ms ?? null, limit, format);
   const hour = glance?.hour ?? null;
   const reading = hour && describeReading(hour, format);
-  const past = hour !== null && limit !== null && isPast(limit, hour);
+  const past = glance?.past ?? false;
 
   const waiting = failed ? savedText[language].noForecast : commonText[language].loading;
   const remark = glance ? glance.remark : waiting;
@@ -66,6 +66,7 @@ export function describeRow({ place, view, chosenAt, limit, failed }: RowSubject
       wind,
       ...(reading?.notes ?? []),
       remark,
+      glance?.colder,
     ),
     age,
     stale: glance?.stale ?? false,
@@ -79,6 +80,7 @@ export function describeRow({ place, view, chosenAt, limit, failed }: RowSubject
         wind,
         hour && hourSkyLine(hour, format),
         remark,
+        glance?.colder,
         age,
       ),
     ),

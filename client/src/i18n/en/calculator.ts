@@ -2,6 +2,7 @@ export const en = {
   temperature: 'Temperature',
   windSpeed: 'Wind speed',
   prompt: 'Enter a temperature and a wind speed, or tap the chart.',
+  tooWarm: (limit: string) => `Not applicable: above ${limit}`,
   chart: 'Wind chill chart',
   cell: (air: string, wind: string, result: string) => `Air ${air} at ${wind}: ${result}`,
   onTheMove: 'On the move',

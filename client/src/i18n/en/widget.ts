@@ -15,6 +15,7 @@ export const en = {
   forecast: 'Forecast',
   forecastFor: (time: string) => `Forecast for ${time}`,
   updated: (time: string) => `Updated ${time}`,
+  credits: (sites: string) => `Data: ${sites}`,
   hoursOld: (count: number) => `${count}+ h old`,
   daysOld: (count: number) => `${count}+ days old`,
   spokenAge: (age: string) => `at least ${age} old`,

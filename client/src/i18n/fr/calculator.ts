@@ -4,6 +4,7 @@ export const fr: typeof en = {
   temperature: 'Température',
   windSpeed: 'Vitesse du vent',
   prompt: 'Entrez une température et une vitesse du vent, ou touchez le tableau.',
+  tooWarm: (limit) => `Sans objet\u00a0: au-dessus de ${limit}`,
   chart: 'Tableau du refroidissement éolien',
   cell: (air, wind, result) => `Air ${air} à ${wind}\u00a0: ${result}`,
   onTheMove: 'En mouvement',

@@ -17,6 +17,7 @@ export const fr: typeof en = {
   forecast: 'Prévision',
   forecastFor: (time) => `Prévu pour ${time}`,
   updated: (time) => `Mis à jour ${time}`,
+  credits: (sites) => `Données\u00a0: ${sites}`,
   hoursOld: (count) => `Il y a ${count}+ h`,
   daysOld: (count) => `Il y a ${count}+ jours`,
   spokenAge: (age) => `il y a au moins ${age}`,

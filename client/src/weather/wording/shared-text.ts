@@ -3,8 +3,8 @@ import { ageOf, type Source } from '@windchill/core/forecast/source';
 import { hazardSpellsOf } from '@windchill/core/forecast/spells';
 import type { Headline, View } from '@windchill/core/forecast/view';
 import type { Place } from '@windchill/core/places/place';
-import { colderThisHour } from './hour-under-way';
 
+import { colderThisHour } from './hour-under-way';
 import { describeReading } from './reading';
 import { describeSkyAhead, hazardLine } from './sky';
 import { sourceScope } from './source';
@@ -48,14 +48,15 @@ export function sharedText(place: Place, view: View, format: Format, body: Share
   ].join('\n\n');
 }
 
-export function readingBody(view: View, { kind, hour }: Headline): ShareBody {
+export function readingBody(view: View, headline: Headline): ShareBody {
+  const { kind, hour } = headline;
   return (now, format) => {
     const { line, conditions } = describeReading(hour, format);
     const time = format.moment(hour.at, now);
     return [
       `${line} (${kind === 'current' ? time : weatherText[format.language].forecastFor(time)})`,
       conditions,
-      colderThisHour(view, null, format),
+      colderThisHour(headline, format),
       describeSkyAhead(view, format, now)?.sentence,
       ...hazardSpellsOf(view.next24).map((each) => hazardLine(each, now, format)),
     ]

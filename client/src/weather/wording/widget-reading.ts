@@ -4,6 +4,7 @@ import { MAX_TEMP_C } from '@windchill/core/exposure/wind-chill';
 import { creditsOf } from '@windchill/core/forecast/credits';
 import { type Hour, knownHours, type Slot } from '@windchill/core/forecast/hours';
 import { HOUR_MS, type LocalTime } from '@windchill/core/forecast/local-time';
+import type { Attribution } from '@windchill/core/forecast/schema';
 import { skyOf } from '@windchill/core/forecast/sky';
 import { type Age, ageOf, sourcesOf } from '@windchill/core/forecast/source';
 import { isNightHour } from '@windchill/core/forecast/sun';
@@ -12,6 +13,7 @@ import type { Place } from '@windchill/core/places/place';
 import { widgetLink } from '@windchill/core/widget/link';
 import type { WidgetHour, WidgetReading, WithSky } from '@windchill/core/widget/snapshot';
 
+import { coldestThisHour } from './hour-under-way';
 import { describeReading, shownValue } from './reading';
 import { hourSkyLine } from './sky';
 import { skyText } from '../../i18n/catalogues/sky';
@@ -69,6 +71,14 @@ function conditionLines(hour: Hour, format: Format): string[] {
   ];
 }
 
+/** The line holds one credit in full. Two go by their sites: "Data: met.no, open-meteo.com". */
+function creditLine(credits: Attribution[], { language }: Format): string {
+  const [first, second] = credits;
+  if (first && !second) return first.text;
+  const sites = credits.map(({ url }) => url.split('/')[2]?.replace(/^www\./, ''));
+  return widgetText[language].credits(listed(...sites));
+}
+
 /** The age is a lower bound, which stays true however long the widget goes undrawn. */
 function staleness(
   { stale, fromFuture, ageMs }: Age,
@@ -95,7 +105,7 @@ export function widgetReading(
 ): WidgetReading {
   const text = widgetText[format.language];
   const weather = weatherText[format.language];
-  const { hour, kind } = view.headline;
+  const { hour, kind } = coldestThisHour(view.headline, format);
   const { name, risk, reason, notes, conditions } = describeReading(hour, format);
   const isChill = hour.kind === 'windChill';
   const category = hour.category ? weather.category[hour.category] : '';
@@ -107,7 +117,7 @@ export function widgetReading(
   const asOf = format.zoned(format.weekdayTime(oldest.asOf), oldest.asOf);
   const details = [...conditionLines(hour, format), ...forecastFor];
   const age = staleness(ageOf(oldest, view.now.ms), format) ?? staleness(view, format);
-  const credit = dotted(...creditsOf(sources).map((each) => each.text));
+  const credits = creditsOf(sources);
   const spoken = listed(
     place.name,
     format.aloud(
@@ -121,7 +131,7 @@ export function widgetReading(
     hourSkyLine(hour, format),
     text.updated(asOf),
     age?.spoken,
-    credit,
+    ...credits.map((each) => each.text),
   );
   const spokenHours = slots.map(({ at, hour: next }) =>
     listed(
@@ -143,7 +153,7 @@ export function widgetReading(
     details: { small: details, medium: [dotted(...details.slice(0, 2)), ...details.slice(2)] },
     age: age?.line ?? '',
     updated: age ? asOf : text.updated(asOf),
-    credit,
+    credit: creditLine(credits, format),
     hours: nextHours(place, slots, format),
     brief: {
       name: isChill ? text.chill : weather.air,

@@ -1,4 +1,4 @@
-import type { Forecast } from '@windchill/core/forecast/schema';
+import type { StoredForecast } from '@windchill/core/forecast/merge';
 import type { Place } from '@windchill/core/places/place';
 import { widgetLink } from '@windchill/core/widget/link';
 import { widgetMoments } from '@windchill/core/widget/moments';
@@ -10,7 +10,7 @@ import { type Format, listed } from '../../i18n/format/format';
 
 export interface WidgetSubject {
   place: Place | null;
-  forecast?: Forecast;
+  forecast?: StoredForecast;
   /** The stored data could not be read, so whether there is a place is unknown. */
   unreadable?: boolean;
 }

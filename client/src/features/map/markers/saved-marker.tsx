@@ -1,4 +1,3 @@
-import { isPast } from '@windchill/core/plan/limit';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,7 +6,6 @@ import type { MarkerGroup } from './use-markers';
 import { mapText } from '../../../i18n/catalogues/map';
 import { briefText } from '../../../i18n/catalogues/plan-brief';
 import { listed } from '../../../i18n/format/format';
-import { useLimit } from '../../../state/user/use-limit';
 import { Icon } from '../../../ui/icon';
 import { useColors, useFormat, useText } from '../../../ui/preferences';
 import { StatementButton } from '../../../ui/statement-button';
@@ -35,12 +33,11 @@ export function SavedMarker({ group, picked, onPress }: SavedMarkerProps): React
   const text = useText(mapText);
   // Room for the badges, which a phone's map would cut off at the marker's edge.
   const padding = 7 * useTextScale();
-  const limit = useLimit();
   const { verdict } = useText(briefText);
 
   const [{ place, glance }] = group;
   const hours = group.flatMap((marker) => marker.glance?.hour ?? []);
-  const past = limit !== null && hours.some((hour) => isPast(limit, hour));
+  const past = group.some((marker) => marker.glance?.past);
   const stale = group.some((marker) => marker.glance?.hour && marker.glance.stale);
   const unknown =
     hours.length > 0 && hours.length < group.length && text.unknown(group.length - hours.length);
@@ -49,7 +46,12 @@ export function SavedMarker({ group, picked, onPress }: SavedMarkerProps): React
     group.length > 1 && text.worstOf(group.length),
     place.name,
     glance?.hour
-      ? listed(describeReading(glance.hour, format).spoken, glance.remark, glance.updated)
+      ? listed(
+          describeReading(glance.hour, format).spoken,
+          glance.remark,
+          format.aloud(glance.colder),
+          glance.updated,
+        )
       : text.noWeather,
     past && verdict.past,
     stale && !glance?.stale && text.old,

@@ -4,6 +4,7 @@ import type { SavedPlace } from '@windchill/core/places/place';
 import { mergeMarkers } from './merge';
 import { useCachedForecasts } from '../../../state/forecasts/use-cached-forecasts';
 import { useNow } from '../../../state/use-now';
+import { useLimit } from '../../../state/user/use-limit';
 import { useUserData } from '../../../state/user/use-user-data';
 import { useFormat } from '../../../ui/preferences';
 import { useTextScale } from '../../../ui/text-scale';
@@ -28,11 +29,12 @@ export function useMarkers(zoom: number): MarkerGroup[] {
   const scale = useTextScale();
   const nowMs = useNow();
   const chosenMs = useChosenMs();
+  const limit = useLimit();
   const saved = useUserData((data) => data.saved);
   const cached = useCachedForecasts(saved);
   const markers = saved.map((place, index) => {
     const forecast = cached[index]?.forecast;
-    const glance = forecast && glanceAt(viewOf(forecast, nowMs), chosenMs, format);
+    const glance = forecast && glanceAt(viewOf(forecast, nowMs), chosenMs, limit, format);
     return { place, glance, rankC: glance?.hour?.rankC };
   });
   return mergeMarkers(markers, zoom, { width: MARKER.width * scale, height: MARKER.height * scale });

@@ -4,6 +4,7 @@ import { type DimensionValue, StyleSheet, View } from 'react-native';
 
 import { PointReading } from './reading';
 import { commonText } from '../../../i18n/catalogues/common';
+import { useLimit } from '../../../state/user/use-limit';
 import { Fill, Row } from '../../../ui/layout';
 import { useColors, useFormat, useText } from '../../../ui/preferences';
 import { Text } from '../../../ui/text';
@@ -37,11 +38,12 @@ function Skeleton(): ReactNode {
 export function PointWeather({ place }: { place: Site }): ReactNode {
   const format = useFormat();
   const chosenMs = useChosenMs();
+  const limit = useLimit();
   return (
     <View style={styles.stack}>
       <WeatherGate compact weather={useWeather(place)} skeleton={<Skeleton />}>
         {(view) => {
-          const { hour, ...glance } = glanceAt(view, chosenMs, format);
+          const { hour, ...glance } = glanceAt(view, chosenMs, limit, format);
           return (
             <>
               {hour ? (

@@ -1,14 +1,12 @@
 import type { Hour } from '@windchill/core/forecast/hours';
 import type { LocalTime } from '@windchill/core/forecast/local-time';
 import type { Coordinates } from '@windchill/core/places/place';
-import { isPast } from '@windchill/core/plan/limit';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { briefText } from '../../../i18n/catalogues/plan-brief';
 import { weatherText } from '../../../i18n/catalogues/weather';
 import { dotted, listed } from '../../../i18n/format/format';
-import { useLimit } from '../../../state/user/use-limit';
 import { Row } from '../../../ui/layout';
 import { useFormat, useText } from '../../../ui/preferences';
 import { Statement } from '../../../ui/statement';
@@ -28,8 +26,16 @@ interface PointReadingProps extends Glance {
 }
 
 /** The number, what it is, its risk and the sky. A time is on the point's own clock. */
-export function PointReading({ hour, remark, stale, updated, place, now }: PointReadingProps): ReactNode {
-  const limit = useLimit();
+export function PointReading({
+  hour,
+  remark,
+  past,
+  colder,
+  stale,
+  updated,
+  place,
+  now,
+}: PointReadingProps): ReactNode {
   const { verdict } = useText(briefText);
   const format = useFormat();
   const text = useText(weatherText);
@@ -40,14 +46,13 @@ export function PointReading({ hour, remark, stale, updated, place, now }: Point
   const qualifier = label && (hour.at.offsetMin === now.offsetMin ? format.zoned(label, now) : label);
   const air = hour.kind === 'windChill' && `${text.air} ${format.temp(hour.tempC)}`;
   const facts = dotted(words.risk, air);
-  const notes = words.reason ? [words.reason, ...words.notes] : words.notes;
+  const notes = [words.reason, colder, ...words.notes].filter(Boolean);
   const sky = hourSkyLine(hour, format);
-  const past = limit !== null && isPast(limit, hour);
   const spoken = listed(
     words.spoken,
     past && verdict.past,
     qualifier,
-    format.aloud(air, words.reason, sky),
+    format.aloud(air, words.reason, colder, sky),
     stale && updated,
   );
 
