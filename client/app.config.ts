@@ -1,3 +1,4 @@
+import type { Language } from '@windchill/core/languages';
 import type { ExpoConfig } from 'expo/config';
 import type { WithAndroidWidgetsParams } from 'react-native-android-widget';
 
@@ -17,9 +18,11 @@ if (process.env.PHONE_RELEASE && !/^https:\/\/[^\s/]+\S*$/.test(process.env.EXPO
 
 type Texts = typeof en;
 
-/** English sets the shape, so a French text that is missing is a type error. */
+/** English sets the shape, so a language or a text that is missing is a type error. */
+const TEXTS: Record<Language, Texts> = { en, fr };
+
 function inEachLanguage<T>(pick: (texts: Texts) => T): Record<string, T> {
-  return { en: pick(en), fr: pick(fr) };
+  return Object.fromEntries(Object.entries(TEXTS).map(([language, texts]) => [language, pick(texts)]));
 }
 
 /** The library names each description's resource so. */
@@ -126,7 +129,7 @@ const config: ExpoConfig = {
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     './plugins/with-layer-under-labels.ts',
     ['expo-router', { sitemap: false }],
-    ['expo-localization', { supportedLocales: ['en', 'fr'] }],
+    ['expo-localization', { supportedLocales: Object.keys(TEXTS) }],
     [
       'expo-location',
       {

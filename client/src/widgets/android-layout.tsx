@@ -116,7 +116,7 @@ function HourColumn({ hour, look }: { hour: WidgetHour; look: Look }): JSX.Eleme
   );
 }
 
-function Reading({ reading, look }: { reading: WidgetReading; look: Look }): JSX.Element {
+function ReadingFace({ reading, look }: { reading: WidgetReading; look: Look }): JSX.Element {
   const { stale, staleBackground } = look.colors;
   const medium = look.size === 'medium';
   const amber = {
@@ -147,7 +147,7 @@ function Reading({ reading, look }: { reading: WidgetReading; look: Look }): JSX
   );
 }
 
-function Notice({ notice, look }: { notice: WidgetNotice; look: Look }): JSX.Element {
+function NoticeFace({ notice, look }: { notice: WidgetNotice; look: Look }): JSX.Element {
   return (
     <FlexWidget style={{ width: FULL, height: FULL, justifyContent: 'space-between' }}>
       <Words
@@ -190,9 +190,9 @@ export function androidLayout(
       }}
     >
       {snapshot.kind === 'reading' ? (
-        <Reading reading={snapshot} look={look} />
+        <ReadingFace reading={snapshot} look={look} />
       ) : (
-        <Notice notice={snapshot} look={look} />
+        <NoticeFace notice={snapshot} look={look} />
       )}
     </FlexWidget>
   );

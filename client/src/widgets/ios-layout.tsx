@@ -31,15 +31,15 @@ import type { JSX } from 'react';
 
 import type { WidgetColors } from './colors';
 
-type Reading = Omit<WidgetReading, 'category'>;
-type Notice = Omit<WidgetNotice, 'category'>;
+type ReadingFace = Omit<WidgetReading, 'category'>;
+type NoticeFace = Omit<WidgetNotice, 'category'>;
 
 /** The library's Swift sends this field, which its types leave out. */
 type Environment = WidgetEnvironment & { showsContainerBackground?: boolean };
 
 /** Empty for the system's placeholder. */
 export interface IosWidgetProps {
-  face?: Reading | Notice;
+  face?: ReadingFace | NoticeFace;
   light?: WidgetColors;
   dark?: WidgetColors;
 }
@@ -94,7 +94,7 @@ export function iosLayout(props: IosWidgetProps, environment: Environment): JSX.
     );
   };
 
-  const head = (face: Reading): JSX.Element => (
+  const head = (face: ReadingFace): JSX.Element => (
     <VStack alignment="leading" spacing={0}>
       <HStack spacing={4}>
         {face.sky !== undefined && skyIcon(face.sky, 13)}
@@ -115,7 +115,7 @@ export function iosLayout(props: IosWidgetProps, environment: Environment): JSX.
         background(colors.staleBackground, shapes.capsule()),
       ]
     : [];
-  const updated = (face: Reading, caveat: string): JSX.Element => (
+  const updated = (face: ReadingFace, caveat: string): JSX.Element => (
     <HStack spacing={4}>
       {caveat !== '' && (
         <HStack modifiers={amber.concat(layoutPriority(1))}>{line(caveat, 10, 'semibold')}</HStack>
@@ -138,7 +138,7 @@ export function iosLayout(props: IosWidgetProps, environment: Environment): JSX.
     </VStack>
   );
 
-  const reading = (face: Reading): JSX.Element => {
+  const reading = (face: ReadingFace): JSX.Element => {
     const brief = face.brief;
     const value = face.number + face.unit;
     if (family === 'accessoryInline') {
@@ -200,7 +200,7 @@ export function iosLayout(props: IosWidgetProps, environment: Environment): JSX.
     );
   };
 
-  const notice = (face: Notice): JSX.Element => {
+  const notice = (face: NoticeFace): JSX.Element => {
     const type = [font({ size: 13, weight: 'semibold' }), minimumScaleFactor(0.6)];
     if (family === 'accessoryRectangular') return <Text modifiers={type}>{face.message}</Text>;
     if (!onHomeScreen)

@@ -14,7 +14,7 @@ export interface AlertRequest {
   stamp: (ms: number) => string;
 }
 
-export interface AgencyAnswer {
+export interface AgencyAlerts {
   alerts: Alert[];
   /** Part of what the agency has for the point could not be read. */
   incomplete: boolean;
@@ -23,7 +23,7 @@ export interface AgencyAnswer {
 export interface AlertAgency extends Upstream {
   reach: (point: Coordinates) => Reach;
   /** Resolves to null where the agency says that the point is not its own. */
-  fetchAlerts: (request: AlertRequest, signal: AbortSignal) => Promise<AgencyAnswer | null>;
+  fetchAlerts: (request: AlertRequest, signal: AbortSignal) => Promise<AgencyAlerts | null>;
 }
 
 /** Both agencies have renamed their cold alerts lately, so this goes by words and not by codes. */

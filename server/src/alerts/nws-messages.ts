@@ -1,7 +1,7 @@
 import { type Alert, SEVERITIES } from '@windchill/core/forecast/alerts';
 import * as v from 'valibot';
 
-import { type AgencyAnswer, type AlertRequest, isColdEvent } from './agency';
+import { type AgencyAlerts, type AlertRequest, isColdEvent } from './agency';
 import { ifReadable } from '../upstream/if-readable';
 import { InstantSchema } from '../upstream/request';
 
@@ -64,7 +64,7 @@ function readAlert(message: v.InferOutput<typeof MessageSchema>, stamp: AlertReq
 }
 
 /** The alerts among what the service lists for one point. */
-export function readNwsFeatures(features: readonly NwsFeature[], stamp: AlertRequest['stamp']): AgencyAnswer {
+export function readNwsFeatures(features: readonly NwsFeature[], stamp: AlertRequest['stamp']): AgencyAlerts {
   const messages = features.flatMap((feature) => feature?.properties ?? []);
   const replaced = new Set(
     messages

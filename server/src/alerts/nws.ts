@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@windchill/core/forecast/local-time';
 import type { Coordinates } from '@windchill/core/places/place';
 
-import type { AgencyAnswer, AlertAgency, AlertRequest } from './agency';
+import type { AgencyAlerts, AlertAgency, AlertRequest } from './agency';
 import { countryReach } from './country-reach';
 import { NwsBodySchema, readNwsFeatures } from './nws-messages';
 import { roundingBox } from './rounding-box';
@@ -42,7 +42,7 @@ export function createNws({ origin, userAgent, now, shared }: NwsSettings): Aler
     return get(url, { 'user-agent': userAgent, accept: 'application/geo+json' }, signal);
   }
 
-  async function askAt({ point, stamp }: AlertRequest, signal: AbortSignal): Promise<AgencyAnswer | null> {
+  async function askAt({ point, stamp }: AlertRequest, signal: AbortSignal): Promise<AgencyAlerts | null> {
     const url = new URL(`/alerts/active?point=${point.lat},${point.lon}`, origin);
     let response = await send(url, signal);
     if (isBlock(response)) {

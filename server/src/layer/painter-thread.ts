@@ -13,7 +13,7 @@ export type Job =
   | { kind: 'read'; step: Step; messages: StepMessages }
   | { kind: 'draw'; step: Step; packed: PackedGrid; tile: Tile };
 
-export type Reading = PackedGrid | { refusal: string };
+export type DecodedStep = PackedGrid | { refusal: string };
 
 /** 4 MB each. */
 const unpacked = new LRUCache<string, Grid>({ max: 4 });
@@ -29,7 +29,7 @@ function draw(step: Step, packed: PackedGrid, tile: Tile): Uint8Array {
   return drawTile(unpacked.get(stepName(step)) ?? hold(step, (room) => unpackGrid(packed, room)), tile);
 }
 
-function read(step: Step, messages: StepMessages): Reading {
+function read(step: Step, messages: StepMessages): DecodedStep {
   try {
     const packed = packGrid(hold(step, (room) => readGrid(messages, step, room)));
     // Shared, so that sending it back with each tile copies nothing.

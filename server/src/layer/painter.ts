@@ -7,10 +7,10 @@ import { bulkhead } from 'cockatiel';
 
 import type { PackedGrid } from './grid';
 import type { Step, StepMessages } from './model';
-import type { Job, Reading } from './painter-thread';
+import type { Job, DecodedStep } from './painter-thread';
 
 export interface Painter {
-  read(step: Step, messages: StepMessages): Promise<Reading>;
+  read(step: Step, messages: StepMessages): Promise<DecodedStep>;
   draw(step: Step, packed: PackedGrid, tile: Tile): Promise<Uint8Array>;
   close(): Promise<void>;
 }

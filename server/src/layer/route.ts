@@ -11,8 +11,8 @@ import { createPainter } from './painter';
 import { followRuns, LAST_STEP_HOURS, RUN_EVERY_MS } from './runs';
 import { createTileSource } from './tile-source';
 import type { Clock } from '../clock';
-import { acceptedEncoding, prepareAnswer, sendAnswer } from '../http/answer';
 import { ApiError } from '../http/errors';
+import { acceptedEncoding, prepareResponse, sendResponse } from '../http/prepared-response';
 import { parseQuery } from '../http/query';
 import type { Guarded } from '../upstream/guard';
 
@@ -68,7 +68,7 @@ export function addLayerRoutes(
 
   app.get('/layer', async (request, reply) => {
     const layer = describeLayer(await newestRunMs(), now(), model.service.attribution);
-    sendAnswer(reply, prepareAnswer(layer, acceptedEncoding(request), now() + LIST_VALID_MS), now());
+    sendResponse(reply, prepareResponse(layer, acceptedEncoding(request), now() + LIST_VALID_MS), now());
     return reply;
   });
 
