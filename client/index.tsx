@@ -11,8 +11,6 @@ import { files } from './src/adapters/files';
 import { locator } from './src/adapters/locator';
 import { createPlaceSearch } from './src/adapters/place-search';
 import { gazetteerFiles } from './src/adapters/sqlite/gazetteer';
-import { userDatabase } from './src/adapters/sqlite/open';
-import { createStorage } from './src/adapters/sqlite/storage';
 import { Root } from './src/root';
 import { createStore } from './src/state/store';
 
@@ -24,7 +22,6 @@ const store = createStore({
   alerts: backend,
   serverClock: backend,
   places: createPlaceSearch(gazetteerFiles),
-  storage: createStorage(userDatabase),
   files,
   locator,
   device,

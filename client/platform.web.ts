@@ -4,6 +4,9 @@ import { keptCount } from '@windchill/core/user/user-data';
 import { router } from 'expo-router';
 
 import { installServiceWorker, takeWaitingRelease } from './src/adapters/service-worker.web';
+import { withHeadStart } from './src/adapters/sqlite/head-start.web';
+import { userDatabase } from './src/adapters/sqlite/open';
+import { createStorage } from './src/adapters/sqlite/storage';
 import { whenChunkLoaded } from './src/lazy';
 import { ALERTS } from './src/state/forecasts/resources';
 import type { Store } from './src/state/store';
@@ -42,11 +45,11 @@ async function drawTabsAhead(): Promise<void> {
   }
 }
 
-export const platformPorts = {};
+export const platformPorts = { storage: withHeadStart(createStorage(userDatabase), isFirstVisit()) };
 
 /** The part of the composition root that only browsers have. */
 export function startPlatform(store: Store): void {
-  // With nothing cached yet, a link's forecast and alerts need not wait for the database to open.
+  // With nothing cached yet, a link's forecast and alerts need not wait for the first drawing.
   const link = readPlaceLink(Object.fromEntries(new URLSearchParams(location.search)));
   if (link.kind === 'point' && isFirstVisit()) {
     const language = languageOf('system', store.ports.device.locale());

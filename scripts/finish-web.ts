@@ -7,7 +7,7 @@ import { generateSW } from 'workbox-build';
 import { CLIENT } from './expo';
 import { publishPlaces } from './publish-places';
 
-/** Adds the theme script, and has SQLite load beside the app's code instead of after it. */
+/** Adds the theme script. The app's code is asked for before it, and so gets the connection that is already open. */
 async function completeHead(web: string): Promise<void> {
   await build({
     entryPoints: [join(CLIENT, 'first-paint.ts')],
@@ -22,10 +22,8 @@ async function completeHead(web: string): Promise<void> {
     return `/${file.replaceAll('\\', '/')}`;
   }
   const tags = [
+    `<link rel="preload" as="script" href="${urlOf(/[\\/]index-\w+\.js$/)}" />`,
     `<script src="${urlOf(/first-paint-\w+\.js$/)}"></script>`,
-    ...[/[\\/]worker-\w+\.js$/, /\.wasm$/].map(
-      (pattern) => `<link rel="prefetch" href="${urlOf(pattern)}" />`,
-    ),
   ];
   const page = join(web, 'index.html');
   await writeFile(page, (await readFile(page, 'utf8')).replace('</head>', `${tags.join('')}</head>`));

@@ -100,8 +100,11 @@ export interface ResponseCache {
 export class OpenElsewhereError extends Error {}
 
 export interface Storage {
-  /** What has been stored so far. Rejects, and changes nothing, where that cannot be read. */
-  read(): Promise<Partial<UserData>>;
+  /**
+   * What has been stored so far. Rejects, and changes nothing, where that cannot be read. Storage that is sure to be
+   * empty may answer before it has opened, and calls `onLateFailure` if it then cannot.
+   */
+  read(onLateFailure?: (error: unknown) => void): Promise<Partial<UserData>>;
   /** All of it or none. */
   write(change: Partial<UserData>, options?: { clearCache?: boolean }): Promise<void>;
   /** Deletes everything, also what cannot be read. */

@@ -5,7 +5,7 @@ import { writeBackup } from '@windchill/core/user/backup';
 
 import { WINNIPEG } from '../forecasts';
 import { FULL_USER_DATA } from '../user-data';
-import { button, expect, headline, openPlace, shown, test } from './app';
+import { button, expect, headline, openPlace, openTab, shown, test } from './app';
 
 const UNREADABLE = 'Your stored data could not be read';
 
@@ -88,4 +88,29 @@ test('a backup saved again by Notepad is imported, stored, and exported the same
   const download = page.waitForEvent('download');
   await button(page, /^Export a backup/).click();
   expect(await readFile(await (await download).path(), 'utf8')).toBe(original);
+});
+
+test('a first visit shows its number without SQLite, and a reload loses nothing that was changed meanwhile', async ({
+  page,
+  context,
+}) => {
+  await context.route('**/*.wasm', () => undefined);
+  await openPlace(page, WINNIPEG);
+  await expect(headline(page)).toHaveText('−33°');
+  await button(page, 'Save place').click();
+  await openTab(page, 'Calculator');
+  await page.getByRole('radio', { name: '°F' }).click();
+  await page.goto('/health');
+  await context.unrouteAll();
+
+  await page.goto('/');
+  await expect(headline(page)).toHaveText('−27°');
+  expect(await page.evaluate(() => Object.keys(localStorage))).toEqual(['appearance']);
+
+  // The database alone proves that this is no first visit.
+  await page.evaluate(() => localStorage.clear());
+  await page.goto('/?lat=60&lon=10&name=Hut');
+  expect(await headline(page).innerText()).toBe('−27°');
+  await openTab(page, 'Saved');
+  await expect(page.getByTestId('saved-name')).toHaveText(['Winnipeg']);
 });

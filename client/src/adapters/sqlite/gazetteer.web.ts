@@ -2,13 +2,14 @@ import { LARGE_TOWNS_FILE } from '@windchill/gazetteer/download-index';
 import { deserializeDatabaseAsync } from 'expo-sqlite';
 
 import { download } from './download.web';
-import { sqlOf } from './open';
+import { afterUserDatabase, sqlOf } from './open';
 import { downloadDatabase, keptDatabase } from './pieces.web';
 import type { Sql } from './storage';
 import { type GazetteerFiles, untilDone } from '../place-search';
 
 /** In memory: importing it as a file would hold SQLite's one worker for seconds, and the person's writes with it. */
 async function open(file: Blob): Promise<Sql> {
+  await afterUserDatabase();
   return sqlOf(await deserializeDatabaseAsync(new Uint8Array(await file.arrayBuffer())));
 }
 
@@ -26,12 +27,12 @@ export const gazetteerFiles: GazetteerFiles = {
       return open(kept).finally(() => void downloadDatabase().catch(() => undefined));
     }
     onProgress(0);
-    // The large towns get the link to themselves.
-    await downloadLargeTowns().catch(() => undefined);
+    // The large towns and SQLite get the link to themselves.
+    await Promise.allSettled([downloadLargeTowns(), afterUserDatabase()]);
     return open(await downloadDatabase(onProgress));
   },
   largeTowns: {
-    prefetch: () => keptDatabase().catch(downloadLargeTowns),
+    prefetch: () => keptDatabase().catch(downloadLargeTowns).then(afterUserDatabase),
     open: () => downloadLargeTowns().then(open),
   },
 };

@@ -22,11 +22,18 @@ export function sqlOf(database: SQLiteDatabase): Sql {
   };
 }
 
+let opening: Promise<SQLiteDatabase> | undefined;
 let opened: SQLiteDatabase | undefined;
+
+/** In a browser, of two databases that are the first to open at once, one fails and the other looks empty. */
+export async function afterUserDatabase(): Promise<void> {
+  await opening?.catch(() => undefined);
+}
 
 export const userDatabase: DatabaseFile = {
   async open(queue) {
-    opened = await openAsOnlyUser(() => openFile(USER_FILE), queue);
+    opening = openAsOnlyUser(() => openFile(USER_FILE), queue);
+    opened = await opening;
     return sqlOf(opened);
   },
   erase: () => eraseAsOnlyUser(USER_FILE, opened).finally(() => (opened = undefined)),

@@ -1,12 +1,7 @@
-import { migrate } from 'drizzle-orm/expo-sqlite/migrator';
-import { eq } from 'drizzle-orm/sql/expressions/conditions';
-import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import pLimit from 'p-limit';
 
+import type { Database } from './database';
 import type { Storage } from '../../ports';
-import migrations from './migrations/migrations';
-import { cachedResponses, deviceState } from './schema';
-import { readUserData, writeUserData } from './user-tables';
 
 /** Runs one statement and gives its rows as arrays of values. */
 export type Sql = (sql: string, params: (string | number | null)[]) => Promise<unknown[][]>;
@@ -28,14 +23,12 @@ export function createStorage(file: DatabaseFile): Storage {
   // On one connection, a write during another's transaction would join it and vanish in its rollback.
   const queue: Queue = pLimit(1);
   let sql: Sql | undefined;
-  let database: SqliteRemoteDatabase | undefined;
+  let database: Database | undefined;
 
-  async function openAndMigrate(): Promise<SqliteRemoteDatabase> {
-    const run = (sql ??= await file.open(queue));
-    const db = drizzle(async (text, params) => ({ rows: await run(text, params) }));
-    // The migrator is typed for the synchronous driver, which fails in a browser. It needs only the dialect.
-    await migrate(db as unknown as Parameters<typeof migrate>[0], migrations);
-    return db;
+  async function openAndMigrate(): Promise<Database> {
+    // In a browser Drizzle is a chunk of its own, which loads while SQLite's worker starts.
+    const [opened, { migratedDatabase }] = await Promise.all([sql ?? file.open(queue), import('./database')]);
+    return migratedDatabase((sql = opened));
   }
 
   function erase(): Promise<void> {
@@ -43,7 +36,7 @@ export function createStorage(file: DatabaseFile): Storage {
     return file.erase();
   }
 
-  async function connect(): Promise<SqliteRemoteDatabase> {
+  async function connect(): Promise<Database> {
     try {
       return await openAndMigrate();
     } catch (error) {
@@ -54,49 +47,23 @@ export function createStorage(file: DatabaseFile): Storage {
     }
   }
 
-  function inTurn<T>(job: (db: SqliteRemoteDatabase) => Promise<T>): Promise<T> {
+  function inTurn<T>(job: (db: Database) => Promise<T>): Promise<T> {
     return queue(async () => job((database ??= await connect())));
   }
 
-  const { key, placeKey, fetchedAtMs, endsAtMs } = cachedResponses;
   return {
-    read: () => inTurn(readUserData),
-    write: (change, { clearCache } = {}) =>
-      inTurn((db) =>
-        db.transaction(async (transaction) => {
-          await writeUserData(transaction, change);
-          if (clearCache) await transaction.delete(cachedResponses);
-        }),
-      ),
+    read: () => inTurn((db) => db.read()),
+    write: (change, options) => inTurn((db) => db.write(change, options)),
     erase: () => queue(erase),
     deviceState: {
-      get: (name) =>
-        inTurn(
-          async (db) => (await db.select().from(deviceState).where(eq(deviceState.name, name)))[0]?.value,
-        ),
-      set: (name, value) =>
-        inTurn(async (db) => {
-          await db
-            .insert(deviceState)
-            .values({ name, value })
-            .onConflictDoUpdate({ target: deviceState.name, set: { value } });
-        }),
+      get: (name) => inTurn((db) => db.deviceState.get(name)),
+      set: (name, value) => inTurn((db) => db.deviceState.set(name, value)),
     },
     cache: {
-      getItem: (wanted) =>
-        inTurn(async (db) => (await db.select().from(cachedResponses).where(eq(key, wanted)))[0]),
-      setItem: (wanted, response) =>
-        inTurn(async (db) => {
-          await db
-            .insert(cachedResponses)
-            .values({ ...response, key: wanted })
-            .onConflictDoUpdate({ target: key, set: response });
-        }),
-      removeItem: (wanted) =>
-        inTurn(async (db) => {
-          await db.delete(cachedResponses).where(eq(key, wanted));
-        }),
-      list: () => inTurn((db) => db.select({ key, placeKey, fetchedAtMs, endsAtMs }).from(cachedResponses)),
+      getItem: (key) => inTurn((db) => db.cache.getItem(key)),
+      setItem: (key, response) => inTurn((db) => db.cache.setItem(key, response)),
+      removeItem: (key) => inTurn((db) => db.cache.removeItem(key)),
+      list: () => inTurn((db) => db.cache.list()),
     },
   };
 }

@@ -33,6 +33,10 @@ export interface UserStore {
   onWriteFailure(listener: () => void): () => void;
 }
 
+function statusAfter(error: unknown): UserState['status'] {
+  return error instanceof OpenElsewhereError ? 'elsewhere' : 'unreadable';
+}
+
 export function createUserStore({ storage, device }: Ports): UserStore {
   const blank = emptyUserData(defaultSettings(device.locale()));
   const state = createStore<UserState>(() => ({ status: 'loading', data: blank }));
@@ -45,14 +49,14 @@ export function createUserStore({ storage, device }: Ports): UserStore {
 
   async function read(): Promise<void> {
     try {
-      const stored = await storage.read();
+      const stored = await storage.read((error) => show({ status: statusAfter(error) }));
       hasSettings = stored.settings !== undefined;
       // Release 1.0.0 stored no settings until one was changed, and its users keep the defaults that they had.
       const used = stored.lastViewed || stored.saved?.length;
       settled = { ...blank, ...(used && { settings: regionalSettings(device.locale()) }), ...stored };
       show({ status: 'ready', data: settled });
     } catch (error) {
-      show({ status: error instanceof OpenElsewhereError ? 'elsewhere' : 'unreadable', data: blank });
+      show({ status: statusAfter(error), data: blank });
     }
   }
 
