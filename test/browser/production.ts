@@ -1,3 +1,4 @@
+import type { Coordinates } from '@windchill/core/places/place';
 import getPort from 'get-port';
 
 import { startChild } from '../server/child-process';
@@ -11,13 +12,15 @@ const COLD_WORLD = gfsFiles(steadyWeather(() => ({ tempC: -24, windKmh: 30 })));
 export async function startProduction({
   dist = 'dist',
   port: wanted = 0,
-  weather = {},
+  climate = (_point: Coordinates) => (_ms: number) => ({}),
   gfs = COLD_WORLD,
 } = {}) {
   const providers = await startLoopback((response, call) => {
     if (call.url.pathname.startsWith('/gfs.')) return gfs(response, call);
+    const asked = (name: string) => Number(call.url.searchParams.get(name));
+    const readingAt = climate({ lat: asked('latitude'), lon: asked('longitude') });
     const body =
-      call.url.pathname === '/v1/forecast' ? openMeteoBody({ nowMs: Date.now(), ...weather }) : nwsBody();
+      call.url.pathname === '/v1/forecast' ? openMeteoBody({ nowMs: Date.now(), readingAt }) : nwsBody();
     json(body)(response, call);
   });
   const port = wanted || (await getPort());
