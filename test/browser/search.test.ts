@@ -42,7 +42,11 @@ test('the list loads when first needed, answers for large towns meanwhile, resum
 });
 
 test('search outlasts a failure to load its code, and a release that changes the list', async ({ page }) => {
-  await page.route('**/search-screen-*.js', (route) => route.abort());
+  // Until the very click, since the app may try again by itself before it.
+  await page.addInitScript(() => addEventListener('click', () => (window.name = 'clicked'), true));
+  await page.route('**/search-screen-*.js', async (route) =>
+    (await page.evaluate(() => window.name)) ? route.continue() : route.abort(),
+  );
   await page.route(
     '**/places/*/index.json',
     (route) => route.fulfill({ json: [{ file: 'gone.db', bytes: 1 }] }),
@@ -53,7 +57,6 @@ test('search outlasts a failure to load its code, and a release that changes the
   await page.goto('/search');
   await expect(page.getByRole('tab', { name: 'Map' })).toBeVisible();
   await expect(button(page, 'Back')).toBeVisible();
-  await page.unroute('**/search-screen-*.js');
   await button(page, 'Retry').click();
   await field(page).fill('big white');
   await expect(button(page, /^Big White Ski area/)).toBeVisible();
