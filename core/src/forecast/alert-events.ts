@@ -1,4 +1,4 @@
-import { activeAlerts, type Alert, type AlertReport, hasStarted } from './alerts';
+import { activeAlerts, type Alert, type AlertReport, hasStarted, overlap } from './alerts';
 
 /** The newest issue of an alert. Agencies leave the earlier ones listed beside it. */
 export interface AlertEvent extends Alert {
@@ -13,14 +13,22 @@ function eventOf(issues: [Alert, ...Alert[]]): AlertEvent {
   return { ...newest, earlier: differing.slice(1) };
 }
 
-/** One entry for each event, in the order of `activeAlerts`. An issue for later never hides one in force. */
+/** An issue for later never hides one in force, or one for an earlier night. */
+function isSameEvent(a: Alert, b: Alert, nowMs: number): boolean {
+  const kind = (alert: Alert): string =>
+    [alert.event, alert.level, alert.attribution.url, hasStarted(alert, nowMs)].join();
+  return kind(a) === kind(b) && overlap(a, b, nowMs);
+}
+
+/** One entry for each event, in the order of `activeAlerts`. */
 export function alertEvents(alerts: readonly Alert[], nowMs: number): AlertEvent[] {
-  const events = new Map<string, [Alert, ...Alert[]]>();
+  const events: [Alert, ...Alert[]][] = [];
   for (const alert of activeAlerts(alerts, nowMs)) {
-    const key = [alert.event, alert.level, alert.attribution.url, hasStarted(alert, nowMs)].join();
-    if (!events.get(key)?.push(alert)) events.set(key, [alert]);
+    const issues = events.find(([first]) => isSameEvent(first, alert, nowMs));
+    if (issues) issues.push(alert);
+    else events.push([alert]);
   }
-  return [...events.values()].map(eventOf);
+  return events.map(eventOf);
 }
 
 /** The report in the person's language, unless a later one in another language lists other alerts. */

@@ -52,6 +52,19 @@ test('a newer issue for later, or of a milder colour, hides nothing', () => {
   expect(alertEvents(issues, NOW_MS).map(({ id }) => id)).toEqual(['red', 'yellow', 'later']);
 });
 
+test('alerts of one name and text for two nights are two entries, the sooner first', () => {
+  const nights = [
+    { id: 'tomorrow', issuedAt: inHours(-1), startsAt: inHours(29), endsAt: inHours(41) },
+    { id: 'tonight', issuedAt: inHours(-2), startsAt: inHours(5), endsAt: inHours(17) },
+  ].map(makeAlert);
+  expect(alertEvents(nights, NOW_MS).map(({ id }) => id)).toEqual(['tonight', 'tomorrow']);
+});
+
+test('of two that were issued together, the entry takes the later end', () => {
+  const together = [{ endsAt: inHours(3) }, { endsAt: inHours(30) }].map(makeAlert);
+  expect(alertEvents(together, NOW_MS)).toMatchObject([{ endsAt: inHours(30) }]);
+});
+
 test('only an estimated end is outlasted, and only until the message expires', () => {
   const times = { endsAt: inHours(-1), expiresAt: inHours(1) };
   const alerts = [makeAlert(times), makeAlert({ ...times, id: 'estimated', endIsEstimate: true })];

@@ -46,8 +46,17 @@ function endMs({ endsAt, endIsEstimate, expiresAt }: Alert): number {
   return Math.max(Date.parse(endsAt ?? expiresAt), endIsEstimate ? Date.parse(expiresAt) : 0);
 }
 
-export function hasStarted({ startsAt }: Alert, nowMs: number): boolean {
-  return !startsAt || Date.parse(startsAt) <= nowMs;
+/** When what is left of it begins. */
+function startMs({ startsAt }: Alert, nowMs: number): number {
+  return startsAt ? Math.max(nowMs, Date.parse(startsAt)) : nowMs;
+}
+
+export function hasStarted(alert: Alert, nowMs: number): boolean {
+  return startMs(alert, nowMs) === nowMs;
+}
+
+export function overlap(a: Alert, b: Alert, nowMs: number): boolean {
+  return startMs(a, nowMs) < endMs(b) && startMs(b, nowMs) < endMs(a);
 }
 
 /** An alert may have been issued since an older check. */
@@ -79,8 +88,8 @@ function grade(alert: Alert): number {
 }
 
 /**
- * The alerts that have not ended: in force before future, then by severity, then cold first, then newest first.
- * An estimated end that has passed is left out.
+ * The alerts that have not ended: in force before future, then by severity, then cold first, then soonest, newest and
+ * longest first. An estimated end that has passed is left out.
  */
 export function activeAlerts(alerts: readonly Alert[], nowMs: number): Alert[] {
   return alerts
@@ -94,7 +103,9 @@ export function activeAlerts(alerts: readonly Alert[], nowMs: number): Alert[] {
         grade(b) - grade(a) ||
         Number(b.cold) - Number(a.cold) ||
         gradeByName(b) - gradeByName(a) ||
-        Date.parse(b.issuedAt) - Date.parse(a.issuedAt),
+        startMs(a, nowMs) - startMs(b, nowMs) ||
+        Date.parse(b.issuedAt) - Date.parse(a.issuedAt) ||
+        endMs(b) - endMs(a),
     );
 }
 
