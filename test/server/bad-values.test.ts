@@ -37,6 +37,12 @@ test('an impossible temperature costs its hour', async () => {
   expect([hourly.length, daily[2]?.tempMinC]).toEqual([232, -20]);
 });
 
+test.each([-3600, 1800, 1e12])('a time that is %i s out costs its hour', async (errorS) => {
+  const time = SNOWY.hourly.time.map((timeS, row) => (row === 99 ? timeS + errorS : timeS));
+  const { hourly } = await forecastFrom({ ...SNOWY, hourly: { ...SNOWY.hourly, time } });
+  expect(hourly).toHaveLength(232);
+});
+
 test('a column that is short or in other units costs that column, and a bad height the height', async () => {
   const { hourly, elevationM } = await forecastFrom({
     ...SNOWY,

@@ -5,6 +5,7 @@ import { createOpenMeteo } from '@windchill/server/weather/open-meteo';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 
 import { times } from './live-server';
+import { NOW_MS, openMeteoBody } from './provider-bodies';
 
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers().restoreAllMocks());
@@ -101,10 +102,32 @@ test.each([
   expect(await run(succeed)).toBe('answer');
 });
 
+test('while other servers at our address crowd Open-Meteo, a call waits, is paid once and rests nothing', async () => {
+  const crowded = async () => Response.json({ reason: 'Too many concurrent requests' }, { status: 429 });
+  const fetched = vi.spyOn(globalThis, 'fetch').mockImplementation(crowded);
+  const provider = createOpenMeteo({
+    origin: 'http://provider.invalid',
+    userAgent: 'test',
+    now: () => NOW_MS,
+  });
+  const meter = { spend: vi.fn(), correct() {} };
+  const { run } = startGuard();
+  async function ask() {
+    const outcome = run((signal) => provider.fetchSeries({ lat: 0, lon: 0 }, signal, meter));
+    await vi.advanceTimersByTimeAsync(2000);
+    return outcome;
+  }
+
+  for (let place = 0; place < 5; place++) expect(await ask()).toMatchObject({ kind: 'queue_full' });
+  fetched.mockImplementationOnce(crowded).mockResolvedValueOnce(Response.json(openMeteoBody()));
+  expect(await ask()).toMatchObject({ asOfMs: NOW_MS });
+  expect(meter.spend).toHaveBeenCalledTimes(6);
+});
+
 test('a call that runs out of time after a long wait in the queue does not count against the provider', async () => {
   const { run, health } = startGuard();
   const all = times(3, () => run(after(1200, succeed)));
   await vi.advanceTimersByTimeAsync(3500);
-  expect(await all).toMatchObject(['answer', 'answer', { kind: 'timeout' }]);
+  expect(await all).toMatchObject(['answer', 'answer', { kind: 'queue_full' }]);
   expect(health()).toMatchObject({ state: 'ready', calls: 3, failures: 0 });
 });

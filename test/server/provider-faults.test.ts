@@ -34,12 +34,12 @@ const FAULTS: [string, Responder][] = [
     json({ ...GOOD, hourly: { ...GOOD.hourly, time: GOOD.hourly.time.slice(1) } }),
   ],
   [
-    'a repeated hour',
+    'times that jump back an hour',
     json({
       ...GOOD,
       hourly: {
         ...GOOD.hourly,
-        time: GOOD.hourly.time.map((timeS, row) => (row === 99 ? timeS - 3600 : timeS)),
+        time: GOOD.hourly.time.map((timeS, row) => (row >= 99 ? timeS - 3600 : timeS)),
       },
     }),
   ],

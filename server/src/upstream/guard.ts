@@ -2,6 +2,7 @@ import { DAY_MS } from '@windchill/core/forecast/local-time';
 import {
   BrokenCircuitError,
   bulkhead,
+  BulkheadRejectedError,
   circuitBreaker,
   CircuitState,
   ConstantBackoff,
@@ -159,15 +160,15 @@ export function guard<Service extends Upstream>(service: Service, log: Logger): 
   ): Promise<Result | UpstreamFailure> {
     const subject = options.subject ?? Symbol();
     const queuedAtMs = performance.now();
-    let started = false;
+    let startedPromptly = false;
 
     function enqueue(signal: AbortSignal): Promise<Result> {
       // A bulkhead gets no signal: it stops draining its queue when it meets an aborted entry.
       return queue.execute(() => {
         const waitedMs = performance.now() - queuedAtMs;
         if (waitedMs > deadlineMs - SHORTEST_CALL_MS) throw new UpstreamFailure('queue_full');
-        started = true;
-        const judged = waitedMs > DELAYED_FROM_MS ? timeoutAsQueueFull(call) : call;
+        startedPromptly = waitedMs <= DELAYED_FROM_MS;
+        const judged = startedPromptly ? call : timeoutAsQueueFull(call);
         return breaker.execute(() => again.execute(() => attempt(judged, subject, signal), signal));
       });
     }
@@ -177,7 +178,9 @@ export function guard<Service extends Upstream>(service: Service, log: Logger): 
         options.background ? backgroundQueue.execute(() => enqueue(signal)) : enqueue(signal),
       );
     } catch (error) {
-      const failure = started ? toFailure(error) : new UpstreamFailure('queue_full');
+      const crowdedOut =
+        error instanceof BulkheadRejectedError || (error instanceof TaskCancelledError && !startedPromptly);
+      const failure = crowdedOut ? new UpstreamFailure('queue_full') : toFailure(error);
       if (TURNED_AWAY.includes(failure.kind)) counts.turnedAway += 1;
       return failure;
     }

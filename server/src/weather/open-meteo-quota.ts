@@ -37,10 +37,15 @@ function untilClearedMs(period: Period, nowMs: number): number {
   return (passedMs < CLEARED_WITHIN_MS ? CLEARED_WITHIN_MS : PERIOD_MS[period]) - passedMs;
 }
 
+/** Other servers at our address hold its five places. That refusal costs no quota. */
+export function isCrowded(response: UpstreamResponse): boolean {
+  return response.status === 429 && response.text.includes('concurrent');
+}
+
 export function throwIfThrottled(response: UpstreamResponse, nowMs: number): void {
   const { status } = response;
   const period = exhaustedPeriod(response);
   if (period)
     throw new UpstreamFailure('throttled', status, retryAfterMs(response) ?? untilClearedMs(period, nowMs));
-  if (status === 429 && response.text.includes('concurrent')) throw new UpstreamFailure('throttled', status);
+  if (isCrowded(response)) throw new UpstreamFailure('queue_full');
 }

@@ -82,10 +82,13 @@ function hourlyRows({ hourly, hourly_units, utc_offset_seconds = 0 }: Body): Row
 
   return hourly.time.flatMap((timeS, row) => {
     if (timeS === undefined) return [];
+    const hasNext = hourly.time[row + 1] === timeS + 3600;
+    // A time that follows from neither of its neighbours is a bad value.
+    if (!hasNext && hourly.time[row - 1] !== timeS - 3600) return [];
     const start = instantRow(trueInstantMs(timeS, utc_offset_seconds), (variable) => valueAt(row, variable));
+    if (!hasNext) return start;
     // A row's precipitation is of the hour before it.
     const end = row + 1;
-    if (hourly.time[end] !== timeS + 3600) return start;
     return Object.assign(start, {
       sky: skyBetweenCodes(valueAt(row, 'weather_code'), valueAt(end, 'weather_code')),
       precipMm: valueAt(end, 'precipitation'),

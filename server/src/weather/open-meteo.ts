@@ -1,6 +1,7 @@
 import type { Site } from '@windchill/core/places/place';
+import { ConstantBackoff, handleWhenResult, retry } from 'cockatiel';
 
-import { FREE_QUOTA, reportedUse, showsQuota, throwIfThrottled } from './open-meteo-quota';
+import { FREE_QUOTA, isCrowded, reportedUse, showsQuota, throwIfThrottled } from './open-meteo-quota';
 import { CURRENT_VARIABLES, HOURLY_VARIABLES, PAST_DAYS, readOpenMeteoSeries } from './open-meteo-series';
 import type { WeatherProvider } from './provider';
 import type { Clock } from '../clock';
@@ -22,6 +23,11 @@ const PAID = { origin: 'https://customer-api.open-meteo.com', limits: { inFlight
 
 /** Ten variables count as one call, for up to fourteen days. */
 const CALL_WEIGHT = (CURRENT_VARIABLES.length + HOURLY_VARIABLES.length) / 10;
+
+const whileCrowded = retry(
+  handleWhenResult((response) => isCrowded(response as UpstreamResponse)),
+  { maxAttempts: 4, backoff: new ConstantBackoff(400) },
+);
 
 function queryFor({ lat, lon, elevationM }: Site): Record<string, string> {
   return {
@@ -54,11 +60,8 @@ export function createOpenMeteo(settings: OpenMeteoSettings): WeatherProvider {
       async function ask(zone?: { timezone: string }): Promise<UpstreamResponse> {
         await meter?.spend(CALL_WEIGHT);
         const query = new URLSearchParams({ ...queryFor(site), ...zone, ...(apiKey && { apikey: apiKey }) });
-        const response = await get(
-          new URL(`/v1/forecast?${query}`, origin),
-          { 'user-agent': userAgent },
-          signal,
-        );
+        const url = new URL(`/v1/forecast?${query}`, origin);
+        const response = await whileCrowded.execute(() => get(url, { 'user-agent': userAgent }, signal));
         hostHasQuota ||= showsQuota(response);
         const use = reportedUse(response);
         if (use) meter?.correct(use);
