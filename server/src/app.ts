@@ -79,7 +79,7 @@ export async function buildApp(parts: AppParts): Promise<FastifyInstance> {
   const gridModel = guard(parts.gridModel, log);
   const refusals = createRefusals(log, now);
   const budget = createBudget({ now, shared }, dailyLimitOf(config), refusals);
-  const clientOf = await limitClients(app, config.RATE_LIMIT_PER_MINUTE, budget, refusals);
+  const clientOf = await limitClients(app, config.RATE_LIMIT_PER_MINUTE, refusals);
   const relay = { now, shared, budget, clientOf };
 
   addWeatherRoute(app, providers, relay);

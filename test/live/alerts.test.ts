@@ -16,7 +16,7 @@ describe.each([
   ['ECCC, for Winnipeg,', createEccc(config.ECCC_URL, userAgent), { lat: 49.9, lon: -97.14 }],
 ])('%s', (_, agency, point) => {
   const answer = askOnce((signal) =>
-    agency.fetchAlerts({ point, lang: 'en', stamp: stamperFor('UTC') }, signal),
+    agency.fetchAlerts({ point, lang: 'en', nowMs: Date.now(), stamp: stamperFor('UTC') }, signal),
   );
 
   test('covers the place, and lists nothing that cannot be read', () => {

@@ -84,6 +84,12 @@ describe('the United States', () => {
     expect(await server.alerts(MINNEAPOLIS)).toMatchObject({ alerts: [{ id: 'nws-0' }], incomplete: true });
   });
 
+  test('an expired message whose end cannot be read is never "no alerts"', async () => {
+    const server = await startServer();
+    server.nws.respond = json(nwsBody({ expires: PAST, ends: 'soon' }));
+    expect((await server.get(`/alerts?${MINNEAPOLIS}`)).statusCode).toBe(502);
+  });
+
   test.each([
     ['nothing', []],
     ['a marine alert', [{ id: 'gale', event: 'Gale Warning' }]],
@@ -256,6 +262,15 @@ test.each([
   ['a 500', text('', 500)],
   ['HTML', text('<html>')],
   ['JSON without a list', json({})],
+  [
+    'a warning past its estimated end, with no expiry',
+    json(ecccBody({ event_end_datetime: PAST, expiration_datetime: null })),
+  ],
+  [
+    'an expired message whose end cannot be read',
+    json(ecccBody({ event_end_datetime: 'soon', expiration_datetime: PAST })),
+  ],
+  ['only part of its list', json({ ...ecccBody({ status_en: 'ended' }), numberMatched: 2 })],
   ['an alert that cannot be read', json(ecccBody({ expiration_datetime: 'soon', event_end_datetime: null }))],
 ])(
   '%s from the agency is an error and never "no alerts", though its neighbour has none',

@@ -37,7 +37,7 @@ function startBudget(latencyMs = 0) {
   const seriesAt = createSeriesSource([guard(provider, log)], { now, budget });
 
   function ask({ address, background, ...site }: SimulatedRequest) {
-    return seriesAt(site, background, { address, async charge() {}, async chargeDay() {} }).then(
+    return seriesAt(site, background, { address, async charge() {} }).then(
       ({ value }) => value.asOfMs,
       (error) => (error instanceof ApiError ? undefined : Promise.reject(error)),
     );
@@ -81,6 +81,17 @@ test('one address gets a fifth of the quota, and others are served after it', as
   expect(await stream(1800, 500, { address: '192.0.2.1' })).toBe(1666);
   expect(quota.totals.weight).toBeLessThanOrEqual(2000);
   expect(await stream(1, 0, { address: '192.0.2.2' })).toBe(1);
+});
+
+test('fifty saved places, left open all day, stay under an hour old and leave room for a new place', async () => {
+  const { clock, ask, stream } = startBudget();
+  const person = { lon: 90, address: '192.0.2.1', background: false };
+  for (let minute = 5; minute < 24 * 60; minute += 20) {
+    clock.nowMs = MIDNIGHT_MS + minute * MINUTE_MS;
+    for (let lat = 0; lat < 50; lat++)
+      expect(await ask({ ...person, lat })).toBeGreaterThan(clock.nowMs - HOUR_MS);
+  }
+  expect(await stream(100, 0, { address: person.address })).toBe(100);
 });
 
 test('the widgets behind an address leave half of its share to the people there', async () => {

@@ -20,10 +20,11 @@ test('a client that has started its provider calls for the minute gets 429 with 
   expect((await server.health()).refusals.addressPerMinute).toBe(1);
 });
 
-test('alerts count against the same limit, except where no agency is called', async () => {
+test('alerts count apart from forecasts, and not where no agency is called', async () => {
   const server = await startServer({ RATE_LIMIT_PER_MINUTE: '1' });
-  await server.forecast();
+  await server.alerts(place(0));
   expect((await server.get(`/alerts?${WINNIPEG}`)).statusCode).toBe(429);
+  expect(await server.weatherStatus()).toBe(200);
   expect((await server.alerts('lat=59.91&lon=10.75')).covered).toBe(false);
 });
 
@@ -88,11 +89,11 @@ test.each([{ RATE_LIMIT_PER_MINUTE: '1' }, { RATE_LIMIT_PER_DAY: '2' }])(
   },
 );
 
-test('alerts have a daily share of their own', async () => {
+test('alerts have a daily share of their own, ten times as large', async () => {
   const server = await startServer({ RATE_LIMIT_PER_DAY: '2' });
-  const statuses = [];
-  for (const index of [0, 1, 2]) statuses.push((await server.get(`/alerts?${place(index * 50)}`)).statusCode);
-  expect([...statuses, await server.weatherStatus()]).toEqual([200, 200, 429, 200]);
+  for (let index = 0; index < 20; index++) await server.alerts(place(index));
+  const refused = await server.get(`/alerts?${WINNIPEG}`);
+  expect([refused.statusCode, await server.weatherStatus()]).toEqual([429, 200]);
 });
 
 test.each([

@@ -1,7 +1,7 @@
 import type { Alert } from '@windchill/core/forecast/alerts';
 import * as v from 'valibot';
 
-import { type AlertAgency, type AlertRequest, isColdEvent } from './agency';
+import { type AlertAgency, type AlertRequest, EventEndSchema, isColdEvent } from './agency';
 import { countryReach } from './country-reach';
 import { roundingBox } from './rounding-box';
 import { ifReadable } from '../upstream/if-readable';
@@ -33,7 +33,7 @@ const MessageSchema = v.object({
   risk_colour_fr: ifReadable(v.string()),
   publication_datetime: ifReadable(InstantSchema),
   validity_datetime: ifReadable(InstantSchema),
-  event_end_datetime: ifReadable(InstantSchema),
+  event_end_datetime: EventEndSchema,
   expiration_datetime: ifReadable(InstantSchema),
 });
 
@@ -46,7 +46,7 @@ const NoWarningSchema = v.object({
   ]),
 });
 
-const BodySchema = v.object({ features: v.array(v.unknown()) });
+const BodySchema = v.object({ features: v.array(v.unknown()), numberMatched: ifReadable(v.number()) });
 
 /** Most alerts are yellow, so its warnings are set above its advisories and watches. */
 function severityOf(message: v.InferOutput<typeof MessageSchema>): Alert['severity'] {
@@ -56,15 +56,16 @@ function severityOf(message: v.InferOutput<typeof MessageSchema>): Alert['severi
   return /\bwarning\b/i.test(message.alert_name_en) ? 'moderate' : 'minor';
 }
 
-/** Null where it lacks a name, any time of issue or any end. */
-function readAlert(feature: unknown, { lang, stamp }: AlertRequest): Alert | null {
+/** Null where it lacks a name or any time of issue, or where there is no telling whether it has ended. */
+function readAlert(feature: unknown, { lang, nowMs, stamp }: AlertRequest): Alert | null {
   const read = v.safeParse(FeatureSchema, feature);
   if (!read.success) return null;
   const { id, properties: message } = read.output;
   const { validity_datetime: startsMs, event_end_datetime: endsMs } = message;
   const issuedMs = message.publication_datetime ?? startsMs;
   const expiresMs = message.expiration_datetime ?? endsMs;
-  if (!issuedMs || !expiresMs) return null;
+  const endIsKnown = message.expiration_datetime !== undefined && endsMs !== undefined;
+  if (!issuedMs || !expiresMs || (expiresMs <= nowMs && !endIsKnown)) return null;
   return {
     id,
     event: message[`alert_name_${lang}`] || message.alert_name_en,
@@ -93,11 +94,15 @@ export function createEccc(origin: string, userAgent: string): AlertAgency {
         `/collections/weather-alerts/items?f=json&bbox=${west},${south},${east},${north}`,
         origin,
       );
-      const { features } = bodyOf(await get(url, { 'user-agent': userAgent }, signal), BodySchema);
+      const response = await get(url, { 'user-agent': userAgent }, signal);
+      const { features, numberMatched = 0 } = bodyOf(response, BodySchema);
       const alerts = features
         .filter((feature) => !v.is(NoWarningSchema, feature))
         .map((feature) => readAlert(feature, request));
-      return { alerts: alerts.filter((alert) => alert !== null), incomplete: alerts.includes(null) };
+      return {
+        alerts: alerts.filter((alert) => alert !== null),
+        incomplete: alerts.includes(null) || numberMatched > features.length,
+      };
     },
   };
 }

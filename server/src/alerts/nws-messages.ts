@@ -1,7 +1,7 @@
 import { type Alert, SEVERITIES } from '@windchill/core/forecast/alerts';
 import * as v from 'valibot';
 
-import { type AgencyAlerts, type AlertRequest, isColdEvent } from './agency';
+import { type AgencyAlerts, type AlertRequest, EventEndSchema, isColdEvent } from './agency';
 import { ifReadable } from '../upstream/if-readable';
 import { InstantSchema } from '../upstream/request';
 
@@ -22,7 +22,7 @@ const MessageSchema = v.object({
   instruction: ifReadable(v.string()),
   sent: ifReadable(InstantSchema),
   onset: ifReadable(InstantSchema),
-  ends: ifReadable(InstantSchema),
+  ends: EventEndSchema,
   expires: ifReadable(InstantSchema),
   references,
 });
@@ -42,10 +42,13 @@ export const NwsBodySchema = v.object({
 
 export type NwsFeature = v.InferOutput<typeof NwsBodySchema>['features'][number];
 
-/** Null where it lacks any time of issue or any end. */
-function readAlert(message: v.InferOutput<typeof MessageSchema>, stamp: AlertRequest['stamp']): Alert | null {
+/** Null where it lacks any time of issue, or where there is no telling whether it has ended. */
+function readAlert(
+  message: v.InferOutput<typeof MessageSchema>,
+  { nowMs, stamp }: AlertRequest,
+): Alert | null {
   const { onset, ends, sent = onset, expires = ends } = message;
-  if (!sent || !expires) return null;
+  if (!sent || !expires || (expires <= nowMs && ends === undefined)) return null;
   return {
     id: message.id,
     event: message.event,
@@ -64,7 +67,7 @@ function readAlert(message: v.InferOutput<typeof MessageSchema>, stamp: AlertReq
 }
 
 /** The alerts among what the service lists for one point. */
-export function readNwsFeatures(features: readonly NwsFeature[], stamp: AlertRequest['stamp']): AgencyAlerts {
+export function readNwsFeatures(features: readonly NwsFeature[], request: AlertRequest): AgencyAlerts {
   const messages = features.flatMap((feature) => feature?.properties ?? []);
   const replaced = new Set(
     messages
@@ -74,7 +77,7 @@ export function readNwsFeatures(features: readonly NwsFeature[], stamp: AlertReq
   const alerts = messages
     .filter((message) => 'event' in message)
     .filter(({ id }) => !replaced.has(id))
-    .map((message) => readAlert(message, stamp));
+    .map((message) => readAlert(message, request));
   return {
     alerts: alerts.filter((alert) => alert !== null),
     incomplete: messages.length < features.length || alerts.includes(null),

@@ -42,8 +42,8 @@ export function createNws({ origin, userAgent, now, shared }: NwsSettings): Aler
     return get(url, { 'user-agent': userAgent, accept: 'application/geo+json' }, signal);
   }
 
-  async function askAt({ point, stamp }: AlertRequest, signal: AbortSignal): Promise<AgencyAlerts | null> {
-    const url = new URL(`/alerts/active?point=${point.lat},${point.lon}`, origin);
+  async function askAt(request: AlertRequest, signal: AbortSignal): Promise<AgencyAlerts | null> {
+    const url = new URL(`/alerts/active?point=${request.point.lat},${request.point.lon}`, origin);
     let response = await send(url, signal);
     if (isBlock(response)) {
       waryUntilMs = now() + WARY_FOR_MS;
@@ -52,7 +52,7 @@ export function createNws({ origin, userAgent, now, shared }: NwsSettings): Aler
       response = await send(url, signal);
     }
     if (response.status === 400 && response.text.includes('out of bounds')) return null;
-    return readNwsFeatures(bodyOf(response, NwsBodySchema).features, stamp);
+    return readNwsFeatures(bodyOf(response, NwsBodySchema).features, request);
   }
 
   return {

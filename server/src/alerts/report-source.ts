@@ -9,6 +9,7 @@ import type { Language } from '@windchill/core/languages';
 import { type Coordinates, placeKey } from '@windchill/core/places/place';
 import * as v from 'valibot';
 
+import type { Budget } from '../budget/budget';
 import { singleFlight } from '../cache/single-flight';
 import { createStore, type Kept, type StoreParts } from '../cache/store';
 import type { Client } from '../http/rate-limit';
@@ -21,6 +22,8 @@ type ReportSource = (point: Coordinates, lang: Language, client: Client) => Prom
 type Candidate = Guarded<AlertAgency> & { reach: Reach };
 
 const FRESH_MS = 5 * MINUTE_MS;
+/** Of an address's daily limit. No quota is at stake, and fifty saved places can take 14,400 checks in a day. */
+const CALL_WEIGHT = 0.1;
 
 /**
  * Any alert that could be read is passed on. "None" needs a whole answer from every candidate, because the outline
@@ -29,13 +32,15 @@ const FRESH_MS = 5 * MINUTE_MS;
 async function ask(
   candidates: readonly Candidate[],
   request: AlertRequest,
-  nowMs: number,
+  spend: () => Promise<void>,
 ): Promise<Omit<AlertReport, 'checkedAt'>> {
   const failures: UpstreamFailure[] = [];
   const subject = placeKey(request.point);
   const answers = await Promise.all(
     candidates.map(async ({ service, run, reach }) => {
-      const outcome = await run((signal) => service.fetchAlerts(request, signal), { subject });
+      const outcome = await run((signal) => spend().then(() => service.fetchAlerts(request, signal)), {
+        subject,
+      });
       if (outcome instanceof UpstreamFailure) {
         failures.push(outcome);
         return null;
@@ -45,7 +50,8 @@ async function ask(
     }),
   );
   const alerts = answers.flatMap((answer) => answer ?? []);
-  if (failures.length > 0 && activeAlerts(alerts, nowMs).length === 0) throw explainFailures(failures);
+  if (failures.length > 0 && activeAlerts(alerts, request.nowMs).length === 0)
+    throw explainFailures(failures);
   return {
     covered: answers.some((answer) => answer !== null),
     alerts,
@@ -56,9 +62,9 @@ async function ask(
 /** There is no last good report: an old list would hide the alerts issued since. */
 export function createReportSource(
   agencies: readonly Guarded<AlertAgency>[],
-  parts: StoreParts,
+  parts: StoreParts & { budget: Budget },
 ): ReportSource {
-  const { now } = parts;
+  const { now, budget } = parts;
   const store = createStore(parts, {
     name: 'alerts',
     schema: AlertReportSchema,
@@ -74,7 +80,9 @@ export function createReportSource(
       .filter(({ reach }) => reach !== 'outside');
 
     async function check(): Promise<Kept<AlertReport>> {
-      const found = await ask(candidates, { point, lang, stamp }, now());
+      const found = await ask(candidates, { point, lang, nowMs: now(), stamp }, () =>
+        budget.spend({ cost: CALL_WEIGHT, address: client.address, endpoint: 'alerts' }),
+      );
       // Parsing fixes the order of the fields, so that every server derives the same ETag.
       const value = v.parse(AlertReportSchema, { ...found, checkedAt: stamp(now()) });
       // An incomplete list must not be served once it has emptied.
@@ -87,10 +95,7 @@ export function createReportSource(
     return share(key, client, async () => {
       const kept = await store.get(key);
       if (kept && kept.freshUntilMs > now()) return kept;
-      if (!allResting(candidates)) {
-        await client.charge();
-        await client.chargeDay('alerts');
-      }
+      if (!allResting(candidates)) await client.charge();
       return store.set(key, await check());
     });
   };

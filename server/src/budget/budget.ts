@@ -57,6 +57,9 @@ export interface Budget {
 /** The caps of widgets rise as the day passes, so they need not wait for its end. */
 const LONGEST_BACKGROUND_WAIT_MS = 30 * MINUTE_MS;
 
+/** How far into its address's daily limit a call may reach, so that what can wait never locks out what cannot. */
+const ADDRESS_SHARE: Record<Need, number> = { visit: 1, revisit: 1 / 4, overdueWidget: 1 / 2, widget: 1 / 4 };
+
 /** Sixteen bits, new each day. Tens of thousands of addresses share each, so Redis learns none of them. */
 function pseudonym(address: string, nowMs: number): string {
   return createHash('sha256')
@@ -70,10 +73,9 @@ export function createBudget(parts: StoreParts, perAddress: number, refusals: Re
   const { now } = parts;
   const ledger = createLedger(parts);
 
-  function addressCaps({ address, endpoint }: Spending, background: boolean): Cap[] {
+  function addressCaps({ address, endpoint }: Spending, need: Need): Cap[] {
     if (perAddress === 0) return [];
-    // People come before the widgets that share their address, too.
-    const limit = background ? perAddress / 2 : perAddress;
+    const limit = perAddress * ADDRESS_SHARE[need];
     return [{ ...counterFrom(`${endpoint}:${pseudonym(address, now())}`, 'day', now()), limit }];
   }
 
@@ -86,7 +88,7 @@ export function createBudget(parts: StoreParts, perAddress: number, refusals: Re
     async spend(spending) {
       const { cost, quota, need = 'visit' } = spending;
       const background = isBackground(need);
-      const own = addressCaps(spending, background);
+      const own = addressCaps(spending, need);
       const exceeded = await ledger.spend(cost, [...own, ...(quota ? quotaCaps(quota, need, now()) : [])]);
       if (exceeded.length === 0) return;
 

@@ -21,7 +21,7 @@ export interface Refusals {
 
 const WARNINGS: Record<keyof Counts, string> = {
   addressPerMinute: 'An address has reached RATE_LIMIT_PER_MINUTE, and gets only what is cached.',
-  addressPerDay: 'An address has reached RATE_LIMIT_PER_DAY, and gets only what is cached.',
+  addressPerDay: 'An address is running out of its RATE_LIMIT_PER_DAY, and gets what is cached.',
   budgetForeground: 'The free quota is too short for the people who are looking.',
   budgetBackground: 'The free quota is short, so widgets get older forecasts.',
 };

@@ -3,16 +3,12 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Logger } from 'pino';
 
 import { RateLimitError } from './errors';
-import type { Budget } from '../budget/budget';
 import type { Refusals } from '../budget/refusals';
-import { explainFailures, type UpstreamFailure } from '../upstream/failure';
 
 export interface Client {
   address: string;
   /** Counts one request that starts a provider call, and throws once there were too many in a minute. */
   charge: () => Promise<void>;
-  /** Counts one call against the day's share at this endpoint, and throws once that is spent. */
-  chargeDay: (endpoint: string) => Promise<void>;
 }
 
 /** Some gateways forward the client's port too, which changes with every connection. */
@@ -24,14 +20,14 @@ function addressOf({ ip }: FastifyRequest): string {
 export async function limitClients(
   app: FastifyInstance,
   perMinute: number,
-  budget: Budget,
   refusals: Refusals,
 ): Promise<(request: FastifyRequest) => Client> {
   await app.register(rateLimit, {
     global: false,
     max: perMinute,
     timeWindow: 60_000,
-    keyGenerator: addressOf,
+    // By endpoint, so that a crowd that keeps asking a busy agency for alerts still gets its forecasts.
+    keyGenerator: (request) => `${request.routeOptions.url} ${addressOf(request)}`,
     cache: 50_000,
     allowList: () => perMinute === 0,
   });
@@ -46,10 +42,6 @@ export async function limitClients(
         refusals.note('addressPerMinute');
         throw new RateLimitError('minute', limit.ttl);
       },
-      chargeDay: (endpoint) =>
-        budget.spend({ cost: 1, address, endpoint }).catch((failure: UpstreamFailure) => {
-          throw explainFailures([failure]);
-        }),
     };
   };
 }
