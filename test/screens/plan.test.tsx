@@ -155,7 +155,7 @@ describe('my limit and my hours', () => {
     expect(
       screen.getByLabelText('School run, Monday 11 January, No forecast for this time'),
     ).toHaveTextContent('?');
-    hears(/^School run, Tuesday 12 January.*14° short of your limit/);
+    hears(/^School run, Tuesday 12 January.*, 14 short of your limit/);
   });
 
   test('errors stand beside their fields, and neither leaving nor a failed write loses what was typed', async () => {

@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
   barTabs: { flexDirection: 'row', justifyContent: 'space-around' },
   barTab: {
     // Nearly equal, with a little to spare for the longest name.
-    minWidth: '19%',
+    minWidth: '18%',
     minHeight: 60,
     alignItems: 'center',
     justifyContent: 'center',
