@@ -21,8 +21,11 @@ export function clippedTexts(page: Page) {
       const frame = element.getBoundingClientRect();
       const onlySpoken = frame.width <= 1 && overflowX === 'hidden';
       if (onlySpoken) return false;
-      if (overflowX !== 'visible' && (box.left < frame.left - 1 || box.right > frame.right + 1)) return true;
       if (overflowY === 'hidden' && (box.top < frame.top - 4 || box.bottom > frame.bottom + 4)) return true;
+      // In a row that scrolls sideways, a text is whole if it can be brought wholly into sight.
+      if (/auto|scroll/.test(overflowX))
+        return box.width > frame.width || isCut(frame, element.parentElement);
+      if (overflowX !== 'visible' && (box.left < frame.left - 1 || box.right > frame.right + 1)) return true;
       return isCut(box, /auto|scroll/.test(overflowY) ? null : element.parentElement);
     }
 

@@ -21,7 +21,9 @@ test('acceptance check 7, unit switch: −33 °C shows as −27 °F, and every s
     await expect(shown(page, value)).toBeVisible();
   }
   await openTab(page, 'Saved');
-  await expect(row(page, 'A')).toContainText(/6:0\d\sPM.*−27°/);
+  await expect(row(page, 'A')).toContainText(/19 mph.*−27°/);
+  await button(page, 'One hour later').click();
+  await expect(shown(page, /^7:00\sPM, A time$/)).toBeVisible();
 
   await button(page, 'Settings').click();
   await radio(page, 'Français').click();
@@ -100,6 +102,7 @@ test.describe('in the dark at 320 points', () => {
       page.getByTestId('saved-row').getByText('−33°'),
       button(page, /^Options/),
     ]) {
+      await part.scrollIntoViewIfNeeded();
       await expect(part).toBeInViewport({ ratio: 0.99 });
     }
     expect(await violations(page)).toEqual([]);

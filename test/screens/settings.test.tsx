@@ -42,9 +42,11 @@ describe('controls', () => {
     await press('Favoris', 'tab');
     expect(
       screen.getByRole('button', {
-        name: /^Winnipeg, refroidissement éolien moins 27, risque élevé, 6\sh\s04\sp\.m\./,
+        name: /^Winnipeg, Manitoba, refroidissement éolien moins 27, risque élevé, nord-ouest 16\snœuds/,
       }),
     ).toBeVisible();
+    await press('Une heure plus tard');
+    expectShown(/^7\sh\s00\sp\.m\., heure locale/);
     expect(screen.getByRole('heading', { name: 'Favoris' })).toHaveStyle({ color: palettes.dark.text });
     await startApp({ url: '/settings', disk });
     expectChosen('°F', 'nœuds', '12 heures', 'Sombre', 'Français');
@@ -96,7 +98,7 @@ describe('stored data', () => {
     const { ports, online } = await startApp({ url: '/saved', stored });
     await choose();
     await press('Clear cache');
-    expect(await ports.storage.cache.list()).toHaveLength(3);
+    expect(await ports.storage.cache.list()).toHaveLength(3 * ['forecast', 'alerts'].length);
     await press('Clear');
     expectShown('Cache cleared');
     expect(await ports.storage.cache.list()).toEqual([]);
@@ -115,7 +117,7 @@ describe('stored data', () => {
     disk.failing = null;
     await pass(20 * MINUTE_MS);
     await press('Saved', 'tab');
-    expect(screen.getAllByText('18:24 · Updated just now')).toHaveLength(3);
+    expect(screen.getAllByText('Updated just now')).toHaveLength(3);
   });
 
   test('data that cannot be read is not offered for deletion', async () => {
