@@ -46,7 +46,12 @@ test('every text keeps its words and its list items, and no line ends in the mid
   const listItems = (text) => text.match(/^ *(?:[*-] |\.[A-Z])/gm)?.length;
   for (const text of messages.flatMap(({ description, instruction }) => [description, instruction ?? ''])) {
     const flowed = paragraphsOf(text).join('\n\n');
-    expect(flowed.split(/\s+/)).toEqual(text.trim().split(/\s+/));
+    expect(flowed.split(/\s+/)).toEqual(
+      text
+        .trim()
+        .replace(/(\w-)\n/g, '$1')
+        .split(/\s+/),
+    );
     expect(listItems(flowed)).toBe(listItems(text));
     expect(flowed).not.toMatch(/[a-z,]\n\w|.\n[a-z]/);
   }

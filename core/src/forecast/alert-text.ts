@@ -20,7 +20,8 @@ export function paragraphsOf(text: string): string[] {
   return lines
     .map((line, index) => {
       const next = lines[index + 1];
-      return line + (wrapped && line && next && wraps(line, next) ? ' ' : '\n');
+      if (!wrapped || !line || !next || !wraps(line, next)) return `${line}\n`;
+      return /\w-$/.test(line) ? line : `${line} `;
     })
     .join('')
     .split(/\n{2,}/)

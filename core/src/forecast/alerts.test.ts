@@ -89,8 +89,8 @@ test('text wrapped at a fixed width flows, and keeps its lists and tables', () =
     '40 mph.',
     '',
     '* ADDITIONAL DETAILS...',
-    '- Shelters are open through the night in every town of the',
-    '  county.',
+    '- Shelters are open through the night in every one of the low-',
+    '  lying towns.',
     '- Schools are closed.',
     '',
     'Ramsey County',
@@ -101,7 +101,7 @@ test('text wrapped at a fixed width flows, and keeps its lists and tables', () =
   ].join('\r\n');
   expect(paragraphsOf(text)).toEqual([
     '* WHAT...Dangerously cold wind chills as low as 45 below in Hennepin County, with gusts of 40 mph.',
-    '* ADDITIONAL DETAILS...\n- Shelters are open through the night in every town of the county.\n- Schools are closed.',
+    '* ADDITIONAL DETAILS...\n- Shelters are open through the night in every one of the low-lying towns.\n- Schools are closed.',
     'Ramsey County\nDakota County',
     'PLACE           LOWEST WIND CHILL        EXPECTED AT ABOUT\nMinneapolis     -45                      6 AM',
   ]);
