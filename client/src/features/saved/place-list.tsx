@@ -1,10 +1,9 @@
 import type { SavedPlace } from '@windchill/core/places/place';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { memo, type ReactNode, use } from 'react';
+import { type ComponentProps, createContext, type ReactNode, use } from 'react';
 import { StyleSheet } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { shallow } from 'zustand/shallow';
 
 import { ChosenAtContext } from './chosen-at';
 import { useListMeasures } from './list-measures';
@@ -13,7 +12,7 @@ import { PlaceRow } from './place-row';
 import { useDrag } from './use-drag';
 import type { RowActions } from './use-row-actions';
 import { savedText } from '../../i18n/catalogues/saved';
-import { useCachedForecasts } from '../../state/forecasts/use-cached-forecasts';
+import { type CachedForecast, useCachedForecasts } from '../../state/forecasts/use-cached-forecasts';
 import { useStore } from '../../state/store-context';
 import { useNow } from '../../state/use-now';
 import { useOnline } from '../../state/use-online';
@@ -48,46 +47,66 @@ interface PlaceListProps {
   actions: RowActions;
 }
 
-function Rows({ shown, sorted, actions }: PlaceListProps & { shown: SavedPlace[] }): ReactNode {
+/** For each stored place, the one that its row shows instead. Moving or mounting rows could not follow the slider. */
+const ShownInsteadContext = createContext<Map<SavedPlace | undefined, SavedPlace | undefined> | null>(null);
+
+function ShownRow({ place, ...row }: ComponentProps<typeof PlaceRow>): ReactNode {
+  const shown = use(ShownInsteadContext)?.get(place) ?? place;
+  return <PlaceRow {...row} place={shown} />;
+}
+
+function Rows({ saved, sorted, actions }: PlaceListProps & { saved: SavedPlace[] }): ReactNode {
   const { places } = useStore();
   const measures = useListMeasures();
-  const dragging = useDrag((from, to) => shown[from] && places.move(shown[from].id, to));
+  const dragging = useDrag((from, to) => saved[from] && places.move(saved[from].id, to));
   return (
     <GestureHandlerRootView>
       <DraggableFlatList
         {...measures}
         {...dragging}
         testID="saved-list"
-        data={shown}
+        data={saved}
         keyExtractor={({ id }) => id}
         renderItem={({ item, drag, isActive }) => (
-          <PlaceRow place={item} held={isActive} onGrab={sorted ? undefined : drag} actions={actions} />
+          <ShownRow place={item} held={isActive} onGrab={sorted ? undefined : drag} actions={actions} />
         )}
         ListHeaderComponent={ListHead}
         ListHeaderComponentStyle={styles.head}
         initialNumToRender={FIRST_ROWS}
         maxToRenderPerBatch={2}
         containerStyle={styles.list}
-        contentContainerStyle={[styles.content, { minHeight: shown.length * LEAST_ROW_HEIGHT }]}
+        contentContainerStyle={[styles.content, { minHeight: saved.length * LEAST_ROW_HEIGHT }]}
       />
     </GestureHandlerRootView>
   );
 }
 
-const SteadyRows = memo(
-  Rows,
-  (a, b) => shallow(a.shown, b.shown) && a.sorted === b.sorted && a.actions === b.actions,
-);
+interface OrderProps {
+  saved: SavedPlace[];
+  /** Empty for the person's own order. */
+  rankBy: CachedForecast[];
+  children: ReactNode;
+}
+
+function Order({ saved, rankBy, children }: OrderProps): ReactNode {
+  const nowMs = useNow();
+  const chosenMs = use(ChosenAtContext)?.ms ?? null;
+  const order = mildestFirst(
+    rankBy.map(({ forecast }) => forecast),
+    nowMs,
+    chosenMs,
+  );
+  const instead = order.length > 0 ? new Map(order.map((index, row) => [saved[row], saved[index]])) : null;
+  return <ShownInsteadContext value={instead}>{children}</ShownInsteadContext>;
+}
 
 export function PlaceList(props: PlaceListProps): ReactNode {
   const saved = useUserData((data) => data.saved);
-  const nowMs = useNow();
-  const chosenMs = use(ChosenAtContext)?.ms ?? null;
-  const forecasts = useCachedForecasts(props.sorted ? saved : []).map(({ forecast }) => forecast);
-  const shown = props.sorted
-    ? mildestFirst(forecasts, nowMs, chosenMs).flatMap((index) => saved[index] ?? [])
-    : saved;
-  return <SteadyRows {...props} shown={shown} />;
+  return (
+    <Order saved={saved} rankBy={useCachedForecasts(props.sorted ? saved : [])}>
+      <Rows {...props} saved={saved} />
+    </Order>
+  );
 }
 
 const styles = StyleSheet.create({

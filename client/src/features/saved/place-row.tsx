@@ -42,6 +42,8 @@ export function PlaceRow({ place, held, onGrab, actions }: PlaceRowProps): React
   const text = useText(savedText);
   const swipeable = useRef<SwipeableMethods>(null);
   const gesture = useRef<'swipe' | 'longPress' | null>(null);
+  // Mildest first, a new forecast can give the row another place in the middle of a swipe.
+  const swiped = useRef<SavedPlace>(null);
 
   /** A swipe with a mouse ends in a click on whatever it began on. */
   function unlessSwiped(action: () => void): void {
@@ -61,7 +63,7 @@ export function PlaceRow({ place, held, onGrab, actions }: PlaceRowProps): React
   }
 
   function swipeAway(): void {
-    actions.remove(place);
+    actions.remove(swiped.current ?? place);
     // The row stays if the deletion cannot be stored.
     swipeable.current?.close();
   }
@@ -74,6 +76,7 @@ export function PlaceRow({ place, held, onGrab, actions }: PlaceRowProps): React
       renderRightActions={() => <DeleteGround />}
       onSwipeableOpenStartDrag={() => {
         gesture.current = 'swipe';
+        swiped.current = place;
       }}
       onSwipeableWillOpen={swipeAway}
       containerStyle={[styles.slot, held && styles.lifted]}

@@ -1,6 +1,6 @@
 import { placeTime } from '@windchill/core/forecast/hours';
 import { localDate } from '@windchill/core/forecast/local-time';
-import { viewOf } from '@windchill/core/forecast/view';
+import { type View as ForecastView, viewOf } from '@windchill/core/forecast/view';
 import type { SavedPlace } from '@windchill/core/places/place';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, use } from 'react';
@@ -32,16 +32,30 @@ interface PlaceSummaryProps {
   onLongPress: () => void;
 }
 
+interface AtChosenTimeProps extends PlaceSummaryProps {
+  view: ForecastView | undefined;
+  failed: boolean;
+  alerts: ReturnType<typeof describeAlerts>;
+}
+
 /** A place at the chosen time, with that day's hours and any alert. Where there is no number, it says why. */
-export function PlaceSummary({ place, ...presses }: PlaceSummaryProps): ReactNode {
+export function PlaceSummary(props: PlaceSummaryProps): ReactNode {
+  const format = useFormat();
+  const nowMs = useNow();
+  const { data: forecast, failed } = useResource(FORECAST, props.place, { fetch: false });
+  const alerts = describeAlerts(useAlerts(props.place, { fetch: false }), format, forecast);
+  return (
+    <AtChosenTime {...props} view={forecast && viewOf(forecast, nowMs)} failed={failed} alerts={alerts} />
+  );
+}
+
+/** Only this part is drawn again at each step of the slider. */
+function AtChosenTime({ place, view, failed, alerts, ...presses }: AtChosenTimeProps): ReactNode {
   const format = useFormat();
   const scale = useTextScale();
   const chosenAt = use(ChosenAtContext);
-  const nowMs = useNow();
-  const { data: forecast, failed } = useResource(FORECAST, place, { fetch: false });
-  const view = forecast && viewOf(forecast, nowMs);
   const limit = useLimit();
-  const { summary: alert, caveat } = describeAlerts(useAlerts(place, { fetch: false }), format, forecast);
+  const { summary: alert, caveat } = alerts;
   const row = describeRow({ place, view, chosenAt, limit, failed }, format);
 
   const at = view && placeTime(view.forecast, (chosenAt ?? view.now).ms);

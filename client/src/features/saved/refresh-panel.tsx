@@ -6,7 +6,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { CoverageBanner } from './coverage-banner';
 import { savedText } from '../../i18n/catalogues/saved';
-import { useCachedForecasts } from '../../state/forecasts/use-cached-forecasts';
+import { type CachedForecast, useCachedForecasts } from '../../state/forecasts/use-cached-forecasts';
 import { useSavedRefresh } from '../../state/forecasts/use-saved-refresh';
 import { useOnline } from '../../state/use-online';
 import { useUserData } from '../../state/user/use-user-data';
@@ -21,6 +21,11 @@ import { space } from '../../ui/tokens';
 
 /** Keeps the rows fresh and says how that went. It stays in view, so the providers' credit is beside every row. */
 export function RefreshPanel(): ReactNode {
+  return <Panel cached={useCachedForecasts(useUserData(({ saved }) => saved))} />;
+}
+
+/** Apart, so that a change of tab does not go through every place's query. */
+function Panel({ cached }: { cached: CachedForecast[] }): ReactNode {
   const colors = useColors();
   const text = useText(savedText);
   const toast = useToast();
@@ -28,7 +33,6 @@ export function RefreshPanel(): ReactNode {
   const scale = useTextScale();
   const inSight = useIsFocused();
   const { status, refreshAll, dismiss } = useSavedRefresh(inSight);
-  const cached = useCachedForecasts(useUserData(({ saved }) => saved));
   const forecasts = cached.map(({ forecast }) => forecast);
   const failed = cached.filter((each) => each.failed).length;
   const online = useOnline();

@@ -1,11 +1,10 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { MINUTE_MS } from '@windchill/core/forecast/local-time';
-import type { SavedPlace } from '@windchill/core/places/place';
 import { languageOf } from '@windchill/core/user/settings';
-import pLimit from 'p-limit';
+import pLimit, { type LimitFunction } from 'p-limit';
 import { useEffect, useState } from 'react';
 
-import { ALERTS } from './resources';
+import { ALERTS, FORECAST, type Resource } from './resources';
 import type { Store } from '../store';
 import { useStore } from '../store-context';
 import { useUserData } from '../user/use-user-data';
@@ -17,26 +16,32 @@ const CHECK_EVERY_MS = 5 * MINUTE_MS;
 type Round = (wanted: () => boolean) => Promise<unknown>;
 
 function createRound({ user, weather, ports }: Store): Round {
-  function inTurns(refresh: (place: SavedPlace) => Promise<unknown>): Round {
-    const limit = pLimit(AT_A_TIME);
-    return (wanted) =>
-      limit.map(user.current().data.saved, async (place) => {
-        if (!wanted() || !user.current().data.saved.some(({ id }) => id === place.id)) return;
-        // A failure stays on the place's query, where the screen reads it.
-        await refresh(place).catch(() => undefined);
-      });
-  }
   // Two queues, so that an agency that hangs holds up no forecast.
-  const forecasts = inTurns((place) =>
-    weather.freshForecast(place, { background: !focusManager.isFocused() }),
-  );
-  const alerts = inTurns((place) =>
-    weather.fresh(ALERTS, {
-      ...place,
-      language: languageOf(user.current().data.settings.language, ports.device.locale()),
-    }),
-  );
-  return (wanted) => Promise.all([forecasts(wanted), alerts(() => wanted() && focusManager.isFocused())]);
+  const [forecasts, alerts] = [pLimit(AT_A_TIME), pLimit(AT_A_TIME)];
+  return (wanted) => {
+    const { saved, settings } = user.current().data;
+    const language = languageOf(settings.language, ports.device.locale());
+    const places = saved.map((place) => ({ ...place, language }));
+
+    function inTurns<Data>(
+      queue: LimitFunction,
+      resource: Resource<Data, (typeof places)[number]>,
+      may: () => boolean,
+    ): Promise<unknown> {
+      const stale = places.filter((place) => !weather.isFresh(resource, place));
+      return queue.map(stale, async (place) => {
+        if (!may() || !user.current().data.saved.some(({ id }) => id === place.id)) return;
+        // A failure stays on the place's query, where the screen reads it.
+        await weather
+          .fresh(resource, place, { background: !focusManager.isFocused() })
+          .catch(() => undefined);
+      });
+    }
+    return Promise.all([
+      inTurns(forecasts, FORECAST, wanted),
+      inTurns(alerts, ALERTS, () => wanted() && focusManager.isFocused()),
+    ]);
+  };
 }
 
 export interface SavedRefresh {

@@ -1,4 +1,5 @@
 import {
+  hashKey,
   onlineManager,
   type QueryClient,
   type QueryState,
@@ -106,7 +107,7 @@ export function createWeatherStore(
     query,
     forecastQuery: (site) => query(FORECAST, site),
     isFresh<Data, Params>(resource: Resource<Data, Params>, params: Params) {
-      const held = client.getQueryCache().find<Data>({ queryKey: query(resource, params).queryKey });
+      const held = client.getQueryCache().get<Data>(hashKey(query(resource, params).queryKey));
       return held !== undefined && !held.isStaleByTime(freshForMs(resource, held.state));
     },
     cached,

@@ -8,7 +8,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { HazardKey } from './hazard-key';
 import { BLEED, RoutineRow } from './routine-row';
@@ -27,6 +27,15 @@ import { CardAction } from '../card-action';
 
 /** Rows after these are below the fold on a phone. */
 const ROWS_IN_SIGHT = 5;
+/** A browser then lays a row out only near the screen. That clips it, so it takes in the card's padding. */
+const paintedInSight = Platform.select<object>({
+  web: {
+    contentVisibility: 'auto',
+    containIntrinsicHeight: 'auto 91px',
+    marginHorizontal: -space.l,
+    paddingHorizontal: space.l,
+  },
+});
 
 interface RoutinesCardProps {
   schedules: PlacedSchedule[];
@@ -119,12 +128,14 @@ export function RoutinesCard({ schedules, viewed, onEdit }: RoutinesCardProps): 
         </View>
         {schedules.map((schedule, index) => (
           <LowPriority key={schedule.routine.id} when={index >= ROWS_IN_SIGHT}>
-            <RoutineRow
-              schedule={schedule}
-              viewed={viewed}
-              dates={dates}
-              onEdit={() => onEdit(schedule.routine.id)}
-            />
+            <View style={index >= ROWS_IN_SIGHT && paintedInSight}>
+              <RoutineRow
+                schedule={schedule}
+                viewed={viewed}
+                dates={dates}
+                onEdit={() => onEdit(schedule.routine.id)}
+              />
+            </View>
           </LowPriority>
         ))}
         <HazardKey
