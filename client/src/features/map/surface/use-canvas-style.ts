@@ -1,6 +1,6 @@
 import type { Attribution } from '@windchill/core/forecast/schema';
-import type { Map as MapLibre, StyleSpecification } from 'maplibre-gl';
-import { useEffect, useEffectEvent, useState } from 'react';
+import type { Map as MapLibre } from 'maplibre-gl';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import type { Picture } from './contract';
 import type { Outline } from './outline';
@@ -23,15 +23,31 @@ export function useCanvasStyle(
   // MapLibre can compare a style only with one that has loaded, and otherwise starts over.
   const [loaded, setLoaded] = useState(false);
   useMapEvent(map, 'style.load', () => setLoaded(true));
-  const draw = useEffectEvent((base: StyleSpecification) => {
-    if (loaded || !map?.style) map?.setStyle(withPicture(base, picture));
-  });
-  const pictured = JSON.stringify(picture);
-  useEffect(() => {
+
+  const drawnFrames = useRef(picture.frames);
+  function awaitsFrame(): boolean {
+    const id = picture.frames.at(-1)?.id;
+    const drawn = id !== undefined && id === drawnFrames.current[1]?.id;
+    return loaded && drawn && picture.gaps.length === 0 && map?.isSourceLoaded(id) === false;
+  }
+
+  function draw(): void {
+    if (!map || (map.style && !loaded)) return;
+    // On a slow device the map can be seconds behind the app, so the frame beneath stays until it has caught up.
+    if (!awaitsFrame()) drawnFrames.current = picture.frames;
     // Without a glyph server the browser draws all names itself, so none waits for the network.
-    const tiles = style && { ...style, glyphs: undefined };
-    draw(mapStyle(outline, scheme, tiles, complete));
-  }, [map, outline, scheme, style, complete, pictured, loaded]);
+    const base = mapStyle(outline, scheme, style && { ...style, glyphs: undefined }, complete);
+    map.setStyle(withPicture(base, { ...picture, frames: drawnFrames.current }));
+  }
+
+  const redraw = useEffectEvent(draw);
+  const pictured = JSON.stringify(picture);
+  useEffect(() => redraw(), [map, outline, scheme, style, complete, pictured, loaded]);
+  useMapEvent(
+    map,
+    'render',
+    () => drawnFrames.current.length > picture.frames.length && !awaitsFrame() && draw(),
+  );
 
   useMapEvent(map, 'sourcedataloading', onLoading);
   useMapEvent(map, 'error', (event) => {
