@@ -5,6 +5,7 @@ const { join, relative } = require('node:path');
 const { createTransformer } = require('babel-jest');
 
 const BABEL_CONFIG = require.resolve('../../client/babel.config.js');
+const APP_SOURCE = join(BABEL_CONFIG, '../src');
 const TOOLS = [
   require.resolve('./transformer.cjs'),
   BABEL_CONFIG,
@@ -17,14 +18,19 @@ const HAS_INLINES = /EXPO_(OS|ROUTER)|\.sql'/;
 
 /** babel-jest, with one cache for both presets. Jest keeps one for each, so every file would be compiled twice. */
 exports.createTransformer = ({ platform }) => {
-  const babel = createTransformer({
-    configFile: BABEL_CONFIG,
-    plugins: ['@babel/plugin-transform-dynamic-import'],
-    caller: { name: 'metro', bundler: 'metro', engine: 'hermes', platform },
-  });
+  const [app, other] = [true, false].map((supportsReactCompiler) =>
+    createTransformer({
+      configFile: BABEL_CONFIG,
+      plugins: ['@babel/plugin-transform-dynamic-import'],
+      caller: { name: 'metro', bundler: 'metro', engine: 'hermes', platform, supportsReactCompiler },
+    }),
+  );
+  // The app's own code goes through the React Compiler, as it does for a phone.
+  const babelFor = (path) => (path.startsWith(APP_SOURCE) ? app : other);
 
   function getCacheKey(source, path, options) {
-    if (options.instrument || HAS_INLINES.test(source)) return babel.getCacheKey(source, path, options);
+    if (options.instrument || HAS_INLINES.test(source))
+      return babelFor(path).getCacheKey(source, path, options);
     return TOOLS.copy().update(relative(options.config.rootDir, path)).update(source).digest('hex');
   }
 
@@ -33,7 +39,7 @@ exports.createTransformer = ({ platform }) => {
     const file = join(folder, getCacheKey(source, path, options));
     if (options.config.cache && existsSync(file)) return JSON.parse(readFileSync(file, 'utf8'));
 
-    const { code, map } = babel.process(source, path, options);
+    const { code, map } = babelFor(path).process(source, path, options);
     // Stack traces use the map beside the code. The copy inside it would only be parsed again by every test file.
     const compiled = { code: code.replace(/\n\/\/# sourceMappingURL=data:.*$/, ''), map };
     mkdirSync(folder, { recursive: true });
