@@ -113,6 +113,18 @@ describe('when it speaks', () => {
     ]);
   });
 
+  test('a preview looks past 48 hours, but not on a forecast that is already that old', () => {
+    const next = (ms: number) => {
+      const circumstances = {
+        forecastOf: () => makeForecast(),
+        now: { ms, offsetMin: -300 },
+        keptFresh: true,
+      };
+      return brief(noticesOf(person(recess({ weekdays: [1] })), circumstances).notices[0]);
+    };
+    expect([NOW_MS, at('10T12:00')].map(next)).toEqual(['10T19:00 past', '10T19:00 no forecast']);
+  });
+
   test('no more than the 64 that iOS keeps, and those the soonest', () => {
     const notices = phone(...Array.from({ length: 30 }, (_, id) => recess({ id: String(id) })))(
       makeForecast(),

@@ -106,13 +106,15 @@ interface Circumstances {
   now: LocalTime;
   /** The last call's decisions. */
   earlier?: readonly Decision[];
+  /** For a preview: supposes that later fetches will confirm this forecast, so that it does not age. */
+  keptFresh?: boolean;
 }
 
 function planRoutine(
   routine: Routine,
   place: Place,
   { limit, settings }: UserData,
-  { forecastOf, now, earlier = [] }: Circumstances,
+  { forecastOf, now, earlier = [], keptFresh }: Circumstances,
 ): NoticePlan {
   const forecast = forecastOf(place);
   const clock: PlaceClock = (ms) => (forecast ? placeTime(forecast, ms) : { ...now, ms });
@@ -131,7 +133,7 @@ function planRoutine(
     const update = dueMs(routine, span, clock) <= now.ms;
     const atMs = update ? updateMs(span, now.ms, clock) : dueMs(routine, span, clock);
     const occurrence = schedule.occurrences[index];
-    const outing = occurrence && isTrusted(occurrence, atMs) ? occurrence : null;
+    const outing = occurrence && isTrusted(occurrence, keptFresh ? now.ms : atMs) ? occurrence : null;
     const troubles = outing ? troublesOf(outing) : [];
     if (update) {
       const awaited = own.some((each) => each.date === date) && now.ms <= span.from.ms;

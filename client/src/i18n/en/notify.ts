@@ -4,7 +4,7 @@ export const en = {
   ahead: 'How far ahead',
   evening: 'The evening before',
   next: (time: string) => `Next notification: ${time}`,
-  quiet: 'Nothing to report so far.',
+  quiet: 'Nothing in this forecast would set one off.',
   unlessUpdated: (time: string) => `If no newer forecast arrives by ${time}:`,
   noLimit: 'With no limit set, only wet cold, freezing rain and blowing snow count, however cold it gets.',
   followsViewed: 'It tells of whichever place you viewed last. Choose a saved place to keep it there.',

@@ -6,7 +6,7 @@ export const fr: typeof en = {
   ahead: 'Combien de temps avant',
   evening: 'La veille au soir',
   next: (time) => `Prochaine notification\u00a0: ${time}`,
-  quiet: 'Rien à signaler pour l’instant.',
+  quiet: 'Rien dans cette prévision n’en déclencherait une.',
   unlessUpdated: (time) => `Sans nouvelle prévision d’ici ${time}\u00a0:`,
   noLimit:
     'Sans limite, seuls le froid humide, la pluie verglaçante et la poudrerie comptent, quel que soit le froid.',

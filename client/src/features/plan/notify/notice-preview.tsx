@@ -26,16 +26,13 @@ export function NoticePreview({ routine, place }: { routine: Routine; place: Pla
   const data = useUserData((all) => all);
   const nowMs = useNow();
   const { forecast, fetching } = useForecast(place);
-  const circumstances = { forecastOf: () => forecast, now: deviceTime(nowMs) };
-  const { notices, decisions } = noticesOf({ ...data, routines: [routine] }, circumstances);
-  const [notice] = notices;
-  if (!notice || (fetching && !forecast)) return null;
+  const circumstances = { forecastOf: () => forecast, now: deviceTime(nowMs), keptFresh: true };
+  const [notice] = noticesOf({ ...data, routines: [routine] }, circumstances).notices;
+  if (fetching && !forecast) return null;
+  if (!notice) return <Text size="secondary">{text.quiet}</Text>;
 
   const time = format.zoned(format.moment(notice.at, { ...notice.at, ms: nowMs }), notice.at);
-  const quiet = decisions.length > notices.length;
-  const caption = notice.outing
-    ? text.next(time)
-    : `${quiet ? `${text.quiet} ` : ''}${text.unlessUpdated(time)}`;
+  const caption = notice.outing ? text.next(time) : text.unlessUpdated(time);
   const { title, body } = noticeMessage(notice, format);
   return (
     <Statement says={format.aloud(caption, title, ...body.split('\n'))} live style={styles.preview}>
