@@ -98,7 +98,7 @@ function HourColumn({ hour, look }: { hour: WidgetHour; look: Look }): JSX.Eleme
   const dot = hour.drop === undefined ? 0 : 7;
   return (
     <FlexWidget style={{ ...SHARE, alignItems: 'center', paddingHorizontal: 1 }}>
-      <Line text={hour.time} size={11} look={look} style={{ textAlign: 'center' }} />
+      <Line text={hour.time} size={hour.timeSize} look={look} style={{ textAlign: 'center' }} />
       <AndroidSky sky={hour.sky} size={15 * look.scale} color={look.colors.text} />
       <FlexWidget
         style={{

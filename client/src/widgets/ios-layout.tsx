@@ -126,7 +126,7 @@ export function iosLayout(props: IosWidgetProps, environment: Environment): JSX.
 
   const hourColumn = (hour: WidgetHour): JSX.Element => (
     <VStack spacing={0} modifiers={[frame({ maxWidth: Infinity })]}>
-      {line(hour.time, 11, 'regular')}
+      {line(hour.time, hour.timeSize, 'regular')}
       <VStack modifiers={[frame({ height: 16 })]}>
         {hour.sky ? skyIcon(hour.sky, 12) : <Spacer minLength={0} />}
       </VStack>

@@ -10,6 +10,8 @@ export interface WithSky {
 
 export interface WidgetHour extends WithSky {
   time: string;
+  /** In points. Long times are smaller, so that they do not run together. */
+  timeSize: number;
   /** A dash where the forecast lacks the hour. */
   number: string;
   /** "air" where the number is not a wind chill, and otherwise empty. */

@@ -41,7 +41,7 @@ function Line({ text, size, room, ink, weight = 'regular' }: LineProps): ReactNo
 function HourColumn({ hour, ...fit }: { hour: WidgetHour; room: number; ink: string }): ReactNode {
   return (
     <Fill style={styles.hour}>
-      <Line text={hour.time} size={11} {...fit} />
+      <Line text={hour.time} size={hour.timeSize} {...fit} />
       <View style={styles.sky}>
         <SkyIcon sky={hour.sky?.key} night={hour.sky?.night} size={styles.sky.height} color={fit.ink} />
       </View>

@@ -43,10 +43,12 @@ function nextHours(place: Place, slots: Slot[], format: Format): WidgetHour[] {
   const [low, high] = [Math.min(...values), Math.max(...values)];
   return slots.map(({ at, hour }) => {
     const time = columnTime(at, format);
-    if (!hour) return { time, number: '–', note: '' };
+    const timeSize = time.length > 3 ? 9 : 11;
+    if (!hour) return { time, timeSize, number: '–', note: '' };
     return {
       ...skyAt(place, hour),
       time,
+      timeSize,
       number: format.temp(hour.valueC),
       note: hour.kind === 'windChill' ? '' : weatherText[format.language].air.toLowerCase(),
       drop: 0.5 + ((high + low) / 2 - shown(hour)) / Math.max(LEAST_SPAN, high - low),
