@@ -69,5 +69,7 @@ export default {
   // The first test of a file also pays for transforming the app.
   testTimeout: 180_000,
   maxWorkers: 2,
+  // Each file leaves its copy of the app behind, and a full heap is slow.
+  workerIdleMemoryLimit: '1200MB',
   projects: ['ios', 'android'].map(project),
 };

@@ -16,6 +16,8 @@ export default defineConfig({
             'test/{*,server/**/*}.test.ts',
           ],
           execArgv,
+          // No test mocks a module, and a process for each file would take a third of the time.
+          isolate: false,
           setupFiles: ['test/seed-properties.ts'],
           testTimeout: 60_000,
           hookTimeout: 60_000,

@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { copyFile, rm } from 'node:fs/promises';
 import { join } from 'node:path';
+import { parseArgs } from 'node:util';
 
 import { build } from 'esbuild';
 
@@ -10,6 +11,8 @@ import { precompress } from './precompress';
 
 const ZONE_MAP = 'timezones.geojson.geo.dat';
 
+// For tests: the same files, with larger compressed copies.
+const { quick } = parseArgs({ options: { quick: { type: 'boolean' } } }).values;
 const dist = join(ROOT, 'dist');
 const web = join(dist, 'web');
 
@@ -25,7 +28,7 @@ execFileSync(process.execPath, [EXPO_CLI, 'export', '--platform', 'web', '--outp
 await finishWeb(web);
 
 console.log('Compressing it');
-await precompress(web);
+await precompress(web, { quick });
 
 console.log('Building the server');
 await build({
@@ -53,4 +56,8 @@ await build({
 });
 await copyFile(join(ROOT, 'node_modules/geo-tz/data', ZONE_MAP), join(dist, ZONE_MAP));
 
-console.log('Built dist/. Run it with: npm start');
+console.log(
+  quick
+    ? 'Built dist/, lightly compressed. To deploy it, first run: npm run build'
+    : 'Built dist/. Run it with: npm start',
+);

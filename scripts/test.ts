@@ -7,8 +7,8 @@ const env = { NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --max-semi-space-
 const { result } = concurrently(
   [
     { name: 'node', command: 'npm run test:node', env },
-    { name: 'screens', command: 'npm run test:screens -- --runInBand', env },
-    { name: 'browser', command: 'npm run build && npm run test:browser', env },
+    { name: 'screens', command: 'npm run test:screens -- --maxWorkers 1', env },
+    { name: 'browser', command: 'npm run build -- --quick && npm run test:browser', env },
   ],
   { group: true, timings: true, prefix: 'none' },
 );

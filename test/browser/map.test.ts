@@ -137,9 +137,10 @@ test.describe('by touch', () => {
     await expect.poll(async () => (await page.getByTestId('pin').boundingBox())?.y).toBeLessThan(400);
     await button(page, 'Open').tap({ trial: true });
     const touch = await context.newCDPSession(page);
-    // Far enough to close it with no speed, which a drag lacks on a busy machine.
-    for (const y of [580, 600, 620, 720, 830, 840]) {
-      const type = y === 580 ? 'touchStart' : 'touchMove';
+    // From its top, and far enough to close it with no speed, which a drag lacks on a busy machine.
+    const top = Number((await sheet(page).boundingBox())?.y) - 5;
+    for (const y of [top, top + 20, top + 40, 720, 830, 840]) {
+      const type = y === top ? 'touchStart' : 'touchMove';
       await touch.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x: 250, y }] });
       await nextFrame(page);
     }

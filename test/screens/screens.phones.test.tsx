@@ -102,7 +102,9 @@ test.each([
 test('Attribution credits the place data and this platform’s map', async () => {
   await startApp({ url: '/settings/attribution' });
   expectShown('GeoNames', 'city-timezones', 'CC BY 4.0');
-  const open = ['OpenFreeMap', '© OpenMapTiles', '© OpenStreetMap', 'Natural Earth'];
+  // The places credit it on both platforms.
+  expect(screen.getAllByRole('link', { name: '© OpenStreetMap' })).toHaveLength(onApple ? 1 : 2);
+  const open = ['OpenFreeMap', '© OpenMapTiles', 'Natural Earth'];
   expect(['Apple Maps', ...open].filter(link)).toEqual(onApple ? ['Apple Maps'] : open);
 });
 
