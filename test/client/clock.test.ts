@@ -37,6 +37,16 @@ test('the next response ends the correction of a clock that was put right', asyn
   expect(minutesPast(await startStore({ disk, online: false }))).toBe(0);
 });
 
+test.each([20 * MINUTE_MS, 30 * DAY_MS])(
+  'once a clock that was %d ms fast is put right, what it fetched is asked for again',
+  async (errorMs) => {
+    const { disk } = await visit(errorMs);
+    const { ports, store } = await visit(0, { disk });
+    await store.weather.freshForecast(WINNIPEG);
+    expect(ports.weather.getForecast).toHaveBeenCalledTimes(1);
+  },
+);
+
 test('offline, a fast clock that was put right is noticed at the next start', async () => {
   const { disk } = await visit(12 * HOUR_MS);
   jest.setSystemTime(NOW_MS + HOUR_MS);

@@ -142,8 +142,8 @@ describe('the sheet', () => {
   test.each([
     [{ tempC: -45, windKmh: 3 }, /Air temperatureSevere riskWind chill not applicable: too calm.*Air−45°/],
     [{ tempC: 15, windKmh: 20 }, /Air temperatureWind chill not applicable: above 10 °CAir15°/],
-  ])('a number that is the air temperature says so, and why: %j', async (current, words) => {
-    await openMap({ scene: { current } });
+  ])('a number that is the air temperature says so, and why: %j', async (reading, words) => {
+    await openMap({ scene: { readingAt: () => reading } });
     await tap(ARCTIC);
     expect(screen.getByTestId('sheet')).toHaveTextContent(words);
   });

@@ -90,15 +90,26 @@ describe('saving', () => {
 
 describe('a row', () => {
   test('field case: above 10 °C it gives the reason, and no old wind chill is left', async () => {
-    const { ports } = await openSaved({ scene: { current: { tempC: 4, windKmh: 40 } } });
+    const { ports } = await openSaved({ scene: { readingAt: () => ({ tempC: 4, windKmh: 40 }) } });
     expect(row('Winnipeg')).toHaveTextContent(/Low risk.*−2°$/);
     ports.weather.getForecast.mockImplementation(async () =>
-      makeForecast({ asOfMs: Date.now(), current: { tempC: 15, windKmh: 20 } }),
+      makeForecast({ asOfMs: Date.now(), readingAt: () => ({ tempC: 15, windKmh: 20 }) }),
     );
     await pass(20 * MINUTE_MS);
     expect(row('Winnipeg')).toHaveTextContent(
       /^WinnipegManitobaWind chill not applicable: above 10 °C[^−]*Air15°$/,
     );
+  });
+
+  test('hours that are kept from another provider keep their credit', async () => {
+    const { ports } = await openSaved();
+    ports.weather.getForecast.mockImplementation(async () => ({
+      ...makeForecast({ asOfMs: Date.now(), readingAt: (_, index) => (index < 3 ? {} : null) }),
+      attribution: { text: 'Based on data from MET Norway', url: 'https://www.met.no/en' },
+    }));
+    await pass(20 * MINUTE_MS);
+    expect(screen.getByText('Based on data from MET Norway')).toBeVisible();
+    expect(screen.getByText('Weather data by Open-Meteo.com')).toBeVisible();
   });
 
   test('in calm air it labels the air temperature, keeps the risk and shows another zone’s offset', async () => {

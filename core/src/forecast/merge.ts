@@ -14,6 +14,11 @@ export const StoredForecastSchema = v.object({
 export type StoredForecast = v.InferOutput<typeof StoredForecastSchema>;
 type Kept = v.InferOutput<typeof KeptSchema>;
 
+/** Each has its own age and credit. */
+export function partsOf(stored: StoredForecast | undefined): Kept[] {
+  return stored ? [stored, ...(stored.kept ?? [])] : [];
+}
+
 /** In a zone such as Newfoundland's, two forecasts may start their hours at different minutes. */
 function onGridOf(gridMs: number, point: HourPoint): HourPoint {
   const at = parseStamp(point.time);
@@ -27,7 +32,7 @@ export function mergeForecast(stored: StoredForecast | undefined, fresh: Forecas
   let lastMs = Date.parse((last ?? fresh.current).time);
   let lastDate = fresh.daily.at(-1)?.date ?? fresh.current.time.slice(0, 10);
   const kept: Kept[] = [];
-  for (const { asOf, attribution, ...earlier } of stored ? [stored, ...(stored.kept ?? [])] : []) {
+  for (const { asOf, attribution, ...earlier } of partsOf(stored)) {
     const hourly = earlier.hourly
       .map((point) => (last ? onGridOf(lastMs, point) : point))
       .filter(({ time }) => Date.parse(time) > lastMs);

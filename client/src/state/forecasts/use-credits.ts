@@ -1,4 +1,5 @@
 import { creditsOf } from '@windchill/core/forecast/credits';
+import { partsOf } from '@windchill/core/forecast/merge';
 import type { Attribution } from '@windchill/core/forecast/schema';
 import { useState } from 'react';
 
@@ -10,10 +11,7 @@ import { useStore } from '../store-context';
 async function readCredits(weather: WeatherStore): Promise<Attribution[]> {
   const forecasts = await weather.allCached(FORECAST);
   const reports = await weather.allCached(ALERTS);
-  return creditsOf([
-    ...forecasts.flatMap((forecast) => [forecast, ...(forecast.kept ?? [])]),
-    ...reports.flatMap(({ alerts }) => alerts),
-  ]);
+  return creditsOf([...forecasts.flatMap(partsOf), ...reports.flatMap(({ alerts }) => alerts)]);
 }
 
 /** The credits that the backend sent with the forecasts and alerts on this device. Undefined while reading. */

@@ -67,8 +67,10 @@ export function createWeatherStore(
     { data, dataUpdatedAt }: QueryState<Data>,
   ): number {
     const old = data !== undefined && clock.now() - (resource.asOfMs?.(data) ?? Infinity) > HOUR_MS;
-    // After the clock is set back, a fetch "in the future" would otherwise stay fresh until then.
-    return old || dataUpdatedAt > Date.now() ? 0 : resource.freshMs;
+    // The library adds this to the time of the fetch. After the clock is set back that time is still to come, so even
+    // zero would keep the response fresh until then.
+    if (dataUpdatedAt > Date.now()) return -Infinity;
+    return old ? 0 : resource.freshMs;
   }
 
   const query: WeatherStore['query'] = (resource, params, options) => ({
