@@ -1,4 +1,5 @@
 import { creditsOf } from '@windchill/core/forecast/credits';
+import { partsOf } from '@windchill/core/forecast/merge';
 import { useIsFocused } from 'expo-router';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
@@ -69,7 +70,7 @@ function Panel({ cached }: { cached: CachedForecast[] }): ReactNode {
       )}
       <Row wrap style={styles.line}>
         <View style={[styles.credits, { flexBasis: 110 * scale }]}>
-          {creditsOf(forecasts).map((credit) => (
+          {creditsOf(forecasts.flatMap(partsOf)).map((credit) => (
             <ExternalLink key={credit.text} {...credit} />
           ))}
         </View>
