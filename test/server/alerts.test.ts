@@ -3,7 +3,7 @@ import { MINUTE_MS } from '@windchill/core/forecast/local-time';
 import * as v from 'valibot';
 import { describe, expect, test } from 'vitest';
 
-import { MINNEAPOLIS, startServer, times, WINNIPEG } from './live-server';
+import { MINNEAPOLIS, PATIENTLY, place, startServer, times, WINNIPEG } from './live-server';
 import { held, json, text } from './loopback';
 import { ecccBody, nwsBody } from './provider-bodies';
 import { ReleasedAlertsSchema } from './released-alerts';
@@ -318,6 +318,22 @@ test('a report is reused for five minutes with its true time, but never outlives
     alerts: [],
   });
   expect(server.eccc.calls).toHaveLength(1);
+});
+
+test('a crowd behind one address holds up nobody else', async () => {
+  const server = await startServer();
+  const { respond, release } = held(json(ecccBody()));
+  server.eccc.respond = (response, call) =>
+    (call.url.search.includes('49.895') ? json(ecccBody({})) : respond)(response, call);
+  const crowd = times(30, (index) => server.get(`/alerts?${place(index)}`, {}, '192.0.2.1'));
+  const underWay = async () => {
+    const { inFlight, queued } = (await server.health()).providers.find(({ name }) => name === 'eccc');
+    return inFlight + queued;
+  };
+  await expect.poll(underWay, PATIENTLY).toBe(30);
+  expect([(await server.alerts(WINNIPEG)).alerts.length, await underWay()]).toEqual([1, 30]);
+  release();
+  await crowd;
 });
 
 test('a forecast does not wait for an agency', async () => {

@@ -107,6 +107,10 @@ test.each([
   expect(Boolean(createOpenMeteo({ ...settings, userAgent: 'test', now: Date.now }).quota?.())).toBe(kept);
 });
 
+test("without the free quota, the free host's four calls at once do not bind either", () => {
+  expect(createOpenMeteo({ freeQuota: false, userAgent: 'test', now: Date.now }).limits.inFlight).toBe(32);
+});
+
 test("neither a paid key's headers nor one's own Open-Meteo bring on a budget", async () => {
   for (const server of [await startOnFreeQuota({ OPEN_METEO_API_KEY: 'paid-key' }), await startServer()]) {
     await server.forecast();

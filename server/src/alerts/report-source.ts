@@ -20,10 +20,13 @@ import type { AlertAgency, AlertRequest, Reach } from './agency';
 
 type ReportSource = (point: Coordinates, lang: Language, client: Client) => Promise<Kept<AlertReport>>;
 type Candidate = Guarded<AlertAgency> & { reach: Reach };
+type Findings = Omit<AlertReport, 'checkedAt'>;
 
 const FRESH_MS = 5 * MINUTE_MS;
 /** Of an address's daily limit. No quota is at stake, and fifty saved places can take 14,400 checks in a day. */
 const CALL_WEIGHT = 0.1;
+/** As many as one app has under way. An address's further checks give way to everyone else's. */
+const CHECKS_AT_ONCE = 4;
 
 /**
  * Any alert that could be read is passed on. "None" needs a whole answer from every candidate, because the outline
@@ -32,15 +35,16 @@ const CALL_WEIGHT = 0.1;
 async function ask(
   candidates: readonly Candidate[],
   request: AlertRequest,
-  spend: () => Promise<void>,
-): Promise<Omit<AlertReport, 'checkedAt'>> {
+  { spend, background }: { spend: () => Promise<void>; background: boolean },
+): Promise<Findings> {
   const failures: UpstreamFailure[] = [];
-  const subject = placeKey(request.point);
+  const options = { subject: placeKey(request.point), background };
   const answers = await Promise.all(
     candidates.map(async ({ service, run, reach }) => {
-      const outcome = await run((signal) => spend().then(() => service.fetchAlerts(request, signal)), {
-        subject,
-      });
+      const outcome = await run(
+        (signal) => spend().then(() => service.fetchAlerts(request, signal)),
+        options,
+      );
       if (outcome instanceof UpstreamFailure) {
         failures.push(outcome);
         return null;
@@ -72,6 +76,21 @@ export function createReportSource(
     maxBytes: 6_000_000,
   });
   const share = singleFlight<Kept<AlertReport>>();
+  const checksByAddress = new Map<string, number>();
+
+  function countCheck(address: string, change: 1 | -1): number {
+    const count = (checksByAddress.get(address) ?? 0) + change;
+    if (count === 0) checksByAddress.delete(address);
+    else checksByAddress.set(address, count);
+    return count;
+  }
+
+  function askFor({ address }: Client, candidates: Candidate[], request: AlertRequest): Promise<Findings> {
+    return ask(candidates, request, {
+      spend: () => budget.spend({ cost: CALL_WEIGHT, address, endpoint: 'alerts' }),
+      background: countCheck(address, 1) > CHECKS_AT_ONCE,
+    }).finally(() => countCheck(address, -1));
+  }
 
   return async (point, lang, client) => {
     const stamp = stamperFor(zoneAt(point));
@@ -80,9 +99,7 @@ export function createReportSource(
       .filter(({ reach }) => reach !== 'outside');
 
     async function check(): Promise<Kept<AlertReport>> {
-      const found = await ask(candidates, { point, lang, nowMs: now(), stamp }, () =>
-        budget.spend({ cost: CALL_WEIGHT, address: client.address, endpoint: 'alerts' }),
-      );
+      const found = await askFor(client, candidates, { point, lang, nowMs: now(), stamp });
       // Parsing fixes the order of the fields, so that every server derives the same ETag.
       const value = v.parse(AlertReportSchema, { ...found, checkedAt: stamp(now()) });
       // An incomplete list must not be served once it has emptied.

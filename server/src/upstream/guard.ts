@@ -42,7 +42,7 @@ type Call<Result> = (signal: AbortSignal) => Promise<Result>;
 interface CallOptions {
   /** What is asked about, such as a place. However often one subject fails, it counts once towards a rest. */
   subject?: string;
-  /** Nobody is waiting for the answer. */
+  /** Gives way to all other calls. */
   background?: boolean;
 }
 

@@ -53,7 +53,7 @@ export function createOpenMeteo(settings: OpenMeteoSettings): WeatherProvider {
 
   return {
     name: FREE_QUOTA.provider,
-    limits: plan.limits,
+    limits: freeQuota === false ? PAID.limits : plan.limits,
     quota: () => ((freeQuota ?? (hostHasQuota && !apiKey)) ? FREE_QUOTA : undefined),
     allowsBackground: true,
     async fetchSeries(site, signal, meter) {
