@@ -16,7 +16,7 @@ beforeEach(() => startApp({ url: '/calculator', online: false }));
 test('acceptance check 2, calculator, basic result: offline, −20 and 30 give −33 and High', async () => {
   await enter('-20', '30');
   expect(headline()).toHaveTextContent('−33°');
-  expect(hero().getByText('High risk: skin can freeze in 10–30 min')).toBeVisible();
+  expect(hero().getByText('High risk: skin can freeze in 10–\u206030 min')).toBeVisible();
 });
 
 test('acceptance check 3, calculator, out of range: 15 °C gives the reason and no category', async () => {
@@ -46,7 +46,7 @@ test('field case: wind typed in mph is converted once, and the result rounded on
   await press('mph', 'radio');
   await enter('0', '15');
   expect(headline()).toHaveTextContent('−19°');
-  expect(hero().getByText('High risk: skin can freeze in 10–30 min')).toBeVisible();
+  expect(hero().getByText('High risk: skin can freeze in 10–\u206030 min')).toBeVisible();
 });
 
 test('field case: a difference is not converted like a temperature', async () => {
@@ -100,7 +100,7 @@ test('calm air has no wind chill but keeps its category', async () => {
   expect(headline()).toHaveTextContent('−45°');
   expect(hero().getByText('Air temperature')).toBeVisible();
   expect(hero().getByText('Wind chill not applicable: too calm')).toBeVisible();
-  expect(hero().getByText('Severe risk: skin can freeze in 2–5 min')).toBeVisible();
+  expect(hero().getByText('Severe risk: skin can freeze in 2–\u20605 min')).toBeVisible();
 });
 
 test('a tap on the chart fills both fields', async () => {

@@ -168,7 +168,7 @@ describe('the forecast', () => {
   test('Place shows the wind chill, its risk, the air, the wind, the age, the credit and the disclaimer', async () => {
     await openPlace({ asOfMs: NOW_MS - 4 * 60_000 });
     expect(headline()).toHaveTextContent('−33°');
-    shows('Manitoba · Thu 18:04', '13° colder than the air', 'High risk: skin can freeze in 10–30 min');
+    shows('Manitoba · Thu 18:04', '13° colder than the air', 'High risk: skin can freeze in 10–\u206030 min');
     shows('−20°', 'NW 30 km/h', '46 km/h', 'Updated 4 min ago', /worked out by this app.*Not medical advice/);
     expect(screen.getByRole('link', { name: 'Weather data by Open-Meteo.com' })).toBeVisible();
     await press(/What to do/);
@@ -183,7 +183,11 @@ describe('the forecast', () => {
   test('times can be 12-hour, and everything French', async () => {
     const locale = { regionCode: 'CA', languageCodes: ['iu', 'fr'] };
     await openPlace(coldAtSix, { locale });
-    shows('Risque élevé : la peau peut geler en 10–30 min', 'NO 30 km/h', 'Plus froid : ven. 06 h 00, −42°');
+    shows(
+      'Risque élevé : la peau peut geler en 10–\u206030 min',
+      'NO 30 km/h',
+      'Plus froid : ven. 06 h 00, −42°',
+    );
     await openPlace(coldAtSix, {
       stored: { lastViewed: WINNIPEG, settings: { ...defaultSettings(locale), clock: '12h' } },
     });
@@ -208,7 +212,7 @@ describe('the forecast', () => {
     expect(hero().getByText('Air temperature')).toBeVisible();
     shows(
       'Wind chill not applicable: too calm',
-      'Severe risk: skin can freeze in 2–5 min',
+      'Severe risk: skin can freeze in 2–\u20605 min',
       'NW under 5 km/h',
       'It will feel colder in the gusts.',
     );
@@ -261,7 +265,12 @@ describe('the forecast', () => {
     const getForecast = async () => ({ ...mild, hourly: mild.hourly.slice(0, 54), attribution });
     await startApp({ disk, nowMs: laterMs, ports: { weather: { getForecast } } });
     expect(screen.getAllByLabelText(/minus 33, high risk.*From an earlier forecast/)).toHaveLength(7);
-    shows(attribution.text, 'From Sun 00:00 · Updated 16 min ago', 'Weather data by Open-Meteo.com');
+    shows(
+      'MET Norway',
+      attribution.text,
+      'From Sun 00:00 · Updated 16 min ago',
+      'Weather data by Open-Meteo.com',
+    );
     await startApp({ disk, online: false, nowMs: NOW_MS + 4 * DAY_MS });
     expect(headline()).toHaveTextContent('−33°');
     shows('Updated 4 days ago');

@@ -3,18 +3,27 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Text, type TextProps } from './text';
+import { fontSize } from './tokens';
 
 interface ExternalLinkProps extends Pick<TextProps, 'size' | 'tone'> {
   text: string;
   url: string;
+  /** A part of the text to show in its place. A screen reader still says it all. */
+  shown?: string;
 }
 
 /** Opens a web page. Spread a provider's attribution into it to give the credit that its licence demands. */
-export function ExternalLink({ text, url, size = 'fine', tone = 'muted' }: ExternalLinkProps): ReactNode {
+export function ExternalLink({
+  text,
+  url,
+  shown,
+  size = 'fine',
+  tone = 'muted',
+}: ExternalLinkProps): ReactNode {
   return (
-    <Link href={url} target="_blank" rel="noreferrer" style={styles.target}>
+    <Link href={url} target="_blank" rel="noreferrer" aria-label={shown && text} style={styles.target}>
       <Text size={size} tone={tone} style={styles.text}>
-        {text}
+        {shown ?? text}
       </Text>
     </Link>
   );
@@ -27,6 +36,7 @@ const styles = StyleSheet.create({
     marginVertical: -14,
     flexShrink: 1,
     maxWidth: '100%',
+    fontSize: fontSize.fine,
     lineHeight: 16,
     zIndex: 1,
   },

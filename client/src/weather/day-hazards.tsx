@@ -3,7 +3,7 @@ import { hazardSpellsOf } from '@windchill/core/forecast/spells';
 import type { ReactNode } from 'react';
 
 import { HazardIcon } from './hazard-icon';
-import { dayHazardLine } from './wording/sky';
+import { dayHazardLine } from './wording/hazards';
 import { Row } from '../ui/layout';
 import { useFormat } from '../ui/preferences';
 import { Text } from '../ui/text';

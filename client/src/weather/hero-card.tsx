@@ -10,13 +10,14 @@ import { describeReading, type Reading, shownValue } from './wording/reading';
 import type { SkyAhead } from './wording/sky';
 import { guidanceText } from '../i18n/catalogues/guidance';
 import { weatherText } from '../i18n/catalogues/weather';
-import { dotted, listed, unbroken } from '../i18n/format/format';
+import { dotted, listed } from '../i18n/format/format';
 import { Card, Row } from '../ui/layout';
 import { useFormat, useScheme, useText } from '../ui/preferences';
 import { Statement } from '../ui/statement';
 import { Text } from '../ui/text';
 import { useTextScale } from '../ui/text-scale';
 import { fontSize, radius, space, swatchOf } from '../ui/tokens';
+import { unbroken } from '../ui/unbroken';
 
 /** Draws something in the card's text colour. */
 type InInk = (ink: string) => ReactNode;
@@ -30,7 +31,7 @@ interface HeroCardProps {
   /** "Past your limit until 12:00" */
   badge?: string;
   sky?: (SkyAhead & { icon: InInk }) | null;
-  /** Lines under the number. Hazards belong here, with their times. */
+  /** Lines under the risk. Hazards belong here, with their times. */
   remarks?: (string | undefined)[];
   wetLater?: boolean;
   compact?: boolean;
@@ -66,8 +67,8 @@ export function HeroCard({
 
   const { name, risk, notes, reason: usualReason } = describeReading({ ...exposure, hazards: [] }, format);
   const number = shownValue(exposure, format);
-  const summary =
-    reason ?? usualReason ?? text.colderThanAir(degreesColderThanAir(exposure, format.tempUnit));
+  const why = reason ?? usualReason;
+  const summary = why ?? text.colderThanAir(degreesColderThanAir(exposure, format.tempUnit));
   const lines = [...remarks, ...notes].filter(Boolean);
   const advice = briefAdvice(exposure, format, wetLater);
   const spoken = listed(
@@ -78,10 +79,18 @@ export function HeroCard({
 
   const sizeIn = (width: number): number => Math.floor(width / (number.length * DIGIT_EM));
   const beside = sky && sizeIn(room - SKY_WIDTH * scale) >= COMPACT_SIZE;
+  // A reason is too long to stand beside the sky.
+  const summaryBelow = beside && why !== undefined;
   const size = Math.min(
     compact ? COMPACT_SIZE : fontSize.headline,
     sizeIn(beside ? room - SKY_WIDTH * scale : room - space.l),
   );
+
+  const remarked = lines.map((line) => (
+    <Text key={line} size={14} weight="semibold" color={ink} style={styles.remark}>
+      {line}
+    </Text>
+  ));
 
   return (
     <>
@@ -122,7 +131,7 @@ export function HeroCard({
                   {format.tempUnit}
                 </Text>
               </View>
-              <Text color={ink}>{summary}</Text>
+              {!summaryBelow && <Text color={ink}>{summary}</Text>}
             </View>
             {sky && (
               <View
@@ -144,11 +153,12 @@ export function HeroCard({
               </View>
             )}
           </View>
-          {lines.map((line) => (
-            <Text key={line} size={14} weight="semibold" color={ink} style={styles.note}>
-              {line}
+          {summaryBelow && (
+            <Text color={ink} style={styles.remark}>
+              {summary}
             </Text>
-          ))}
+          )}
+          {!advice && remarked}
         </Statement>
         {advice && (
           <RiskBar
@@ -157,7 +167,9 @@ export function HeroCard({
             ink={ink}
             expanded={advised}
             onPress={() => setAdvised(!advised)}
-          />
+          >
+            {remarked}
+          </RiskBar>
         )}
         {footer && <View style={[styles.rule, { backgroundColor: ink }]} />}
         {footer?.(ink)}
@@ -166,7 +178,7 @@ export function HeroCard({
         <Card title={guidance.whatToDo}>
           <Advice
             concern={category ? guidance.byCategory[category].concern : undefined}
-            advice={fullAdvice(exposure, format)}
+            advice={fullAdvice(exposure, format, wetLater)}
           />
           <Text size="secondary" tone="muted">
             {guidance.general}
@@ -185,15 +197,15 @@ const styles = StyleSheet.create({
     paddingVertical: space.l,
   },
   filling: { flexGrow: 1 },
-  sideBySide: { flexDirection: 'row', alignItems: 'center' },
+  sideBySide: { flexDirection: 'row', alignItems: 'flex-start' },
   stacked: { gap: space.s },
   reading: { flex: 1 },
   number: { flexDirection: 'row', alignItems: 'baseline' },
   digits: { letterSpacing: -2, flexShrink: 0 },
   unit: { flexShrink: 0 },
-  skyBeside: { alignItems: 'center', gap: space.xs, marginRight: -space.s, paddingTop: space.m },
+  skyBeside: { alignItems: 'center', gap: space.xs, marginRight: -space.s, paddingTop: space.xl },
   skyBelow: { flexDirection: 'row', alignItems: 'center', gap: space.m },
   skyWords: { flexShrink: 1, maxWidth: '100%' },
-  note: { marginTop: 6 },
+  remark: { marginTop: space.xs },
   rule: { height: 1, opacity: 0.25, marginVertical: space.m },
 });

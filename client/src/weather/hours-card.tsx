@@ -32,7 +32,7 @@ export function HoursCard({ title, coldest, Chart, children, ...chart }: HoursCa
       <View style={{ height: chartRowsOf(slots).total }}>
         <Chart {...chart} coldest={coldest.windChill ?? coldest.calm} />
       </View>
-      <Legend />
+      {coldest.windChill && <Legend />}
       {!complete && (
         <Text size="fine" tone="muted">
           {hoursMissing}

@@ -6,13 +6,14 @@ import { StyleSheet, View } from 'react-native';
 import type { Summary } from './wording/limit';
 
 import { guidanceText } from '../i18n/catalogues/guidance';
-import { listed, unbroken } from '../i18n/format/format';
+import { listed } from '../i18n/format/format';
 import { Icon } from '../ui/icon';
 import { Fill, Row } from '../ui/layout';
 import { useText } from '../ui/preferences';
 import { StatementButton } from '../ui/statement-button';
 import { Text } from '../ui/text';
 import { radius, space, TARGET } from '../ui/tokens';
+import { unbroken } from '../ui/unbroken';
 
 interface RiskBarProps {
   category: CategoryKey | null;
@@ -20,10 +21,12 @@ interface RiskBarProps {
   ink: string;
   expanded: boolean;
   onPress: () => void;
+  /** Further lines, which a screen reader has heard with the number. */
+  children: ReactNode;
 }
 
 /** The category on a scale of six, how long bare skin lasts, and what to wear. Pressing it opens all the advice. */
-export function RiskBar({ category, advice, ink, expanded, onPress }: RiskBarProps): ReactNode {
+export function RiskBar({ category, advice, ink, expanded, onPress, children }: RiskBarProps): ReactNode {
   const { whatToDo } = useText(guidanceText);
   return (
     <StatementButton
@@ -52,6 +55,7 @@ export function RiskBar({ category, advice, ink, expanded, onPress }: RiskBarPro
             {unbroken(advice.title)}
           </Text>
           <Text color={ink}>{advice.detail}</Text>
+          {children}
         </Fill>
         <Icon of={expanded ? ChevronDown : ChevronRight} size={18} color={ink} />
       </Row>

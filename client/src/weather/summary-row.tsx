@@ -42,7 +42,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     alignContent: 'center',
-    columnGap: space.m,
+    columnGap: 10,
     rowGap: space.s,
     paddingVertical: 10,
     borderTopWidth: 1,

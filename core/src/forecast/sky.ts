@@ -1,7 +1,7 @@
 import type { Hour } from './hours';
 import { DAY_MS, HOUR_MS } from './local-time';
 import type { Sky } from './schema';
-import { type Spell, spellsOf } from './spells';
+import { joinSpells, type Spell, spellsOf } from './spells';
 import type { View } from './view';
 import { type PrecipType, precipTypeOf } from '../exposure/hazards';
 
@@ -64,7 +64,7 @@ export function hasKnownEnd({ after }: Spell): boolean {
 }
 
 export interface PrecipSpell extends Spell {
-  /** In the order in which they come. */
+  /** What falls first, and of any others the one that lasts longest. */
   types: PrecipType[];
 }
 
@@ -75,7 +75,10 @@ export function nextPrecipOf({ timeline, now }: View): PrecipSpell | null {
   let spell = first;
   for (const next of later) {
     if (next.from.ms - spell.to.ms > HOUR_MS || !hasKnownEnd(spell)) break;
-    spell = { ...next, from: spell.from, hours: [...spell.hours, ...next.hours] };
+    spell = joinSpells(spell, next);
   }
-  return { ...spell, types: [...new Set(spell.hours.flatMap((hour) => precipTypeOf(hour) ?? []))] };
+  const hourly = spell.hours.flatMap((hour) => precipTypeOf(hour) ?? []);
+  const hoursOf = (type: PrecipType): number => hourly.filter((each) => each === type).length;
+  const others = [...new Set(hourly)].slice(1).sort((a, b) => hoursOf(b) - hoursOf(a));
+  return { ...spell, types: [...hourly.slice(0, 1), ...others.slice(0, 1)] };
 }

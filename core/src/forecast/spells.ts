@@ -1,5 +1,6 @@
 import type { Hour, Slot } from './hours';
-import { HOUR_MS, type LocalTime } from './local-time';
+import { DAY_MS, HOUR_MS, type LocalTime } from './local-time';
+import type { View } from './view';
 import { type Hazard, HAZARDS } from '../exposure/hazards';
 
 /** Unbroken hours that have something in common. */
@@ -27,15 +28,27 @@ export function spellsOf(slots: readonly Slot[], holds: (hour: Hour) => boolean)
   return spells;
 }
 
+/** As one, over whatever lies between them. */
+export function joinSpells(earlier: Spell, later: Spell): Spell {
+  return { ...later, from: earlier.from, hours: [...earlier.hours, ...later.hours] };
+}
+
 export interface HazardSpells {
   hazard: Hazard;
   spells: Spell[];
 }
 
 /** Each hazard that these hours hold, gravest first, with its times. */
-export function hazardSpellsOf(slots: readonly Slot[]): HazardSpells[] {
+export function hazardSpellsOf(slots: readonly Slot[], startBeforeMs = Infinity): HazardSpells[] {
   return HAZARDS.map((hazard) => ({
     hazard,
-    spells: spellsOf(slots, ({ hazards }) => hazards.includes(hazard)),
+    spells: spellsOf(slots, ({ hazards }) => hazards.includes(hazard)).filter(
+      ({ from }) => from.ms < startBeforeMs,
+    ),
   })).filter(({ spells }) => spells.length > 0);
+}
+
+/** The hazards that start within 24 hours, each to its true end. */
+export function hazardsAhead({ timeline, now }: View): HazardSpells[] {
+  return hazardSpellsOf(timeline, now.ms + DAY_MS);
 }

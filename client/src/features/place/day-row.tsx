@@ -42,7 +42,8 @@ export function DayRow({ day, now, verdict, withSky }: DayRowProps): ReactNode {
     verdict,
     format,
   );
-  const indent = oneLine ? NAME_WIDTH * scale + space.xs + (withSky ? SKY_WIDTH * scale + space.xs : 0) : 0;
+  const nameWidth = NAME_WIDTH * (oneLine ? scale : 1) + (withSky ? 0 : space.m);
+  const indent = oneLine ? nameWidth + space.xs + (withSky ? SKY_WIDTH * scale + space.xs : 0) : 0;
 
   const words = (
     <>
@@ -64,7 +65,7 @@ export function DayRow({ day, now, verdict, withSky }: DayRowProps): ReactNode {
       style={[styles.day, { borderColor: colors.line }]}
     >
       <Row gap={oneLine ? 'xs' : 'm'} wrap={!oneLine}>
-        <Text weight="semibold" style={{ minWidth: NAME_WIDTH * (oneLine ? scale : 1) }}>
+        <Text weight="semibold" style={{ minWidth: nameWidth }}>
           {format.day(day.date, now)}
         </Text>
         {withSky && (

@@ -10,7 +10,8 @@ import { placeText } from '../../i18n/catalogues/place';
 import { briefText } from '../../i18n/catalogues/plan-brief';
 import { weatherText } from '../../i18n/catalogues/weather';
 import { dotted, type Format, listed } from '../../i18n/format/format';
-import { dayHazardLine, shortAmounts, shownChance, skyLine } from '../../weather/wording/sky';
+import { dayHazardLine } from '../../weather/wording/hazards';
+import { shortAmounts, shownChance, skyLine } from '../../weather/wording/sky';
 
 export interface DayWords {
   /** The lowest wind chill, on the colour of the day's worst hour. */
@@ -51,7 +52,7 @@ export function describeDay(
   return {
     lowest: lowest && { ...lowest, category },
     title: category ? words.risk[category] : lowest ? text.aboveFreezing : text.noWindChillDay,
-    facts: dotted(text.airSpan(...air), wind),
+    facts: dotted(air[0] === air[1] ? `${words.air} ${air[0]}` : text.airSpan(...air), wind),
     notes: dotted(windChill && inCalm, lack),
     sky: summary.sky,
     amounts: shortAmounts(summary, format),

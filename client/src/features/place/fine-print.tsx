@@ -28,7 +28,7 @@ export function Provenance({ view, refreshing, onRefresh, share }: ProvenancePro
   return (
     <Row style={styles.provenance}>
       <Fill>
-        <Credit view={view} sources={sourcesOf([view, ...knownHours(view.next24)])} />
+        <Credit brief view={view} sources={sourcesOf([view, ...knownHours(view.next24)])} />
       </Fill>
       <View style={styles.share}>{share}</View>
       <IconButton
@@ -61,7 +61,7 @@ export function Disclaimer({ alertStatus }: { alertStatus?: string }): ReactNode
 }
 
 const styles = StyleSheet.create({
-  provenance: { paddingLeft: 6, columnGap: 0, marginVertical: -space.s },
+  provenance: { paddingLeft: space.xs, marginRight: -space.s, columnGap: 0, marginVertical: -space.s },
   share: { width: TARGET },
   bare: { backgroundColor: 'transparent' },
   print: { paddingHorizontal: 6, gap: space.s },

@@ -1,14 +1,13 @@
 import { soaksClothes } from '@windchill/core/exposure/hazards';
 import { knownHours } from '@windchill/core/forecast/hours';
-import { hazardSpellsOf } from '@windchill/core/forecast/spells';
 import type { View } from '@windchill/core/forecast/view';
 import { limitOutlookOf, type ShownLimit, verdictOf } from '@windchill/core/plan/limit';
 
 import { briefText } from '../../i18n/catalogues/plan-brief';
 import type { Format } from '../../i18n/format/format';
+import { hazardLinesAhead } from '../../weather/wording/hazards';
 import { notablyColderThisHour } from '../../weather/wording/hour-under-way';
 import { limitSummary } from '../../weather/wording/limit';
-import { hazardLine } from '../../weather/wording/sky';
 
 /** A school day or a shift: someone who leaves now may still be away. */
 const OUTING_HOURS = 9;
@@ -28,14 +27,7 @@ export function headlineRemarks(
   limit: ShownLimit | null,
   format: Format,
 ): (string | undefined)[] {
-  const hazards = hazardSpellsOf(view.next24).filter(
-    // The risk's line and the sky already tell of wet cold that is under way.
-    ({ hazard, spells }) => hazard !== 'wetCold' || spells.some(({ from }) => from.ms > view.now.ms),
-  );
-  return [
-    notablyColderThisHour(view.headline, limit, format),
-    ...hazards.map((each) => hazardLine(each, view.now, format)),
-  ];
+  return [notablyColderThisHour(view.headline, limit, format), ...hazardLinesAhead(view, format)];
 }
 
 export function isWetLater({ next24 }: View): boolean {

@@ -19,7 +19,7 @@ export function SaveStar({ place }: { place: Place }): ReactNode {
     <IconButton
       label={saved ? text.unsavePlace : text.savePlace}
       icon={Star}
-      tone="accent"
+      tone={saved ? 'accent' : 'text'}
       filled={saved !== undefined}
       onPress={() =>
         saved ? toasts.removed(saved.name, places.remove(saved.id)) : toasts.saved(places.save(place))

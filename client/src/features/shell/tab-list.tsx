@@ -5,7 +5,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import Star from 'lucide-react-native/icons/star';
 import ThermometerSnowflake from 'lucide-react-native/icons/thermometer-snowflake';
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { commonText } from '../../i18n/catalogues/common';
 import { arrowKeys } from '../../ui/arrow-keys';
@@ -28,6 +28,9 @@ const RAIL_TABS = [
   { route: 'settings', path: '/settings', label: 'settings', icon: Settings },
 ] as const;
 
+/** From this width, a fifth of the bar holds the longest name in larger text too. */
+const ROOMY_BAR = 375;
+
 interface TabListProps {
   /** Down the side of a wide screen, where Settings has room too. */
   rail?: boolean;
@@ -38,6 +41,7 @@ interface TabListProps {
 export function TabList({ rail, selectedRoute, onSelect }: TabListProps): ReactNode {
   const colors = useColors();
   const text = useText(commonText);
+  const barScale = useWindowDimensions().width >= ROOMY_BAR ? 1.2 : 1;
   const tabs = rail ? RAIL_TABS : BAR_TABS;
   return (
     <View role="tablist" {...arrowKeys} style={rail ? styles.railTabs : styles.barTabs}>
@@ -67,7 +71,7 @@ export function TabList({ rail, selectedRoute, onSelect }: TabListProps): ReactN
               size={rail ? 'body' : 11}
               weight={selected ? 'semibold' : 'regular'}
               tone={tone}
-              maxFontSizeMultiplier={rail ? 2 : 1.2}
+              maxFontSizeMultiplier={rail ? 2 : barScale}
             >
               {name}
             </Text>
@@ -79,10 +83,9 @@ export function TabList({ rail, selectedRoute, onSelect }: TabListProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  barTabs: { flexDirection: 'row', justifyContent: 'space-around' },
+  barTabs: { flexDirection: 'row' },
   barTab: {
-    // Nearly equal, with a little to spare for the longest name.
-    minWidth: '18%',
+    flex: 1,
     minHeight: 60,
     alignItems: 'center',
     justifyContent: 'center',

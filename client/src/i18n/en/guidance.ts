@@ -16,7 +16,7 @@ interface GuidanceText {
   skinFreezes(time: string): string;
   strongWind(limit: string): string;
   labelled(risk: string, freezing: string): string;
-  wet: Record<'title' | 'wear' | 'onTop' | 'later' | 'advice' | 'ice', string> & {
+  wet: Record<'title' | 'wear' | 'onTop' | 'later' | 'take' | 'why' | 'advice' | 'ice', string> & {
     beside(risk: string): string;
   };
   children: { dress: string; shorten(from: string): string; indoors(from: string): string };
@@ -38,6 +38,8 @@ export const en: GuidanceText = {
     wear: 'Wet clothes chill fast. Wear waterproofs.',
     onTop: 'Wear waterproofs on top.',
     later: 'Take waterproofs for later.',
+    take: 'Take waterproofs',
+    why: 'Wet clothes chill fast.',
     advice: 'Wet clothes can bring hypothermia even above freezing: stay dry, and change if you get soaked',
     ice: 'Freezing rain coats roads and paths with ice',
   },

@@ -53,8 +53,3 @@ export function listed(...parts: Part[]): string {
 export function capitalised(words: string): string {
   return words.charAt(0).toUpperCase() + words.slice(1);
 }
-
-/** Keeps each number on one line with its unit. */
-export function unbroken(words: string): string {
-  return words.replace(/(\d\+?) /g, '$1\u00a0');
-}

@@ -13,6 +13,8 @@ export const fr: typeof en = {
     wear: 'Mouillé, on se refroidit vite. Portez un imperméable.',
     onTop: 'Ajoutez un imperméable.',
     later: 'Prévoyez un imperméable.',
+    take: 'Prévoyez un imperméable',
+    why: 'Mouillé, on se refroidit vite.',
     advice:
       'Des vêtements mouillés peuvent causer une hypothermie même sans gel\u00a0: restez au sec, et changez-vous s’ils sont trempés',
     ice: 'La pluie verglaçante couvre de glace routes et trottoirs',

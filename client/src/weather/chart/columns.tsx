@@ -36,7 +36,7 @@ export function Columns({ geometry: { x, height }, rows, slots, place, now }: Co
     const wall = wallClock(at);
     return wall.getUTCMinutes() === 0 ? format.hourOfDay(wall.getUTCHours()) : format.time(at);
   }
-  const room = Math.max(widthOf('−00°') * 1.15, ...slots.slice(1).map(({ at }) => widthOf(timeOf(at))));
+  const room = 1.15 * Math.max(widthOf('−00°'), ...slots.slice(1).map(({ at }) => widthOf(timeOf(at))));
   const step = STEPS_HOURS.find((hours) => x(hours) >= room) ?? 12;
 
   return slots.map(({ at, hour }, index) => {

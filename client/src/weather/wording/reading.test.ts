@@ -45,6 +45,8 @@ test('the clothing line looks ahead to rain, and mild dry weather has none', () 
   expect(briefAdvice(assess(2, 24), METRIC, true)?.detail).toBe(
     'Dress warmly and stay dry. Take waterproofs for later.',
   );
+  expect(briefAdvice(assess(9, 24), METRIC, true)?.title).toBe('Take waterproofs');
+  expect(fullAdvice(assess(9, 24), METRIC, true).map(([topic]) => topic)).toEqual(['wet', 'children']);
   expect(briefAdvice(assess(9, 24), METRIC)).toBeNull();
 });
 

@@ -1,12 +1,12 @@
 import type { LocalTime } from '@windchill/core/forecast/local-time';
 import { ageOf, type Source } from '@windchill/core/forecast/source';
-import { hazardSpellsOf } from '@windchill/core/forecast/spells';
 import type { Headline, View } from '@windchill/core/forecast/view';
 import type { Place } from '@windchill/core/places/place';
 
+import { hazardLinesAhead } from './hazards';
 import { colderThisHour } from './hour-under-way';
 import { describeReading } from './reading';
-import { describeSkyAhead, hazardLine } from './sky';
+import { describeSkyAhead } from './sky';
 import { sourceScope } from './source';
 import { placeText } from '../../i18n/catalogues/place';
 import { shareText } from '../../i18n/catalogues/plan-share';
@@ -58,7 +58,7 @@ export function readingBody(view: View, headline: Headline): ShareBody {
       conditions,
       colderThisHour(headline, format),
       describeSkyAhead(view, format, now)?.sentence,
-      ...hazardSpellsOf(view.next24).map((each) => hazardLine(each, now, format)),
+      ...hazardLinesAhead(view, format, now),
     ]
       .filter(Boolean)
       .join('\n');

@@ -8,9 +8,9 @@ import {
   type SkySummary,
   summariseSky,
 } from '@windchill/core/forecast/sky';
-import type { HazardSpells, Spell } from '@windchill/core/forecast/spells';
+import type { Spell } from '@windchill/core/forecast/spells';
 import type { View } from '@windchill/core/forecast/view';
-import { type Summary, timeRange } from './limit';
+import type { Summary } from './limit';
 
 import { skyText } from '../../i18n/catalogues/sky';
 import { capitalised, type Format, listed } from '../../i18n/format/format';
@@ -68,7 +68,7 @@ export function hourSkyLine(hour: Hour, format: Format): string {
   return skyLine(summariseSky([hour]), format);
 }
 
-function untilLine(spell: Spell, now: LocalTime, format: Format): string {
+export function untilLine(spell: Spell, now: LocalTime, format: Format): string {
   return skyText[format.language][hasKnownEnd(spell) ? 'until' : 'untilAtLeast'](
     format.moment(spell.to, now),
   );
@@ -91,9 +91,7 @@ export function describeSkyAhead(view: View, format: Format, now = view.now): Sk
   });
   if (!spell) return sky ? joined(text.sky[sky], '', '') : null;
 
-  const names = capitalised(
-    spell.types.map((type) => text.sky[type].toLowerCase()).join(`, ${text.andThen} `),
-  );
+  const names = capitalised(spell.types.map((type) => text.sky[type].toLowerCase()).join(` ${text.and} `));
   if (spell.from.ms > view.now.ms) {
     const from = text.from(format.moment(spell.from, now));
     return sky ? joined(text.sky[sky], '. ', `${names} ${from}`) : joined(names, ' ', from);
@@ -101,21 +99,4 @@ export function describeSkyAhead(view: View, format: Format, now = view.now): Sk
   const summary = summariseSky(hasKnownEnd(spell) ? spell.hours : [...spell.hours, null]);
   const detail = listed(untilLine(spell, now, format), ...shortAmounts(summary, format));
   return sky === 'thunder' ? joined(text.sky[sky], '. ', `${names} ${detail}`) : joined(names, ' ', detail);
-}
-
-/** "Blowing snow 09:00–17:00", or "Wet cold until 15:00" where it is under way. */
-export function hazardLine({ hazard, spells }: HazardSpells, now: LocalTime, format: Format): string {
-  const times = spells.map((spell) => (spell.from.ms <= now.ms ? untilLine : timeRange)(spell, now, format));
-  return `${skyText[format.language].hazard[hazard]} ${listed(...times)}`;
-}
-
-/** The same within one day, whose name it leaves out. */
-export function dayHazardLine({ hazard, spells }: HazardSpells, format: Format): string {
-  const text = skyText[format.language];
-  const times = spells.map(({ from, to, hours }) =>
-    hours.length > 1 && format.time(from) === format.time(to)
-      ? text.allDay
-      : `${format.time(from)}–${format.time(to)}`,
-  );
-  return `${text.hazard[hazard]} ${listed(...times)}`;
 }
