@@ -30,6 +30,9 @@ export interface AlertAgency extends Upstream {
   fetchAlerts: (request: AlertRequest, signal: AbortSignal) => Promise<AgencyAlerts | null>;
 }
 
+/** Agencies are asked side by side, so the answer still comes within 8 s. */
+export const DEADLINE_MS = 7000;
+
 /** Null where the agency gives no end, and undefined where it cannot be read. */
 export const EventEndSchema = ifReadable(v.nullable(InstantSchema));
 

@@ -1,7 +1,7 @@
 import type { Alert } from '@windchill/core/forecast/alerts';
 import * as v from 'valibot';
 
-import { type AlertAgency, type AlertRequest, EventEndSchema, isColdEvent } from './agency';
+import { type AlertAgency, type AlertRequest, DEADLINE_MS, EventEndSchema, isColdEvent } from './agency';
 import { countryReach } from './country-reach';
 import { roundingBox } from './rounding-box';
 import { ifReadable } from '../upstream/if-readable';
@@ -86,7 +86,7 @@ function readAlert(feature: unknown, { lang, nowMs, stamp }: AlertRequest): Aler
 export function createEccc(origin: string, userAgent: string): AlertAgency {
   return {
     name: 'eccc',
-    limits: { inFlight: 16, queued: 200 },
+    limits: { inFlight: 16, queued: 500, deadlineMs: DEADLINE_MS },
     reach: (point) => countryReach('CA', point),
     async fetchAlerts(request, signal) {
       const { west, south, east, north } = roundingBox(request.point);

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@windchill/core/forecast/local-time';
 import type { Coordinates } from '@windchill/core/places/place';
 
-import type { AgencyAlerts, AlertAgency, AlertRequest } from './agency';
+import { type AgencyAlerts, type AlertAgency, type AlertRequest, DEADLINE_MS } from './agency';
 import { countryReach } from './country-reach';
 import { NwsBodySchema, readNwsFeatures } from './nws-messages';
 import { roundingBox } from './rounding-box';
@@ -19,8 +19,6 @@ interface NwsSettings extends StoreParts {
 const GAP_MS = 100;
 const GAP_AFTER_BLOCK_MS = 600;
 const WARY_FOR_MS = MINUTE_MS;
-/** A shore takes five turns. Agencies are asked side by side, so the answer still comes within 8 s. */
-const DEADLINE_MS = 7000;
 
 function isBlock({ status, headers }: UpstreamResponse): boolean {
   return status === 403 || (status === 429 && !headers.has('retry-after'));
