@@ -21,7 +21,7 @@ exports.createTransformer = ({ platform }) => {
   const [app, other] = [true, false].map((supportsReactCompiler) =>
     createTransformer({
       configFile: BABEL_CONFIG,
-      plugins: ['@babel/plugin-transform-dynamic-import'],
+      plugins: [require.resolve('@babel/plugin-transform-dynamic-import')],
       caller: { name: 'metro', bundler: 'metro', engine: 'hermes', platform, supportsReactCompiler },
     }),
   );
