@@ -18,7 +18,7 @@ export const en = {
   chance: (percent: string) => `${percent} chance`,
   precipChance: (percent: string) => `${percent} chance of precipitation`,
   and: 'and',
-  onAndOff: (times: string) => `on and off ${times}`,
+  atTimes: (times: string) => `at times ${times}`,
   from: (time: string) => `from ${time}`,
   until: (time: string) => `until ${time}`,
   untilAtLeast: (time: string) => `until ${time} or later`,

@@ -20,7 +20,7 @@ export const fr: typeof en = {
   chance: (percent) => `probabilité de ${percent}`,
   precipChance: (percent) => `${percent} de probabilité de précipitations`,
   and: 'et',
-  onAndOff: (times) => `par moments ${times}`,
+  atTimes: (times) => `par moments ${times}`,
   from: (time) => `dès ${time}`,
   until: (time) => `jusqu’à ${time}`,
   untilAtLeast: (time) => `jusqu’à ${time} au moins`,

@@ -14,7 +14,7 @@ test.each([
   ['is under way', ['Blowing snow until Sat 00:00'], startingWith(Array(30).fill(BLOWING))],
   ['has no known end', ['Blowing snow from 19:00'], startingWith([CLEAR, BLOWING], {})],
   ['comes twice', ['Wet cold until 19:00, 21:00–22:00'], startingWith([RAIN, CLEAR, CLEAR, RAIN])],
-  ['comes in showers', ['Wet cold on and off 19:00–Fri 00:00'], showers],
+  ['comes in showers', ['Wet cold at times 19:00–Fri 00:00'], showers],
   ['turns to snow', ['Freezing rain until 19:00'], startingWith([ICE, SNOW])],
   ['is the sky’s own sentence', [], startingWith([ICE, ICE])],
   ['lies within the rain that is falling', [], startingWith([RAIN, CLEAR, RAIN])],
@@ -26,6 +26,6 @@ test.each([
 test('a day of showers gets one span', () => {
   const [today] = viewOfScene(showers).days;
   expect(hazardSpellsOf(today.slots).map((each) => dayHazardLine(each, METRIC))).toEqual([
-    'Wet cold on and off 19:00–00:00',
+    'Wet cold at times 19:00–00:00',
   ]);
 });

@@ -14,9 +14,7 @@ const MOST_LISTED = 2;
 function line({ hazard, spells }: HazardSpells, when: (spell: Spell) => string, format: Format): string {
   const text = skyText[format.language];
   const times =
-    spells.length > MOST_LISTED
-      ? text.onAndOff(when(spells.reduce(joinSpells)))
-      : listed(...spells.map(when));
+    spells.length > MOST_LISTED ? text.atTimes(when(spells.reduce(joinSpells))) : listed(...spells.map(when));
   return `${text.hazard[hazard]} ${times}`;
 }
 

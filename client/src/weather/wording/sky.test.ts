@@ -13,8 +13,11 @@ const snowing = startingWith([SNOW, SNOW, { ...SNOW, windKmh: 45 }]);
 test.each([
   ['Snow until 21:00, 3 cm', snowing],
   ['Snow until 21:00, 2 cm', startingWith([SNOW, CLEAR, SNOW, CLEAR, CLEAR, SNOW])],
-  ['Snow and rain until 20:00, 1 cm, 2 mm', startingWith([SNOW, RAIN])],
-  ['Rain and snow until 22:00, 2 cm, 4 mm', startingWith([RAIN, { ...RAIN, sky: 'sleet' }, SNOW, SNOW])],
+  ['Snow and rain until 20:00, 2 mm, 1 cm of snow', startingWith([SNOW, RAIN])],
+  [
+    'Rain and snow until 22:00, 4 mm, 2 cm of snow',
+    startingWith([RAIN, { ...RAIN, sky: 'sleet' }, SNOW, SNOW]),
+  ],
   ['Snow until 19:00 or later, 1+ cm', startingWith([SNOW], {})],
   ['Snow until 19:00 or later, 1+ cm', startingWith([SNOW, null])],
   ['Thunderstorm. Rain until 19:00, 2 mm', startingWith([{ ...RAIN, sky: 'thunder' }])],

@@ -22,13 +22,16 @@ function measure({ unit, value }: Omit<Amount, 'type'>, format: Format): string 
   return unit === 'cm' ? format.snow(value) : format.water(value);
 }
 
-/** "3 cm", and "6 mm" too where both snow and rain fall. With hours missing, "3+ cm". */
+/** "3 cm", or with hours missing "3+ cm". Beside rain the snow is named, since both may be in inches. */
 export function shortAmounts({ amounts, partial }: SkySummary, format: Format): string[] {
-  return (['cm', 'mm'] as const).flatMap((unit) => {
+  const text = skyText[format.language];
+  const sizes = (['mm', 'cm'] as const).flatMap((unit) => {
     const value = amounts.reduce((sum, amount) => sum + (amount.unit === unit ? amount.value : 0), 0);
     const size = measure({ unit, value }, format);
     return value > 0 ? (partial ? size.replace(/^[\d.,]+/, '$&+') : size) : [];
   });
+  const [water, snow] = sizes;
+  return water && snow ? [water, text.amountOf(snow, text.sky.snow.toLowerCase())] : sizes;
 }
 
 /** "3 cm of snow, 6 mm of rain" */
