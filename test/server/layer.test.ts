@@ -84,6 +84,7 @@ test('with no newer run the last is listed with its true age, and after two days
   expect(await server.layer()).toMatchObject({ asOf: '2027-01-14T06:00:00+00:00' });
   server.clock.nowMs += DAY_MS;
   expect((await server.get('/layer')).json()).toMatchObject({ error: { code: 'provider_failed' } });
+  expect(await server.status(`${RUN}/10/0/0/0.png`)).toBe(404);
 });
 
 test('a bad address gets a 400 or a 404, and starts no download', async () => {
@@ -122,6 +123,32 @@ test('a damaged or unexpected step is refused and never kept, and is asked for a
   expect(server.logLines.join()).toContain('Expected the time that was asked for');
 });
 
+const withCutStep = (runsFromMs: number) =>
+  gfsFiles((step) => {
+    if (step.runMs < runsFromMs) return null;
+    const messages = weather(step);
+    return step.stepHours === 9 ? { ...messages, temp: messages.temp.subarray(0, 300) } : messages;
+  });
+
+test('a run with a damaged step gives way for an hour to the one before, and to no older one', async () => {
+  const server = await startWithGfs(withCutStep(0));
+  for (const run of [RUN, '/layer/v1/2027011400']) {
+    expect(await server.status(`${run}/9/0/0/0.png`)).toBe(502);
+    expect((await server.layer()).asOf).toBe('2027-01-14T00:00:00+00:00');
+  }
+  expect(await server.status('/layer/v1/2027011400/15/0/0/0.png')).toBe(200);
+  server.clock.nowMs += HOUR_MS;
+  expect((await server.layer()).asOf).toBe('2027-01-14T06:00:00+00:00');
+});
+
+test('with no run before it, a damaged step costs only its own frame, however often it is asked for', async () => {
+  const server = await startWithGfs(withCutStep(RUN_MS));
+  for (let attempt = 0; attempt < 6; attempt++, server.clock.nowMs += 20_000)
+    expect(await server.status(`${RUN}/9/0/0/0.png`)).toBe(502);
+  expect((await server.layer()).asOf).toBe('2027-01-14T06:00:00+00:00');
+  expect(await server.status(`${RUN}/12/0/0/0.png`)).toBe(200);
+});
+
 test('only so many tiles may wait, and /weather answers meanwhile', async () => {
   const server = await startWithGfs();
   await server.layer();
@@ -135,5 +162,9 @@ test('only so many tiles may wait, and /weather answers meanwhile', async () => 
   expect(await server.weatherStatus()).toBe(200);
   download.release();
   await all;
-  expect(server.gfs.calls).toHaveLength(2);
+  expect(server.gfs.calls.map(({ url }) => url.pathname.split('/').at(-1))).toEqual([
+    'gfs.t06z.pgrb2.0p25.f264.idx',
+    'gfs.t06z.pgrb2.0p25.f009.idx',
+    'gfs.t00z.pgrb2.0p25.f264.idx',
+  ]);
 });

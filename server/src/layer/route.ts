@@ -41,6 +41,10 @@ export const TileAddressSchema = v.object({
   y: whole('Row, from the north.'),
 });
 
+function noSuchFrame(): ApiError {
+  return new ApiError(404, 'not_found', 'There is no such frame. GET /layer lists them.');
+}
+
 /** From the last frame before now, for ten days. */
 function describeLayer(runMs: number, nowMs: number, attribution: Attribution): Layer {
   const stamp = (ms: number): string => formatStamp({ ms, offsetMin: 0 });
@@ -62,12 +66,12 @@ export function addLayerRoutes(
   { now, log }: { now: Clock; log: Logger },
 ): void {
   const painter = createPainter();
-  const newestRunMs = followRuns(model, now);
-  const tileAt = createTileSource(model, painter, { now, log });
+  const runs = followRuns(model, now);
+  const tileAt = createTileSource(model, painter, { now, log, onBadRun: runs.passOver });
   app.addHook('onClose', () => painter.close());
 
   app.get('/layer', async (request, reply) => {
-    const layer = describeLayer(await newestRunMs(), now(), model.service.attribution);
+    const layer = describeLayer(await runs.newestMs(), now(), model.service.attribution);
     sendResponse(reply, prepareResponse(layer, acceptedEncoding(request), now() + LIST_VALID_MS), now());
     return reply;
   });
@@ -77,14 +81,13 @@ export function addLayerRoutes(
     if (tile.z > MAX_TILE_ZOOM || Math.max(tile.x, tile.y) >= 2 ** tile.z) {
       throw new ApiError(404, 'not_found', `There is no such tile. Zoom runs from 0 to ${MAX_TILE_ZOOM}.`);
     }
+    if (stepHours % FRAME_HOURS !== 0 || stepHours > LAST_STEP_HOURS) throw noSuchFrame();
     // A client may still hold the list of the run before, or have the next one's from another server.
-    const newestMs = await newestRunMs();
+    const newestMs = await runs.newestMs();
     const runMs = [-1, 0, 1]
-      .map((runs) => newestMs + runs * RUN_EVERY_MS)
+      .map((away) => newestMs + away * RUN_EVERY_MS)
       .find((ms) => ms <= now() && runName(ms) === String(run));
-    if (runMs === undefined || stepHours % FRAME_HOURS !== 0 || stepHours > LAST_STEP_HOURS) {
-      throw new ApiError(404, 'not_found', 'There is no such frame. GET /layer lists them.');
-    }
+    if (runMs === undefined) throw noSuchFrame();
     const png = await tileAt({ runMs, stepHours }, tile);
     return reply.type('image/png').header('cache-control', 'public, max-age=31536000, immutable').send(png);
   });

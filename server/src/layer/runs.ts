@@ -17,20 +17,32 @@ const UNPUBLISHED_MS = 3 * HOUR_MS;
 const OLDEST_RUN_MS = 48 * HOUR_MS;
 const LOOK_AGAIN_MS = { found: 10 * MINUTE_MS, none: 15_000 };
 const WAIT_FOR_NEWER_MS = 3000;
+const PASS_OVER_MS = HOUR_MS;
 
-/** Returns a way to ask when the newest complete run began. While the model is down, the last one found stays. */
-export function followRuns(model: Guarded<GridModel>, now: Clock): () => Promise<number> {
+interface Runs {
+  /** When the newest sound run began. While the model is down, the last one found stays. */
+  newestMs(): Promise<number>;
+  /** Puts the run before in the place of one that has a missing or damaged step, for a while. */
+  passOver(runMs: number): Promise<void>;
+}
+
+export function followRuns(model: Guarded<GridModel>, now: Clock): Runs {
   let heldMs = -Infinity;
+  let passed = { runMs: NaN, untilMs: -Infinity };
   let failure = new UpstreamFailure('no_data');
   let lookAgainAtMs = -Infinity;
   let looking: Promise<void> | undefined;
   const holdsRun = (): boolean => now() - heldMs <= OLDEST_RUN_MS;
+  const isPassedOver = (): boolean => passed.runMs === heldMs && now() < passed.untilMs;
+
+  function isComplete(runMs: number): Promise<boolean | UpstreamFailure> {
+    return model.run((signal) => model.service.hasStep({ runMs, stepHours: LAST_STEP_HOURS }, signal));
+  }
 
   async function look(): Promise<void> {
     const dueMs = Math.floor((now() - UNPUBLISHED_MS) / RUN_EVERY_MS) * RUN_EVERY_MS;
     for (let runMs = dueMs; runMs > heldMs && now() - runMs <= OLDEST_RUN_MS; runMs -= RUN_EVERY_MS) {
-      const last = { runMs, stepHours: LAST_STEP_HOURS };
-      const complete = await model.run((signal) => model.service.hasStep(last, signal));
+      const complete = await isComplete(runMs);
       if (complete === true) heldMs = runMs;
       if (complete instanceof UpstreamFailure) {
         failure = complete;
@@ -39,7 +51,7 @@ export function followRuns(model: Guarded<GridModel>, now: Clock): () => Promise
     }
   }
 
-  return async () => {
+  async function newestMs(): Promise<number> {
     if (now() >= lookAgainAtMs) {
       looking ??= look().finally(() => {
         lookAgainAtMs = now() + LOOK_AGAIN_MS[holdsRun() ? 'found' : 'none'];
@@ -48,6 +60,15 @@ export function followRuns(model: Guarded<GridModel>, now: Clock): () => Promise
       await Promise.race([looking, ...(holdsRun() ? [sleep(WAIT_FOR_NEWER_MS, null, { ref: false })] : [])]);
     }
     if (!holdsRun()) throw explainFailures([failure]);
-    return heldMs;
-  };
+    return isPassedOver() ? heldMs - RUN_EVERY_MS : heldMs;
+  }
+
+  async function passOver(runMs: number): Promise<void> {
+    if (runMs !== heldMs || isPassedOver()) return;
+    const beforeMs = runMs - RUN_EVERY_MS;
+    if ((await isComplete(beforeMs)) === true)
+      passed = { runMs, untilMs: Math.min(now() + PASS_OVER_MS, beforeMs + OLDEST_RUN_MS) };
+  }
+
+  return { newestMs, passOver };
 }

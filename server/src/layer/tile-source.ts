@@ -40,7 +40,7 @@ function remembering<Value extends object>(
 export function createTileSource(
   model: Guarded<GridModel>,
   painter: Painter,
-  { now, log }: { now: Clock; log: Logger },
+  { now, log, onBadRun }: { now: Clock; log: Logger; onBadRun: (runMs: number) => Promise<void> },
 ): (step: Step, tile: Tile) => Promise<Uint8Array> {
   const steps = remembering<PackedGrid>(STEPS_BYTES, ({ bytes }) => bytes.length);
   const tiles = remembering<Uint8Array>(TILES_BYTES, (png) => png.buffer.byteLength);
@@ -52,15 +52,19 @@ export function createTileSource(
     const failed = failures.get(name);
     if (failed && now() < failed.untilMs) throw failed.failure;
 
-    const result = await model.run(async (signal) => {
-      const reading = await painter.read(step, await model.service.fetchStep(step, signal));
-      if (!('refusal' in reading)) return reading;
-      log.warn({ provider: model.service.name, step: name, ...reading }, 'A grid was refused');
-      throw new UpstreamFailure('malformed');
-    });
+    const result = await model.run(
+      async (signal) => {
+        const reading = await painter.read(step, await model.service.fetchStep(step, signal));
+        if (!('refusal' in reading)) return reading;
+        log.warn({ provider: model.service.name, step: name, ...reading }, 'A grid was refused');
+        throw new UpstreamFailure('malformed');
+      },
+      { subject: name },
+    );
     if (!(result instanceof UpstreamFailure)) return result;
     if (result.kind !== 'queue_full')
       failures.set(name, { failure: result, untilMs: now() + KEEP_FAILURE_MS });
+    if (result.kind === 'malformed' || result.kind === 'no_data') await onBadRun(step.runMs);
     throw result;
   }
 
