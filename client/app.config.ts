@@ -127,7 +127,6 @@ const config: ExpoConfig = {
     ],
     // Built with Xcode 27, an app without a scene manifest dies at launch.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
-    './plugins/with-layer-under-labels.ts',
     ['expo-router', { sitemap: false }],
     ['expo-localization', { supportedLocales: Object.keys(TEXTS) }],
     [

@@ -54,13 +54,6 @@ test('each platform links only its own map and widget libraries', () => {
   expect([...ios, ...android].filter((name) => linked.android.includes(name))).toEqual(android);
 });
 
-test("the Podfile puts the map's overlays under Apple's labels, in files that the library still has", () => {
-  const [, names = ''] = /%w\[(.*)\][^]*MKOverlayLevelAboveRoads/.exec(read('ios/Podfile')) ?? [];
-  for (const name of names.split(' ')) {
-    expect(read(`../node_modules/react-native-maps/ios/AirMaps/${name}`)).toContain(' addOverlay:');
-  }
-});
-
 test('both platforms link notifications and the background task', () => {
   const both = ['expo-background-task', 'expo-notifications', 'expo-task-manager'];
   expect(linked).toEqual({ ios: expect.arrayContaining(both), android: expect.arrayContaining(both) });

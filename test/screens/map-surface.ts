@@ -71,6 +71,11 @@ export function drawnFrames(): string[] {
   return nativeProps(ios ? 'urlTemplate' : 'tiles').flat();
 }
 
+/** Of each frame on Apple's map. MapLibre's have none. */
+export function frameOpacities(): number[] {
+  return nativeProps('opacity');
+}
+
 export function drawnGaps(): number {
   return (ios ? nativeProps('coordinates') : JSON.parse(nativeProps('data')[0]).coordinates).length;
 }

@@ -7,7 +7,17 @@ import type { StyleSpecification } from 'maplibre-gl';
 import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 
 import { pass, press, savedPlaces, type Start, startApp } from './app';
-import { dragTo, drawnFrames, drawnGaps, emit, layOut, moves, startingPoint, tap } from './map-surface';
+import {
+  dragTo,
+  drawnFrames,
+  drawnGaps,
+  emit,
+  frameOpacities,
+  layOut,
+  moves,
+  startingPoint,
+  tap,
+} from './map-surface';
 import { IQALUIT, makeForecast, NOW_MS, WINNIPEG, YELLOWKNIFE } from '../forecasts';
 import { makeLayer } from '../layer';
 import { nativeMaps } from '../stand-ins/native-maps';
@@ -286,6 +296,7 @@ describe('the layer', () => {
   test('has its source, age and a legend in the chosen unit, and stays off once switched off', async () => {
     const { disk } = await openMap({ locale: { regionCode: 'US', languageCodes: ['en'] } });
     expect(drawnFrames()).toEqual([tilesOf('01-08T00')]);
+    expect(frameOpacities()).toEqual(Platform.OS === 'ios' ? [0.5] : []);
     expect(screen.getByRole('link', { name: 'NOAA GFS' })).toBeVisible();
     expect(screen.getByText('16 mi · 6 h old · colours for 7:00 PM')).toBeVisible();
     expect(screen.getByLabelText(/^Colours, Low risk from 32.*, High risk from minus 18/)).toHaveTextContent(

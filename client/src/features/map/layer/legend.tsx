@@ -9,6 +9,7 @@ import { Statement } from '../../../ui/statement';
 import { Text } from '../../../ui/text';
 import { useTextScale } from '../../../ui/text-scale';
 import { swatchOf } from '../../../ui/tokens';
+import { PICTURE_OPACITY } from '../surface/contract';
 
 const TWO_ROWS_FROM_SCALE = 1.3;
 
@@ -32,13 +33,18 @@ export function Legend(): ReactNode {
       {bands.map(({ category, start }) => {
         const { fill, text: ink, outline } = swatchOf(category, scheme);
         return (
-          <View
-            key={category}
-            style={[styles.band, { flexBasis, backgroundColor: fill, borderColor: outline }]}
-          >
-            <Text size="fine" weight="bold" color={ink} center>
+          <View key={category} style={[styles.band, { flexBasis, borderColor: outline }]}>
+            <Text
+              size="fine"
+              weight="bold"
+              color={ink}
+              center
+              style={[styles.start, { backgroundColor: fill }]}
+            >
               {start}
             </Text>
+            {/* A thinned colour could be taken for a milder one, so it is shown too. */}
+            {PICTURE_OPACITY < 1 && <View style={[styles.thinned, { backgroundColor: fill }]} />}
           </View>
         );
       })}
@@ -48,5 +54,7 @@ export function Legend(): ReactNode {
 
 const styles = StyleSheet.create({
   legend: { flexDirection: 'row', flexWrap: 'wrap', gap: 2 },
-  band: { flexGrow: 1, paddingVertical: 1, borderRadius: 4, borderWidth: 1 },
+  band: { flexGrow: 1, borderRadius: 4, borderWidth: 1, overflow: 'hidden' },
+  start: { paddingVertical: 1 },
+  thinned: { height: 12, opacity: PICTURE_OPACITY },
 });

@@ -1,6 +1,7 @@
 import type { Attribution } from '@windchill/core/forecast/schema';
 import type { Coordinates } from '@windchill/core/places/place';
 import type { ReactElement, ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import type { Camera } from '../camera';
 
@@ -33,6 +34,9 @@ export interface Picture {
 
 /** Neither the ground, which means mild, nor a category's colour. */
 export const GAP_COLOR = '#8C8C8C';
+
+/** react-native-maps can only draw over Apple's labels, so there they have to show through. */
+export const PICTURE_OPACITY = Platform.OS === 'ios' ? 0.5 : 1;
 
 export interface SurfaceProps {
   /** Where the map starts. It moves to each new one. */

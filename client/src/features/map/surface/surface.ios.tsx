@@ -5,12 +5,13 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import MapView, { Marker, Polygon, type Region, UrlTile } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { GAP_COLOR, type SurfaceProps } from './contract';
+import { GAP_COLOR, PICTURE_OPACITY, type SurfaceProps } from './contract';
 import { useScheme } from '../../../ui/preferences';
 import { type Camera, degreesAcross, MOVE_MS, zoomShowing } from '../camera';
 
 /** The library enlarges a tile at most 256 times, and from any closer would draw no colour. */
 const CLOSEST_LEVEL = MAX_TILE_ZOOM + 6;
+const GAP_FILL = GAP_COLOR + Math.round(255 * PICTURE_OPACITY).toString(16);
 
 /** MapKit shows at least the region asked for, so with next to no height its width sets the zoom. */
 function regionOf({ lat, lon, zoom }: Camera, width: number): Region {
@@ -60,13 +61,13 @@ export function Surface({ target, marks, picture, onSettle, onPick, children }: 
         }
       >
         {picture.frames.map(({ id, tiles }) => (
-          <UrlTile key={id} urlTemplate={tiles} maximumNativeZ={MAX_TILE_ZOOM} />
+          <UrlTile key={id} urlTemplate={tiles} maximumNativeZ={MAX_TILE_ZOOM} opacity={PICTURE_OPACITY} />
         ))}
         {picture.gaps.map((ring) => (
           <Polygon
             key={JSON.stringify(ring)}
             coordinates={ring.map(({ lat, lon }) => ({ latitude: lat, longitude: lon }))}
-            fillColor={GAP_COLOR}
+            fillColor={GAP_FILL}
             strokeColor={GAP_COLOR}
           />
         ))}
