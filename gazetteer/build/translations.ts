@@ -5,6 +5,8 @@ const TOWN_POPULATION = 15_000;
 const KNOWN_OUTDOOR_POPULATION = 500;
 const COLD_LATITUDE = 60;
 const NOT_LATIN = /(?!\p{Script=Latin})\p{L}/u;
+/** Errors in GeoNames, each of which would open a town in place of what was typed. */
+const WRONG_OTHER_NAMES = new Map([['Milwaukee', 'Winnipesaukee']]);
 
 const locales = new Map<string, Intl.Locale>();
 
@@ -15,8 +17,9 @@ export function mainLocale(countryCode: string): Intl.Locale {
 }
 
 /** Without those in lower-case ASCII, which are machine transliterations such as "mskw". */
-export function translationsOf({ translations }: Entry): string[] {
-  return translations.split(',').filter((name) => /[A-Z\u0080-\uffff]/.test(name));
+export function translationsOf({ name, translations }: Entry): string[] {
+  const wrong = WRONG_OTHER_NAMES.get(name);
+  return translations.split(',').filter((other) => other !== wrong && /[A-Z\u0080-\uffff]/.test(other));
 }
 
 /** The file has no room for every translation, so it keeps those most likely to be typed. */

@@ -1,19 +1,19 @@
 import type { Town } from '@windchill/core/places/place';
 
 import { KM_PER_DEGREE, longitudeScale, UNITS_PER_DEGREE } from './grid';
+import type { Interpretation } from './interpretations';
 import { kindId } from './kinds';
 import type { SearchContext } from './query';
 import { CUT_SHORT, MAX_RESULTS, NEARNESS, PENALTIES, TERM_KINDS, type TermKind } from './ranking';
-import type { Reading } from './readings';
 import { readTown, townColumns } from './town-row';
 
 export interface Match {
   town: Town;
   points: number;
-  reading: Reading;
+  interpretation: Interpretation;
   term: TermKind;
   isWholeTerm: boolean;
-  /** The reading's area is only the start of the place's, as "ma" is of Maine. */
+  /** The interpretation's area is only the start of the place's, as "ma" is of Maine. */
   isAreaUnfinished: boolean;
 }
 
@@ -27,7 +27,7 @@ const IS_WHOLE = `terms.kind < ${CUT_SHORT} AND length(term) = letter_count`;
 const TERM_POINTS = `CASE WHEN ${IS_WHOLE} THEN ${kindPoints('whole')}
   ELSE ${kindPoints('start')} - (probe.area NOTNULL) * ${PENALTIES.startOfNameBeforeArea} END`;
 
-/** Null for a place outside the reading's area. */
+/** Null for a place outside the interpretation's area. */
 const AREA_PENALTY = `CASE WHEN probe.area ISNULL THEN 0 ELSE (
   SELECT CASE WHEN instr(keys, rtrim(probe.area) || ' ') THEN ${PENALTIES.wholeArea} ELSE ${PENALTIES.startOfArea} END
   FROM areas WHERE areas.id = places.area AND instr(keys, probe.area)) END`;
@@ -45,18 +45,18 @@ const LAST_TERM = `CASE WHEN is_open AND first_term NOT IN (SELECT prefix FROM c
 
 // CROSS JOIN fixes the order of the loops, which SQLite cannot estimate for json_each.
 const BEST_PLACES = `
-  WITH reading AS MATERIALIZED (
-    SELECT key AS reading, value -> 'patterns' AS patterns, value ->> 'ending' AS ending,
+  WITH interpretation AS MATERIALIZED (
+    SELECT key AS interpretation, value -> 'patterns' AS patterns, value ->> 'ending' AS ending,
       value ->> 'area' AS area, value ->> 'kinds' AS kinds, value ->> 'penalty' AS penalty
     FROM json_each(?1)
   ), probe AS MATERIALIZED (
     SELECT coalesce(replace(pattern.key, '?', letter.value), pattern.value) AS first_term,
       ending = '*' OR (pattern.value <> pattern.key AND letter.value ISNULL) AS is_open,
-      pattern.key || ending AS shape, length(pattern.key) AS letter_count, reading, area, kinds, penalty
-    FROM reading CROSS JOIN json_each(patterns) AS pattern CROSS JOIN json_each(${NEXT_LETTERS}) AS letter
+      pattern.key || ending AS shape, length(pattern.key) AS letter_count, interpretation, area, kinds, penalty
+    FROM interpretation CROSS JOIN json_each(patterns) AS pattern CROSS JOIN json_each(${NEXT_LETTERS}) AS letter
   ), found AS (
     SELECT place, max(points + ${NEARNESS_POINTS} + ${TERM_POINTS} - penalty - ${AREA_PENALTY}) AS total,
-      reading, probe.area AS typed_area, terms.kind % ${CUT_SHORT} AS term_kind, ${IS_WHOLE} AS is_whole
+      interpretation, probe.area AS typed_area, terms.kind % ${CUT_SHORT} AS term_kind, ${IS_WHOLE} AS is_whole
     FROM probe
     CROSS JOIN term_places AS terms ON term BETWEEN first_term AND ${LAST_TERM} AND term GLOB shape
     CROSS JOIN places ON places.id = place AND kinds >> places.kind & 1
@@ -65,7 +65,7 @@ const BEST_PLACES = `
   SELECT * FROM found ORDER BY total DESC, place LIMIT ${MAX_RESULTS}`;
 
 /** Each pattern goes with its letters before any `?`, by which the index finds it. Kinds go as bits. */
-function encode({ patterns, isUnfinished, area, kinds, penalty = 0 }: Reading): object {
+function encode({ patterns, isUnfinished, area, kinds, penalty = 0 }: Interpretation): object {
   return {
     patterns: Object.fromEntries(patterns.map((pattern) => [pattern, pattern.split('?')[0]])),
     ending: isUnfinished ? '*' : '',
@@ -75,15 +75,15 @@ function encode({ patterns, isUnfinished, area, kinds, penalty = 0 }: Reading): 
   };
 }
 
-/** The best places for any of the readings, best first, in one query. */
+/** The best places for any of the interpretations, best first, in one query. */
 export async function findMatches(
   { query, language, near }: SearchContext,
-  readings: Reading[],
+  interpretations: Interpretation[],
 ): Promise<Match[]> {
-  if (readings.every(({ patterns }) => patterns.length === 0)) return [];
+  if (interpretations.every(({ patterns }) => patterns.length === 0)) return [];
   const { lat, lon } = near ?? { lat: 0, lon: 0 };
   const rows = await query(
-    `SELECT total, reading, term_kind, is_whole,
+    `SELECT total, interpretation, term_kind, is_whole,
       NOT (instr(keys, rtrim(typed_area) || ' ') OR instr(keys, typed_area || '.')) AS is_area_unfinished,
       ${townColumns(language)}
     FROM (${BEST_PLACES})
@@ -91,17 +91,17 @@ export async function findMatches(
     CROSS JOIN areas ON areas.id = town.area
     WHERE total NOTNULL ORDER BY total DESC, place`,
     [
-      JSON.stringify(readings.map(encode)),
+      JSON.stringify(interpretations.map(encode)),
       near ? NEARNESS.points : 0,
       lat * UNITS_PER_DEGREE,
       lon * UNITS_PER_DEGREE,
       longitudeScale(lat) ** 2,
     ],
   );
-  return rows.map(([points, reading, termId, isWholeTerm, isAreaUnfinished, ...town]) => ({
+  return rows.map(([points, interpretation, termId, isWholeTerm, isAreaUnfinished, ...town]) => ({
     town: readTown(town),
     points: Number(points),
-    reading: readings[Number(reading)] as Reading,
+    interpretation: interpretations[Number(interpretation)] as Interpretation,
     term: Object.values(TERM_KINDS).find(({ id }) => id === termId) as TermKind,
     isWholeTerm: isWholeTerm === 1,
     isAreaUnfinished: isAreaUnfinished === 1,

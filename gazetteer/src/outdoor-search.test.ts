@@ -116,3 +116,18 @@ test('among equals the one near the last viewed place leads, but no village lead
   expect((await first('kingston', toronto))?.region).toBe('Ontario');
   expect((await first('paris', toronto))?.country).toBe('France');
 });
+
+test.each([
+  ['rouyn', 'Rouyn-Noranda'],
+  ['winnipesaukee', 'Lake Winnipesaukee'],
+  ['algonquin provincial park', 'Algonquin Park'],
+  ['parc de la gaspesie', 'Parc national de la Gaspésie'],
+  ['yoho np', 'Yoho National Park'],
+])('%j is %s for sure, before any larger place that sounds like it', async (text, name) => {
+  expect(await first(text)).toMatchObject({ name, isGuess: false });
+});
+
+test('"np" is Nepal only after a place that lies there', async () => {
+  expect((await gazetteer.search('jasper np', 'en')).missedArea).toBeUndefined();
+  expect(await first('pokhara np')).toMatchObject({ country: 'Nepal', isGuess: false });
+});

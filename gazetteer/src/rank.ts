@@ -1,11 +1,17 @@
 import { distanceKm } from '@windchill/core/places/place';
 
-import { foldWords, nameKey, spellOutStart } from './fold';
+import { foldWords, nameKey, spellOut, spellOutStart } from './fold';
+import {
+  type Phrase,
+  readAsMistyped,
+  readAsNearMiss,
+  readAsTyped,
+  type Interpretation,
+} from './interpretations';
 import { ALL_KIND_WORDS } from './kinds';
 import { findMatches, type Match } from './matches';
 import type { SearchContext } from './query';
 import { MAX_RESULTS, PENALTIES, populationPoints, TERM_KINDS } from './ranking';
-import { type Phrase, readAsMistyped, readAsNearMiss, readAsTyped, type Reading } from './readings';
 
 export interface Ranked extends Match {
   isGuess: boolean;
@@ -40,27 +46,35 @@ function isByOtherName(match: Match): boolean {
 function ignoresSpace(match: Match, { words }: Phrase): boolean {
   const firstWord = (all: string[]): string => spellOutStart(all.slice(0, 1));
   const isLoose = words.length > 1 && match.term === TERM_KINDS.name && !match.isWholeTerm;
-  return isLoose && !match.reading.kinds && firstWord(words) !== firstWord(foldWords(match.town.name));
+  return isLoose && !match.interpretation.kinds && firstWord(words) !== firstWord(foldWords(match.town.name));
 }
 
 /** The start of something may be the same letters by chance. */
 function isFarFetched(match: Match): boolean {
-  const { finishedWord } = match.reading;
+  const { finishedWord } = match.interpretation;
   const lacksWord = finishedWord !== undefined && !foldWords(match.town.name).includes(finishedWord);
   return !match.isWholeTerm && (isByOtherName(match) || match.isAreaUnfinished || lacksWord);
 }
 
 function asTyped(match: Match, phrase: Phrase): Ranked {
-  const crossesComma = phrase.hasComma && !match.reading.area && !match.reading.kinds && isExact(match);
+  const crossesComma =
+    phrase.hasComma && !match.interpretation.area && !match.interpretation.kinds && isExact(match);
   if (ignoresSpace(match, phrase) || (crossesComma && foldWords(match.town.name).length === 1))
     return { ...match, isGuess: true, points: match.points - PENALTIES.ignoredSpace };
   return { ...match, isGuess: isFarFetched(match) };
 }
 
+/** A double-barrelled town also goes by its first half: Rouyn-Noranda. */
+function bearsName(match: Match, { words }: Phrase): boolean {
+  const { kind, name } = match.town;
+  const isFirstHalf = kind === 'town' && nameKey(name.replace(/-.*/, '')) === spellOut(words);
+  return isFirstHalf || (match.isWholeTerm && !isByOtherName(match));
+}
+
 /** However large its town, a correction never comes before a place of the typed name. */
-function asCorrections(corrected: Match[], typed: Ranked[]): Ranked[] {
+function asCorrections(corrected: Match[], typed: Ranked[], phrase: Phrase): Ranked[] {
   const floor = (typed[0]?.points ?? -Infinity) - CORRECTION_SLACK;
-  const ceiling = typed.find((match) => match.isWholeTerm && !isByOtherName(match))?.points ?? Infinity;
+  const ceiling = typed.find((match) => bearsName(match, phrase))?.points ?? Infinity;
   return corrected.flatMap((match) => {
     const points = match.points - PENALTIES.typo - (isByOtherName(match) ? PENALTIES.typoInOtherName : 0);
     const isNew = !typed.some(({ town, isGuess }) => town.id === match.town.id && !isGuess);
@@ -68,7 +82,7 @@ function asCorrections(corrected: Match[], typed: Ranked[]): Ranked[] {
   });
 }
 
-function suspectedTypos(phrase: Phrase, typed: Ranked[]): Reading[] {
+function suspectedTypos(phrase: Phrase, typed: Ranked[]): Interpretation[] {
   const sure = typed.filter(({ isGuess }) => !isGuess);
   const [best] = sure;
   if (!best) return readAsMistyped(phrase);
@@ -76,7 +90,7 @@ function suspectedTypos(phrase: Phrase, typed: Ranked[]): Reading[] {
   const isConvincing =
     best.points >= CONVINCING_POINTS ||
     sure.length === MAX_RESULTS ||
-    (phrase.words.length > 1 && (isExact(best) || !best.reading.area));
+    (phrase.words.length > 1 && (isExact(best) || !best.interpretation.area));
   return isConvincing ? [] : readAsNearMiss(phrase);
 }
 
@@ -84,7 +98,7 @@ function suspectedTypos(phrase: Phrase, typed: Ranked[]): Reading[] {
 function leads(town: Ranked, first: Ranked): boolean {
   const { kind, name } = first.town;
   const isNamedAfterTown = kind === 'ski' || kind === 'airport' || nameKey(name) === nameKey(town.town.name);
-  if (isNamedAfterTown && !first.reading.kinds && distanceKm(town.town, first.town) <= SAME_VALLEY_KM)
+  if (isNamedAfterTown && !first.interpretation.kinds && distanceKm(town.town, first.town) <= SAME_VALLEY_KM)
     return true;
   if (kind === 'hamlet' && isExact(first)) return isExact(town) && first.points - town.points < HAMLET_LEAD;
   // "Mount Washington" says what is meant, although a town in Kentucky bears that name too.
@@ -125,6 +139,6 @@ export async function rank(context: SearchContext, phrase: Phrase): Promise<Rank
   if (phrase.words.length === 0) return [];
   const typed = await matchAsTyped(context, phrase);
   const corrected = await findMatches(context, suspectedTypos(phrase, typed));
-  const ranked = [...typed, ...asCorrections(corrected, typed)].sort((a, b) => b.points - a.points);
+  const ranked = [...typed, ...asCorrections(corrected, typed, phrase)].sort((a, b) => b.points - a.points);
   return withTownFirst(withEachKind(eachOnce(ranked)));
 }

@@ -1,5 +1,5 @@
+import { splits } from './interpretations';
 import type { SearchContext } from './query';
-import { splits } from './readings';
 
 interface TypedArea {
   areaName: string;
@@ -9,7 +9,8 @@ interface TypedArea {
 
 /** The region or country with which the words end. Of a region and its country, the region. */
 export async function findTypedArea(context: SearchContext, words: string[]): Promise<TypedArea | undefined> {
-  const candidates = splits(words);
+  // "jasper np" asks for a national park, not for Nepal.
+  const candidates = splits(words).filter(({ area }) => area !== 'np');
   if (candidates.length === 0) return undefined;
   const [[index, isRegion, areaName] = []] = await context.query(
     `SELECT split.key, is_region, iif(is_region, region, country) ->> ?2 AS name

@@ -8,15 +8,7 @@ import { readCases } from './read-cases';
 const KNOWN_MISSES: Record<string, string[]> = {
   ski: ['a-basin'],
   summit: ['hornli hut', 'mont albert', 'refuge du gouter'],
-  park: [
-    'algonquin park',
-    'voyageurs national park',
-    'boundary waters',
-    'badlands national park',
-    'jasper national park',
-    'riding mountain national park',
-    'whiteshell provincial park',
-  ],
+  park: ['boundary waters', 'jasper national park', 'riding mountain national park'],
   lake: ['lake of the prairies'],
   town: ['happy valley'],
 };

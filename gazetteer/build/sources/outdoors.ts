@@ -87,6 +87,7 @@ export function readOutdoors(): { exact: Entry[]; rough: Entry[] } {
       ...read('usgs-gnis', ({ weight }) => 60 * 2 ** weight),
       // Those with a region took their position from GNIS.
       ...naturalEarth.filter(({ regionCode }) => regionCode),
+      ...read('agency-parks', () => 3000),
       ...read('open-peaks', () => 200),
       ...read('nga-norway', ({ kind, weight }) => (kind === 'hut' ? 300 : 100) * weight),
       ...readCommunities('canada-communities'),

@@ -12,7 +12,7 @@ export interface Phrase {
 }
 
 /** One way to understand a search: a name, and perhaps its kind, and its region or country. */
-export interface Reading {
+export interface Interpretation {
   /** Keys that a term may match. Each may hold one `?`, for any letter. */
   patterns: string[];
   /** Whether a term need only start with a pattern. */
@@ -71,7 +71,7 @@ function cores(words: string[]): { core: string[]; kinds: PlaceKind[] }[] {
   return [...found.values()];
 }
 
-function byKind(typed: string[]): Reading[] {
+function byKind(typed: string[]): Interpretation[] {
   const words = withKindWordFinished(typed);
   return cores(words).map(({ core, kinds }) => ({
     patterns: [spellOut(core)],
@@ -83,7 +83,7 @@ function byKind(typed: string[]): Reading[] {
 }
 
 /** "manitoba winnipeg" */
-function areaFirst(words: string[], isUnfinished: boolean): Reading[] {
+function areaFirst(words: string[], isUnfinished: boolean): Interpretation[] {
   return splits(words).map(({ name: area }) => ({
     patterns: [spellOut(words.slice(area.length))],
     isUnfinished,
@@ -98,7 +98,7 @@ function mistypedName(words: string[]): string[] {
 }
 
 /** One typo leaves the start or the end of an area's name as it was. */
-function mistypedArea({ name, area }: Split): Reading[] {
+function mistypedArea({ name, area }: Split): Interpretation[] {
   if (area.length < MIN_AREA_TYPO_LETTERS) return [];
   const half = Math.floor((area.length - 1) / 2);
   return [
@@ -107,7 +107,7 @@ function mistypedArea({ name, area }: Split): Reading[] {
   ];
 }
 
-export function readAsTyped({ words, hasComma }: Phrase): Reading[] {
+export function readAsTyped({ words, hasComma }: Phrase): Interpretation[] {
   return [
     { patterns: unfinishedKeys(words), isUnfinished: !hasComma },
     ...byKind(words),
@@ -120,12 +120,12 @@ export function readAsTyped({ words, hasComma }: Phrase): Reading[] {
 }
 
 /** For a search that found something. Only a short typo is likely to spell another name by chance. */
-export function readAsNearMiss({ words, hasComma }: Phrase): Reading[] {
+export function readAsNearMiss({ words, hasComma }: Phrase): Interpretation[] {
   return hasComma || words.join('').length > MAX_NEAR_MISS_LETTERS ? [] : [{ patterns: mistypedName(words) }];
 }
 
 /** For a search that found nothing. */
-export function readAsMistyped({ words, hasComma }: Phrase): Reading[] {
+export function readAsMistyped({ words, hasComma }: Phrase): Interpretation[] {
   return [
     { patterns: hasComma ? [] : mistypedName(words), isUnfinished: words.join('').length > MIN_TYPO_LETTERS },
     ...cores(words).map(({ core, kinds }) => ({ patterns: mistypedName(core), kinds })),
