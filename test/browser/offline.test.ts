@@ -71,8 +71,19 @@ withOwnServer(
     await button(page, /^Air minus 30 at 40 km\/h/).click();
     await expect(headline(page)).toHaveText('−48°');
 
+    await openTab(page, 'Plan');
+    await expect(shown(page, 'Best window')).toBeVisible();
+
+    await openTab(page, 'Saved');
+    await expect(button(page, 'Options for Winnipeg')).toBeVisible();
+
     await openTab(page, 'Map');
     await expectPainted(page, OUTLINE_LAND);
+
+    await button(page, 'Settings').click();
+    const download = page.waitForEvent('download');
+    await shown(page, 'Export a backup').click();
+    expect((await download).suggestedFilename()).toMatch(/\.json$/);
 
     await page.goto('/search');
     await page.getByLabel('Search places').fill('yellowknife');
@@ -96,7 +107,7 @@ withOwnServer(
     expect(kept).toEqual(
       expect.arrayContaining(['/index.html', ...icons.map(({ src }: { src: string }) => src)]),
     );
-    expect(kept.filter((path) => /^\/(?:weather|alerts)|\.db$/.test(path))).toEqual([]);
+    expect(kept.filter((path) => /^\/(?:weather|alerts|observations|layer)|\.db$/.test(path))).toEqual([]);
 
     const gazetteer = page.waitForRequest('**/*.db');
     await page.evaluate(() => dispatchEvent(new Event('appinstalled')));

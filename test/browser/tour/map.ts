@@ -1,7 +1,7 @@
 import type { Leg } from './leg';
 import { button, expect, openTab } from '../app';
 
-export const map: Leg = async ({ page, text: { common, map }, at }) => {
+export const map: Leg = async ({ page, text: { common, map, mapLayer, timeControl }, at }) => {
   await openTab(page, common.map);
   await page.context().grantPermissions(['geolocation']);
   await page.context().setGeolocation({ latitude: 62.40123, longitude: -114.51234 });
@@ -11,6 +11,11 @@ export const map: Leg = async ({ page, text: { common, map }, at }) => {
   await expect(page.getByRole('dialog')).toContainText(/Yellowknife.*°/);
   await at('Map, with its sheet');
   await button(page, common.close).click();
+  const colours = page.getByRole('switch', { name: mapLayer.toggle });
+  await button(page, timeControl.later).click();
+  await colours.uncheck();
+  await at('Map, an hour on, with the colours off', new RegExp(mapLayer.off));
+  await colours.check();
 };
 
 export const mapOffline: Leg = async ({ text: { map, mapLayer }, at }) => {

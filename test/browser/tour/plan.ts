@@ -36,3 +36,8 @@ export const plan: Leg = async ({ page, text: { common, form, notify, plan }, at
   await page.getByRole('button', { expanded: false }).first().click();
   await at('Plan, set up, with a cell’s worst time');
 };
+
+export const planOffline: Leg = async ({ page, text: { common, place }, at }) => {
+  await openTab(page, common.plan);
+  await at('Plan, offline and stale', new RegExp(`^${place.offline('')}`));
+};

@@ -14,10 +14,16 @@ export const settings: Leg = async ({ page, text: { backup, common, settings }, 
     await at(`Settings, ${name}`);
     await button(page, common.back).click();
   }
-  const chooser = page.waitForEvent('filechooser');
-  await shown(page, backup.import).click();
-  const buffer = Buffer.from(writeBackup(FULL_USER_DATA));
-  await (await chooser).setFiles({ name: 'backup.json', mimeType: 'application/json', buffer });
+  async function importFile(content: string) {
+    const chooser = page.waitForEvent('filechooser');
+    await shown(page, backup.import).click();
+    const buffer = Buffer.from(content);
+    await (await chooser).setFiles({ name: 'backup.json', mimeType: 'application/json', buffer });
+  }
+  await importFile('{}');
+  await at('Settings, a refused backup', backup.refused);
+  await closeDialog(page, common.close);
+  await importFile(writeBackup(FULL_USER_DATA));
   await at('Settings, a backup’s preview', backup.question);
   await closeDialog(page, common.cancel);
   await button(page, settings.deleteAll.name).click();

@@ -1,4 +1,5 @@
 // The catalogues that the tour reads. With their types, a renamed message fails `npm run check`.
+export * from '../../../client/src/i18n/catalogues/alerts';
 export * from '../../../client/src/i18n/catalogues/backup';
 export * from '../../../client/src/i18n/catalogues/calculator';
 export * from '../../../client/src/i18n/catalogues/common';
@@ -15,5 +16,6 @@ export * from '../../../client/src/i18n/catalogues/saved';
 export * from '../../../client/src/i18n/catalogues/search';
 export * from '../../../client/src/i18n/catalogues/settings';
 export * from '../../../client/src/i18n/catalogues/shell';
+export * from '../../../client/src/i18n/catalogues/time-control';
 export * from '../../../client/src/i18n/catalogues/weather';
 export * from '../../../client/src/i18n/catalogues/notify';

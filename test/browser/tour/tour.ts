@@ -8,9 +8,9 @@ import { day } from './day';
 import type { Leg, Text } from './leg';
 import { map, mapOffline } from './map';
 import { place, placeFromSearch, placeOffline } from './place';
-import { plan } from './plan';
+import { plan, planOffline } from './plan';
 import { savedEmpty, savedOffline } from './saved';
-import { search } from './search';
+import { search, searchAgain } from './search';
 import { settings } from './settings';
 import { makeAlert, NOW_MS, type Scene } from '../../forecasts';
 import { CLEAR, SNOW } from '../../scenes';
@@ -48,6 +48,7 @@ const LEGS = [
   placeFromSearch,
   savedEmpty,
   place,
+  searchAgain,
   plan,
   day,
   calculator,
@@ -56,6 +57,7 @@ const LEGS = [
   tenHoursOffline,
   mapOffline,
   savedOffline,
+  planOffline,
   placeOffline,
 ];
 
