@@ -114,16 +114,18 @@ export function PlaceWeather({ place, parts, onSettled }: PlaceWeatherProps): Re
                   onRefresh={onRefresh}
                   share={<parts.Share place={place} view={view} />}
                 />
-                <PlaceRows place={place} view={view} measured={measured} />
-                <HoursCard
-                  title={text.next24}
-                  slots={view.next24}
-                  coldest={view.coldest}
-                  now={view.now}
-                  limit={limit}
-                  place={place}
-                  Chart={parts.Chart}
-                />
+                <LowPriority>
+                  <PlaceRows place={place} view={view} measured={measured} />
+                  <HoursCard
+                    title={text.next24}
+                    slots={view.next24}
+                    coldest={view.coldest}
+                    now={view.now}
+                    limit={limit}
+                    place={place}
+                    Chart={parts.Chart}
+                  />
+                </LowPriority>
               </>
             }
             second={

@@ -57,7 +57,7 @@ export function useTiles(): Tiles {
     complete,
     credits: [...(style ? TILE_CREDITS : []), ...(complete ? [] : OUTLINE_CREDITS)],
     onLoading() {
-      stall.current ??= setTimeout(() => setDrawn(undefined), STALL_MS);
+      if (!stall.current) stall.current = setTimeout(() => setDrawn(undefined), STALL_MS);
     },
     onDrawn() {
       clearTimeout(stall.current);
