@@ -13,6 +13,7 @@ export async function startProduction({
   dist = 'dist',
   port: wanted = 0,
   climate = (_point: Coordinates) => (_ms: number) => ({}),
+  alertsAt = (_point: string | null): object[] => [],
   gfs = COLD_WORLD,
 } = {}) {
   const providers = await startLoopback((response, call) => {
@@ -20,7 +21,9 @@ export async function startProduction({
     const asked = (name: string) => Number(call.url.searchParams.get(name));
     const readingAt = climate({ lat: asked('latitude'), lon: asked('longitude') });
     const body =
-      call.url.pathname === '/v1/forecast' ? openMeteoBody({ nowMs: Date.now(), readingAt }) : nwsBody();
+      call.url.pathname === '/v1/forecast'
+        ? openMeteoBody({ nowMs: Date.now(), readingAt })
+        : nwsBody(...alertsAt(call.url.searchParams.get('point')));
     json(body)(response, call);
   });
   const port = wanted || (await getPort());

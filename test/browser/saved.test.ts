@@ -61,7 +61,8 @@ for (const [device, pointerOf] of Object.entries({ mouse, finger })) {
       await expect(names(page)).toHaveText(['B', 'C', 'A']);
 
       // This row lies where the dialog's buttons appear, so letting go must not press one.
-      await page.setViewportSize({ width: 390, height: 540 });
+      const { y } = await centre(button(page, /^A,/));
+      await page.setViewportSize({ width: 390, height: 2 * Math.round(y - 75) });
       await pointer.down(await centre(button(page, /^A,/)));
       await expect(page.getByRole('dialog', { name: 'Rename' })).toBeVisible();
       await pointer.up();
@@ -78,7 +79,7 @@ for (const [device, pointerOf] of Object.entries({ mouse, finger })) {
 }
 
 test.describe('a list longer than the screen', () => {
-  test.use({ hasTouch: true, viewport: { width: 390, height: 440 } });
+  test.use({ hasTouch: true, viewport: { width: 390, height: 520 } });
 
   test('scrolls under a finger, and its rows drag to the right place once scrolled', async ({ page }) => {
     await savePlaces(page, ...'ABCDEF');
@@ -96,7 +97,10 @@ test.describe('a list longer than the screen', () => {
     await expect(names(page)).toHaveText([...'ABCDFE']);
 
     await test.step('picking a row up and putting it back moves neither it nor the list', async () => {
-      for (const top of [180, 110]) {
+      // Away from the list's edges, where a held row makes it scroll.
+      await row(page, 'C').evaluate((view) => view.scrollIntoView({ block: 'center' }));
+      const centred = await list.evaluate((view) => Math.round(view.scrollTop));
+      for (const top of [centred + 10, centred - 60]) {
         await list.evaluate((view, to) => void (view.scrollTop = to), top);
         await pickUp(pointer, row(page, 'C'));
         await pointer.up();

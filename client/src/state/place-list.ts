@@ -2,7 +2,6 @@ import { createStore, type StoreApi } from 'zustand';
 
 import { createLoader, type Loader } from './loader';
 import { OutdatedError, type Ports } from '../ports';
-import type { UserStore } from './user/user-store';
 
 export interface ListDownload {
   /** Unknown where the list is on the device, and only has to be opened. */
@@ -16,11 +15,9 @@ export interface PlaceList extends Loader<void> {
   download: StoreApi<ListDownload>;
 }
 
-export function createPlaceList({ places }: Ports, user: UserStore): PlaceList {
+export function createPlaceList({ places }: Ports): PlaceList {
   const download = createStore<ListDownload>(() => ({}));
   async function prepare(): Promise<void> {
-    // In a browser, two databases must not be the first to open at once.
-    await user.load();
     try {
       await places.prepare((fraction) => download.setState({ percent: Math.floor(fraction * 100) }));
     } catch (error) {

@@ -59,7 +59,7 @@ export function createStore(ports: Ports): Store {
     chosenTime: createChosenTime(clock),
     user,
     places: createPlaceStore(ports, user, weather, clock),
-    placeList: createPlaceList(ports, user),
+    placeList: createPlaceList(ports),
     weather,
     firstScreen: createLoader(readFirstScreen),
     changeSettings: (change) =>

@@ -9,7 +9,7 @@ interface LowPriorityProps {
   children: ReactNode;
 }
 
-/** For what is out of sight: it is first drawn, and follows a change of unit or theme, after everything else. */
+/** For what can wait a frame: it is first drawn, and follows a change of unit or theme, after everything else. */
 export function LowPriority({ when = true, placeholder, children }: LowPriorityProps): ReactNode {
   const format = useFormat();
   const scheme = useScheme();
