@@ -14,9 +14,13 @@ export interface PlacedSchedule extends Schedule {
   now: LocalTime;
 }
 
+interface Choices extends Pick<UserData, 'routines' | 'saved' | 'limit'> {
+  settings: Pick<UserData['settings'], 'tempUnit'>;
+}
+
 /** Each routine by the forecast of its own place, or else by the viewed one. */
 export function schedulesOf(
-  { routines, saved, limit, settings }: Pick<UserData, 'routines' | 'saved' | 'limit' | 'settings'>,
+  { routines, saved, limit, settings }: Choices,
   viewed: View,
   viewAt: (place: SavedPlace) => View | null,
 ): PlacedSchedule[] {

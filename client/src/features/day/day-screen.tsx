@@ -16,7 +16,7 @@ import { SunLine } from './sun-line';
 import { dayText } from '../../i18n/catalogues/day';
 import { capitalised } from '../../i18n/format/format';
 import { useNow } from '../../state/use-now';
-import { useLimit } from '../../state/user/use-limit';
+import { useLimit } from '../../weather/use-limit';
 import { useUserData } from '../../state/user/use-user-data';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';

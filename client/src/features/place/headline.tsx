@@ -9,7 +9,7 @@ import { headlineRemarks, isWetLater, limitBadge } from './headline-wording';
 import { commonText } from '../../i18n/catalogues/common';
 import { placeText } from '../../i18n/catalogues/place';
 import { weatherText } from '../../i18n/catalogues/weather';
-import { useLimit } from '../../state/user/use-limit';
+import { useLimit } from '../../weather/use-limit';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/layout';
 import { goTo } from '../../ui/navigation';

@@ -4,7 +4,7 @@ import RadioTower from 'lucide-react-native/icons/radio-tower';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useLimit } from '../../state/user/use-limit';
+import { useLimit } from '../../weather/use-limit';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
 import { ExternalLink } from '../../ui/link';

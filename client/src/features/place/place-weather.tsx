@@ -17,7 +17,7 @@ import { SaveStar } from './save-star';
 import { commonText } from '../../i18n/catalogues/common';
 import { placeText } from '../../i18n/catalogues/place';
 import { dotted } from '../../i18n/format/format';
-import { useLimit } from '../../state/user/use-limit';
+import { useLimit } from '../../weather/use-limit';
 import { IconButton } from '../../ui/button';
 import { Columns } from '../../ui/layout';
 import { LowPriority } from '../../ui/low-priority';

@@ -15,7 +15,7 @@ import { RoutinesCard } from './routines/routines-card';
 import { WindowsCard } from './windows-card';
 import { commonText } from '../../i18n/catalogues/common';
 import { planText } from '../../i18n/catalogues/plan';
-import { useLimit } from '../../state/user/use-limit';
+import { useLimit } from '../../weather/use-limit';
 import { useUserData } from '../../state/user/use-user-data';
 import { Columns, useWide } from '../../ui/layout';
 import { LowPriority } from '../../ui/low-priority';

@@ -13,7 +13,7 @@ import { listed } from '../../i18n/format/format';
 import { FORECAST } from '../../state/forecasts/resources';
 import { useResource } from '../../state/forecasts/use-resource';
 import { useNow } from '../../state/use-now';
-import { useLimit } from '../../state/user/use-limit';
+import { useLimit } from '../../weather/use-limit';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
 import { useFormat } from '../../ui/preferences';

@@ -11,7 +11,7 @@ import { OtherCredit } from './other-credit';
 import { OutingPill } from './outing-pill';
 import { SummaryRow } from '../summary-row';
 import { useSchedules } from './use-schedules';
-import { useLimit } from '../../state/user/use-limit';
+import { useLimit } from '../use-limit';
 import { useUserData } from '../../state/user/use-user-data';
 import { Icon } from '../../ui/icon';
 import { goTo } from '../../ui/navigation';

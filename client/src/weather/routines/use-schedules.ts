@@ -3,14 +3,16 @@ import { type PlacedSchedule, schedulesOf } from '@windchill/core/plan/routines'
 
 import { useCachedForecasts } from '../../state/forecasts/use-cached-forecasts';
 import { useUserData } from '../../state/user/use-user-data';
+import { useFormat } from '../../ui/preferences';
 
 /** The person's routines, given the viewed place's forecast. Those of their own places are kept fresh too. */
 export function useSchedules(view: View | undefined): PlacedSchedule[] {
-  const data = useUserData(({ routines, saved, limit, settings }) => ({ routines, saved, limit, settings }));
+  const data = useUserData(({ routines, saved, limit }) => ({ routines, saved, limit }));
+  const { tempUnit } = useFormat();
   const places = data.saved.filter(({ id }) => data.routines.some(({ placeId }) => placeId === id));
   const forecasts = useCachedForecasts(places, { fetch: true });
   if (!view) return [];
-  return schedulesOf(data, view, (place) => {
+  return schedulesOf({ ...data, settings: { tempUnit } }, view, (place) => {
     const forecast = forecasts[places.indexOf(place)]?.forecast;
     return forecast ? viewOf(forecast, view.now.ms) : null;
   });

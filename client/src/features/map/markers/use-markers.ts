@@ -4,7 +4,7 @@ import type { SavedPlace } from '@windchill/core/places/place';
 import { mergeMarkers } from './merge';
 import { useCachedForecasts } from '../../../state/forecasts/use-cached-forecasts';
 import { useNow } from '../../../state/use-now';
-import { useLimit } from '../../../state/user/use-limit';
+import { useLimit } from '../../../weather/use-limit';
 import { useUserData } from '../../../state/user/use-user-data';
 import { useFormat } from '../../../ui/preferences';
 import { useTextScale } from '../../../ui/text-scale';

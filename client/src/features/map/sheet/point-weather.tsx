@@ -4,7 +4,7 @@ import { type DimensionValue, StyleSheet, View } from 'react-native';
 
 import { PointReading } from './reading';
 import { commonText } from '../../../i18n/catalogues/common';
-import { useLimit } from '../../../state/user/use-limit';
+import { useLimit } from '../../../weather/use-limit';
 import { Fill, Row } from '../../../ui/layout';
 import { useColors, useFormat, useText } from '../../../ui/preferences';
 import { Text } from '../../../ui/text';
