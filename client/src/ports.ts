@@ -99,6 +99,9 @@ export interface ResponseCache {
 /** Another browser tab holds the stored data. Reading again takes it over. */
 export class OpenElsewhereError extends Error {}
 
+/** A browser could not download the code that reads the stored data. The data itself is sound. */
+export class NotLoadedError extends Error {}
+
 export interface Storage {
   /**
    * What has been stored so far. Rejects, and changes nothing, where that cannot be read. Storage that is sure to be

@@ -47,6 +47,24 @@ test('the first save asks the browser to keep the data, and a damaged database c
   await expect(shown(page, 'Choose a place')).toBeVisible();
 });
 
+test('when the code that reads the data fails to download, erasing is not offered', async ({
+  page,
+  context,
+}) => {
+  await openPlace(page, WINNIPEG);
+  await button(page, 'Save place').click();
+  await expect(shown(page, 'Added to Saved')).toBeVisible();
+  for (const code of ['**/*.wasm', '**/database-*.js']) {
+    await context.route(code, (route) => route.abort());
+    await page.goto('/');
+    await expect(shown(page, /could not be loaded\. Check your connection/)).toBeVisible();
+    await expect(button(page, 'Start over')).toBeHidden();
+    await context.unroute(code);
+    await button(page, 'Try again').click();
+    await expect(button(page, 'Remove from Saved')).toBeVisible();
+  }
+});
+
 test('a first visit that ran out of room recovers by itself once there is plenty', async ({
   origin,
   playwright,

@@ -1,5 +1,5 @@
 import type { Queue } from './storage';
-import { OpenElsewhereError } from '../../ports';
+import { NotLoadedError, OpenElsewhereError } from '../../ports';
 
 const NAME = 'stored-data';
 const HANDED_OVER = 'handed-over';
@@ -72,6 +72,7 @@ export async function openAsOnlyUser<T>(open: () => Promise<T>, queue: Queue): P
     if (erasing) await removeFiles();
     return await open();
   } catch (error) {
+    if (/wasm|WebAssembly/.test(String(error))) throw new NotLoadedError();
     // A closed page's worker can outlive its lock by seconds, if it was busy.
     if (!String(error).includes('NoModificationAllowedError') || reloads >= MAX_RELOADS) throw error;
     await new Promise((resolve) => setTimeout(resolve, reloads * BACK_OFF_MS));

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 
 import type { Database } from './database';
-import type { Storage } from '../../ports';
+import { NotLoadedError, type Storage } from '../../ports';
 
 /** Runs one statement and gives its rows as arrays of values. */
 export type Sql = (sql: string, params: (string | number | null)[]) => Promise<unknown[][]>;
@@ -27,7 +27,8 @@ export function createStorage(file: DatabaseFile): Storage {
 
   async function openAndMigrate(): Promise<Database> {
     // In a browser Drizzle is a chunk of its own, which loads while SQLite's worker starts.
-    const [opened, { migratedDatabase }] = await Promise.all([sql ?? file.open(queue), import('./database')]);
+    const code = import('./database').catch(() => Promise.reject(new NotLoadedError()));
+    const [opened, { migratedDatabase }] = await Promise.all([sql ?? file.open(queue), code]);
     return migratedDatabase((sql = opened));
   }
 

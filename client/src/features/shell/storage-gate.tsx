@@ -14,15 +14,16 @@ import { ErrorText } from '../../ui/error-text';
 import { useText } from '../../ui/preferences';
 import { useToast } from '../../ui/toast';
 
-function Unreadable(): ReactNode {
+/** Where only the code that reads it failed to arrive, erasing would lose sound data for nothing. */
+function Unreadable({ codeMissing }: { codeMissing: boolean }): ReactNode {
   const { user } = useStore();
-  const { unreadable, goOnWithout, startOver } = useText(shellText);
+  const { unreadable, notLoaded, goOnWithout, startOver } = useText(shellText);
   const [step, setStep] = useState<'asking' | 'failed'>();
   return (
-    <MessageScreen icon={Database} title={unreadable.title} body={unreadable.body}>
+    <MessageScreen icon={Database} title={unreadable.title} body={codeMissing ? notLoaded : unreadable.body}>
       <Button label={unreadable.retry} onPress={() => void user.reload()} />
       <Button kind="raised" label={goOnWithout} onPress={user.detach} />
-      <Button kind="raised" label={startOver.name} onPress={() => setStep('asking')} />
+      {!codeMissing && <Button kind="raised" label={startOver.name} onPress={() => setStep('asking')} />}
       {step === 'failed' && <ErrorText message={startOver.failed} />}
       {step === 'asking' && (
         <ConfirmDialog
@@ -46,7 +47,8 @@ export function StorageGate({ children }: { children: ReactNode }): ReactNode {
 
   useEffect(() => user.onWriteFailure(() => toast({ message })), [user, toast, message]);
 
-  if (status === 'unreadable') return <Unreadable />;
+  if (status === 'unreadable' || status === 'notLoaded')
+    return <Unreadable codeMissing={status === 'notLoaded'} />;
   if (status === 'elsewhere') {
     return (
       <MessageScreen icon={AppWindow} title={title} body={body}>

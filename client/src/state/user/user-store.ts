@@ -2,11 +2,11 @@ import { defaultSettings, regionalSettings } from '@windchill/core/user/settings
 import { emptyUserData, type UserData } from '@windchill/core/user/user-data';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { OpenElsewhereError, type Ports } from '../../ports';
+import { NotLoadedError, OpenElsewhereError, type Ports } from '../../ports';
 
 export interface UserState {
   /** `detached`: the person goes on without their unreadable data, which is left untouched. */
-  status: 'loading' | 'ready' | 'elsewhere' | 'unreadable' | 'detached';
+  status: 'loading' | 'ready' | 'elsewhere' | 'notLoaded' | 'unreadable' | 'detached';
   data: UserData;
 }
 
@@ -34,6 +34,7 @@ export interface UserStore {
 }
 
 function statusAfter(error: unknown): UserState['status'] {
+  if (error instanceof NotLoadedError) return 'notLoaded';
   return error instanceof OpenElsewhereError ? 'elsewhere' : 'unreadable';
 }
 
