@@ -7,6 +7,7 @@ import { Card } from './layout';
 import { useColors } from './preferences';
 import { useFocusReturn } from './screen-focus';
 import { Text } from './text';
+import { useTextScale } from './text-scale';
 import { space } from './tokens';
 
 interface DialogProps {
@@ -22,6 +23,8 @@ interface DialogProps {
 export function Dialog({ title, onClose, form, children }: DialogProps): ReactNode {
   const colors = useColors();
   const { top, bottom } = useSafeAreaInsets();
+  // Large text takes the margins' room, so that a long word stays whole.
+  const tight = useTextScale() > 1.5;
   useFocusReturn();
   return (
     <Modal
@@ -38,6 +41,7 @@ export function Dialog({ title, onClose, form, children }: DialogProps): ReactNo
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             styles.center,
+            tight && { paddingHorizontal: space.xs },
             { paddingTop: top + space.l, paddingBottom: bottom + space.l },
           ]}
         >
@@ -46,7 +50,10 @@ export function Dialog({ title, onClose, form, children }: DialogProps): ReactNo
             onStartShouldSetResponder={() => !form}
             onResponderRelease={onClose}
           />
-          <Card style={styles.dialog} onAccessibilityEscape={onClose}>
+          <Card
+            style={[styles.dialog, tight && { paddingHorizontal: space.m }]}
+            onAccessibilityEscape={onClose}
+          >
             <Text heading={2} size="heading" weight="bold">
               {title}
             </Text>
