@@ -1,27 +1,16 @@
 import { placeKey } from '@windchill/core/places/place';
-import {
-  type Decision,
-  DecisionSchema,
-  noticeId,
-  noticesOf,
-  notifying,
-  targetOf,
-} from '@windchill/core/plan/notices';
-import * as v from 'valibot';
+import { type Decision, noticeId, noticesOf, notifying, targetOf } from '@windchill/core/plan/notices';
 
 import type { Feed } from './refresh';
 import { noticeText } from '../i18n/catalogues/notice';
 import { deviceTime } from '../i18n/format/time-format';
 import type { Notifier } from '../ports';
+import { readDecisions, storeDecisions } from '../state/notice-decisions';
 import type { Store } from '../state/store';
 import { noticeMessage } from '../weather/wording/notice';
 
-const STORED_AS = 'noticeDecisions';
-const DecisionsSchema = v.fallback(v.array(DecisionSchema), []);
-
 /** The one scheduler of notifications. */
 export function createNoticeFeed({ clock, ports, weather }: Store, notifier: Notifier): Feed {
-  const { deviceState } = ports.storage;
   let earlier: Decision[] | undefined;
   let scheduled: string | undefined;
 
@@ -38,7 +27,7 @@ export function createNoticeFeed({ clock, ports, weather }: Store, notifier: Not
       const allowed = places.length > 0 && (await notifier.access()) === 'granted';
       const forecasts = await Promise.all(places.map((place) => weather.cachedForecast(place)));
       const byPlace = new Map(places.map((place, index) => [placeKey(place), forecasts[index]]));
-      earlier ??= v.parse(DecisionsSchema, await deviceState.get(STORED_AS));
+      earlier ??= await readDecisions(ports);
       const now = deviceTime(clock.now());
       const { notices, decisions } = allowed
         ? noticesOf(data, { forecastOf: (place) => byPlace.get(placeKey(place)), now, earlier })
@@ -53,12 +42,15 @@ export function createNoticeFeed({ clock, ports, weather }: Store, notifier: Not
       const plan = JSON.stringify([notifications, decisions]);
       if (!forced && plan === scheduled) return;
 
-      const sent = decisions.filter(({ atMs }) => atMs <= now.ms).map(noticeId);
+      // An update waits under the name of the one that was sent, and has to go when it no longer holds.
+      const waiting = earlier.filter(({ atMs }) => atMs > now.ms).map(noticeId);
+      const due = decisions.filter(({ atMs }) => atMs <= now.ms).map(noticeId);
+      const sent = due.filter((id) => !waiting.includes(id));
       const { channel } = noticeText[format.language];
       await (allowed ? notifier.schedule(notifications, { sent, channel }) : notifier.clear());
       const changed = JSON.stringify(decisions) !== JSON.stringify(earlier);
       [scheduled, earlier] = [plan, decisions];
-      if (changed) await deviceState.set(STORED_AS, decisions);
+      if (changed) await storeDecisions(ports, decisions);
     },
   };
 }

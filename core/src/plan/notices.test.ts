@@ -41,12 +41,15 @@ const brief = ({ at: time, outing, update }: Notice) =>
 /** Each call plans again with the last one's decisions, as a phone does. */
 function phone(...routines: Routine[]) {
   let earlier: Decision[] = [];
-  return (forecast: StoredForecast | undefined, ms = NOW_MS) => {
-    const plan = noticesOf(person(...routines), {
-      forecastOf: () => forecast,
-      now: { ms, offsetMin: -300 },
-      earlier,
-    });
+  return (forecast: StoredForecast | undefined, ms = NOW_MS, lastViewed = WINNIPEG) => {
+    const plan = noticesOf(
+      { ...person(...routines), lastViewed },
+      {
+        forecastOf: () => forecast,
+        now: { ms, offsetMin: -300 },
+        earlier,
+      },
+    );
     earlier = JSON.parse(JSON.stringify(plan.decisions));
     return plan.notices.map(brief);
   };
@@ -180,7 +183,47 @@ describe('silence never means safe', () => {
       expect(plan(makeForecast({ asOfMs: ms }), ms)[0]).toBe(`${time} update past`);
   });
 
-  test('one that was turned on after its time waits for the next', () => {
-    expect(phone(recess())(makeForecast(), at('07T20:00'))[0]).toBe('08T19:00 past');
+  test.each([
+    ['07T20:00', '07T20:10'],
+    ['07T23:00', '08T06:00'],
+    ['08T09:30', '08T09:30'],
+  ])('one that is turned on at %s, after its time, comes at %s, and once', (turnedOn, comes) => {
+    const plan = phone(recess({ weekdays: [5], notify: IN_TROUBLE }));
+    const coming = (ms: number) => plan(makeForecast(), ms).slice(0, -1);
+    expect(coming(at(turnedOn))).toEqual([`${comes} past`]);
+    if (comes !== turnedOn) expect(coming(at(comes) - 1)).toEqual([`${comes} past`]);
+    expect(coming(at(comes) + 1)).toEqual([]);
+  });
+
+  test('back online after days, it tells of tomorrow though the evening’s time has passed', () => {
+    const plan = phone(recess({ notify: IN_TROUBLE }));
+    plan(makeForecast(MILD));
+    expect(plan(makeForecast({ asOfMs: at('11T20:00') }), at('11T20:00'))[0]).toBe('11T20:10 past');
+  });
+
+  test('a look at another place sends nothing, repeats nothing, and costs no later update', () => {
+    const plan = phone(recess({ weekdays: [5] }));
+    plan(makeForecast(MILD));
+    expect(plan(undefined, at('07T20:00'), YELLOWKNIFE)).toEqual(['07T20:10 no forecast']);
+    expect(plan(makeForecast(MILD), at('07T20:01'))).toEqual(['14T19:00 no forecast']);
+    expect(plan(makeForecast(), at('08T07:00'))[0]).toBe('08T07:00 update past');
+  });
+
+  test('a worse category is told, though the verdict stays, and a milder word never follows it', () => {
+    const plan = phone(recess({ weekdays: [5] }));
+    const fetch = (time: string, reading: { tempC: number } | null) =>
+      plan(makeForecast({ readingAt: (hour) => hour.includes('08T10') && reading }), at(time)).slice(0, -1);
+    expect(fetch('07T18:30', { tempC: -20 })).toEqual(['07T19:00 past']);
+    expect(fetch('08T06:30', { tempC: -23 })).toEqual([]);
+    expect(fetch('08T07:00', { tempC: -32 })).toEqual(['08T07:00 update past']);
+    expect([...fetch('08T07:30', { tempC: -20 }), ...fetch('08T08:00', null)]).toEqual([]);
+  });
+
+  test('a night shift that turns bad while under way is told, and once', () => {
+    const plan = phone(recess({ weekdays: [5], startMin: 1320, endMin: 1800, notify: IN_TROUBLE }));
+    const fetch = (time: string) => plan(makeForecast({ asOfMs: at(time) }), at(time)).slice(0, -1);
+    plan(makeForecast(MILD));
+    expect(fetch('08T23:00')).toEqual(['08T23:00 update past']);
+    expect([...fetch('09T01:00'), ...fetch('09T02:00')]).toEqual([]);
   });
 });

@@ -4,8 +4,9 @@ import type { Routine } from './choices';
 import { routinePlace } from './routine-place';
 import { type Occurrence, type Schedule, scheduleOf } from './schedule';
 import { type Span, spansOf } from './spans';
+import { CATEGORIES, severity } from '../exposure/exposure';
 import { placeTime } from '../forecast/hours';
-import { HOUR_MS, localDate, type LocalTime, MINUTE_MS } from '../forecast/local-time';
+import { DAY_MS, HOUR_MS, localDate, type LocalTime, MINUTE_MS } from '../forecast/local-time';
 import type { StoredForecast } from '../forecast/merge';
 import { viewOf } from '../forecast/view';
 import { type Place, placeKey } from '../places/place';
@@ -15,6 +16,10 @@ import type { UserData } from '../user/user-data';
 const EVENING_HOUR = 19;
 const NIGHT = { fromHour: 22, toHour: 6 };
 const TRUSTED_FOR_HOURS = 48;
+/** So that looking through places, or trying a setting, sends nothing. */
+const SETTLE_MS = 10 * MINUTE_MS;
+/** From the evening before a routine to the end of the longest one. */
+const REMEMBERED_MS = 3 * DAY_MS;
 /** iOS keeps no more. */
 const MAX_PENDING = 64;
 
@@ -24,8 +29,8 @@ export const DecisionSchema = v.object({
   subject: v.string(),
   date: v.string(),
   atMs: v.number(),
-  /** Empty for good news, and for silence. */
-  troubles: v.array(v.string()),
+  /** Empty for silence. */
+  facts: v.array(v.string()),
   /** Only where no recent forecast stood behind it: the time of the last one, or zero. */
   lastForecastMs: v.optional(v.number()),
 });
@@ -60,6 +65,10 @@ export interface NoticePlan {
   decisions: Decision[];
 }
 
+function subjectOf({ id }: Routine, place: Place): string {
+  return `${id} ${placeKey(place)}`;
+}
+
 export function noticeId({ subject, date }: Decision): string {
   return `${subject} ${date}`;
 }
@@ -85,15 +94,21 @@ function dueMs({ notify }: Routine, { date, from }: Span, clock: PlaceClock): nu
   return ahead === 'evening' ? hourOn(date, EVENING_HOUR - 24, clock) : from.ms - ahead * MINUTE_MS;
 }
 
-/** At once. At night it waits for the morning, or until an hour before the start. */
-function updateMs({ from }: Span, nowMs: number, clock: PlaceClock): number {
+/** For one whose own time has passed. At night it waits for the morning, but never past an hour before the start. */
+function lateMs({ from }: Span, nowMs: number, wantedMs: number, clock: PlaceClock): number {
   const morning = localDate(clock(nowMs + (24 - NIGHT.fromHour) * HOUR_MS));
-  return Math.max(nowMs, Math.min(hourOn(morning, NIGHT.toHour, clock), from.ms - HOUR_MS));
+  const awakeMs = Math.max(wantedMs, hourOn(morning, NIGHT.toHour, clock));
+  return Math.max(nowMs, Math.min(awakeMs, from.ms - HOUR_MS));
 }
 
-/** Hours that are missing count too: they may be the bad ones. */
-function troublesOf({ verdict, hazards }: Occurrence): string[] {
-  return verdict === 'notPast' ? hazards : [verdict, ...hazards];
+/** Missing hours may be the bad ones, but that is no news after "past". */
+const TROUBLES = { past: ['past', 'unknown'], unknown: ['unknown'], notPast: [] };
+
+/** What a notice gets across. A later one must add to it, as each worse category from High risk on does. */
+function factsOf({ verdict, hazards, worst }: Occurrence, { notify }: Routine): string[] {
+  const troubles = [...TROUBLES[verdict], ...hazards];
+  const risks = CATEGORIES.slice(CATEGORIES.indexOf('high'), severity(worst?.category ?? null));
+  return troubles.length > 0 || notify?.when === 'always' ? ['reading', ...troubles, ...risks] : [];
 }
 
 function isTrusted({ worst, sources }: Occurrence, atMs: number): boolean {
@@ -121,31 +136,35 @@ function planRoutine(
   const view = forecast ? viewOf(forecast, now.ms) : null;
   const schedule = scheduleOf(routine, view, { limit, tempUnit: settings.tempUnit });
   const lastForecastMs = forecast ? Date.parse(forecast.asOf) : 0;
-  const subject = `${routine.id} ${placeKey(place)}`;
+  const subject = subjectOf(routine, place);
   const own = earlier.filter((each) => each.subject === subject);
   const past = own.filter(({ atMs }) => atMs <= now.ms);
-  const decisions = past.filter((each) => each === past.at(-1) || each.date >= localDate(clock(now.ms)));
+  const decisions = past.filter((each) => each === past.at(-1) || now.ms - each.atMs < REMEMBERED_MS);
   const notices: Notice[] = [];
   let saidNoForecast = (past.at(-1)?.lastForecastMs ?? -1) >= lastForecastMs;
 
   (view ? schedule.occurrences : spansOf(routine, [now])).forEach((span: Span, index) => {
     const { date } = span;
-    const update = dueMs(routine, span, clock) <= now.ms;
-    const atMs = update ? updateMs(span, now.ms, clock) : dueMs(routine, span, clock);
+    const planned = own.filter((each) => each.date === date);
+    const settled = planned.filter((each) => past.includes(each));
+    const ownMs = dueMs(routine, span, clock);
+    const late = ownMs <= now.ms;
+    const update = late && settled.length > 0;
+    const wantedMs = Math.min(now.ms + SETTLE_MS, ...planned.map((each) => each.atMs));
+    const atMs = late ? lateMs(span, now.ms, wantedMs, clock) : ownMs;
     const occurrence = schedule.occurrences[index];
     const outing = occurrence && isTrusted(occurrence, keptFresh ? now.ms : atMs) ? occurrence : null;
-    const troubles = outing ? troublesOf(outing) : [];
-    if (update) {
-      const awaited = own.some((each) => each.date === date) && now.ms <= span.from.ms;
-      const said = past.flatMap((each) => (each.date === date ? each.troubles : []));
-      if (!awaited || troubles.every((trouble) => said.includes(trouble))) return;
-    }
-    if (!outing && saidNoForecast) return;
+    const facts = outing ? factsOf(outing, routine) : [];
+
+    if (update && facts.every((fact) => settled.some((each) => each.facts.includes(fact)))) return;
+    if (!update && span.from.ms < now.ms) return;
+    // At once would be too soon to say so: a new place's first fetch is still under way.
+    if (!outing && (saidNoForecast || atMs <= now.ms)) return;
     saidNoForecast = !outing;
 
-    const decision = { subject, date, atMs, troubles, ...(!outing && { lastForecastMs }) };
+    const decision = { subject, date, atMs, facts, ...(!outing && { lastForecastMs }) };
     decisions.push(decision);
-    if (!outing || troubles.length > 0 || routine.notify?.when === 'always')
+    if (!outing || facts.length > 0)
       notices.push({ id: noticeId(decision), at: clock(atMs), place, schedule, span, outing, update });
   });
   return { notices, decisions };
@@ -156,10 +175,14 @@ export function noticesOf(data: UserData, circumstances: Circumstances): NoticeP
   const plans = notifying(data).map(({ routine, place }) => planRoutine(routine, place, data, circumstances));
   const notices = plans.flatMap((plan) => plan.notices).sort((a, b) => a.at.ms - b.at.ms);
   const dropped = notices.splice(MAX_PENDING).map(({ id }) => id);
-  return {
-    notices,
-    decisions: plans
-      .flatMap(({ decisions }) => decisions)
-      .filter((each) => !dropped.includes(noticeId(each))),
-  };
+  const { now, earlier = [] } = circumstances;
+  const subjects = notifying(data).map(({ routine, place }) => subjectOf(routine, place));
+  // A routine can come back to a place, or be turned on again.
+  const dormant = earlier.filter(
+    ({ subject, atMs }) => !subjects.includes(subject) && atMs <= now.ms && now.ms - atMs < REMEMBERED_MS,
+  );
+  const kept = plans
+    .flatMap(({ decisions }) => decisions)
+    .filter((each) => !dropped.includes(noticeId(each)));
+  return { notices, decisions: [...dormant, ...kept] };
 }

@@ -1,13 +1,15 @@
 import type { Place } from '@windchill/core/places/place';
 import type { Routine } from '@windchill/core/plan/choices';
-import { noticesOf } from '@windchill/core/plan/notices';
+import { type Decision, noticesOf } from '@windchill/core/plan/notices';
 import Bell from 'lucide-react-native/icons/bell';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { notifyText } from '../../../i18n/catalogues/notify';
 import { deviceTime } from '../../../i18n/format/time-format';
 import { useForecast } from '../../../state/forecasts/use-forecast';
+import { readDecisions } from '../../../state/notice-decisions';
+import { useStore } from '../../../state/store-context';
 import { useNow } from '../../../state/use-now';
 import { useUserData } from '../../../state/user/use-user-data';
 import { Icon } from '../../../ui/icon';
@@ -26,9 +28,12 @@ export function NoticePreview({ routine, place }: { routine: Routine; place: Pla
   const data = useUserData((all) => all);
   const nowMs = useNow();
   const { forecast, fetching } = useForecast(place);
-  const circumstances = { forecastOf: () => forecast, now: deviceTime(nowMs), keptFresh: true };
+  const { ports } = useStore();
+  const [earlier, setEarlier] = useState<Decision[]>();
+  useEffect(() => void readDecisions(ports).then(setEarlier, () => setEarlier([])), [ports, nowMs]);
+  const circumstances = { forecastOf: () => forecast, now: deviceTime(nowMs), earlier, keptFresh: true };
   const [notice] = noticesOf({ ...data, routines: [routine] }, circumstances).notices;
-  if (fetching && !forecast) return null;
+  if (!earlier || (fetching && !forecast)) return null;
   if (!notice) return <Text size="secondary">{text.quiet}</Text>;
 
   const time = format.zoned(format.moment(notice.at, { ...notice.at, ms: nowMs }), notice.at);
