@@ -27,6 +27,8 @@ interface ForecastScreenProps extends Omit<ComponentProps<typeof Screen>, 'child
   sources?: readonly Source[];
   /** Puts the age and the credit under the content. A warning about them stays above it. */
   creditLast?: boolean;
+  /** What does not need this place's forecast, shown while there is none. */
+  meanwhile?: ReactNode;
   children: (view: ForecastView) => ReactNode;
 }
 
@@ -36,6 +38,7 @@ export function ForecastScreen({
   weather,
   sources,
   creditLast,
+  meanwhile,
   children,
   ...screen
 }: ForecastScreenProps): ReactNode {
@@ -43,12 +46,22 @@ export function ForecastScreen({
   const { note } = useText(briefText);
   const { disclaimer } = useText(commonText);
   const now = weather.view?.now;
+  const finePrint = (
+    <View style={styles.print}>
+      {[note, disclaimer].map((line) => (
+        <Text key={line} size="fine" tone="muted">
+          {line}
+        </Text>
+      ))}
+    </View>
+  );
   return (
     <Screen
       columns
       {...screen}
       subtitle={dotted(place.name, now && format.zoned(format.weekdayTime(now), now))}
     >
+      {meanwhile}
       <WeatherGate weather={weather}>
         {(view) => (
           <>
@@ -57,16 +70,11 @@ export function ForecastScreen({
               <Credit view={view} sources={sources} />
             </View>
             {!creditLast && children(view)}
-            <View style={styles.print}>
-              {[note, disclaimer].map((line) => (
-                <Text key={line} size="fine" tone="muted">
-                  {line}
-                </Text>
-              ))}
-            </View>
+            {finePrint}
           </>
         )}
       </WeatherGate>
+      {meanwhile ? finePrint : null}
     </Screen>
   );
 }

@@ -18,15 +18,15 @@ interface Choices extends Pick<UserData, 'routines' | 'saved' | 'limit'> {
   settings: Pick<UserData['settings'], 'tempUnit'>;
 }
 
-/** Each routine by the forecast of its own place, or else by the viewed one. */
+/** Each routine by the forecast of its own place, or else by the viewed one. With none, `viewed` is the time. */
 export function schedulesOf(
   { routines, saved, limit, settings }: Choices,
-  viewed: View,
+  viewed: View | Pick<View, 'now'>,
   viewAt: (place: SavedPlace) => View | null,
 ): PlacedSchedule[] {
   return routines.map((routine) => {
     const place = ownPlace(routine, saved);
-    const view = place ? viewAt(place) : viewed;
+    const view = place ? viewAt(place) : 'forecast' in viewed ? viewed : null;
     const { now } = view ?? viewed;
     return { ...scheduleOf(routine, view, { limit, tempUnit: settings.tempUnit }, now), place, view, now };
   });

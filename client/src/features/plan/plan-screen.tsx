@@ -37,30 +37,37 @@ function PlanCards({ place, onEdit }: { place: Place; onEdit: (editing: Editing)
   const { view } = weather;
   const schedules = useSchedules(view);
   const plan = view && view.status !== 'runOut' && planOf(view, place, { limit, windowSearch });
+  const standAlone = schedules.some((schedule) => schedule.view || weather.kind !== 'loading');
+  const routines = (
+    <>
+      <SilencedBanner />
+      <RoutinesCard
+        schedules={schedules}
+        viewed={plan ? view : undefined}
+        onEdit={(id, template) => onEdit({ form: 'routine', id, template })}
+      />
+    </>
+  );
   return (
     <ForecastScreen
       creditLast
       place={place}
       weather={weather}
       title={title}
+      meanwhile={!plan && standAlone && routines}
       actions={
         plan && (
           <ShareButton label={sharePlan} place={place} view={view} body={planBody(plan, schedules, view)} />
         )
       }
     >
-      {(viewed) =>
+      {() =>
         plan && (
           <Columns
             first={
               <>
                 <LimitCard plan={plan} onEdit={() => onEdit({ form: 'limit' })} />
-                <SilencedBanner />
-                <RoutinesCard
-                  schedules={schedules}
-                  viewed={viewed}
-                  onEdit={(id, template) => onEdit({ form: 'routine', id, template })}
-                />
+                {routines}
                 <WindowsCard plan={plan} place={place} onEdit={() => onEdit({ form: 'window' })} />
               </>
             }

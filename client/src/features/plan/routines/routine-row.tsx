@@ -25,7 +25,7 @@ export const BLEED = 6;
 
 interface RoutineRowProps {
   schedule: PlacedSchedule;
-  viewed: ForecastView;
+  viewed: ForecastView | undefined;
   dates: readonly string[];
   onEdit: () => void;
 }

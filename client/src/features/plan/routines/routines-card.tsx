@@ -39,7 +39,7 @@ const paintedInSight = Platform.select<object>({
 
 interface RoutinesCardProps {
   schedules: PlacedSchedule[];
-  viewed: ForecastView;
+  viewed: ForecastView | undefined;
   onEdit: (id: string, template?: Template) => void;
 }
 
@@ -61,7 +61,8 @@ export function RoutinesCard({ schedules, viewed, onEdit }: RoutinesCardProps): 
   const [width, setWidth] = useState(7 * TARGET);
   const [wantedFirst, setFirst] = useState(0);
 
-  const all = datesOf(schedules, localDate(viewed.now));
+  const now = (viewed ?? schedules.find(({ view }) => view) ?? schedules[0])?.now;
+  const all = now ? datesOf(schedules, localDate(now)) : [];
   const count = Math.max(1, Math.floor(width / (TARGET * Math.max(1, scale))));
   const first = Math.max(0, Math.min(wantedFirst, all.length - count));
   const dates = all.slice(first, first + count);
@@ -89,7 +90,7 @@ export function RoutinesCard({ schedules, viewed, onEdit }: RoutinesCardProps): 
     </>
   );
 
-  if (schedules.length === 0) {
+  if (schedules.length === 0 || !now) {
     return (
       <Card title={text.myHours} aside={aside}>
         <Text size={14} tone="muted">
@@ -121,7 +122,7 @@ export function RoutinesCard({ schedules, viewed, onEdit }: RoutinesCardProps): 
           {dates.map((date) => (
             <Fill key={date}>
               <Text size="fine" tone="muted" center>
-                {columnName(date, viewed.now, format)}
+                {columnName(date, now, format)}
               </Text>
             </Fill>
           ))}
