@@ -153,6 +153,24 @@ describe('what is scheduled', () => {
     expect(titles(centre.delivered)).toEqual(['08T06:40 Bus, update · Past its limit of −45°']);
   });
 
+  test('one that is turned on after its time still warns of the next day', async () => {
+    await subscribe([RECESS], { nowMs: at('07T20:00') });
+    expect(titles()[0]).toBe('07T20:10 Recess · Past its limit of −27°');
+  });
+
+  test('an update that waits for the morning goes with its routine', async () => {
+    const { ports, store } = await subscribe([RECESS, { ...BUS, weekdays: [1] }]);
+    ports.weather.getForecast.mockImplementation(async () =>
+      makeForecast({ asOfMs: Date.now(), readingAt: () => ({ tempC: -35 }) }),
+    );
+    deliverUntil(at('07T23:00'));
+    await runSystemTask();
+    expect(titles()[0]).toBe('08T06:00 Recess, update · Past its limit of −27°');
+    await store.user.change({ routines: [{ ...BUS, weekdays: [1] }] });
+    await settle();
+    expect(titles()).toEqual(['11T06:30 Bus · No recent forecast']);
+  });
+
   test('one that the system is late with is not cancelled, nor is any where storage cannot be read', async () => {
     const { disk } = await subscribe();
     jest.setSystemTime(at('07T19:20'));

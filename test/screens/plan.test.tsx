@@ -186,6 +186,30 @@ describe('my limit and my hours', () => {
     expect(screen.getByLabelText(/^School run, Monday 11/)).toHaveTextContent('Air−5°');
   });
 
+  test('under an air limit the worst time is that of the coldest air, not of the strongest wind', async () => {
+    const readingAt = (time: string) =>
+      time.includes('08T08') ? { windKmh: 70 } : time.includes('08T10') && { tempC: -22, windKmh: 6 };
+    const routines = [{ ...school, endMin: 660, limit: { measure: 'air', valueC: -21 } as const }];
+    await open('/plan', { scene: { readingAt }, stored: { routines } });
+    hears(/^School run, Friday 8 January, worst at 10:00, Past its limit/);
+  });
+
+  test('one at a saved place stays, with its age and credit, while the viewed place has no forecast', async () => {
+    const routines = [
+      { ...school, placeId: 'Yellowknife' },
+      { ...school, id: 'walk', name: 'Walk' },
+    ];
+    const { disk } = await open('/plan', { stored: { limit, routines, saved: savedPlaces(YELLOWKNIFE) } });
+    const offline = { disk, online: false, nowMs: NOW_MS + 3 * HOUR_MS };
+    await open('/plan', { ...offline, stored: { lastViewed: IQALUIT } });
+    await pass(5_000);
+    hears(/^School run, Friday 8 January.*Past your limit/);
+    hears(/^Walk, Friday 8 January, No forecast/);
+    sees(/^Updated 3 h/);
+    sees('Weather data by Open-Meteo.com');
+    sees('Retry');
+  });
+
   test('a thirteenth routine is refused with the reason, also from Undo', async () => {
     const routines = [...'abcdefghijkl'].map((id) => ({ ...school, id, name: id, weekdays: [1] }));
     const { ports } = await open('/plan', { stored: { routines } });

@@ -39,14 +39,14 @@ function WorstTime({
 }): ReactNode {
   const { betweenHours } = useText(planText);
   const { title, detail } = occurrenceWords(occurrence, schedule, useFormat());
-  const { worst, from, hours } = occurrence;
+  const { deciding, from, hours } = occurrence;
   // The day's screen lists whole hours, and will not have this very number.
-  const interpolated = worst && !hours.some((hour) => hour?.at.ms === worst.at.ms);
+  const interpolated = deciding && !hours.some((hour) => hour?.at.ms === deciding.at.ms);
   return (
     <Readout
       title={title}
       detail={dotted(detail, interpolated && betweenHours)}
-      onPress={() => openHour(worst?.at ?? from, schedule.place)}
+      onPress={() => openHour(deciding?.at ?? from, schedule.place)}
       style={styles.readout}
     />
   );

@@ -39,15 +39,15 @@ export function columnName(date: string, now: LocalTime, format: Format): string
   );
 }
 
-/** "Friday 8 January, worst at 04:00", with the verdict and the reading. */
+/** "Friday 8 January, worst at 04:00", with the verdict and the reading. The time is that of the cell's number. */
 export function occurrenceWords(occurrence: Occurrence, schedule: PlacedSchedule, format: Format): Summary {
   const text = planText[format.language];
-  const { date, from, to, worst, underWay } = occurrence;
+  const { date, from, to, deciding, underWay } = occurrence;
   return {
     title: listed(
       capitalised(format.longDay(date, schedule.now)),
       underWay && text.underWay,
-      worst && (to.ms > from.ms ? text.worstAt(format.moment(worst.at, from)) : format.time(from)),
+      deciding && (to.ms > from.ms ? text.worstAt(format.moment(deciding.at, from)) : format.time(from)),
     ),
     detail: dotted(verdictLine(occurrence, schedule, format), outingLine(occurrence, schedule, format)),
   };
