@@ -152,6 +152,7 @@ describe('the sheet', () => {
   test.each([
     [{ tempC: -45, windKmh: 3 }, /Air temperatureSevere riskWind chill not applicable: too calm.*Air−45°/],
     [{ tempC: 15, windKmh: 20 }, /Air temperatureWind chill not applicable: above 10 °CAir15°/],
+    [{ tempC: 10.3, windKmh: 20 }, /above 10 °CAir10\.3°/],
   ])('a number that is the air temperature says so, and why: %j', async (reading, words) => {
     await openMap({ scene: { readingAt: () => reading } });
     await tap(ARCTIC);
@@ -319,6 +320,7 @@ describe('the layer', () => {
     const tiles = later<undefined>();
     ports.layer.loadTile.mockReturnValue(tiles.promise);
     await stepAhead(3);
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('21:00, Winnipeg time');
     expect(marker('Winnipeg')).toHaveTextContent('−43°');
     expect(screen.getByTestId('sheet')).toHaveTextContent(/forecast for 21:00.*2\scm of snow.*−43°/);
     await pass(5_000);

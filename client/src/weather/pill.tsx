@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LimitMark } from './limit-mark';
+import { shownValue } from './wording/reading';
 import { weatherText } from '../i18n/catalogues/weather';
 import { useFormat, useScheme, useText } from '../ui/preferences';
 import { Text } from '../ui/text';
@@ -12,6 +13,7 @@ interface PillProps {
   exposure: Exposure;
   /** An air temperature to show in place of its number. */
   airC?: number;
+  /** Beside the reading's words, with which its number must agree. */
   large?: boolean;
   /** As wide as its table's column. */
   small?: boolean;
@@ -39,7 +41,7 @@ export function Pill({ exposure, airC, large, small, past }: PillProps): ReactNo
         </Text>
       )}
       <Text size={large ? 'large' : small ? 'secondary' : 'body'} weight="semibold" color={ink}>
-        {format.temp(airC ?? exposure.valueC)}
+        {large && airC === undefined ? shownValue(exposure, format) : format.temp(airC ?? exposure.valueC)}
       </Text>
       {past && <LimitMark size={small ? 17 : 20} style={styles.mark} />}
     </View>

@@ -89,11 +89,14 @@ export function Overlay({
         <>
           <Credits groups={credits} />
           <ScrollView
-            style={[styles.card, floating, cardHeight > maxHeight && { maxHeight }]}
+            style={[styles.card, floating, Number.isFinite(maxHeight) && { maxHeight }]}
             bounces={false}
             onContentSizeChange={(_width, contentHeight) => setCardHeight(contentHeight)}
           >
-            <LayerCard {...buttons.layer} offlineAction={offline ? undefined : toCalculator} />
+            <LayerCard
+              {...buttons.layer}
+              offlineAction={offline || sheetHeight > 0 ? undefined : toCalculator}
+            />
           </ScrollView>
           {Platform.OS === 'ios' && sheetHeight === 0 && <View style={styles.appleNotice} />}
         </>

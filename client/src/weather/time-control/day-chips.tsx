@@ -1,7 +1,7 @@
 import { weekdayOf } from '@windchill/core/forecast/local-time';
 import { nearestStop } from '@windchill/core/forecast/time-stops';
 import { type ReactNode, useEffect, useRef } from 'react';
-import { type LayoutRectangle, ScrollView, StyleSheet, View } from 'react-native';
+import { type LayoutRectangle, Platform, ScrollView, StyleSheet, View } from 'react-native';
 
 import type { TimeChoice } from './use-chosen-time';
 import { formatWords } from '../../i18n/catalogues/format-words';
@@ -64,6 +64,8 @@ export function DayChips({ stops, index, choose }: TimeChoice): ReactNode {
             key={date}
             role="radio"
             aria-checked={date === chosen}
+            // One stop for the Tab key, not eleven. Arrows reach the others.
+            tabIndex={Platform.OS === 'web' && date !== chosen ? -1 : 0}
             onLayout={({ nativeEvent }) => {
               layout.current.chips.set(date, nativeEvent.layout);
               showChosen();

@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DayChips } from './day-chips';
@@ -10,6 +10,7 @@ import { timeControlText } from '../../i18n/catalogues/time-control';
 import { IconButton } from '../../ui/button';
 import { Row } from '../../ui/layout';
 import { useColors, useText } from '../../ui/preferences';
+import { Statement } from '../../ui/statement';
 import { space } from '../../ui/tokens';
 
 /** Chooses the one instant that Map and Saved show. It belongs on a card. */
@@ -17,7 +18,14 @@ export function TimeControl(): ReactNode {
   const text = useText(timeControlText);
   const onCard = { backgroundColor: useColors().background };
   const choice = useTimeChoice();
-  const { stops, index, choose } = choice;
+  const { stops, index, label, choose } = choice;
+  const [steppedTo, setSteppedTo] = useState<number>();
+
+  function step(hours: number): void {
+    choose(index + hours);
+    setSteppedTo(index + hours);
+  }
+
   return (
     <View style={styles.control}>
       <DayChips {...choice} />
@@ -26,7 +34,7 @@ export function TimeControl(): ReactNode {
           label={text.earlier}
           icon={ChevronLeft}
           disabled={index === 0}
-          onPress={() => choose(index - 1)}
+          onPress={() => step(-1)}
           style={onCard}
         />
         <HourSlider {...choice} />
@@ -34,12 +42,14 @@ export function TimeControl(): ReactNode {
           label={text.later}
           icon={ChevronRight}
           disabled={index === stops.length - 1}
-          onPress={() => choose(index + 1)}
+          onPress={() => step(1)}
           style={onCard}
         />
       </Row>
+      {/* Unlike the slider, a step button has no value for a screen reader to say. */}
+      <Statement live says={steppedTo === index ? label : ''} style={styles.spoken} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ control: { gap: space.s } });
+const styles = StyleSheet.create({ control: { gap: space.s }, spoken: { position: 'absolute' } });

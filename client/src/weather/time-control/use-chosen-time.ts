@@ -5,6 +5,7 @@ import { useIsFocused } from 'expo-router';
 import { useMemo, useSyncExternalStore } from 'react';
 
 import { timeControlText } from '../../i18n/catalogues/time-control';
+import { deviceTime } from '../../i18n/format/time-format';
 import { useCachedForecasts } from '../../state/forecasts/use-cached-forecasts';
 import { useStore } from '../../state/store-context';
 import { useNow } from '../../state/use-now';
@@ -43,8 +44,7 @@ export function useTimeChoice(): TimeChoice {
   const forecast = useCachedForecasts(place ? [place] : [])[0]?.forecast;
 
   const [stops, clockAt] = useMemo(() => {
-    const onClock = (ms: number): TimeStop['at'] =>
-      forecast ? placeTime(forecast, ms) : { ms, offsetMin: -new Date(ms).getTimezoneOffset() };
+    const onClock = (ms: number): TimeStop['at'] => (forecast ? placeTime(forecast, ms) : deviceTime(ms));
     return [timeStops(nowMs, onClock), onClock] as const;
   }, [forecast, nowMs]);
 

@@ -66,7 +66,13 @@ export function LayerCard({ on, shown, loading, trouble, retry, offlineAction }:
   return (
     <View style={styles.card}>
       <Row spread wrap style={styles.head}>
-        <Text heading={2} size="heading" weight="bold" tone={index > 0 ? 'accent' : 'text'}>
+        <Text
+          heading={2}
+          size="heading"
+          weight="bold"
+          maxFontSizeMultiplier={1.5}
+          tone={index > 0 ? 'accent' : 'text'}
+        >
           {index > 0 ? text.titleAt(label) : text.titleNow}
         </Text>
         {!on && (
