@@ -1,4 +1,4 @@
-import { expect, test } from './app';
+import { button, expect, shown, test } from './app';
 import { messagesIn } from './catalogues';
 import { clippedTexts, violations } from './inspect';
 import { serveTiles, TILE_SERVER } from './map-canvas';
@@ -31,9 +31,13 @@ test.describe('on a French device, at 320 points with text at 200%', () => {
         )
         .toEqual([]);
       expect.soft(await clippedTexts(page), stop).toEqual([]);
+      const backs = await button(page, 'Retour').evaluateAll((all) =>
+        all.map((back) => back.getBoundingClientRect().left),
+      );
+      expect.soft(Math.max(0, ...backs), `${stop}: Back stays on the left`).toBeLessThan(44);
     });
     await expect(page.locator('html')).toHaveAttribute('lang', 'fr');
-    await expect(page.getByText(/^Connectez-vous/)).toHaveCSS('font-size', '30px');
+    await expect(shown(page, /^Connectez-vous/)).toHaveCSS('font-size', '30px');
   });
 });
 

@@ -110,7 +110,7 @@ export function Header({ title, subtitle, back, gear = !back, actions }: HeaderP
         )}
       </View>
       {(actions || gear) && (
-        <Row>
+        <Row style={styles.actions}>
           {actions}
           {gear && <SettingsGear />}
         </Row>
@@ -133,7 +133,8 @@ export function Screen({ columns, refreshControl, children, ...header }: HeaderP
 const styles = StyleSheet.create({
   frame: { flex: 1 },
   page: { flexGrow: 1, width: '100%', alignSelf: 'center', padding: space.l, gap: space.m },
-  header: { minHeight: 52, alignContent: 'center', justifyContent: 'flex-end' },
+  header: { minHeight: 52, alignContent: 'center' },
+  actions: { marginLeft: 'auto' },
   titles: { flexGrow: 1, flexShrink: 1, paddingLeft: space.xs },
   title: { letterSpacing: -0.5 },
 });

@@ -2,6 +2,7 @@
 export * from '../../../client/src/i18n/catalogues/alerts';
 export * from '../../../client/src/i18n/catalogues/backup';
 export * from '../../../client/src/i18n/catalogues/calculator';
+export * from '../../../client/src/i18n/catalogues/chart';
 export * from '../../../client/src/i18n/catalogues/common';
 export * from '../../../client/src/i18n/catalogues/day';
 export * from '../../../client/src/i18n/catalogues/guidance';

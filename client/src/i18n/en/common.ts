@@ -24,7 +24,7 @@ export const en = {
   windUnit: 'Wind unit',
   changeSign: 'Change sign',
   notANumber: 'Enter a number, such as 12 or 12.5',
-  outOfRange: (min: string, max: string, unit: string) => `Enter a value from ${min} to ${max} ${unit}`,
+  outOfRange: (min: string, max: string, unit: string) => `Enter a value from ${min} to ${max}\u00a0${unit}`,
   badName: { empty: 'Enter a name', tooLong: `Use at most ${MAX_NAME_LENGTH} characters` },
   saveOutcome: {
     saved: 'Added to Saved',

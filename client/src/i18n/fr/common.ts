@@ -26,7 +26,7 @@ export const fr: typeof en = {
   windUnit: 'Unité de vent',
   changeSign: 'Changer le signe',
   notANumber: 'Entrez un nombre, comme 12 ou 12,5',
-  outOfRange: (min, max, unit) => `Entrez une valeur de ${min} à ${max} ${unit}`,
+  outOfRange: (min, max, unit) => `Entrez une valeur de ${min} à ${max}\u00a0${unit}`,
   badName: { empty: 'Entrez un nom', tooLong: `Utilisez au plus ${MAX_NAME_LENGTH} caractères` },
   saveOutcome: {
     saved: 'Ajouté aux favoris',
