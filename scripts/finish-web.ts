@@ -7,7 +7,7 @@ import { generateSW } from 'workbox-build';
 import { CLIENT } from './expo';
 import { publishPlaces } from './publish-places';
 
-/** Adds the theme script. The app's code is asked for before it, and so gets the connection that is already open. */
+/** Adds the first-paint script. The app's code is asked for before it, and so gets the connection that is already open. */
 async function completeHead(web: string): Promise<void> {
   await build({
     entryPoints: [join(CLIENT, 'first-paint.ts')],
