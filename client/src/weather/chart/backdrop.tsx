@@ -10,6 +10,7 @@ import { Label, LABEL_HEIGHT, useLabelWidth } from './label';
 import { SIDE_ROOM } from './size';
 import { chartText } from '../../i18n/catalogues/chart';
 import { useColors, useFormat, useText } from '../../ui/preferences';
+import { space } from '../../ui/tokens';
 
 /** What lies behind the lines: each gap with its reason, and the shade between air and wind chill. */
 export function Backdrop({ geometry, slots }: { geometry: Geometry; slots: readonly Slot[] }): ReactNode {
@@ -25,7 +26,7 @@ export function Backdrop({ geometry, slots }: { geometry: Geometry; slots: reado
     .y1((value) => y(value ?? 0))(windChill);
 
   const gaps = gapsOf(slots, geometry);
-  const labels: { reason: string; left: number; width: number }[] = [];
+  const labels: { reason: string; left: number; top: number; width: number }[] = [];
   // The widest gaps are named first, and a narrow one only where its name still has room.
   for (const gap of [...gaps].sort((a, b) => b.right - b.left - (a.right - a.left))) {
     const reason = text.gap[gap.reason];
@@ -33,7 +34,15 @@ export function Backdrop({ geometry, slots }: { geometry: Geometry; slots: reado
     const clear = labels.every(
       (other) => other.left + other.width <= left || left + widthOf(reason) <= other.left,
     );
-    if (clear) labels.push({ reason, left, width: widthOf(reason) });
+    const airRunsLow = air.some(
+      (value, index) =>
+        value !== null &&
+        x(index + 1) > left &&
+        x(index - 1) < left + widthOf(reason) &&
+        y(value) > height - 2 * LABEL_HEIGHT,
+    );
+    const top = airRunsLow ? 2 * LABEL_HEIGHT : height - LABEL_HEIGHT - space.s;
+    if (clear) labels.push({ reason, left, top, width: widthOf(reason) });
   }
 
   return (
@@ -45,7 +54,7 @@ export function Backdrop({ geometry, slots }: { geometry: Geometry; slots: reado
         {shade !== null && <Path d={shade} fill={colors.accent} opacity={0.12} />}
       </Svg>
       {labels.map(({ reason, ...spot }) => (
-        <Label key={spot.left} {...spot} top={height - LABEL_HEIGHT - 2}>
+        <Label key={spot.left} {...spot}>
           {reason}
         </Label>
       ))}
