@@ -12,7 +12,7 @@ export async function violations(page: Page) {
   );
 }
 
-/** The drawn texts that reach past the window's sides, or past the edge of a box that cuts them off. */
+/** The drawn texts that reach past the window's sides, or past the edge of a box that cuts them off, and split words. */
 export function clippedTexts(page: Page) {
   return page.evaluate(() => {
     function isCut(box: DOMRect, element: Element | null): boolean {
@@ -44,6 +44,14 @@ export function clippedTexts(page: Page) {
       // The space at the end of a wrapped line has a sliver of its own, which may hang over.
       const lines = [...range.getClientRects()].filter(({ width, height }) => width > height / 3);
       if (lines.some((line) => isCut(line, parent))) clipped.push(textContent);
+      if (lines.length < 2 || parent.getBoundingClientRect().width <= 1) continue;
+      for (const { 0: word, index } of String(textContent).matchAll(/\p{L}+/gu)) {
+        range.setStart(texts.currentNode, index);
+        range.setEnd(texts.currentNode, index + word.length);
+        const pieces = [...range.getClientRects()].filter(({ width }) => width > 1);
+        // Only a typed name has longer words, and they have to break.
+        if (pieces.length > 1 && word.length <= 16) clipped.push(word);
+      }
     }
     return clipped;
   });

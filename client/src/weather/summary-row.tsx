@@ -22,7 +22,7 @@ export function SummaryRow({ icon, title, detail, style, children, ...button }: 
   return (
     <StatementButton {...button} style={[styles.row, { borderColor: colors.line }, style]}>
       {scale < CROWDED_SCALE && icon}
-      <View style={[styles.words, { flexBasis: 90 * scale }]}>
+      <View style={[styles.words, { flexBasis: 105 * scale }]}>
         <Text weight="semibold">{title}</Text>
         {detail !== '' && (
           <Text size="secondary" tone="muted">

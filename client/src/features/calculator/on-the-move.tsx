@@ -13,12 +13,12 @@ import { dotted, listed } from '../../i18n/format/format';
 import { Choice } from '../../ui/choice';
 import { Icon } from '../../ui/icon';
 import { InSight } from '../../ui/in-sight';
-import { Fill } from '../../ui/layout';
 import { ListCard, ListRow } from '../../ui/list';
 import { NumberField } from '../../ui/number-field';
 import { useFormat, useText } from '../../ui/preferences';
 import { Statement } from '../../ui/statement';
 import { Text } from '../../ui/text';
+import { useTextScale } from '../../ui/text-scale';
 import { space } from '../../ui/tokens';
 import { Pill } from '../../weather/pill';
 import { describeReading } from '../../weather/wording/reading';
@@ -26,12 +26,13 @@ import { describeReading } from '../../weather/wording/reading';
 function Estimate({ standard, ownSpeedKmh }: { standard: Exposure; ownSpeedKmh: number }): ReactNode {
   const format = useFormat();
   const text = useText(calculatorText);
+  const scale = useTextScale();
   const moving = withHeadwind(standard, ownSpeedKmh);
   const title = text.estimate(format.speed(ownSpeedKmh));
   const { name, risk, freezing, notes, spoken } = describeReading(moving, format);
   return (
     <Statement live says={listed(title, spoken)} style={styles.estimate}>
-      <Fill>
+      <View style={[styles.words, { flexBasis: 120 * scale }]}>
         <Text weight="semibold">{title}</Text>
         <Text size="secondary">{dotted(risk ?? name, freezing, ...notes)}</Text>
         <Text size="secondary" tone="muted">
@@ -39,7 +40,7 @@ function Estimate({ standard, ownSpeedKmh }: { standard: Exposure; ownSpeedKmh: 
             `${describeReading(standard, format).name.toLowerCase()} ${format.temp(standard.valueC)}`,
           )}
         </Text>
-      </Fill>
+      </View>
       <Pill large exposure={moving} />
     </Statement>
   );
@@ -100,5 +101,6 @@ export function OnTheMove({ exposure }: { exposure: Exposure | null }): ReactNod
 
 const styles = StyleSheet.create({
   body: { padding: space.l, paddingTop: 0, gap: space.m },
-  estimate: { flexDirection: 'row', alignItems: 'center', gap: space.m },
+  words: { flexGrow: 1, flexShrink: 1 },
+  estimate: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.m },
 });
