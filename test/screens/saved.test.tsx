@@ -205,6 +205,17 @@ describe('comparing', () => {
     expect(names()).toEqual(ORDER);
   });
 
+  test('a swipe deletes the place that it began on, also if the order changes under it', async () => {
+    const getForecast = async (lat: number) =>
+      makeForecast({ current: { tempC: lat === IQALUIT.lat ? -21 : -30, windKmh: 30 } });
+    await openSaved({ ports: { weather: { getForecast } } });
+    await pass(0, () => fireEvent(row('Winnipeg'), 'swipeableOpenStartDrag'));
+    await press('Mildest first');
+    expect(names()[0]).toBe('Iqaluit');
+    await swipeAway('Iqaluit');
+    expect(names()).toEqual(['Iqaluit', 'Yellowknife']);
+  });
+
   test('a chosen time returns to now after a long absence, when it arrives, and after a restart', async () => {
     const { disk, foreground } = await openSaved({ stored: { saved: savedPlaces(WINNIPEG) } });
     const away = async (ms: number) => {
