@@ -88,16 +88,19 @@ export function Overlay({
       {!crowded && (
         <>
           <Credits groups={credits} />
-          <ScrollView
-            style={[styles.card, floating, Number.isFinite(maxHeight) && { maxHeight }]}
-            bounces={false}
-            onContentSizeChange={(_width, contentHeight) => setCardHeight(contentHeight)}
-          >
-            <LayerCard
-              {...buttons.layer}
-              offlineAction={offline || sheetHeight > 0 ? undefined : toCalculator}
-            />
-          </ScrollView>
+          {/* Without a graphics card, Chromium leaves a hole in the map for a scroller that is opaque itself. */}
+          <View style={[styles.card, floating]}>
+            <ScrollView
+              style={[styles.card, Number.isFinite(maxHeight) && { maxHeight }]}
+              bounces={false}
+              onContentSizeChange={(_width, contentHeight) => setCardHeight(contentHeight)}
+            >
+              <LayerCard
+                {...buttons.layer}
+                offlineAction={offline || sheetHeight > 0 ? undefined : toCalculator}
+              />
+            </ScrollView>
+          </View>
           {Platform.OS === 'ios' && sheetHeight === 0 && <View style={styles.appleNotice} />}
         </>
       )}
@@ -126,6 +129,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   stack: { gap: space.s },
-  card: { flexGrow: 0, maxWidth: CARD_WIDTH, borderRadius: radius.card },
+  card: { flexGrow: 0, flexShrink: 1, maxWidth: CARD_WIDTH, borderRadius: radius.card },
   appleNotice: { height: APPLE_NOTICE_HEIGHT, pointerEvents: 'none' },
 });
