@@ -16,7 +16,6 @@ import { SunLine } from './sun-line';
 import { dayText } from '../../i18n/catalogues/day';
 import { capitalised } from '../../i18n/format/format';
 import { useNow } from '../../state/use-now';
-import { useLimit } from '../../weather/use-limit';
 import { useUserData } from '../../state/user/use-user-data';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
@@ -26,6 +25,7 @@ import { HourlyChart } from '../../weather/chart/hourly-chart';
 import { DayHazards } from '../../weather/day-hazards';
 import { ForecastScreen, NoPlaceScreen } from '../../weather/forecast-screen';
 import { HoursCard } from '../../weather/hours-card';
+import { useLimit } from '../../weather/use-limit';
 import { useWeather } from '../../weather/use-weather';
 
 function showDay(date: string): void {

@@ -4,7 +4,6 @@ import RadioTower from 'lucide-react-native/icons/radio-tower';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useLimit } from '../../weather/use-limit';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
 import { ExternalLink } from '../../ui/link';
@@ -12,6 +11,7 @@ import { useFormat } from '../../ui/preferences';
 import { space } from '../../ui/tokens';
 import { Pill } from '../../weather/pill';
 import { SummaryRow } from '../../weather/summary-row';
+import { useLimit } from '../../weather/use-limit';
 import type { Measured } from '../../weather/use-measured';
 import { stationRow } from '../../weather/wording/measured';
 

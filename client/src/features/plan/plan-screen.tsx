@@ -15,7 +15,6 @@ import { RoutinesCard } from './routines/routines-card';
 import { WindowsCard } from './windows-card';
 import { commonText } from '../../i18n/catalogues/common';
 import { planText } from '../../i18n/catalogues/plan';
-import { useLimit } from '../../weather/use-limit';
 import { useUserData } from '../../state/user/use-user-data';
 import { Columns, useWide } from '../../ui/layout';
 import { LowPriority } from '../../ui/low-priority';
@@ -23,6 +22,7 @@ import { useText } from '../../ui/preferences';
 import { ForecastScreen, NoPlaceScreen } from '../../weather/forecast-screen';
 import { useSchedules } from '../../weather/routines/use-schedules';
 import { ShareButton } from '../../weather/share/share-button';
+import { useLimit } from '../../weather/use-limit';
 import { useWeather } from '../../weather/use-weather';
 
 type Editing = { form: 'limit' | 'window' } | { form: 'routine'; id: string; template?: Template };

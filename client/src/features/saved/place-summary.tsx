@@ -13,7 +13,6 @@ import { listed } from '../../i18n/format/format';
 import { FORECAST } from '../../state/forecasts/resources';
 import { useResource } from '../../state/forecasts/use-resource';
 import { useNow } from '../../state/use-now';
-import { useLimit } from '../../weather/use-limit';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
 import { useFormat } from '../../ui/preferences';
@@ -24,6 +23,7 @@ import { radius, space } from '../../ui/tokens';
 import { Pill } from '../../weather/pill';
 import { HourSkyIcon } from '../../weather/sky-icon';
 import { useAlerts } from '../../weather/use-alerts';
+import { useLimit } from '../../weather/use-limit';
 import { describeAlerts } from '../../weather/wording/alerts';
 
 interface PlaceSummaryProps {

@@ -9,14 +9,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { OtherCredit } from './other-credit';
 import { OutingPill } from './outing-pill';
-import { SummaryRow } from '../summary-row';
 import { useSchedules } from './use-schedules';
-import { useLimit } from '../use-limit';
 import { useUserData } from '../../state/user/use-user-data';
 import { Icon } from '../../ui/icon';
 import { goTo } from '../../ui/navigation';
 import { useFormat } from '../../ui/preferences';
 import { space } from '../../ui/tokens';
+import { SummaryRow } from '../summary-row';
+import { useLimit } from '../use-limit';
 import { bestTimeWords, nextRoutineWords } from '../wording/next-up';
 
 interface NextUpProps {

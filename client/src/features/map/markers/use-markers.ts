@@ -4,11 +4,11 @@ import type { SavedPlace } from '@windchill/core/places/place';
 import { mergeMarkers } from './merge';
 import { useCachedForecasts } from '../../../state/forecasts/use-cached-forecasts';
 import { useNow } from '../../../state/use-now';
-import { useLimit } from '../../../weather/use-limit';
 import { useUserData } from '../../../state/user/use-user-data';
 import { useFormat } from '../../../ui/preferences';
 import { useTextScale } from '../../../ui/text-scale';
 import { useChosenMs } from '../../../weather/time-control/use-chosen-time';
+import { useLimit } from '../../../weather/use-limit';
 import { type Glance, glanceAt } from '../../../weather/wording/glance';
 
 /** With its caption and badges. */

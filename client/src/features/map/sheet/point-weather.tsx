@@ -4,7 +4,6 @@ import { type DimensionValue, StyleSheet, View } from 'react-native';
 
 import { PointReading } from './reading';
 import { commonText } from '../../../i18n/catalogues/common';
-import { useLimit } from '../../../weather/use-limit';
 import { Fill, Row } from '../../../ui/layout';
 import { useColors, useFormat, useText } from '../../../ui/preferences';
 import { Text } from '../../../ui/text';
@@ -12,6 +11,7 @@ import { radius, space } from '../../../ui/tokens';
 import { Credit } from '../../../weather/credit';
 import { WeatherGate } from '../../../weather/gate/weather-gate';
 import { useChosenMs } from '../../../weather/time-control/use-chosen-time';
+import { useLimit } from '../../../weather/use-limit';
 import { useWeather } from '../../../weather/use-weather';
 import { glanceAt } from '../../../weather/wording/glance';
 
