@@ -15,6 +15,6 @@ test('the map opens on a region that holds the saved places nearby, and not one 
 
 test.each([[[]], [[WINNIPEG, OSLO]], [[{ lat: 49.92, lon: -97.14 }]]])('nor on a street: %j', (saved) => {
   const degrees = degreesAcross(PHONE.width, regionAround(WINNIPEG, saved).zoom);
-  expect(degrees).toBeGreaterThan(1.5);
+  expect(degrees).toBeGreaterThan(7);
   expect(degrees).toBeLessThan(10);
 });

@@ -18,7 +18,6 @@ export const REGION_ZOOM = 5;
 /** How far from the centre a marker is still clear of a phone's edges, buttons and card. */
 export const CLEAR_RADIUS = 105;
 
-const CLOSEST_REGION_ZOOM = 7;
 const REGION_KM = 300;
 const WORLD_POINTS = 512;
 const RADIAN = 180 / Math.PI;
@@ -66,9 +65,8 @@ export function zoomHolding(centre: Coordinates, places: readonly Coordinates[],
   return Math.min(MAX_ZOOM, Math.log2(radius / Math.max(0, ...reaches)));
 }
 
-/** A place with the saved ones within a day's trip of it, and alone about 600 km of its surroundings. */
+/** A place with the saved ones within a day's trip of it, and at least some 600 km of its surroundings. */
 export function regionAround({ lat, lon }: Coordinates, saved: readonly Coordinates[]): Camera {
   const near = saved.filter((place) => distanceKm(place, { lat, lon }) <= REGION_KM);
-  const zoom = zoomHolding({ lat, lon }, near, CLEAR_RADIUS);
-  return { lat, lon, zoom: zoom === MAX_ZOOM ? REGION_ZOOM : Math.min(zoom, CLOSEST_REGION_ZOOM) };
+  return { lat, lon, zoom: Math.min(REGION_ZOOM, zoomHolding({ lat, lon }, near, CLEAR_RADIUS)) };
 }
