@@ -6,6 +6,7 @@ import { writeBackup } from '@windchill/core/user/backup';
 import { WINNIPEG } from '../forecasts';
 import { FULL_USER_DATA } from '../user-data';
 import { button, expect, headline, openPlace, openTab, shown, test } from './app';
+import { violations } from './inspect';
 
 const UNREADABLE = 'Your stored data could not be read';
 
@@ -43,6 +44,8 @@ test('the first save asks the browser to keep the data, and a damaged database c
   await page.goto('/');
   await expect(shown(page, UNREADABLE)).toBeVisible();
   await button(page, 'Start over').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await expect.poll(() => violations(page)).toEqual([]);
   await button(page, 'Erase and start over').click();
   await expect(shown(page, 'Choose a place')).toBeVisible();
 });

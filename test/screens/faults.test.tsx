@@ -95,7 +95,7 @@ describe('refreshing', () => {
 
   test('data from the future is amber, with a hint to check the clock', async () => {
     await visit({ scene: { asOfMs: NOW_MS + 5 * HOUR_MS } });
-    expect(screen.getAllByText(/check this device’s clock/)[0]).toHaveStyle({ color: palettes.light.stale });
+    expect(screen.getByText(/check this device’s clock/)).toHaveStyle({ color: palettes.light.stale });
   });
 
   test.each([

@@ -27,14 +27,11 @@ export function ClockBanner(): ReactNode {
 
 export function StaleBanner({ view, offline }: { view: View; offline: boolean }): ReactNode {
   const text = useText(placeText);
-  const { fromFuture } = useText(weatherText);
   const time = useFormat().moment(view.source.asOf, view.now);
   return (
     <>
       {offline && <Banner stale icon={WifiOff} message={text.offline(time)} />}
-      {(view.fromFuture || (view.stale && !offline)) && (
-        <Banner stale icon={ClockAlert} message={view.fromFuture ? fromFuture : text.outdated(time)} />
-      )}
+      {view.stale && !offline && <Banner stale icon={ClockAlert} message={text.outdated(time)} />}
     </>
   );
 }

@@ -21,9 +21,13 @@ export function TimeControl(): ReactNode {
   const { stops, index, label, choose } = choice;
   const [steppedTo, setSteppedTo] = useState<number>();
 
+  const last = stops.length - 1;
+
+  // The buttons stay enabled at the ends, because a disabled one drops the keyboard's focus.
   function step(hours: number): void {
-    choose(index + hours);
-    setSteppedTo(index + hours);
+    const next = Math.max(0, Math.min(last, index + hours));
+    choose(next);
+    setSteppedTo(next);
   }
 
   return (
@@ -33,7 +37,7 @@ export function TimeControl(): ReactNode {
         <IconButton
           label={text.earlier}
           icon={ChevronLeft}
-          disabled={index === 0}
+          tone={index === 0 ? 'muted' : 'text'}
           onPress={() => step(-1)}
           style={onCard}
         />
@@ -41,7 +45,7 @@ export function TimeControl(): ReactNode {
         <IconButton
           label={text.later}
           icon={ChevronRight}
-          disabled={index === stops.length - 1}
+          tone={index === last ? 'muted' : 'text'}
           onPress={() => step(1)}
           style={onCard}
         />
