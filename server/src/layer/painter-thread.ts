@@ -16,7 +16,7 @@ export type Job =
 export type DecodedStep = PackedGrid | { refusal: string };
 
 /** 4 MB each. */
-const unpacked = new LRUCache<string, Grid>({ max: 4 });
+const unpacked = new LRUCache<string, Grid>({ max: 3 });
 
 /** A new grid takes the memory of the one that it displaces, which the garbage collector would be slow to free. */
 function hold(step: Step, make: (room?: ArrayBufferLike) => Grid): Grid {

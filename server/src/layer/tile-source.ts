@@ -12,7 +12,7 @@ import type { Guarded } from '../upstream/guard';
 
 /** Room for every frame of a run. */
 const STEPS_BYTES = 72_000_000;
-const TILES_BYTES = 8_000_000;
+const TILES_BYTES = 4_000_000;
 /** What an entry costs beside its bytes. */
 const ENTRY_BYTES = 500;
 /** Two seconds of drawing. */
