@@ -80,7 +80,7 @@ describe('stored data', () => {
     const { disk, ports } = await startApp({ url: '/saved', stored });
     await choose('°F');
     await press('Delete all saved places');
-    expectShown(/also clears the recent places, the cache and the widget/);
+    expectShown(/also clears the last viewed place, the cache and the widget, forgets recent places/);
     await press('Cancel');
     expect((await ports.storage.read()).saved).toHaveLength(3);
 

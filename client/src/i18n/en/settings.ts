@@ -33,7 +33,7 @@ export const en = {
     name: 'Delete all saved places',
     question: 'Delete all saved places?',
     consequence:
-      'This also clears the recent places, the cache and the widget, and turns notifications off. Your routines stay, and follow the place you view. It cannot be undone.',
+      'This also clears the last viewed place, the cache and the widget, forgets recent places, and turns notifications off. Your routines stay, and follow the place you view. It cannot be undone.',
     confirm: 'Delete all',
     done: 'All saved places deleted',
   },

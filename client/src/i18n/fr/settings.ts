@@ -32,7 +32,7 @@ export const fr: typeof en = {
     name: 'Supprimer tous les favoris',
     question: 'Supprimer tous les favoris?',
     consequence:
-      'Les lieux récents, le cache et le widget seront aussi effacés, et les notifications désactivées. Vos horaires restent et suivront le lieu consulté. Cette action est irréversible.',
+      'Le dernier lieu consulté, les lieux récents, le cache et le widget seront aussi effacés, et les notifications désactivées. Vos horaires restent et suivront le lieu consulté. Cette action est irréversible.',
     confirm: 'Tout supprimer',
     done: 'Tous les favoris ont été supprimés',
   },
