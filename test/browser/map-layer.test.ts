@@ -37,6 +37,8 @@ test('a frame stays until the next has come, and a tile that is not found turns 
   await expect(page.getByRole('link', { name: 'NOAA GFS' })).toBeVisible();
 
   await page.getByRole('radio', { name: 'Now' }).press('Tab');
+  await expect(button(page, 'One hour earlier')).toBeFocused();
+  await page.keyboard.press('Tab');
   await expect(page.getByRole('slider', { name: 'Time' })).toBeFocused();
   for (let hour = 0; hour < 3; hour++) await button(page, 'One hour later').click();
   await expect(shown(page, 'Loading colours…')).toBeVisible();

@@ -9,6 +9,9 @@ export const map: Leg = async ({ page, text: { common, map, mapLayer, timeContro
   await at('Map');
   await button(page, map.myLocation).click();
   await expect(page.getByRole('dialog')).toContainText(/Yellowknife.*°/);
+  // The sheet grows to hold the weather, and its buttons are the last to come into sight.
+  await expect(button(page, map.open)).toBeInViewport({ ratio: 0.99 });
+  await button(page, map.open).click({ trial: true });
   await at('Map, with its sheet');
   await button(page, common.close).click();
   const colours = page.getByRole('switch', { name: mapLayer.toggle });
