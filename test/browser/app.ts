@@ -1,4 +1,4 @@
-import { test as base, expect, type Page } from '@playwright/test';
+import { test as base, expect, type Locator, type Page } from '@playwright/test';
 import type { Alert } from '@windchill/core/forecast/alerts';
 import type { Place } from '@windchill/core/places/place';
 
@@ -65,4 +65,16 @@ export async function closeDialog(page: Page, buttonName: string) {
   await button(page, buttonName).click();
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(page.locator('#root :focus')).toBeVisible();
+}
+
+/** Counts frames, not time, so that a busy machine cannot make a moving element seem still. */
+export function comesToRest(target: Locator) {
+  return target.evaluate(async (element) => {
+    for (let still = 0, last = ''; still < 15;) {
+      await new Promise(requestAnimationFrame);
+      const box = JSON.stringify(element.getBoundingClientRect());
+      still = box === last ? still + 1 : 0;
+      last = box;
+    }
+  });
 }
