@@ -97,7 +97,7 @@ test.each([
   const { run } = startGuard();
   await run((signal) => provider.fetchSeries({ lat: 0, lon: 0 }, signal));
   await vi.advanceTimersByTimeAsync(Date.parse(until) - Date.now() - 1);
-  expect(await run(succeed)).toMatchObject({ kind: 'resting' });
+  expect(await run(succeed)).toMatchObject({ kind: 'resting', restMs: 1 });
   await vi.advanceTimersByTimeAsync(1);
   expect(await run(succeed)).toBe('answer');
 });

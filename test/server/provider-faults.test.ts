@@ -19,7 +19,6 @@ const FAULTS: [string, Responder][] = [
     'a connection that closes halfway',
     (response) => response.write(GOOD_TEXT.slice(0, 999), () => response.destroy()),
   ],
-  ['429', text('Slow down', 429)],
   ['500', json({ error: true, reason: 'Fault' }, 500)],
   ['HTML', text('<html>Maintenance</html>', 200, { 'content-type': 'text/html' })],
   ['cut-off JSON', text(`${GOOD_TEXT.slice(0, 4000)}Unexpected error while streaming data`)],
@@ -110,6 +109,28 @@ test('a provider that is out of quota is not called again', async () => {
   await server.forecast(place(1));
   await server.forecast(place(2));
   expect((await server.health()).providers[0]).toMatchObject({ state: 'resting', calls: 1, turnedAway: 1 });
+});
+
+test('providers that are out of quota make the server busy until the first has rested', async () => {
+  const server = await startServer(WITH_MET_NORWAY);
+  server.openMeteo.respond = json({ error: true, reason: 'Daily API request limit exceeded.' }, 429);
+  server.metNorway.respond = text('Slow down', 429, { 'retry-after': '300' });
+  for (const index of [1, 2]) {
+    const response = await server.get(`/weather?${place(index)}`);
+    expect([response.statusCode, response.json().error.code]).toEqual([503, 'busy']);
+    expect(Number(response.headers['retry-after'])).toSatisfy(
+      (seconds: number) => seconds > 270 && seconds <= 300,
+    );
+  }
+  expect([server.openMeteo.calls.length, server.metNorway.calls.length]).toEqual([1, 1]);
+});
+
+test("a fallback's passing fault is not waited out for as long as the other's quota", async () => {
+  const server = await startServer(WITH_MET_NORWAY);
+  server.openMeteo.respond = json({ error: true, reason: 'Daily API request limit exceeded.' }, 429);
+  server.metNorway.respond = text('<html>');
+  const response = await server.get(`/weather?${WINNIPEG}`);
+  expect([response.statusCode, response.headers['retry-after']]).toEqual([503, '5']);
 });
 
 test('past the calls in flight and the queue, a request gets 503 with Retry-After while the rest still wait', async () => {

@@ -70,7 +70,7 @@ test('a forwarded port does not make a new client', async () => {
 test('requests are free while every provider rests, since they start no call', async () => {
   const server = await startServer({ RATE_LIMIT_PER_MINUTE: '1' });
   server.openMeteo.respond = (response) => response.writeHead(429).end('Daily');
-  for (const index of [1, 2, 3]) expect(await server.weatherStatus(place(index))).toBe(502);
+  for (const index of [1, 2, 3]) expect(await server.weatherStatus(place(index))).toBe(503);
 });
 
 test.each([{ RATE_LIMIT_PER_MINUTE: '1' }, { RATE_LIMIT_PER_DAY: '2' }])(

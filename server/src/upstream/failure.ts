@@ -20,7 +20,8 @@ export const FAILURE_KINDS = [
 
 export type FailureKind = (typeof FAILURE_KINDS)[number];
 
-const QUEUE_CLEARS_MS = 5000;
+/** A full queue or a fault may be over by then. */
+const PASSES_WITHIN_MS = 5000;
 
 /** Holds none of the provider's words, which may quote coordinates or a key. */
 export class UpstreamFailure extends Error {
@@ -40,9 +41,12 @@ export function explainFailures(failures: readonly UpstreamFailure[]): ApiError 
     failures.find(({ kind }) => kind === wanted);
   const overShare = find('over_share');
   if (overShare) return new RateLimitError('day', overShare.restMs);
-  const busy = find('queue_full') ?? find('over_budget');
-  if (busy)
-    return new ApiError(503, 'busy', 'The server is busy. Try again later.', busy.restMs ?? QUEUE_CLEARS_MS);
+  // Only a spent quota, by our count or the provider's, names a rest.
+  if (find('queue_full') || failures.some(({ restMs }) => restMs !== undefined)) {
+    // The app does not ask again before this, so it is when the first of the providers may answer.
+    const waitMs = Math.min(...failures.map(({ restMs = PASSES_WITHIN_MS }) => restMs));
+    return new ApiError(503, 'busy', 'The server is busy. Try again later.', waitMs);
+  }
   return find('timeout')
     ? new ApiError(504, 'provider_timeout', 'The weather service did not answer in time.')
     : new ApiError(502, 'provider_failed', 'The weather service gave no usable answer.');

@@ -112,6 +112,7 @@ export function guard<Service extends Upstream>(service: Service, log: Logger): 
     halfOpenAfter: REST_MS,
   });
   let restBeganMs = 0;
+  let throttledUntilMs = 0;
   breaker.onBreak(() => {
     restBeganMs = Date.now();
     failedSubjects.clear();
@@ -131,7 +132,20 @@ export function guard<Service extends Upstream>(service: Service, log: Logger): 
     lastFailure = kind;
     const fault = error instanceof UpstreamFailure ? undefined : error;
     log.warn({ provider: name, kind, httpStatus, fault }, 'A provider call failed');
-    if (restMs) setTimeout(breaker.isolate().dispose, Math.min(restMs, DAY_MS)).unref();
+    if (restMs) restAsAsked(Math.min(restMs, DAY_MS));
+  }
+
+  function restAsAsked(restMs: number): void {
+    throttledUntilMs = Math.max(throttledUntilMs, Date.now() + restMs);
+    setTimeout(breaker.isolate().dispose, restMs).unref();
+  }
+
+  /** Whoever is turned away during a rest that the provider asked for learns how long it lasts. */
+  function withRestLeft(failure: UpstreamFailure): UpstreamFailure {
+    const leftMs = throttledUntilMs - Date.now();
+    return failure.kind === 'resting' && leftMs > 0
+      ? new UpstreamFailure('resting', undefined, leftMs)
+      : failure;
   }
 
   async function attempt<Result>(
@@ -180,7 +194,7 @@ export function guard<Service extends Upstream>(service: Service, log: Logger): 
     } catch (error) {
       const crowdedOut =
         error instanceof BulkheadRejectedError || (error instanceof TaskCancelledError && !startedPromptly);
-      const failure = crowdedOut ? new UpstreamFailure('queue_full') : toFailure(error);
+      const failure = crowdedOut ? new UpstreamFailure('queue_full') : withRestLeft(toFailure(error));
       if (TURNED_AWAY.includes(failure.kind)) counts.turnedAway += 1;
       return failure;
     }
