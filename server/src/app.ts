@@ -78,7 +78,8 @@ export async function buildApp(parts: AppParts): Promise<FastifyInstance> {
   const agencies = parts.alertAgencies.map((agency) => guard(agency, log));
   const gridModel = guard(parts.gridModel, log);
   const refusals = createRefusals(log, now);
-  const budget = createBudget({ now, shared }, dailyLimitOf(config), refusals);
+  const addressLimit = { perAddress: dailyLimitOf(config), secret: config.RATE_LIMIT_SECRET };
+  const budget = createBudget({ now, shared }, addressLimit, refusals);
   const clientOf = await limitClients(app, config.RATE_LIMIT_PER_MINUTE, refusals);
   const relay = { now, shared, budget, clientOf };
 

@@ -28,6 +28,7 @@ test.each([
   ['CONTACT', 'a@example.org\nb@example.org'],
   ['REDIS_URL', 'http://:secret@cache'],
   ['RATE_LIMIT_PER_MINUTE', '-1'],
+  ['RATE_LIMIT_SECRET', 'guessable'],
   ['TRUST_PROXY', 'maybe'],
   ['TRUST_PROXY', '10.0.0.0/33'],
 ])('%s=%j is refused by name, without repeating the value', (name, value) => {

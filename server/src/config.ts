@@ -66,6 +66,7 @@ const ConfigSchema = v.object({
   // Enough for a crowd behind one address. It is the daily limit that protects the quota.
   RATE_LIMIT_PER_MINUTE: v.optional(wholeNumber(1_000_000_000), '1000'),
   RATE_LIMIT_PER_DAY: v.optional(wholeNumber(1_000_000_000)),
+  RATE_LIMIT_SECRET: v.optional(v.pipe(v.string(), v.minLength(32, 'must be at least 32 random characters'))),
   TRUST_PROXY: v.optional(
     v.pipe(
       v.string(),

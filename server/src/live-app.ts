@@ -4,6 +4,7 @@ import { createEccc } from './alerts/eccc';
 import { createNws } from './alerts/nws';
 import { type AppSettings, buildApp } from './app';
 import { connectSharedCache } from './cache/shared-cache';
+import { dailyLimitOf } from './config';
 import { createGfs } from './layer/gfs';
 import { createAirports } from './observations/airports';
 import { createMetarFiles } from './observations/metar-files';
@@ -15,6 +16,8 @@ import { createOpenMeteo } from './weather/open-meteo';
 export async function buildLiveApp(settings: AppSettings): Promise<FastifyInstance> {
   const { config, log, now } = settings;
   const shared = config.REDIS_URL ? await connectSharedCache(config.REDIS_URL, log) : undefined;
+  if (shared && !config.RATE_LIMIT_SECRET && dailyLimitOf(config) > 0)
+    log.warn('Each server counts RATE_LIMIT_PER_DAY alone. Give all the same RATE_LIMIT_SECRET to share it.');
   const userAgent = userAgentFor(config.CONTACT);
 
   const weatherProviders = [

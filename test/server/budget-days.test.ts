@@ -33,7 +33,11 @@ function startBudget(latencyMs = 0) {
       return { timezone: 'UTC', asOfMs: now(), hours, sparse: [], attribution };
     },
   };
-  const budget = createBudget({ now }, dailyLimitOf(readConfig({})), createRefusals(log, now));
+  const budget = createBudget(
+    { now },
+    { perAddress: dailyLimitOf(readConfig({})) },
+    createRefusals(log, now),
+  );
   const seriesAt = createSeriesSource([guard(provider, log)], { now, budget });
 
   function ask({ address, background, ...site }: SimulatedRequest) {
@@ -56,6 +60,18 @@ function startBudget(latencyMs = 0) {
 
   return { clock, quota, ask, stream };
 }
+
+test('no two of 10,000 addresses share a daily limit', async () => {
+  const now = () => MIDNIGHT_MS;
+  const refusals = createRefusals(createLog({ write() {} }), now);
+  const budget = createBudget({ now }, { perAddress: 1 }, refusals);
+  await Promise.allSettled(
+    Array.from({ length: 10_000 }, (_, index) =>
+      budget.spend({ cost: 1, address: `2001:db8:${index}::`, endpoint: 'weather' }),
+    ),
+  );
+  expect(refusals.counts.addressPerDay).toBe(0);
+});
 
 test('the free quota carries a day of 1,000 users, even where no visit refreshes a widget', async () => {
   const { clock, quota, ask } = startBudget();

@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 
 import { HOUR_MS, MINUTE_MS } from '@windchill/core/forecast/local-time';
 import getPort from 'get-port';
@@ -66,7 +67,7 @@ test('alerts are shared too, every entry expires, and none tells an address', as
   await redis.holds(alertsKey);
   expect(await second.alerts(WINNIPEG)).toEqual(report);
   const keys = redis.command('keys', '*').split('\n').sort();
-  const share = expect.stringMatching(/^windchill:1:spent:(alerts|weather):[\da-f]{4}:day:\d+$/);
+  const share = expect.stringMatching(/^windchill:1:spent:(alerts|weather):[\da-f]{16}:day:\d+$/);
   expect(keys).toEqual([alertsKey, share, share, WINNIPEG_KEY]);
   for (const key of keys) expect(Number(redis.command('ttl', key))).toBeGreaterThan(0);
 });
@@ -97,11 +98,20 @@ test("servers spend one quota, and an address's share holds across them even in 
   const { first, second } = await startTwoServers({
     OPEN_METEO_FREE_QUOTA: 'true',
     RATE_LIMIT_PER_DAY: '12',
+    RATE_LIMIT_SECRET: randomUUID(),
   });
   const statuses = await times(20, (index) => (index % 2 === 0 ? first : second).weatherStatus(place(index)));
   expect(statuses.sort()).toEqual([...Array(10).fill(200), ...Array(10).fill(429)]);
   for (const server of [first, second])
     expect((await server.health()).budget).toMatchObject([{ minute: { left: 588 }, day: { left: 9665 } }]);
+});
+
+test("without a common secret, an address's key cannot be worked out by another server, and each warns", async () => {
+  const { redis, first, second } = await startTwoServers();
+  await first.forecast(place(0));
+  await second.forecast(place(1));
+  expect(redis.command('keys', '*:spent:weather:*').split('\n')).toHaveLength(2);
+  expect(first.logLines.join()).toContain('RATE_LIMIT_SECRET');
 });
 
 test('what was spent is remembered when Redis is flushed or goes away', async () => {

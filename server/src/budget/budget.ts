@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { createHmac, randomUUID } from 'node:crypto';
 
 import { round } from '@windchill/core/exposure/units';
 import { DAY_MS, MINUTE_MS } from '@windchill/core/forecast/local-time';
@@ -39,6 +39,13 @@ interface Spending {
   quota?: Quota;
 }
 
+interface AddressLimit {
+  /** The weight of calls that one address may cause in a UTC day. 0 is no limit. */
+  perAddress: number;
+  /** Servers with the same one count an address together. It never goes to Redis. */
+  secret?: string;
+}
+
 /** A provider's own count of the period that ends at `resetMs`. */
 export interface ReportedUse {
   period: Period;
@@ -60,23 +67,26 @@ const LONGEST_BACKGROUND_WAIT_MS = 30 * MINUTE_MS;
 /** How far into its address's daily limit a call may reach, so that what can wait never locks out what cannot. */
 const ADDRESS_SHARE: Record<Need, number> = { visit: 1, revisit: 1 / 4, overdueWidget: 1 / 2, widget: 1 / 4 };
 
-/** Sixteen bits, new each day. Tens of thousands of addresses share each, so Redis learns none of them. */
-function pseudonym(address: string, nowMs: number): string {
-  return createHash('sha256')
+/** New each day. It is keyed because a plain hash of an IPv4 address can be undone by trying them all. */
+function pseudonym(address: string, secret: string, nowMs: number): string {
+  return createHmac('sha256', secret)
     .update(`${Math.floor(nowMs / DAY_MS)} ${address}`)
-    .digest('hex')
-    .slice(0, 4);
+    .digest()
+    .toString('hex', 0, 8);
 }
 
-/** `perAddress` is the weight of calls that one address may cause in a UTC day. 0 is no limit. */
-export function createBudget(parts: StoreParts, perAddress: number, refusals: Refusals): Budget {
+export function createBudget(
+  parts: StoreParts,
+  { perAddress, secret = randomUUID() }: AddressLimit,
+  refusals: Refusals,
+): Budget {
   const { now } = parts;
   const ledger = createLedger(parts);
 
   function addressCaps({ address, endpoint }: Spending, need: Need): Cap[] {
     if (perAddress === 0) return [];
     const limit = perAddress * ADDRESS_SHARE[need];
-    return [{ ...counterFrom(`${endpoint}:${pseudonym(address, now())}`, 'day', now()), limit }];
+    return [{ ...counterFrom(`${endpoint}:${pseudonym(address, secret, now())}`, 'day', now()), limit }];
   }
 
   async function balance(quota: Quota, period: Period): Promise<v.InferOutput<typeof BalanceSchema>> {

@@ -17,7 +17,7 @@ export const en = {
     title: 'Our server',
     paragraphs: [
       'For each place that you open, save or tap on the map, the app’s backend receives the coordinates rounded to two decimals, about a kilometre, and any height rounded to ten metres. A request for alerts also carries your language. Like any server, it sees your IP address and the kind of device or browser.',
-      'It logs no coordinates and no addresses. It holds your address only in memory, to limit floods of requests, and counts a day’s requests under a number that thousands of addresses share. It keeps a place’s weather for a day, with no record of who asked.',
+      'It logs no coordinates and no addresses. It holds your address only in memory, to limit floods of requests, and counts a day’s requests under a code that changes daily and is made with a secret key. It keeps a place’s weather for a day, with no record of who asked.',
     ],
   },
   providers: {

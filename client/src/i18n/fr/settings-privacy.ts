@@ -19,7 +19,7 @@ export const fr: typeof en = {
     title: 'Notre serveur',
     paragraphs: [
       'Pour chaque lieu que vous ouvrez, enregistrez ou touchez sur la carte, le serveur de l’application reçoit les coordonnées arrondies à deux décimales, soit environ un kilomètre, et l’altitude éventuelle arrondie à dix mètres. Une demande d’alertes indique aussi votre langue. Comme tout serveur, il voit votre adresse IP et le type d’appareil ou de navigateur.',
-      'Il ne consigne ni coordonnées ni adresses. Il ne garde votre adresse qu’en mémoire, pour limiter les afflux de requêtes, et compte celles de la journée sous un numéro commun à des milliers d’adresses. Il conserve la météo d’un lieu une journée, sans noter qui l’a demandée.',
+      'Il ne consigne ni coordonnées ni adresses. Il ne garde votre adresse qu’en mémoire, pour limiter les afflux de requêtes, et compte celles de la journée sous un code qui change chaque jour, créé avec une clé secrète. Il conserve la météo d’un lieu une journée, sans noter qui l’a demandée.',
     ],
   },
   providers: {
