@@ -1,4 +1,5 @@
 import type { Queue } from './storage';
+import { watchingWorker } from './watch-worker.web';
 import { NotLoadedError, OpenElsewhereError } from '../../ports';
 
 const NAME = 'stored-data';
@@ -70,7 +71,7 @@ export async function openAsOnlyUser<T>(open: () => Promise<T>, queue: Queue): P
   const reloads = Number(takeNote(RELOADS));
   try {
     if (erasing) await removeFiles();
-    return await open();
+    return await watchingWorker(open);
   } catch (error) {
     if (/wasm|WebAssembly/.test(String(error))) throw new NotLoadedError();
     // A closed page's worker can outlive its lock by seconds, if it was busy.
