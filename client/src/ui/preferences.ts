@@ -1,14 +1,14 @@
+import type { Language } from '@windchill/core/languages';
 import { createContext, use } from 'react';
 
 import { type Palette, palettes, type Scheme } from './tokens';
 import type { Catalogue } from '../i18n/catalogue';
-import { createFormat, type Format } from '../i18n/format/format';
+import type { Format } from '../i18n/format/format';
 
-// Two contexts, so that a change of unit does not redraw what only has a colour.
+// Apart, so that a change of unit does not redraw what only has a colour or words.
 export const SchemeContext = createContext<Scheme>('light');
-export const FormatContext = createContext(
-  createFormat({ tempUnit: 'C', windUnit: 'kmh', clock: '24h' }, 'en'),
-);
+export const LanguageContext = createContext<Language>('en');
+export const FormatContext = createContext<Format | null>(null);
 
 export function useScheme(): Scheme {
   return use(SchemeContext);
@@ -18,10 +18,16 @@ export function useColors(): Palette {
   return palettes[useScheme()];
 }
 
+export function useLanguage(): Language {
+  return use(LanguageContext);
+}
+
 export function useFormat(): Format {
-  return use(FormatContext);
+  const format = use(FormatContext);
+  if (!format) throw new Error('Units are known only inside a screen');
+  return format;
 }
 
 export function useText<Messages>(messages: Catalogue<Messages>): Messages {
-  return messages[useFormat().language];
+  return messages[useLanguage()];
 }

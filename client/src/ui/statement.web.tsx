@@ -7,7 +7,8 @@ import type { StatementProps } from './statement';
 export function Statement({ says, live, style, children }: StatementProps): ReactNode {
   return (
     <>
-      <Text role={live ? 'status' : undefined} style={styles.unseen}>
+      {/* Left to wrap, each of its letters would be laid out as a line. */}
+      <Text role={live ? 'status' : undefined} numberOfLines={1} style={styles.unseen}>
         {says}
       </Text>
       {children !== undefined && (

@@ -7,7 +7,7 @@ import { ALERTS } from '../state/forecasts/resources';
 import { useOtherLanguageAlerts } from '../state/forecasts/use-other-language-alerts';
 import { useResource } from '../state/forecasts/use-resource';
 import { useNow } from '../state/use-now';
-import { useFormat } from '../ui/preferences';
+import { useLanguage } from '../ui/preferences';
 
 export interface Alerts extends AlertStatus {
   fetching: boolean;
@@ -17,7 +17,7 @@ export interface Alerts extends AlertStatus {
 /** A place's official alerts, kept fresh while on screen. With `fetch: false`, only what the device has. */
 export function useAlerts({ lat, lon }: Coordinates, options?: { fetch: boolean }): Alerts {
   const nowMs = useNow();
-  const { language } = useFormat();
+  const language = useLanguage();
   const { data, failed, fetching, refresh } = useResource(ALERTS, { lat, lon, language }, options);
   const report = reportToShow(data, useOtherLanguageAlerts({ lat, lon }, language));
 

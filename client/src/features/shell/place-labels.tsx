@@ -6,12 +6,12 @@ import { useStore } from '../../state/store-context';
 import { useInFront } from '../../state/use-in-front';
 import { useOnline } from '../../state/use-online';
 import { useUserData } from '../../state/user/use-user-data';
-import { useFormat } from '../../ui/preferences';
+import { useLanguage } from '../../ui/preferences';
 
 /** Keeps the places' labels in the app's language. Whatever may have brought the gazetteer within reach is a new try. */
 export function PlaceLabels(): null {
   const { places, placeList } = useStore();
-  const { language } = useFormat();
+  const language = useLanguage();
   const kept = useUserData(({ saved, lastViewed }) => [saved, lastViewed]);
   const hasList = useWatched(placeList.state, ({ status }) => status === 'loaded');
   const online = useOnline();

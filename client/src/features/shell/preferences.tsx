@@ -1,38 +1,33 @@
 import { languageOf } from '@windchill/core/user/settings';
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
-import { type ReactNode, useLayoutEffect, useMemo } from 'react';
+import { type ReactNode, useLayoutEffect } from 'react';
 import { useColorScheme } from 'react-native';
 
-import { createFormat } from '../../i18n/format/format';
 import { useLoader } from '../../state/loader';
 import { useStore } from '../../state/store-context';
 import { useUserData } from '../../state/user/use-user-data';
-import { FormatContext, SchemeContext } from '../../ui/preferences';
+import { LanguageContext, SchemeContext } from '../../ui/preferences';
 import { applySystemLook } from '../../ui/system-look';
 import { palettes } from '../../ui/tokens';
 
 function Loaded({ children }: { children: ReactNode }): ReactNode {
-  const { appearance, tempUnit, windUnit, clock, language: choice } = useUserData(({ settings }) => settings);
+  const { appearance, language: choice } = useUserData(({ settings }) => settings);
   const language = languageOf(choice, useStore().ports.device.locale());
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = appearance === 'system' ? systemScheme : appearance;
-  const format = useMemo(
-    () => createFormat({ tempUnit, windUnit, clock }, language),
-    [tempUnit, windUnit, clock, language],
-  );
 
   useLayoutEffect(() => applySystemLook({ appearance, scheme, language }), [appearance, scheme, language]);
 
   const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
   return (
     <SchemeContext value={scheme}>
-      <FormatContext value={format}>
+      <LanguageContext value={language}>
         <ThemeProvider
           value={{ ...base, colors: { ...base.colors, background: palettes[scheme].background } }}
         >
           {children}
         </ThemeProvider>
-      </FormatContext>
+      </LanguageContext>
     </SchemeContext>
   );
 }

@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 
 import { NotificationTaps } from './notification-taps';
 import { Preferences } from './preferences';
+import { Scene } from './scene';
 import { BesideRail } from './side-rail';
 import { StorageGate } from './storage-gate';
 import { commonText } from '../../i18n/catalogues/common';
@@ -26,8 +27,14 @@ export function RootLayout(): ReactNode {
               screenOptions={{ headerShown: false }}
               screenLayout={({ route, children }) => (
                 <ScreenFocus>
-                  {children}
-                  {route.name !== '(tabs)' && <Toasts />}
+                  {route.name === '(tabs)' ? (
+                    children
+                  ) : (
+                    <Scene>
+                      {children}
+                      <Toasts />
+                    </Scene>
+                  )}
                 </ScreenFocus>
               )}
             >

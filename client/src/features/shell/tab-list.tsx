@@ -4,7 +4,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import Settings from 'lucide-react-native/icons/settings';
 import Star from 'lucide-react-native/icons/star';
 import ThermometerSnowflake from 'lucide-react-native/icons/thermometer-snowflake';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { commonText } from '../../i18n/catalogues/common';
@@ -28,6 +28,8 @@ const RAIL_TABS = [
   { route: 'settings', path: '/settings', label: 'settings', icon: Settings },
 ] as const;
 
+const tabsOf = (rail = false): readonly (typeof RAIL_TABS)[number][] => (rail ? RAIL_TABS : BAR_TABS);
+
 /** From this width, a fifth of the bar holds the longest name in larger text too. */
 const ROOMY_BAR = 375;
 
@@ -38,46 +40,56 @@ interface TabListProps {
   onSelect: (tab: (typeof RAIL_TABS)[number]) => void;
 }
 
-export function TabList({ rail, selectedRoute, onSelect }: TabListProps): ReactNode {
+interface TabProps extends Pick<TabListProps, 'rail' | 'onSelect'> {
+  tab: (typeof RAIL_TABS)[number];
+  selected: boolean;
+}
+
+const Tab = memo(function Tab({ tab, rail, selected, onSelect }: TabProps): ReactNode {
   const colors = useColors();
   const text = useText(commonText);
   const barScale = useWindowDimensions().width >= ROOMY_BAR ? 1.2 : 1;
-  const tabs = rail ? RAIL_TABS : BAR_TABS;
+  const tone = selected ? 'accent' : 'muted';
+  const name = text[tab.label];
+  return (
+    <Touchable
+      role="tab"
+      // VoiceOver has no trait for a tab. Like the router's own bar, this makes it a button that says so.
+      {...(Platform.OS === 'ios' && {
+        role: 'button',
+        'aria-label': text.tab(name, RAIL_TABS.indexOf(tab) + 1, tabsOf(rail).length),
+      })}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={name}
+      aria-selected={selected}
+      onPress={() => onSelect(tab)}
+      style={rail ? [styles.railTab, selected && { backgroundColor: colors.background }] : styles.barTab}
+    >
+      <Icon of={tab.icon} size={23} tone={tone} />
+      <Text
+        size={rail ? 'body' : 11}
+        weight={selected ? 'semibold' : 'regular'}
+        tone={tone}
+        maxFontSizeMultiplier={rail ? 2 : barScale}
+      >
+        {name}
+      </Text>
+    </Touchable>
+  );
+});
+
+export function TabList({ rail, selectedRoute, onSelect }: TabListProps): ReactNode {
   return (
     <View role="tablist" {...arrowKeys} style={rail ? styles.railTabs : styles.barTabs}>
-      {tabs.map((tab, index) => {
-        const selected = tab.route === selectedRoute;
-        const tone = selected ? 'accent' : 'muted';
-        const name = text[tab.label];
-        return (
-          <Touchable
-            key={tab.route}
-            role="tab"
-            // VoiceOver has no trait for a tab. Like the router's own bar, this makes it a button that says so.
-            {...(Platform.OS === 'ios' && {
-              role: 'button',
-              'aria-label': text.tab(name, index + 1, tabs.length),
-            })}
-            accessibilityShowsLargeContentViewer
-            accessibilityLargeContentTitle={name}
-            aria-selected={selected}
-            onPress={() => onSelect(tab)}
-            style={
-              rail ? [styles.railTab, selected && { backgroundColor: colors.background }] : styles.barTab
-            }
-          >
-            <Icon of={tab.icon} size={23} tone={tone} />
-            <Text
-              size={rail ? 'body' : 11}
-              weight={selected ? 'semibold' : 'regular'}
-              tone={tone}
-              maxFontSizeMultiplier={rail ? 2 : barScale}
-            >
-              {name}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {tabsOf(rail).map((tab) => (
+        <Tab
+          key={tab.route}
+          tab={tab}
+          rail={rail}
+          selected={tab.route === selectedRoute}
+          onSelect={onSelect}
+        />
+      ))}
     </View>
   );
 }

@@ -2,8 +2,8 @@ import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 
+import { Scene } from './scene';
 import { Fill } from '../../ui/layout';
-import { LowPriority } from '../../ui/low-priority';
 import { ScreenFocus } from '../../ui/screen-focus';
 
 // Out of reach of keyboard and screen reader like `display: none`, but its layout is kept for a quick return.
@@ -12,10 +12,10 @@ const outOfSight = Platform.select<object>({ web: { contentVisibility: 'hidden' 
 export function TabScene({ children }: { children: ReactNode }): ReactNode {
   const focused = useIsFocused();
   return (
-    <LowPriority when={!focused}>
+    <Scene>
       <Fill style={!focused && outOfSight}>
         <ScreenFocus>{children}</ScreenFocus>
       </Fill>
-    </LowPriority>
+    </Scene>
   );
 }
