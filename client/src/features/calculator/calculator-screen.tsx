@@ -3,7 +3,7 @@ import type { TempUnit, WindUnit } from '@windchill/core/exposure/units';
 import { MAX_TEMP_C } from '@windchill/core/exposure/wind-chill';
 import { readQuantity, SPEED, TEMPERATURE, type Typed } from '@windchill/core/input/quantity';
 import { viewedPlace } from '@windchill/core/user/user-data';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ChillTable } from './chill-table';
@@ -26,7 +26,7 @@ import { radius, space } from '../../ui/tokens';
 import { UnitChoices } from '../../ui/unit-choices';
 import { HeroCard } from '../../weather/hero-card';
 
-export function CalculatorScreen(): ReactNode {
+function Calculator(): ReactNode {
   const store = useStore();
   const format = useFormat();
   const text = useText(calculatorText);
@@ -37,92 +37,98 @@ export function CalculatorScreen(): ReactNode {
   const { tempUnit, windUnit } = format;
   const [temp, setTemp] = useState<Typed<TempUnit>>({ text: '', unit: tempUnit });
   const [wind, setWind] = useState<Typed<WindUnit>>({ text: '', unit: windUnit });
+  const fill = useCallback((degrees: Typed<TempUnit>, windSpeed: Typed<WindUnit>) => {
+    setTemp(degrees);
+    setWind(windSpeed);
+  }, []);
 
   const air = readQuantity(TEMPERATURE, temp);
   const speed = readQuantity(SPEED, wind);
   const exposure = air.kind === 'value' && speed.kind === 'value' ? assess(air.metric, speed.metric) : null;
 
   return (
-    <Screen columns title={useText(commonText).calculator}>
-      <Columns
-        first={
-          <>
-            <View style={styles.result}>
-              {exposure ? (
-                <HeroCard
-                  compact
-                  exposure={exposure}
-                  reason={
-                    exposure.kind === 'tooWarm' ? text.tooWarm(format.tempWithUnit(MAX_TEMP_C)) : undefined
-                  }
-                  remarks={exposure.kind === 'tooCalm' ? [words.needsWind(format.leastWind)] : []}
-                />
-              ) : (
-                <Card style={styles.prompt}>
-                  <Text size={14} weight="semibold">
-                    {words.windChill}
-                  </Text>
-                  <Text size="large" tone="muted">
-                    {text.prompt}
-                  </Text>
-                </Card>
-              )}
-            </View>
-            <Card>
-              <Row wrap gap="m" style={styles.fields}>
-                <View style={[styles.field, { flexBasis: 152 * scale }]}>
-                  <NumberField
-                    label={text.temperature}
-                    quantity={TEMPERATURE}
-                    unit={tempUnit}
-                    symbol={format.tempSymbol}
-                    value={temp}
-                    onChange={setTemp}
-                  />
-                </View>
-                <View style={[styles.field, { flexBasis: 128 * scale }]}>
-                  <NumberField
-                    label={text.windSpeed}
-                    quantity={SPEED}
-                    unit={windUnit}
-                    symbol={format.windSymbol}
-                    value={wind}
-                    onChange={setWind}
-                  />
-                </View>
-              </Row>
-              <UnitChoices compact onChange={store.changeSettings} />
-              {place && (
-                <PresentValues
-                  place={place}
-                  typed={exposure}
-                  onTake={({ tempC, windKmh }) => {
-                    setTemp({ text: format.number(tempC, 2), unit: 'C' });
-                    setWind({ text: format.number(windKmh, 2), unit: 'kmh' });
-                  }}
-                />
-              )}
-            </Card>
-            <OnTheMove exposure={exposure} />
-          </>
-        }
-        second={
-          <>
-            <LowPriority>
-              <ChillTable
-                chosen={exposure}
-                onChoose={(degrees, windSpeed) => {
-                  setTemp(degrees);
-                  setWind(windSpeed);
-                }}
+    <Columns
+      first={
+        <>
+          <View style={styles.result}>
+            {exposure ? (
+              <HeroCard
+                compact
+                exposure={exposure}
+                reason={
+                  exposure.kind === 'tooWarm' ? text.tooWarm(format.tempWithUnit(MAX_TEMP_C)) : undefined
+                }
+                remarks={exposure.kind === 'tooCalm' ? [words.needsWind(format.leastWind)] : []}
               />
-            </LowPriority>
-            <Text size="fine" tone="muted" style={styles.note}>
-              {general}
-            </Text>
-          </>
-        }
-      />
+            ) : (
+              <Card style={styles.prompt}>
+                <Text size={14} weight="semibold">
+                  {words.windChill}
+                </Text>
+                <Text size="large" tone="muted">
+                  {text.prompt}
+                </Text>
+              </Card>
+            )}
+          </View>
+          <Card>
+            <Row wrap gap="m" style={styles.fields}>
+              <View style={[styles.field, { flexBasis: 152 * scale }]}>
+                <NumberField
+                  label={text.temperature}
+                  quantity={TEMPERATURE}
+                  unit={tempUnit}
+                  symbol={format.tempSymbol}
+                  value={temp}
+                  onChange={setTemp}
+                />
+              </View>
+              <View style={[styles.field, { flexBasis: 128 * scale }]}>
+                <NumberField
+                  label={text.windSpeed}
+                  quantity={SPEED}
+                  unit={windUnit}
+                  symbol={format.windSymbol}
+                  value={wind}
+                  onChange={setWind}
+                />
+              </View>
+            </Row>
+            <UnitChoices compact onChange={store.changeSettings} />
+            {place && (
+              <PresentValues
+                place={place}
+                typed={exposure}
+                onTake={({ tempC, windKmh }) =>
+                  fill(
+                    { text: format.number(tempC, 2), unit: 'C' },
+                    { text: format.number(windKmh, 2), unit: 'kmh' },
+                  )
+                }
+              />
+            )}
+          </Card>
+          <OnTheMove exposure={exposure} />
+        </>
+      }
+      second={
+        <>
+          <LowPriority>
+            <ChillTable chosen={exposure} onChoose={fill} />
+          </LowPriority>
+          <Text size="fine" tone="muted" style={styles.note}>
+            {general}
+          </Text>
+        </>
+      }
+    />
+  );
+}
+
+export function CalculatorScreen(): ReactNode {
+  return (
+    <Screen columns title={useText(commonText).calculator}>
+      <Calculator />
     </Screen>
   );
 }

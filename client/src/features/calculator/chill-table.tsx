@@ -1,7 +1,7 @@
 import { assess, type Exposure } from '@windchill/core/exposure/exposure';
 import { type TempUnit, toCelsius, toKmh, type WindUnit } from '@windchill/core/exposure/units';
 import type { Typed } from '@windchill/core/input/quantity';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { calculatorText } from '../../i18n/catalogues/calculator';
@@ -24,17 +24,14 @@ const MAX_SCALE = 1.1;
 
 type OnChoose = (degrees: Typed<TempUnit>, windSpeed: Typed<WindUnit>) => void;
 
-function Cell({
-  degrees,
-  speed,
-  chosen,
-  onChoose,
-}: {
+interface CellProps {
   degrees: number;
   speed: number;
   chosen: boolean;
   onChoose: OnChoose;
-}): ReactNode {
+}
+
+const Cell = memo(function Cell({ degrees, speed, chosen, onChoose }: CellProps): ReactNode {
   const colors = useColors();
   const format = useFormat();
   const text = useText(calculatorText);
@@ -62,7 +59,7 @@ function Cell({
       </View>
     </Touchable>
   );
-}
+});
 
 export function ChillTable({ chosen, onChoose }: { chosen: Exposure | null; onChoose: OnChoose }): ReactNode {
   const format = useFormat();
