@@ -9,7 +9,7 @@ import type { Size } from './camera';
 import { tilesInView } from './layer/tiles-in-view';
 import { useLayer } from './layer/use-layer';
 import { SavedMarker } from './markers/saved-marker';
-import { useMarkers } from './markers/use-markers';
+import { type SavedWeather, useMarkers } from './markers/use-markers';
 import { CARD_WIDTH, Overlay } from './overlay';
 import { Pin } from './pin';
 import { PointSheet } from './sheet/point-sheet';
@@ -17,12 +17,14 @@ import type { Mark } from './surface/contract';
 import { Surface } from './surface/surface';
 import { useCamera } from './use-camera';
 import { commonText } from '../../i18n/catalogues/common';
+import { useCachedForecasts } from '../../state/forecasts/use-cached-forecasts';
 import { useLocate } from '../../state/use-locate';
+import { useUserData } from '../../state/user/use-user-data';
 import { usePageTitle } from '../../ui/page-title';
 import { useColors, useText } from '../../ui/preferences';
 import { Text } from '../../ui/text';
 
-export function MapScreen(): ReactNode {
+function MapOfCold(savedWeather: SavedWeather): ReactNode {
   const colors = useColors();
   const { map: title } = useText(commonText);
   const screen = useWindowDimensions();
@@ -32,7 +34,7 @@ export function MapScreen(): ReactNode {
   const [sheetHeight, setSheetHeight] = useState(0);
   const [covered, setCovered] = useState(0);
   const layer = useLayer(tilesInView(camera.settled, view ?? screen));
-  const groups = useMarkers(camera.settled.zoom);
+  const groups = useMarkers(savedWeather, camera.settled.zoom);
   const markerCredits = creditsOf(groups.map(([{ glance }]) => glance?.source));
   usePageTitle(title);
 
@@ -113,6 +115,12 @@ export function MapScreen(): ReactNode {
       {pin && <PointSheet point={pin} mapHeight={view?.height} onHeight={setSheetHeight} onClose={close} />}
     </GestureHandlerRootView>
   );
+}
+
+/** Apart, so that a pan or a change of tab does not go through every place's query. */
+export function MapScreen(): ReactNode {
+  const saved = useUserData((data) => data.saved);
+  return <MapOfCold saved={saved} cached={useCachedForecasts(saved)} />;
 }
 
 const styles = StyleSheet.create({

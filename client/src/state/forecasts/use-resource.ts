@@ -14,7 +14,7 @@ export interface ResourceState<Data> {
   /** Whether the last request failed. Offline, none may have been made. */
   failed: boolean;
   /** Resolves to `reused` where the last response is still fresh. */
-  refresh(): Promise<'fetched' | 'reused' | 'failed'>;
+  refresh(options?: { reuse: boolean }): Promise<'fetched' | 'reused' | 'failed'>;
 }
 
 /** Restores what is stored first, so that a hanging backend cannot hide it and a fresh response is reused. */
@@ -56,8 +56,8 @@ export function useResource<Data, Params>(
     fetching: isFetching,
     trouble: troubleOf({ data, error }, online),
     failed: error !== null,
-    async refresh() {
-      if (weather.isFresh(resource, params)) return 'reused';
+    async refresh(options) {
+      if (options?.reuse !== false && weather.isFresh(resource, params)) return 'reused';
       return (await refetch({ cancelRefetch: false })).isError ? 'failed' : 'fetched';
     },
   };

@@ -21,7 +21,6 @@ const LAYER: Resource<Layer, null> = {
   keyOf: () => [],
   fetch: (ports) => ports.layer.getLayer(),
   freshMs: 10 * MINUTE_MS,
-  asOfMs: ({ asOf }) => Date.parse(asOf),
 };
 
 export interface LayerState {
@@ -82,7 +81,8 @@ export function useLayer(inView: Tile[]): LayerState {
     loading: frame ? loading : on !== false && (list.fetching || !(layer || list.failed)),
     trouble: troubleOf(),
     retry() {
-      void list.refresh();
+      // The run whose tiles are missing may have been replaced.
+      void list.refresh({ reuse: false });
       retry();
     },
   };

@@ -2,9 +2,8 @@ import { viewOf } from '@windchill/core/forecast/view';
 import type { SavedPlace } from '@windchill/core/places/place';
 
 import { mergeMarkers } from './merge';
-import { useCachedForecasts } from '../../../state/forecasts/use-cached-forecasts';
+import type { CachedForecast } from '../../../state/forecasts/use-cached-forecasts';
 import { useNow } from '../../../state/use-now';
-import { useUserData } from '../../../state/user/use-user-data';
 import { useFormat } from '../../../ui/preferences';
 import { useTextScale } from '../../../ui/text-scale';
 import { useChosenMs } from '../../../weather/time-control/use-chosen-time';
@@ -23,15 +22,18 @@ interface Marker {
 /** The worst first. */
 export type MarkerGroup = [Marker, ...Marker[]];
 
+export interface SavedWeather {
+  saved: SavedPlace[];
+  cached: CachedForecast[];
+}
+
 /** The saved places at the chosen time, from what the device has. */
-export function useMarkers(zoom: number): MarkerGroup[] {
+export function useMarkers({ saved, cached }: SavedWeather, zoom: number): MarkerGroup[] {
   const format = useFormat();
   const scale = useTextScale();
   const nowMs = useNow();
   const chosenMs = useChosenMs();
   const limit = useLimit();
-  const saved = useUserData((data) => data.saved);
-  const cached = useCachedForecasts(saved);
   const markers = saved.map((place, index) => {
     const forecast = cached[index]?.forecast;
     const glance = forecast && glanceAt(viewOf(forecast, nowMs), chosenMs, limit, format);
