@@ -1,20 +1,18 @@
 import type { SavedPlace } from '@windchill/core/places/place';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { type ComponentProps, createContext, type ReactNode, use } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { ChosenAtContext } from './chosen-at';
 import { useListMeasures } from './list-measures';
-import { mildestFirst } from './mildest-first';
+import { Order } from './order';
 import { PlaceRow } from './place-row';
 import { useDrag } from './use-drag';
 import type { RowActions } from './use-row-actions';
 import { savedText } from '../../i18n/catalogues/saved';
-import { type CachedForecast, useCachedForecasts } from '../../state/forecasts/use-cached-forecasts';
+import { useCachedForecasts } from '../../state/forecasts/use-cached-forecasts';
 import { useStore } from '../../state/store-context';
-import { useNow } from '../../state/use-now';
 import { useOnline } from '../../state/use-online';
 import { useUserData } from '../../state/user/use-user-data';
 import { Banner } from '../../ui/banner';
@@ -47,14 +45,6 @@ interface PlaceListProps {
   actions: RowActions;
 }
 
-/** For each stored place, the one that its row shows instead. Moving or mounting rows could not follow the slider. */
-const ShownInsteadContext = createContext<Map<SavedPlace | undefined, SavedPlace | undefined> | null>(null);
-
-function ShownRow({ place, ...row }: ComponentProps<typeof PlaceRow>): ReactNode {
-  const shown = use(ShownInsteadContext)?.get(place) ?? place;
-  return <PlaceRow {...row} place={shown} />;
-}
-
 function Rows({ saved, sorted, actions }: PlaceListProps & { saved: SavedPlace[] }): ReactNode {
   const { places } = useStore();
   const measures = useListMeasures();
@@ -68,7 +58,7 @@ function Rows({ saved, sorted, actions }: PlaceListProps & { saved: SavedPlace[]
         data={saved}
         keyExtractor={({ id }) => id}
         renderItem={({ item, drag, isActive }) => (
-          <ShownRow place={item} held={isActive} onGrab={sorted ? undefined : drag} actions={actions} />
+          <PlaceRow stored={item} held={isActive} onGrab={sorted ? undefined : drag} actions={actions} />
         )}
         ListHeaderComponent={ListHead}
         ListHeaderComponentStyle={styles.head}
@@ -79,25 +69,6 @@ function Rows({ saved, sorted, actions }: PlaceListProps & { saved: SavedPlace[]
       />
     </GestureHandlerRootView>
   );
-}
-
-interface OrderProps {
-  saved: SavedPlace[];
-  /** Empty for the person's own order. */
-  rankBy: CachedForecast[];
-  children: ReactNode;
-}
-
-function Order({ saved, rankBy, children }: OrderProps): ReactNode {
-  const nowMs = useNow();
-  const chosenMs = use(ChosenAtContext)?.ms ?? null;
-  const order = mildestFirst(
-    rankBy.map(({ forecast }) => forecast),
-    nowMs,
-    chosenMs,
-  );
-  const instead = order.length > 0 ? new Map(order.map((index, row) => [saved[row], saved[index]])) : null;
-  return <ShownInsteadContext value={instead}>{children}</ShownInsteadContext>;
 }
 
 export function PlaceList(props: PlaceListProps): ReactNode {

@@ -1,10 +1,11 @@
 import type { SavedPlace } from '@windchill/core/places/place';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, type Ref, useImperativeHandle, useRef } from 'react';
 import { type GestureResponderEvent, Platform, StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
+import { useShownPlace } from './order';
 import { PlaceSummary } from './place-summary';
 import type { RowActions } from './use-row-actions';
 import { commonText } from '../../i18n/catalogues/common';
@@ -18,7 +19,8 @@ import { Touchable } from '../../ui/touchable';
 const SWIPE_TO_DELETE = 110;
 
 interface PlaceRowProps {
-  place: SavedPlace;
+  /** The place at this position in the person's own order. */
+  stored: SavedPlace;
   /** It is being dragged. */
   held: boolean;
   /** Without it there is no handle. */
@@ -36,12 +38,43 @@ function DeleteGround(): ReactNode {
   );
 }
 
-/** The handle drags, a swipe deletes, a long press renames and a tap opens. */
-export function PlaceRow({ place, held, onGrab, actions }: PlaceRowProps): ReactNode {
-  const colors = useColors();
+interface ContentProps extends Pick<PlaceRowProps, 'stored' | 'actions'> {
+  shownRef: Ref<SavedPlace>;
+  onPress: (action: () => void) => void;
+  onLongPress: (place: SavedPlace) => void;
+}
+
+/** Apart from the swipe, which is costly to draw again when the row shows another place. */
+function Content({ stored, shownRef, actions, onPress, onLongPress }: ContentProps): ReactNode {
   const text = useText(savedText);
+  const place = useShownPlace(stored);
+  useImperativeHandle(shownRef, () => place, [place]);
+  return (
+    <>
+      <PlaceSummary
+        place={place}
+        onPress={() => onPress(() => actions.open(place))}
+        onLongPress={() => onLongPress(place)}
+      />
+      <Touchable
+        ref={(view) => actions.setAnchor(place.id, view)}
+        aria-label={text.options(place.name)}
+        aria-haspopup="dialog"
+        onPress={() => onPress(() => actions.edit(place, 'menu'))}
+        style={styles.menu}
+      >
+        <Icon of={EllipsisVertical} tone="muted" />
+      </Touchable>
+    </>
+  );
+}
+
+/** The handle drags, a swipe deletes, a long press renames and a tap opens. */
+export function PlaceRow({ stored, held, onGrab, actions }: PlaceRowProps): ReactNode {
+  const colors = useColors();
   const swipeable = useRef<SwipeableMethods>(null);
   const gesture = useRef<'swipe' | 'longPress' | null>(null);
+  const shown = useRef<SavedPlace>(null);
   // Mildest first, a new forecast can give the row another place in the middle of a swipe.
   const swiped = useRef<SavedPlace>(null);
 
@@ -57,13 +90,14 @@ export function PlaceRow({ place, held, onGrab, actions }: PlaceRowProps): React
     gesture.current = null;
   }
 
-  function rename(): void {
+  function rename(place: SavedPlace): void {
     gesture.current = 'longPress';
     actions.edit(place, 'rename');
   }
 
   function swipeAway(): void {
-    actions.remove(swiped.current ?? place);
+    const place = swiped.current ?? shown.current;
+    if (place) actions.remove(place);
     // The row stays if the deletion cannot be stored.
     swipeable.current?.close();
   }
@@ -76,7 +110,7 @@ export function PlaceRow({ place, held, onGrab, actions }: PlaceRowProps): React
       renderRightActions={() => <DeleteGround />}
       onSwipeableOpenStartDrag={() => {
         gesture.current = 'swipe';
-        swiped.current = place;
+        swiped.current = shown.current;
       }}
       onSwipeableWillOpen={swipeAway}
       containerStyle={[styles.slot, held && styles.lifted]}
@@ -105,20 +139,13 @@ export function PlaceRow({ place, held, onGrab, actions }: PlaceRowProps): React
         ) : (
           <View style={styles.margin} />
         )}
-        <PlaceSummary
-          place={place}
-          onPress={() => unlessSwiped(() => actions.open(place))}
+        <Content
+          stored={stored}
+          shownRef={shown}
+          actions={actions}
+          onPress={unlessSwiped}
           onLongPress={rename}
         />
-        <Touchable
-          ref={(view) => actions.setAnchor(place.id, view)}
-          aria-label={text.options(place.name)}
-          aria-haspopup="dialog"
-          onPress={() => unlessSwiped(() => actions.edit(place, 'menu'))}
-          style={styles.menu}
-        >
-          <Icon of={EllipsisVertical} tone="muted" />
-        </Touchable>
       </View>
     </Swipeable>
   );

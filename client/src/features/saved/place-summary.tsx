@@ -32,10 +32,10 @@ interface PlaceSummaryProps {
   onLongPress: () => void;
 }
 
-interface AtChosenTimeProps extends PlaceSummaryProps {
+interface AtChosenTimeProps
+  extends PlaceSummaryProps, Pick<ReturnType<typeof describeAlerts>, 'summary' | 'caveat'> {
   view: ForecastView | undefined;
   failed: boolean;
-  alerts: ReturnType<typeof describeAlerts>;
 }
 
 /** A place at the chosen time, with that day's hours and any alert. Where there is no number, it says why. */
@@ -43,19 +43,32 @@ export function PlaceSummary(props: PlaceSummaryProps): ReactNode {
   const format = useFormat();
   const nowMs = useNow();
   const { data: forecast, failed } = useResource(FORECAST, props.place, { fetch: false });
-  const alerts = describeAlerts(useAlerts(props.place, { fetch: false }), format, forecast);
+  const { summary, caveat } = describeAlerts(useAlerts(props.place, { fetch: false }), format, forecast);
   return (
-    <AtChosenTime {...props} view={forecast && viewOf(forecast, nowMs)} failed={failed} alerts={alerts} />
+    <AtChosenTime
+      {...props}
+      view={forecast && viewOf(forecast, nowMs)}
+      failed={failed}
+      summary={summary}
+      caveat={caveat}
+    />
   );
 }
 
 /** Only this part is drawn again at each step of the slider. */
-function AtChosenTime({ place, view, failed, alerts, ...presses }: AtChosenTimeProps): ReactNode {
+function AtChosenTime({
+  place,
+  view,
+  failed,
+  summary: alert,
+  caveat,
+  onPress,
+  onLongPress,
+}: AtChosenTimeProps): ReactNode {
   const format = useFormat();
   const scale = useTextScale();
   const chosenAt = use(ChosenAtContext);
   const limit = useLimit();
-  const { summary: alert, caveat } = alerts;
   const row = describeRow({ place, view, chosenAt, limit, failed }, format);
 
   const at = view && placeTime(view.forecast, (chosenAt ?? view.now).ms);
@@ -64,7 +77,12 @@ function AtChosenTime({ place, view, failed, alerts, ...presses }: AtChosenTimeP
   const { hour } = row;
 
   return (
-    <StatementButton {...presses} says={listed(row.spoken, alert?.spoken, caveat)} style={styles.target}>
+    <StatementButton
+      onPress={onPress}
+      onLongPress={onLongPress}
+      says={listed(row.spoken, alert?.spoken, caveat)}
+      style={styles.target}
+    >
       <View style={styles.summary}>
         <View style={[styles.lines, { flexBasis: 120 * scale }]}>
           <Row wrap gap="xs" style={styles.title}>

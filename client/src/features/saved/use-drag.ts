@@ -10,20 +10,21 @@ type ListValues = Parameters<NonNullable<ListProps['onAnimValInit']>>[0];
 
 /** The list's pan gesture covers all of it, and would contest every scroll unless out of reach until a row is held. */
 const OUT_OF_REACH = 100_000;
-/** Screens of rows to draw. Few make picking one up quick, but one carried past them would vanish from the hand. */
-const WINDOW = { usual: 2, travelling: 101 };
+/** Screens of rows to draw, half of the spare one above and half below. */
+const WINDOW = 2;
 
 /** The props that make the draggable list behave when it is longer than the screen. */
 export function useDrag(onMove: (from: number, to: number) => void): Partial<ListProps> {
   const [holding, setHolding] = useState(false);
-  const [travelling, setTravelling] = useState(false);
+  const [halfScreensCarried, setHalfScreensCarried] = useState(0);
   const list = useRef<ListValues>(null);
   const outerScrollOffset = useSharedValue(0);
 
   return {
     outerScrollOffset,
     activationDistance: holding ? 1 : OUT_OF_REACH,
-    windowSize: travelling ? WINDOW.travelling : WINDOW.usual,
+    // Few rows make picking one up quick, but one whose own place is no longer drawn would vanish from the hand.
+    windowSize: WINDOW + halfScreensCarried,
     onAnimValInit: (values) => {
       list.current = values;
     },
@@ -35,7 +36,12 @@ export function useDrag(onMove: (from: number, to: number) => void): Partial<Lis
     },
     // Not reset at the drop: rows put away before they are measured again would make the list jump.
     // The list also keeps calling the first function that it was given, so this one cannot read `holding`.
-    onScrollOffsetChange: () => setTravelling((list.current?.activeIndexAnim.get() ?? -1) >= 0),
+    onScrollOffsetChange: (offset) => {
+      if (!list.current || list.current.activeIndexAnim.get() < 0) return setHalfScreensCarried(0);
+      const screens =
+        Math.abs(offset + outerScrollOffset.get()) / Math.max(1, list.current.containerSize.get());
+      setHalfScreensCarried((most) => Math.max(most, Math.ceil(2 * screens)));
+    },
     onDragEnd: ({ from, to }) => {
       setHolding(false);
       // The list forgets a drag only when the order changes.

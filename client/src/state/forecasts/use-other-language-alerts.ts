@@ -1,4 +1,4 @@
-import { useQueries } from '@tanstack/react-query';
+import { useQueries, type UseQueryResult } from '@tanstack/react-query';
 import type { AlertReport } from '@windchill/core/forecast/alerts';
 import { type Language, LANGUAGES } from '@windchill/core/languages';
 import type { Coordinates } from '@windchill/core/places/place';
@@ -6,6 +6,9 @@ import { useEffect, useMemo } from 'react';
 
 import { ALERTS } from './resources';
 import { useStore } from '../store-context';
+
+const combine = (results: UseQueryResult<AlertReport>[]): AlertReport[] =>
+  results.flatMap(({ data }) => data ?? []);
 
 /** The reports that the device has from before a change of language. It never fetches. */
 export function useOtherLanguageAlerts({ lat, lon }: Coordinates, own: Language): AlertReport[] {
@@ -18,5 +21,5 @@ export function useOtherLanguageAlerts({ lat, lon }: Coordinates, own: Language)
     for (const params of others) void weather.cached(ALERTS, params);
   }, [weather, others]);
   const queries = others.map((params) => ({ ...weather.query(ALERTS, params), enabled: false }));
-  return useQueries({ queries }).flatMap(({ data }) => data ?? []);
+  return useQueries({ queries, combine });
 }

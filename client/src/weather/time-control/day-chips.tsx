@@ -14,8 +14,13 @@ import { Touchable } from '../../ui/touchable';
 
 const WEEK = 7;
 
+interface DayChipsProps extends Pick<TimeChoice, 'stops' | 'choose'> {
+  /** A date, or null for now. */
+  chosen: string | null;
+}
+
 /** Now, then each day. A day keeps the chosen hour. */
-export function DayChips({ stops, index, choose }: TimeChoice): ReactNode {
+export function DayChips({ stops, chosen, choose }: DayChipsProps): ReactNode {
   const colors = useColors();
   const format = useFormat();
   const text = useText(timeControlText);
@@ -24,8 +29,6 @@ export function DayChips({ stops, index, choose }: TimeChoice): ReactNode {
   const layout = useRef({ scrolled: 0, width: 0, chips: new Map<string | null, LayoutRectangle>() });
 
   const [first] = stops;
-  const stop = stops[index] ?? first;
-  const chosen = index === 0 ? null : stop.date;
   const dates = [null, ...new Set(stops.slice(1).map(({ date }) => date))];
 
   function nameOf(date: string | null, position: number): string | undefined {
@@ -70,7 +73,11 @@ export function DayChips({ stops, index, choose }: TimeChoice): ReactNode {
               layout.current.chips.set(date, nativeEvent.layout);
               showChosen();
             }}
-            onPress={() => choose(date === null ? 0 : Math.max(1, nearestStop(stops, date, stop.hourOfDay)))}
+            onPress={() =>
+              choose(({ hourOfDay }) =>
+                date === null ? 0 : Math.max(1, nearestStop(stops, date, hourOfDay)),
+              )
+            }
             style={[styles.chip, { backgroundColor: date === chosen ? colors.accent : colors.background }]}
           >
             <Text size={14} weight="semibold" tone={date === chosen ? 'onAccent' : 'text'} center>

@@ -1,7 +1,12 @@
 import { nearestStop } from '@windchill/core/forecast/time-stops';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import {
+  type ComposedGesture,
+  Gesture,
+  GestureDetector,
+  GestureHandlerRootView,
+} from 'react-native-gesture-handler';
 
 import type { TimeChoice } from './use-chosen-time';
 import { timeControlText } from '../../i18n/catalogues/time-control';
@@ -16,39 +21,58 @@ const CHARACTER_WIDTH = 7;
 
 const across = (hourOfDay: number): `${number}%` => `${(hourOfDay / 24) * 100}%`;
 
-/** A finger moves within the chosen day. Keys and screen readers go on into the next. */
-export function HourSlider({ stops, index, label, choose }: TimeChoice): ReactNode {
-  const colors = useColors();
+function Ticks({ width }: { width: number }): ReactNode {
   const format = useFormat();
-  const text = useText(timeControlText);
-  const [width, setWidth] = useState(1);
-  const { date, hourOfDay } = stops[index] ?? stops[0];
-
   const crowded = format.hourOfDay(12).length * CHARACTER_WIDTH > width / 4;
-  const ticks = crowded ? [0, 12, 24] : [0, 6, 12, 18, 24];
+  return (crowded ? [0, 12, 24] : [0, 6, 12, 18, 24]).map((hour) => (
+    <Text
+      key={hour}
+      size={11}
+      tone="muted"
+      center
+      maxFontSizeMultiplier={1}
+      style={[styles.tick, { left: across(hour) }]}
+    >
+      {format.hourOfDay(hour)}
+    </Text>
+  ));
+}
 
-  const follow = ({ x }: { x: number }): void =>
-    choose(nearestStop(stops, date, ((x - space.l) / Math.max(1, width)) * 24));
+function dragOrTap(follow: (finger: { x: number }) => void): ComposedGesture {
   const drag = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-6, 6])
     .failOffsetY([-12, 12])
     .onStart(follow)
     .onUpdate(follow);
+  return Gesture.Race(drag, Gesture.Tap().runOnJS(true).onStart(follow));
+}
+
+/** A finger moves within the chosen day. Keys and screen readers go on into the next. */
+export function HourSlider({ stops, index, label, choose }: TimeChoice): ReactNode {
+  const colors = useColors();
+  const text = useText(timeControlText);
+  const [width, setWidth] = useState(1);
+  const { hourOfDay } = stops[index] ?? stops[0];
+
+  const gesture = useMemo(
+    () =>
+      dragOrTap(({ x }) =>
+        choose(({ date }) => nearestStop(stops, date, ((x - space.l) / Math.max(1, width)) * 24)),
+      ),
+    [stops, width, choose],
+  );
 
   return (
     <GestureHandlerRootView>
-      <GestureDetector
-        gesture={Gesture.Race(drag, Gesture.Tap().runOnJS(true).onStart(follow))}
-        touchAction="pan-y"
-      >
+      <GestureDetector gesture={gesture} touchAction="pan-y">
         <View
           {...adjustable({
             label: text.time,
             index,
             last: stops.length - 1,
             spoken: label,
-            onChange: choose,
+            onChange: (to) => choose(() => to),
           })}
           style={styles.slider}
         >
@@ -59,18 +83,7 @@ export function HourSlider({ stops, index, label, choose }: TimeChoice): ReactNo
           >
             <View style={[styles.track, { backgroundColor: colors.line }]} />
             <View style={[styles.thumb, { left: across(hourOfDay), backgroundColor: colors.accent }]} />
-            {ticks.map((hour) => (
-              <Text
-                key={hour}
-                size={11}
-                tone="muted"
-                center
-                maxFontSizeMultiplier={1}
-                style={[styles.tick, { left: across(hour) }]}
-              >
-                {format.hourOfDay(hour)}
-              </Text>
-            ))}
+            <Ticks width={width} />
           </View>
         </View>
       </GestureDetector>

@@ -24,15 +24,11 @@ export function TimeControl(): ReactNode {
   const last = stops.length - 1;
 
   // The buttons stay enabled at the ends, because a disabled one drops the keyboard's focus.
-  function step(hours: number): void {
-    const next = Math.max(0, Math.min(last, index + hours));
-    choose(next);
-    setSteppedTo(next);
-  }
+  const step = (hours: number): void => setSteppedTo(choose((_, from) => from + hours));
 
   return (
     <View style={styles.control}>
-      <DayChips {...choice} />
+      <DayChips stops={stops} chosen={index === 0 ? null : (stops[index]?.date ?? null)} choose={choose} />
       <Row gap="xs">
         <IconButton
           label={text.earlier}

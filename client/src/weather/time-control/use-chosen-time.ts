@@ -2,7 +2,7 @@ import { placeTime } from '@windchill/core/forecast/hours';
 import { type TimeStop, timeStops } from '@windchill/core/forecast/time-stops';
 import { viewedPlace } from '@windchill/core/user/user-data';
 import { useIsFocused } from 'expo-router';
-import { useMemo, useSyncExternalStore } from 'react';
+import { useCallback, useMemo, useSyncExternalStore } from 'react';
 
 import { timeControlText } from '../../i18n/catalogues/time-control';
 import { deviceTime } from '../../i18n/format/time-format';
@@ -14,12 +14,20 @@ import { useFormat, useText } from '../../ui/preferences';
 
 const ignoreChanges = () => (): void => undefined;
 
+const upcoming = (ms: number | null, nowMs: number): number | null => (ms !== null && ms > nowMs ? ms : null);
+
 /** The chosen instant, or null for now, which it becomes when it arrives. A screen out of sight does not follow. */
 export function useChosenMs(): number | null {
   const { subscribe, getState } = useStore().chosenTime;
   const chosenMs = useSyncExternalStore(useIsFocused() ? subscribe : ignoreChanges, getState);
-  const nowMs = useNow();
-  return chosenMs !== null && chosenMs > nowMs ? chosenMs : null;
+  return upcoming(chosenMs, useNow());
+}
+
+/** After a change of clock the choice can lie between two stops, or past the last. It is still not now. */
+function indexOf(stops: TimeStop[], chosenMs: number | null): number {
+  if (chosenMs === null) return 0;
+  const index = stops.findLastIndex(({ at }) => at.ms <= chosenMs);
+  return Math.max(1, index);
 }
 
 export interface TimeChoice {
@@ -30,7 +38,8 @@ export interface TimeChoice {
   at: TimeStop['at'] | null;
   /** "Now", or "Sat 06:00, Winnipeg time". */
   label: string;
-  choose(index: number): void;
+  /** Goes to the stop that `pick` finds from the chosen one, and gives its index. It stays the same from step to step. */
+  choose(pick: (stop: TimeStop, index: number) => number): number;
 }
 
 /** The clock is the viewed place's, whose forecast knows its zone rules. Without one it is the device's. */
@@ -53,18 +62,21 @@ export function useTimeChoice(): TimeChoice {
     return place && forecast ? text.onPlaceClock(time, place.name) : text.onDeviceClock(time);
   }
 
+  const choose = useCallback<TimeChoice['choose']>(
+    (pick) => {
+      const from = indexOf(stops, upcoming(chosenTime.getState(), nowMs));
+      const to = Math.max(0, Math.min(stops.length - 1, pick(stops[from] ?? stops[0], from)));
+      chosenTime.setState(to > 0 ? (stops[to]?.at.ms ?? null) : null);
+      return to;
+    },
+    [stops, chosenTime, nowMs],
+  );
+
   return {
     stops,
     at: chosenMs === null ? null : clockAt(chosenMs),
-    // After a change of clock the choice can lie between two stops, or past the last. It is still not now.
-    index:
-      chosenMs === null
-        ? 0
-        : Math.max(
-            1,
-            stops.findLastIndex(({ at }) => at.ms <= chosenMs),
-          ),
+    index: indexOf(stops, chosenMs),
     label: chosenMs === null ? text.now : labelOf(chosenMs),
-    choose: (index) => chosenTime.setState(index > 0 ? (stops[index]?.at.ms ?? chosenMs) : null),
+    choose,
   };
 }
