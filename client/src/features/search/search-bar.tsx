@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useRef } from 'react';
-import { StyleSheet, type TextInput } from 'react-native';
+import { StyleSheet, type TextInput, useWindowDimensions } from 'react-native';
 
 import { commonText } from '../../i18n/catalogues/common';
 import { searchText } from '../../i18n/catalogues/search';
@@ -11,6 +11,10 @@ import { useText } from '../../ui/preferences';
 import { BackButton } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
+import { useTextScale } from '../../ui/text-scale';
+
+const HINT_WIDTH = 160;
+const BESIDE_HINT = 110;
 
 interface SearchBarProps {
   value: string;
@@ -22,6 +26,7 @@ export function SearchBar({ value, onChange, onSubmit }: SearchBarProps): ReactN
   const text = useText(searchText);
   const title = useText(commonText).search;
   const field = useRef<TextInput>(null);
+  const roomy = useWindowDimensions().width >= BESIDE_HINT + HINT_WIDTH * useTextScale();
   usePageTitle(title);
 
   function clear(): void {
@@ -40,7 +45,7 @@ export function SearchBar({ value, onChange, onSubmit }: SearchBarProps): ReactN
           ref={field}
           label={text.field}
           hideLabel
-          placeholder={text.placeholder}
+          placeholder={roomy ? text.placeholder : title}
           value={value}
           onChangeText={onChange}
           onSubmitEditing={onSubmit}
