@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { checkName, coarsen, distanceKm, isSamePlace, placeKey } from './place';
+import { checkName, coarsen, distanceKm, isSamePlace, nameAmong, placeKey } from './place';
 
 test('coordinates are rounded to two decimals, with longitudes wrapped', () => {
   expect(coarsen({ lat: 49.8951, lon: 262.8616 })).toEqual({ lat: 49.9, lon: -97.14 });
@@ -36,4 +36,19 @@ test('a name with nothing to see is no name, and a direction override is dropped
     expect(checkName(blank)).toEqual({ kind: 'empty' });
   expect(checkName('\u202eHome')).toEqual({ kind: 'ok', name: 'Home' });
   for (const name of ['👩\u200d👧', 'می\u200cروم']) expect(checkName(name)).toEqual({ kind: 'ok', name });
+});
+
+test('only namesakes are named with their region, or else their country', () => {
+  const places = [
+    { name: 'Portland', region: 'Maine', country: 'United States' },
+    { name: 'Portland', country: 'Jamaica' },
+    { name: 'Portland' },
+    { name: 'Bangor', region: 'Maine' },
+  ].map((labels) => ({ ...labels, lat: 0, lon: 0 }));
+  expect(places.map((place) => nameAmong(places, place))).toEqual([
+    'Portland, Maine',
+    'Portland, Jamaica',
+    'Portland',
+    'Bangor',
+  ]);
 });

@@ -116,3 +116,9 @@ export function checkName(text: string): NameCheck {
   if (name === '') return { kind: 'empty' };
   return [...name].length > MAX_NAME_LENGTH ? { kind: 'tooLong' } : { kind: 'ok', name };
 }
+
+/** "Portland, Maine" where another of these places has the same name. */
+export function nameAmong(places: readonly Place[], { name, region, country }: Place): string {
+  const area = region ?? country;
+  return area && places.filter((other) => other.name === name).length > 1 ? `${name}, ${area}` : name;
+}

@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { PlaceMenu } from './place-menu';
 import { RenameForm } from './rename-form';
 import { savedText } from '../../i18n/catalogues/saved';
+import { useDistinctName } from '../../state/user/use-user-data';
 import { Dialog } from '../../ui/dialog';
 import { useText } from '../../ui/preferences';
 
@@ -19,9 +20,10 @@ export interface PlaceDialogProps {
 /** One dialog for both steps, because iOS will not present a modal while it dismisses another. */
 export function PlaceDialog({ place, firstStep, onClose, onDelete }: PlaceDialogProps): ReactNode {
   const text = useText(savedText);
+  const name = useDistinctName(place);
   const [renaming, setRenaming] = useState(firstStep === 'rename');
   return (
-    <Dialog title={renaming ? text.rename : place.name} form={renaming} onClose={onClose}>
+    <Dialog title={renaming ? text.rename : name} form={renaming} onClose={onClose}>
       {renaming ? (
         <RenameForm place={place} onClose={onClose} />
       ) : (

@@ -10,6 +10,7 @@ import { PlaceSummary } from './place-summary';
 import type { RowActions } from './use-row-actions';
 import { commonText } from '../../i18n/catalogues/common';
 import { savedText } from '../../i18n/catalogues/saved';
+import { useDistinctName } from '../../state/user/use-user-data';
 import { Icon } from '../../ui/icon';
 import { useColors, useText } from '../../ui/preferences';
 import { Text } from '../../ui/text';
@@ -48,6 +49,7 @@ interface ContentProps extends Pick<PlaceRowProps, 'stored' | 'actions'> {
 function Content({ stored, shownRef, actions, onPress, onLongPress }: ContentProps): ReactNode {
   const text = useText(savedText);
   const place = useShownPlace(stored);
+  const name = useDistinctName(place);
   useImperativeHandle(shownRef, () => place, [place]);
   return (
     <>
@@ -58,7 +60,7 @@ function Content({ stored, shownRef, actions, onPress, onLongPress }: ContentPro
       />
       <Touchable
         ref={(view) => actions.setAnchor(place.id, view)}
-        aria-label={text.options(place.name)}
+        aria-label={text.options(name)}
         aria-haspopup="dialog"
         onPress={() => onPress(() => actions.edit(place, 'menu'))}
         style={styles.menu}

@@ -1,3 +1,4 @@
+import { nameAmong, type Place } from '@windchill/core/places/place';
 import type { UserData } from '@windchill/core/user/user-data';
 import { useStoreWithEqualityFn } from 'zustand/traditional';
 import { shallow } from 'zustand/vanilla/shallow';
@@ -12,4 +13,9 @@ export function useUserData<T>(select: (data: UserData) => T): T {
 
 export function useStorageStatus(): UserState['status'] {
   return useStoreWithEqualityFn(useStore().user.state, ({ status }) => status);
+}
+
+/** A saved place's name, with its region where it has a namesake. */
+export function useDistinctName(place: Place): string {
+  return useUserData(({ saved }) => nameAmong(saved, place));
 }

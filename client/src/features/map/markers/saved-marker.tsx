@@ -6,6 +6,7 @@ import type { MarkerGroup } from './use-markers';
 import { mapText } from '../../../i18n/catalogues/map';
 import { briefText } from '../../../i18n/catalogues/plan-brief';
 import { listed } from '../../../i18n/format/format';
+import { useDistinctName } from '../../../state/user/use-user-data';
 import { Icon } from '../../../ui/icon';
 import { useColors, useFormat, useText } from '../../../ui/preferences';
 import { StatementButton } from '../../../ui/statement-button';
@@ -36,6 +37,7 @@ export function SavedMarker({ group, picked, onPress }: SavedMarkerProps): React
   const { verdict } = useText(briefText);
 
   const [{ place, glance }] = group;
+  const name = useDistinctName(place);
   const hours = group.flatMap((marker) => marker.glance?.hour ?? []);
   const past = group.some((marker) => marker.glance?.past);
   const stale = group.some((marker) => marker.glance?.hour && marker.glance.stale);
@@ -44,7 +46,7 @@ export function SavedMarker({ group, picked, onPress }: SavedMarkerProps): React
   const caption = unknown || (stale && text.old) || (glance?.hour && glance.remark && text.forecast);
   const says = listed(
     group.length > 1 && text.worstOf(group.length),
-    place.name,
+    name,
     glance?.hour
       ? listed(
           describeReading(glance.hour, format).spoken,
