@@ -119,7 +119,8 @@ function MapOfCold(savedWeather: SavedWeather): ReactNode {
 
 /** Apart, so that a pan or a change of tab does not go through every place's query. */
 export function MapScreen(): ReactNode {
-  const saved = useUserData((data) => data.saved);
+  // In an order of its own, so that dragging a row in Saved redraws no marker.
+  const saved = useUserData((data) => [...data.saved].sort((a, b) => b.lat - a.lat || a.lon - b.lon));
   return <MapOfCold saved={saved} cached={useCachedForecasts(saved)} />;
 }
 
