@@ -33,13 +33,15 @@ function pointsOf(entry: Entry, surroundings: Surroundings): number {
   return populationPoints(isRemote(entry, surroundings) ? REMOTE_POPULATION : entry.population) + extra;
 }
 
-/** A village is as well known as the ski area, lake or airport that bears its name, and so comes before it. */
+/** A village is as well known as the ski area, park, lake or airport that bears its name, and so comes before it. */
 export function assignPoints(entries: Entry[], surroundings: Surroundings, settlements: NameIndex): void {
   for (const entry of entries) entry.points = pointsOf(entry, surroundings);
   for (const entry of entries.filter((each) => !isSettlement(each))) {
     const village =
       settlements.find(nameKey(ownName(entry)), entry, SAME_NAME_KM) ??
-      (entry.kind === 'ski' ? settlements.find(shortKey(entry), entry, SAME_NAME_KM) : undefined);
+      (['ski', 'park'].includes(entry.kind)
+        ? settlements.find(shortKey(entry), entry, SAME_NAME_KM)
+        : undefined);
     // Whoever types "Mount Hood" does not mean the few houses at its foot, where it is far milder.
     if (village && !(village.kind === 'hamlet' && entry.kind === 'summit'))
       village.points = Math.max(village.points, entry.points + 1);

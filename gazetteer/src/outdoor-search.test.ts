@@ -88,7 +88,8 @@ test.each([
   ['orleans, ottawa', 'Orléans', 'Ontario', false],
   ['Fort McKay', 'Fort McKay First Nation', 'Alberta', false],
   ['fort chip', 'Fort Chipewyan', 'Alberta', false],
-  ['banff national park', 'Banff', 'Alberta', true],
+  ['parc national banff', 'Banff National Park', 'Alberta', false],
+  ['gatineau park', 'Gatineau', 'Quebec', true],
   ['Winnipeg, Nowhere', 'Winnipeg', 'Manitoba', true],
 ])('%j leads with %s, %s (a guess: %s)', async (text, name, region, isGuess) => {
   expect(await first(text)).toMatchObject({ name, region, isGuess });

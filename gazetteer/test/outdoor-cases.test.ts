@@ -8,7 +8,7 @@ import { readCases } from './read-cases';
 const KNOWN_MISSES: Record<string, string[]> = {
   ski: ['a-basin'],
   summit: ['hornli hut', 'mont albert', 'refuge du gouter'],
-  park: ['boundary waters', 'jasper national park', 'riding mountain national park'],
+  park: ['boundary waters'],
   lake: ['lake of the prairies'],
   town: ['happy valley'],
 };

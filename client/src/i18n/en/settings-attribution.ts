@@ -16,7 +16,7 @@ export const en = {
     paragraphs: [
       'Towns, postal codes and most summits, lakes and parks come from GeoNames, and Canadian communities from Nodin Cutfeet, both under the CC BY 4.0 licence. Remote outposts come from city-timezones, under the MIT licence.',
       'Ski areas: OpenSkiMap.org, © OpenStreetMap contributors, Skimap.org; ODbL.',
-      'Other places come from the U.S. Geological Survey (GNIS), the US National Park Service, Environment and Climate Change Canada, NGA, NOAA, Natural Earth, Open Peaks, OurAirports and UN/LOCODE.',
+      'Other places come from the U.S. Geological Survey (GNIS), the US National Park Service, Parks Canada, Environment and Climate Change Canada, NGA, NOAA, Natural Earth, Open Peaks, OurAirports and UN/LOCODE.',
       'We filtered, reformatted and merged the lists. The merged list is under the ODbL.',
     ],
   },

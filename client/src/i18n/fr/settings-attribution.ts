@@ -18,7 +18,7 @@ export const fr: typeof en = {
     paragraphs: [
       'Les villes, les codes postaux et la plupart des sommets, lacs et parcs viennent de GeoNames, et les localités canadiennes de Nodin Cutfeet, tous deux sous licence CC BY 4.0. Les postes isolés viennent de city-timezones, sous licence MIT.',
       'Stations de ski\u00a0: OpenSkiMap.org, © les contributeurs d’OpenStreetMap, Skimap.org, sous licence ODbL.',
-      'Les autres lieux viennent du U.S. Geological Survey (GNIS), du National Park Service, d’Environnement et Changement climatique Canada, de la NGA, de la NOAA, de Natural Earth, d’Open Peaks, d’OurAirports et d’UN/LOCODE.',
+      'Les autres lieux viennent du U.S. Geological Survey (GNIS), du National Park Service, de Parcs Canada, d’Environnement et Changement climatique Canada, de la NGA, de la NOAA, de Natural Earth, d’Open Peaks, d’OurAirports et d’UN/LOCODE.',
       'Nous avons filtré, remis en forme et fusionné ces listes. La liste obtenue est sous licence ODbL.',
     ],
   },
