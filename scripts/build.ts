@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { copyFile, rm } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 
@@ -11,7 +12,7 @@ import { precompress } from './precompress';
 
 const ZONE_MAP = 'timezones.geojson.geo.dat';
 
-// For tests: the same files, with larger compressed copies.
+// For tests: the same code, minified and compressed with less effort.
 const { quick } = parseArgs({ options: { quick: { type: 'boolean' } } }).values;
 const dist = join(ROOT, 'dist');
 const web = join(dist, 'web');
@@ -19,11 +20,25 @@ const web = join(dist, 'web');
 await rm(dist, { recursive: true, force: true });
 
 console.log('Building the web app (a few minutes the first time)');
-execFileSync(process.execPath, [EXPO_CLI, 'export', '--platform', 'web', '--output-dir', web], {
+// Terser takes a third of Metro's time, and each worker warms Babel up anew while the other suites wait for a core.
+const effort = quick ? ['--no-minify', '--max-workers', String(Math.ceil(availableParallelism() / 2))] : [];
+execFileSync(process.execPath, [EXPO_CLI, 'export', '--platform', 'web', '--output-dir', web, ...effort], {
   cwd: CLIENT,
   env: { ...process.env, ...EXPO_ENV },
   stdio: 'inherit',
 });
+
+if (quick) {
+  const scripts = join(web, '_expo/static/js/web');
+  await build({
+    absWorkingDir: scripts,
+    entryPoints: ['*.js'],
+    outdir: '.',
+    allowOverwrite: true,
+    minify: true,
+    tsconfigRaw: {},
+  });
+}
 
 await finishWeb(web);
 
