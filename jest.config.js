@@ -18,17 +18,9 @@ const SHIPPED_AS_MODULES = [
   'yocto-queue',
 ];
 
-/** A test runs under the iOS preset, unless its name ends in `.android` or, for both presets, in `.phones`. */
 const FILES = {
-  ios: {
-    testMatch: ['<rootDir>/test/{screens,client}/**/*.test.{ts,tsx}'],
-    testPathIgnorePatterns: ['\\.android\\.test\\.'],
-  },
-  android: {
-    testMatch: [
-      '<rootDir>/test/{screens,client}/**/{map,widgets,device-adapters,*.android,*.phones}.test.{ts,tsx}',
-    ],
-  },
+  ios: '<rootDir>/test/{screens,client}/*.test.ts',
+  android: '<rootDir>/test/{screens/suites,client/device-adapters}.test.ts',
 };
 
 function project(platform) {
@@ -37,7 +29,7 @@ function project(platform) {
   return {
     preset: `jest-expo/${platform}`,
     displayName: platform,
-    ...FILES[platform],
+    testMatch: [FILES[platform]],
     modulePathIgnorePatterns: ['<rootDir>/dist'],
     resolver: 'react-native-worklets/jest/resolver.js',
     // Their sources, as Metro takes for a phone: the worklets in their CommonJS builds are broken.
@@ -66,10 +58,9 @@ function project(platform) {
 
 export default {
   verbose: true,
-  // The first test of a file also pays for transforming the app.
+  // The first test also pays for transforming the app.
   testTimeout: 180_000,
-  maxWorkers: 2,
-  // Each file leaves its copy of the app behind, and a full heap is slow.
-  workerIdleMemoryLimit: '1200MB',
+  // No worker process: a second would compile every file again, and Jest kills one that is slow to exit.
+  maxWorkers: 1,
   projects: ['ios', 'android'].map(project),
 };

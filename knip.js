@@ -13,6 +13,7 @@ export default {
         'scripts/icons.ts',
         'bench/{app,backup,first-visit,budget,layer,map,plan,view,search,server,server-bare}.ts',
         'test/commands/loopback-only.js',
+        'test/screens/**/*.suite.tsx',
         'test/**/*.{ios,android}.ts',
       ],
       // Screen tests must use the app's own copies of its libraries.

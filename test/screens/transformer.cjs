@@ -1,6 +1,7 @@
 const { createHash } = require('node:crypto');
 const { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } = require('node:fs');
 const { join, relative } = require('node:path');
+const { Script } = require('node:vm');
 
 const { createTransformer } = require('babel-jest');
 
@@ -15,6 +16,20 @@ const TOOLS = [
 
 /** Babel writes the platform, the routes' folder or another file's text into these. */
 const HAS_INLINES = /EXPO_(OS|ROUTER)|\.sql'/;
+
+/** Whether a library's file is CommonJS already, with nothing in it that Babel's plugins act on. */
+function runsAsItIs(source, path) {
+  if (
+    !/node_modules.*\.js$/.test(path) ||
+    /EXPO_|@flow|worklet|reanimated|codegen|jest\.|import\(/.test(source)
+  )
+    return false;
+  try {
+    return Boolean(new Script(source));
+  } catch {
+    return false;
+  }
+}
 
 /** babel-jest, with one cache for both presets. Jest keeps one for each, so every file would be compiled twice. */
 exports.createTransformer = ({ platform }) => {
@@ -35,6 +50,7 @@ exports.createTransformer = ({ platform }) => {
   }
 
   function compile(source, path, options) {
+    if (!options.instrument && runsAsItIs(source, path)) return { code: source };
     const folder = join(options.config.cacheDirectory, 'both-presets');
     const file = join(folder, getCacheKey(source, path, options));
     if (options.config.cache && existsSync(file)) return JSON.parse(readFileSync(file, 'utf8'));

@@ -21,4 +21,3 @@ export const nativeMaps = {
 };
 
 Object.assign(NativeModules, nativeMaps);
-process.env.EXPO_PUBLIC_TILES_URL = '';

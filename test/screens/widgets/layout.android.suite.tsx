@@ -1,8 +1,8 @@
 import { Linking } from 'react-native';
 
-import { launch, settle } from './phone';
-import { look, runBackgroundTask, system } from './widget-home.android';
-import { redirectSystemPath } from '../../client/src/app/+native-intent';
+import { redirectSystemPath } from '../../../client/src/app/+native-intent';
+import { launch, settle } from '../phone';
+import { look, runBackgroundTask, system } from '../widget-home.android';
 
 test('a newly added widget is drawn, though nothing else has changed', async () => {
   await launch();

@@ -2,10 +2,10 @@ import { readdirSync, readFileSync } from 'node:fs';
 
 import { HOUR_MS } from '@windchill/core/forecast/local-time';
 
-import { launch } from './phone';
-import { leaveUntil, lookAt, system } from './widget-home.ios';
-import { FAMILIES, render } from './widget-runtime';
-import { NOW_MS } from '../forecasts';
+import { NOW_MS } from '../../forecasts';
+import { launch } from '../phone';
+import { leaveUntil, lookAt, system } from '../widget-home.ios';
+import { FAMILIES, render } from '../widget-runtime';
 
 function namesInSwift(folder: string, pattern: RegExp) {
   return readdirSync(`node_modules/${folder}`, { recursive: true, encoding: 'utf8' })

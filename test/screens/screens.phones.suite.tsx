@@ -7,13 +7,6 @@ import { pass, press, savedPlaces, startApp, tab, type } from './app';
 import { locator } from '../../client/src/adapters/locator';
 import { WINNIPEG, YELLOWKNIFE } from '../forecasts';
 
-jest.mock('expo-location', () => ({
-  Accuracy: { Balanced: 3 },
-  hasServicesEnabledAsync: async () => true,
-  requestForegroundPermissionsAsync: async () => ({ granted: true }),
-  getCurrentPositionAsync: jest.fn(),
-}));
-
 const onApple = Platform.OS === 'ios';
 const stored = { saved: savedPlaces(WINNIPEG, YELLOWKNIFE), lastViewed: WINNIPEG };
 
