@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { launchOptions, phone } from './test/browser/chromium';
+import { phone, testLaunchOptions } from './test/browser/chromium';
 
 export default defineConfig({
   testDir: 'test/browser',
@@ -11,5 +11,5 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 30_000 },
   // Tests of offline life allow the service worker themselves.
-  use: { ...phone, launchOptions, serviceWorkers: 'block', actionTimeout: 30_000 },
+  use: { ...phone, launchOptions: testLaunchOptions, serviceWorkers: 'block', actionTimeout: 30_000 },
 });

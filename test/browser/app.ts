@@ -31,9 +31,13 @@ export const test = base.extend<object, { origin: string }>({
 
 /** Starts the page's clock at `NOW_MS`, and answers for the backend with this weather and these alerts. */
 export async function stage(page: Page, scene: Scene = {}, alerts: Alert[] = []) {
+  await page.clock.install({ time: NOW_MS });
+  await answerForBackend(page, scene, alerts);
+}
+
+export async function answerForBackend(page: Page, scene: Scene, alerts: Alert[]) {
   const context = page.context();
   const forecast = makeForecast(scene);
-  await context.clock.install({ time: NOW_MS });
   await context.route('**/weather?*', (route) => route.fulfill({ json: forecast }));
   await context.route('**/layer', (route) => route.fulfill({ json: makeLayer(NOW_MS) }));
   await context.route('**/layer/**/*.png', tileOf('transparent'));
@@ -41,6 +45,9 @@ export async function stage(page: Page, scene: Scene = {}, alerts: Alert[] = [])
     route.fulfill({ json: { covered: true, checkedAt: forecast.asOf, alerts } }),
   );
 }
+
+/** Saving a place or opening the map starts its download, which takes seconds. Points then go by their coordinates. */
+export const withoutGazetteer = (page: Page) => page.context().route('**/*.db', (route) => route.abort());
 
 /** Cuts the network, staged answers included. */
 export async function goOffline(page: Page) {
@@ -54,8 +61,11 @@ export const shown = (page: Page, text: string | RegExp) =>
   page.getByText(text, { exact: true }).filter({ visible: true }).first();
 export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 
-export async function openPlace(page: Page, { lat, lon, name }: Place) {
-  await page.goto(`/?lat=${lat}&lon=${lon}&name=${encodeURIComponent(name)}`);
+export const linkTo = ({ lat, lon, name }: Place) =>
+  `/?lat=${lat}&lon=${lon}&name=${encodeURIComponent(name)}`;
+
+export async function openPlace(page: Page, place: Place) {
+  await page.goto(linkTo(place));
   await expect(headline(page)).toBeVisible();
   await expect(page.getByRole('slider')).toBeVisible();
 }

@@ -27,6 +27,15 @@ export const launchOptions = {
   ],
 };
 
+/** For tests, which open many windows: Chromium would start a spare process for each. */
+export const testLaunchOptions = {
+  ...launchOptions,
+  args: [
+    ...launchOptions.args,
+    `--disable-features=${UNUSED_FEATURES.join()},SpareRendererForSitePerProcess`,
+  ],
+};
+
 function missing(): never {
   throw new Error('Chromium was not found. Put it on PATH, or set CHROMIUM_PATH.');
 }

@@ -1,10 +1,13 @@
-import type { Page } from '@playwright/test';
-import axe from 'axe-core';
+import { readFileSync } from 'node:fs';
 
+import type { Page } from '@playwright/test';
+import type axe from 'axe-core';
+
+const AXE = readFileSync('node_modules/axe-core/axe.min.js', 'utf8');
 const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
 export async function violations(page: Page) {
-  if (await page.evaluate('typeof axe === "undefined"')) await page.evaluate(axe.source);
+  if (await page.evaluate('typeof axe === "undefined"')) await page.evaluate(AXE);
   const options = JSON.stringify({ runOnly: WCAG_22_AA, resultTypes: ['violations'] });
   const found = await page.evaluate<axe.Result[]>(`axe.run(${options}).then(({ violations }) => violations)`);
   return found.flatMap(({ id, nodes }) =>

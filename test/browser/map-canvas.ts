@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import sharp from 'sharp';
 
 import { expect } from './app';
 
@@ -30,22 +31,14 @@ export async function serveTiles(page: Page) {
 
 /** How much of the window has this colour, from 0 to 1. */
 async function shareOf(page: Page, colour: string) {
-  const png = (await page.screenshot()).toString('base64');
-  return page.evaluate(
-    async ({ png, rgb }) => {
-      const image = Object.assign(new Image(), { src: `data:image/png;base64,${png}` });
-      await image.decode();
-      const canvas = new OffscreenCanvas(image.width, image.height).getContext('2d');
-      canvas?.drawImage(image, 0, 0);
-      const pixels = new DataView(
-        canvas?.getImageData(0, 0, image.width, image.height).data.buffer ?? new ArrayBuffer(0),
-      );
-      let count = 0;
-      for (let at = 0; at < pixels.byteLength; at += 4) if (pixels.getUint32(at) >>> 8 === rgb) count++;
-      return count / (image.width * image.height);
-    },
-    { png, rgb: parseInt(colour.slice(1), 16) },
-  );
+  const pixels = await sharp(await page.screenshot())
+    .removeAlpha()
+    .raw()
+    .toBuffer();
+  const rgb = parseInt(colour.slice(1), 16);
+  let count = 0;
+  for (let at = 0; at < pixels.length; at += 3) if (pixels.readUIntBE(at, 3) === rgb) count++;
+  return count / (pixels.length / 3);
 }
 
 export function expectPainted(page: Page, colour: string) {

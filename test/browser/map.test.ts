@@ -1,6 +1,18 @@
 import type { Page } from '@playwright/test';
+import { MINUTE_MS } from '@windchill/core/forecast/local-time';
 
-import { button, expect, goOffline, headline, openPlace, openTab, shown, stage, test } from './app';
+import {
+  button,
+  expect,
+  goOffline,
+  headline,
+  openPlace,
+  openTab,
+  shown,
+  stage,
+  test,
+  withoutGazetteer,
+} from './app';
 import { violations } from './inspect';
 import { expectPainted, openMap, OUTLINE_LAND, serveTiles, TILE_GROUND, TILE_SERVER } from './map-canvas';
 import { WINNIPEG } from '../forecasts';
@@ -14,24 +26,10 @@ const nextFrame = (page: Page) =>
 
 test.beforeEach(async ({ page }) => {
   await stage(page);
-  // The gazetteer takes seconds to load. Without it, points go by their coordinates.
-  await page.route('**/*.db', (route) => route.abort());
+  await withoutGazetteer(page);
 });
 
-test('acceptance check 5, map tap: the Arctic gives coordinates and a wind chill, and Open shows Place', async ({
-  page,
-}) => {
-  await openMap(page);
-  await page.mouse.click(120, 60);
-  await expect(title(page)).toHaveText(/^8\d\.\d\d°N \d+\.\d\d°W$/);
-  await expect(sheet(page)).toContainText('High risk · Air −20°−33°');
-  const name = await title(page).innerText();
-  await button(page, 'Open').click();
-  await expect(headline(page)).toHaveText('−33°');
-  await expect(page.getByRole('heading', { name, level: 1 })).toBeVisible();
-});
-
-test('acceptance check 9, location denied: the notice shows, and the map still works', async ({
+test('acceptance checks 9 and 5, location denied and map tap: the notice shows, the Arctic still gives coordinates and a wind chill, and Open shows Place', async ({
   page,
   context,
 }) => {
@@ -41,6 +39,14 @@ test('acceptance check 9, location denied: the notice shows, and the map still w
   await expect(shown(page, 'Location off – enable in system settings')).toBeVisible();
   await page.mouse.click(120, 300);
   await expect(sheet(page)).toContainText('−33°');
+
+  await page.mouse.click(120, 60);
+  await expect(title(page)).toHaveText(/^8\d\.\d\d°N \d+\.\d\d°W$/);
+  await expect(sheet(page)).toContainText('High risk · Air −20°−33°');
+  const name = await title(page).innerText();
+  await button(page, 'Open').click();
+  await expect(headline(page)).toHaveText('−33°');
+  await expect(page.getByRole('heading', { name, level: 1 })).toBeVisible();
 });
 
 test('the map loads only when opened, at the last viewed place, where a saved point becomes a marker', async ({
@@ -167,19 +173,18 @@ test('offline, the outline stays and a banner points to the Calculator; tiles co
   await expectPainted(page, TILE_GROUND.dark);
 });
 
-for (const [fault, status] of [
-  ['fail', 503],
-  ['hang', null],
-] as const) {
-  test(`the outline returns when tiles ${fault}`, async ({ page }) => {
-    await serveTiles(page);
-    await openMap(page);
+test('the outline returns when tiles fail, and when they hang', async ({ page }) => {
+  await serveTiles(page);
+  await openMap(page);
+  for (const status of [503, null]) {
     await expectPainted(page, TILE_GROUND.positron);
     await page.route(`${TILE_SERVER}/**/*.pbf`, (route) => status && route.fulfill({ status }));
     await button(page, 'Zoom in').click();
     await expectPainted(page, OUTLINE_LAND);
-  });
-}
+    await serveTiles(page);
+    await page.clock.fastForward(MINUTE_MS);
+  }
+});
 
 test('a map that could not be loaded offers a retry, and without WebGL it says so and offers Search', async ({
   page,

@@ -67,18 +67,31 @@ withOwnServer(
     await expect(shown(page, /^Offline – data from (\w+ )?\d\d:\d\d$/)).toBeVisible();
     await expect(page.getByRole('slider')).toBeVisible();
 
+    await button(page, /^\w+day \d+ \w+/)
+      .first()
+      .click();
+    await expect(shown(page, 'Hour by hour')).toBeVisible();
+    await expect(page.getByTestId('hour').first()).toContainText('−33°');
+    await button(page, 'Back').click();
+
     await openTab(page, 'Calculator');
     await button(page, /^Air minus 30 at 40 km\/h/).click();
     await expect(headline(page)).toHaveText('−48°');
 
     await openTab(page, 'Plan');
     await expect(shown(page, 'Best window')).toBeVisible();
+    await page.getByRole('slider', { name: /^Ten days by the hour/ }).press('ArrowRight');
+    await expect(page.getByTestId('grid-readout')).toContainText('Wind chill −33°');
 
     await openTab(page, 'Saved');
     await expect(button(page, 'Options for Winnipeg')).toBeVisible();
+    await button(page, 'One hour later').click();
+    await expect(shown(page, /\d\d:00, Winnipeg time$/)).toBeVisible();
+    await expect(page.getByTestId('saved-row')).toContainText('−33°');
 
     await openTab(page, 'Map');
     await expectPainted(page, OUTLINE_LAND);
+    await expect(shown(page, 'Offline – colours are missing. No colour does not mean mild.')).toBeVisible();
 
     await button(page, 'Settings').click();
     const download = page.waitForEvent('download');

@@ -1,7 +1,18 @@
 import { HOUR_MS } from '@windchill/core/forecast/local-time';
 
 import { makeAlert, NOW_MS, WINNIPEG } from '../forecasts';
-import { button, expect, goOffline, headline, openPlace, openTab, shown, stage, test } from './app';
+import {
+  button,
+  expect,
+  goOffline,
+  headline,
+  openPlace,
+  openTab,
+  shown,
+  stage,
+  test,
+  withoutGazetteer,
+} from './app';
 
 test('acceptance check 1, empty first launch: "Choose a place", with no location prompt', async ({
   page,
@@ -111,7 +122,7 @@ test('the newest tab takes the stored data over, and the older one offers "Use h
   page,
   context,
 }) => {
-  await context.route('**/*.db', (route) => route.abort());
+  await withoutGazetteer(page);
   await openPlace(page, WINNIPEG);
   await button(page, 'Save place').click();
   const newer = await context.newPage();
@@ -124,7 +135,7 @@ test('the newest tab takes the stored data over, and the older one offers "Use h
 });
 
 test('by keyboard, focus moves into a screen and back, and Ctrl-Z undoes a removal', async ({ page }) => {
-  await page.route('**/*.db', (route) => route.abort());
+  await withoutGazetteer(page);
   await stage(page);
   await openPlace(page, WINNIPEG);
   await button(page, /^Friday 8 January/).press('Enter');

@@ -2,7 +2,18 @@ import type { Page } from '@playwright/test';
 
 import { COLD_WEEK } from '../cold-week';
 import { makeForecast, WINNIPEG } from '../forecasts';
-import { button, closeDialog, expect, goOffline, openPlace, openTab, shown, stage, test } from './app';
+import {
+  button,
+  closeDialog,
+  expect,
+  goOffline,
+  openPlace,
+  openTab,
+  shown,
+  stage,
+  test,
+  withoutGazetteer,
+} from './app';
 
 const choose = (page: Page, name: string) => page.getByRole('radio', { name, exact: true }).click();
 const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
@@ -43,8 +54,7 @@ test('offline, a bus at −45 and a recess at −27, at two places, each show th
   await stage(page);
   const selkirk = makeForecast({ readingAt: (time) => ({ tempC: time.includes('01-11') ? -31 : -27 }) });
   await page.context().route('**/weather?*lat=50.14*', (route) => route.fulfill({ json: selkirk }));
-  // Saving a place starts the download of the gazetteer, which these places do not need.
-  await page.route('**/*.db', (route) => route.abort());
+  await withoutGazetteer(page);
   for (const place of [{ name: 'Selkirk', lat: 50.14, lon: -96.88 }, WINNIPEG]) {
     await openPlace(page, place);
     await button(page, 'Save place').click();

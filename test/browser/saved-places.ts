@@ -1,6 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
+import type { Place } from '@windchill/core/places/place';
 
-import { button, expect, openTab, shown } from './app';
+import { button, expect, headline, linkTo, openTab, shown, withoutGazetteer } from './app';
 
 interface Point {
   x: number;
@@ -17,15 +18,30 @@ export const names = (page: Page) => page.getByTestId('saved-name');
 export const row = (page: Page, name: string) =>
   page.getByTestId('saved-row').filter({ has: page.getByText(name, { exact: true }) });
 
-/** Saves a place under each name with its star, and opens Saved. */
-export async function savePlaces(page: Page, ...wanted: string[]) {
-  // Saving a place starts the download of the gazetteer, which these places do not need.
-  await page.route('**/*.db', (route) => route.abort());
-  for (const [index, name] of wanted.entries()) {
-    await page.goto(`/?lat=${50 + index}&lon=-97&name=${encodeURIComponent(name)}`);
+/** Saves each place with its star. Only the first costs a page load: the router follows the history to the others. */
+export async function starPlaces(page: Page, places: Place[]) {
+  await withoutGazetteer(page);
+  for (const [index, place] of places.entries()) {
+    if (index === 0) await page.goto(linkTo(place));
+    else {
+      await page.evaluate((link) => {
+        history.pushState(null, '', link);
+        dispatchEvent(new PopStateEvent('popstate'));
+      }, linkTo(place));
+    }
     await button(page, 'Save place').click();
+    await expect(button(page, 'Remove from Saved')).toBeVisible();
     await expect(shown(page, 'Added to Saved')).toBeVisible();
+    await expect(headline(page)).toBeVisible();
   }
+}
+
+/** Saves a place under each name, and opens Saved. */
+export async function savePlaces(page: Page, ...wanted: string[]) {
+  await starPlaces(
+    page,
+    wanted.map((name, index) => ({ name, lat: 50 + index, lon: -97 })),
+  );
   await openTab(page, 'Saved');
   await expect(page.getByTestId('saved-row').first()).toContainText('°');
 }

@@ -1,31 +1,16 @@
 import { readFile } from 'node:fs/promises';
 
-import type { Page } from '@playwright/test';
 import { writeBackup } from '@windchill/core/user/backup';
 
 import { WINNIPEG } from '../forecasts';
 import { FULL_USER_DATA } from '../user-data';
-import { button, expect, headline, openPlace, openTab, shown, test } from './app';
+import { button, expect, headline, openPlace, openTab, shown, test, withoutGazetteer } from './app';
 import { violations } from './inspect';
+import { damageFiles } from './stored-files';
 
 const UNREADABLE = 'Your stored data could not be read';
 
-/** Overwrites the later part of each of SQLite's files, from a page that does not hold them. */
-async function damageFiles(page: Page) {
-  await page.goto('/health');
-  await expect(() =>
-    page.evaluate(async () => {
-      for await (const folder of (await navigator.storage.getDirectory()).values()) {
-        for await (const file of folder.values()) {
-          const { size } = await file.getFile();
-          const writer = await file.createWritable({ keepExistingData: true });
-          await writer.write({ type: 'write', position: 4_096, data: new Uint8Array(size - 4_096).fill(7) });
-          await writer.close();
-        }
-      }
-    }),
-  ).toPass();
-}
+test.beforeEach(({ page }) => withoutGazetteer(page));
 
 test('the first save asks the browser to keep the data, and a damaged database can be started over', async ({
   page,
@@ -122,7 +107,7 @@ test('a first visit shows its number without SQLite, and a reload loses nothing 
   await openTab(page, 'Calculator');
   await page.getByRole('radio', { name: '°F' }).click();
   await page.goto('/health');
-  await context.unrouteAll();
+  await context.unroute('**/*.wasm');
 
   await page.goto('/');
   await expect(headline(page)).toHaveText('−27°');

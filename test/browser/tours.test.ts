@@ -35,9 +35,9 @@ test.describe('on a French device, at 320 points with text at 200%', () => {
         all.map((back) => back.getBoundingClientRect().left),
       );
       expect.soft(Math.max(0, ...backs), `${stop}: Back stays on the left`).toBeLessThan(44);
+      await expect(page.locator('html')).toHaveAttribute('lang', 'fr');
     });
-    await expect(page.locator('html')).toHaveAttribute('lang', 'fr');
-    await expect(shown(page, /^Connectez-vous/)).toHaveCSS('font-size', '30px');
+    await expect(shown(page, Object(messagesIn('fr')).shell.unreadable.body)).toHaveCSS('font-size', '30px');
   });
 });
 

@@ -3,6 +3,7 @@ import { HOUR_MS } from '@windchill/core/forecast/local-time';
 
 import { button, expect, openPlace, openTab, shown, stage, test } from './app';
 import { violations } from './inspect';
+import { starPlaces } from './saved-places';
 import { IQALUIT, makeForecast, NOW_MS, WINNIPEG, YELLOWKNIFE } from '../forecasts';
 
 const tiles = (page: Page) => page.getByTestId(/^(small|medium)-widget$/);
@@ -18,11 +19,7 @@ async function followYellowknife(page: Page) {
   await stage(page);
   const colder = makeForecast({ current: { tempC: -30, windKmh: 20 } });
   await page.context().route('**/weather?lat=62.45*', (route) => route.fulfill({ json: colder }));
-  for (const place of [YELLOWKNIFE, IQALUIT, WINNIPEG]) {
-    await openPlace(page, place);
-    await button(page, 'Save place').click();
-    await expect(shown(page, 'Added to Saved')).toBeVisible();
-  }
+  await starPlaces(page, [YELLOWKNIFE, IQALUIT, WINNIPEG]);
   await openSetUp(page);
   await page.getByRole('radio', { name: 'Yellowknife' }).click();
   await expect(tiles(page)).toHaveText(onBoth(/Yellowknife−43°C/));

@@ -1,7 +1,7 @@
 import { DAY_MS } from '@windchill/core/forecast/local-time';
 
 import { type Leg, LONGEST_NAME } from './leg';
-import { makeForecast, NOW_MS, WINNIPEG } from '../../forecasts';
+import { IQALUIT, makeForecast, NOW_MS, WINNIPEG } from '../../forecasts';
 import { THREE_STATIONS } from '../../stations';
 import { button, closeDialog, expect, headline, openPlace, openTab } from '../app';
 
@@ -39,10 +39,17 @@ export const place: Leg = async ({ page, text: { common, guidance, height, measu
   await at('Place, with a toast', common.saveOutcome.saved);
 };
 
-export const placeOffline: Leg = async ({ page, text: { common, weather }, at }) => {
+export const placeOffline: Leg = async ({ page, text: { common, place, weather }, at }) => {
   await openTab(page, common.place);
   await at('Place, offline, stale and too calm', weather.tooCalm);
   await page.clock.setSystemTime(NOW_MS + 12 * DAY_MS);
   await expect(headline(page)).toBeHidden();
-  await at('Place, run out', weather.runOut);
+  await at('Place, run out', weather.runOut, place.runOutBody);
+};
+
+export const placeUnchecked: Leg = async ({ page, text: { alert }, at }) => {
+  await page.route('**/alerts?*', (route) => route.fulfill({ status: 502 }));
+  await openPlace(page, IQALUIT);
+  await expect(button(page, alert.retry)).toBeVisible();
+  await at('Place, a failed alert check', alert.failed);
 };

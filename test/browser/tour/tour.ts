@@ -7,14 +7,15 @@ import { calculator } from './calculator';
 import { day } from './day';
 import type { Leg, Text } from './leg';
 import { map, mapOffline } from './map';
-import { place, placeFromSearch, placeOffline } from './place';
+import { place, placeFromSearch, placeOffline, placeUnchecked } from './place';
 import { plan, planOffline } from './plan';
 import { savedEmpty, savedOffline } from './saved';
 import { search, searchAgain } from './search';
 import { settings } from './settings';
+import { secondTab, unreadableStorage } from './storage';
 import { makeAlert, NOW_MS, type Scene } from '../../forecasts';
 import { CLEAR, SNOW } from '../../scenes';
-import { expect, goOffline, shown, stage, test } from '../app';
+import { answerForBackend, expect, goOffline, shown, stage, test } from '../app';
 import { messagesIn } from '../catalogues';
 
 const SKIES = [
@@ -42,6 +43,12 @@ const tenHoursOffline: Leg = async ({ page }) => {
   await page.clock.setSystemTime(NOW_MS + 10 * HOUR_MS);
 };
 
+const backOnline: Leg = async ({ page }) => {
+  await answerForBackend(page, EVERY_WEATHER, []);
+  await page.clock.setSystemTime(NOW_MS + HOUR_MS);
+  await page.context().setOffline(false);
+};
+
 const LEGS = [
   arrival,
   search,
@@ -59,6 +66,10 @@ const LEGS = [
   savedOffline,
   planOffline,
   placeOffline,
+  backOnline,
+  placeUnchecked,
+  secondTab,
+  unreadableStorage,
 ];
 
 /** Goes through every screen and state with the longest names and numbers, and has a look at each. */
