@@ -29,7 +29,20 @@ test.beforeEach(async ({ page }) => {
   await withoutGazetteer(page);
 });
 
-test('acceptance checks 9 and 5, location denied and map tap: the notice shows, the Arctic still gives coordinates and a wind chill, and Open shows Place', async ({
+test('acceptance check 5, map tap: the Arctic gives coordinates and a wind chill, and Open shows Place', async ({
+  page,
+}) => {
+  await openMap(page);
+  await page.mouse.click(120, 60);
+  await expect(title(page)).toHaveText(/^8\d\.\d\d°N \d+\.\d\d°W$/);
+  await expect(sheet(page)).toContainText('High risk · Air −20°−33°');
+  const name = await title(page).innerText();
+  await button(page, 'Open').click();
+  await expect(headline(page)).toHaveText('−33°');
+  await expect(page.getByRole('heading', { name, level: 1 })).toBeVisible();
+});
+
+test('acceptance check 9, location denied: the notice shows, and the map still works', async ({
   page,
   context,
 }) => {
@@ -39,14 +52,6 @@ test('acceptance checks 9 and 5, location denied and map tap: the notice shows, 
   await expect(shown(page, 'Location off – enable in system settings')).toBeVisible();
   await page.mouse.click(120, 300);
   await expect(sheet(page)).toContainText('−33°');
-
-  await page.mouse.click(120, 60);
-  await expect(title(page)).toHaveText(/^8\d\.\d\d°N \d+\.\d\d°W$/);
-  await expect(sheet(page)).toContainText('High risk · Air −20°−33°');
-  const name = await title(page).innerText();
-  await button(page, 'Open').click();
-  await expect(headline(page)).toHaveText('−33°');
-  await expect(page.getByRole('heading', { name, level: 1 })).toBeVisible();
 });
 
 test('the map loads only when opened, at the last viewed place, where a saved point becomes a marker', async ({
