@@ -22,7 +22,8 @@ function absorb(kept: Entry, duplicate: Entry): void {
   if (duplicate.population > kept.population) kept.name = duplicate.name;
   kept.translations += `,${duplicate.translations}`;
   kept.population += duplicate.population;
-  kept.elevationM ??= duplicate.elevationM;
+  // Sources that differ are mostly too low, which would make a forecast too mild.
+  if ((duplicate.elevationM ?? 0) > (kept.elevationM ?? 0)) kept.elevationM = duplicate.elevationM;
   if (kept.countryCode === duplicate.countryCode) kept.regionCode ??= duplicate.regionCode;
 }
 

@@ -132,3 +132,26 @@ test('"np" is Nepal only after a place that lies there', async () => {
   expect((await gazetteer.search('jasper np', 'en')).missedArea).toBeUndefined();
   expect(await first('pokhara np')).toMatchObject({ country: 'Nepal', isGuess: false });
 });
+
+test.each([
+  ['mt marcy', 1629],
+  ['grossglockner', 3798],
+])('%j has its true height, though one source lists it lower', async (text, elevationM) => {
+  expect(await first(text)).toMatchObject({ kind: 'summit', elevationM });
+});
+
+test('a town comes first for its name, unless it is far away and an outdoor namesake is a day trip', async () => {
+  const stJohns = { lat: 47.56, lon: -52.71 };
+  expect(await first('gros morne')).toMatchObject({ kind: 'town', country: 'Haiti' });
+  expect((await rowsFor('gros morne', 'en', stJohns)).slice(0, 2)).toMatchObject([
+    { country: 'Canada' },
+    { kind: 'town', country: 'Haiti' },
+  ]);
+});
+
+test.each(['saskatoon weather', 'weather in Saskatoon', 'météo saskatoon'])(
+  '%j is Saskatoon',
+  async (text) => {
+    expect(await first(text)).toMatchObject({ name: 'Saskatoon', isGuess: false });
+  },
+);

@@ -24,6 +24,8 @@ const CORRECTION_SLACK = 30;
 
 const OTHER_KIND_SLACK = 120;
 const SAME_VALLEY_KM = 40;
+const DAY_TRIP_KM = 500;
+const FAR_AWAY_KM = 2000;
 /** A hamlet has to be this far ahead, by fame or nearness, to lead a town of its name. */
 const HAMLET_LEAD = 50;
 
@@ -106,7 +108,7 @@ function leads(town: Ranked, first: Ranked): boolean {
   return isExact(town) && !saysItsKind;
 }
 
-function withTownFirst(ranked: Ranked[]): Ranked[] {
+function withTownFirst(ranked: Ranked[], { near }: SearchContext): Ranked[] {
   const [first] = ranked;
   if (!first || first.town.kind === 'town') return ranked;
   const town = ranked
@@ -115,7 +117,10 @@ function withTownFirst(ranked: Ranked[]): Ranked[] {
         match.town.kind === 'town' && !match.isGuess && !match.isAreaUnfinished && !isByOtherName(match),
     )
     .find((match) => leads(match, first));
-  return town ? [town, ...ranked] : ranked;
+  if (!town) return ranked;
+  // In Newfoundland, "gros morne" is the park and not the town in Haiti.
+  const isLocal = near && first.isWholeTerm && !first.isGuess && distanceKm(near, first.town) <= DAY_TRIP_KM;
+  return isLocal && distanceKm(near, town.town) >= FAR_AWAY_KM ? [first, town, ...ranked] : [town, ...ranked];
 }
 
 /** After three rows comes the best of each other kind, or twenty Washingtons would bury the mountain and the lake. */
@@ -140,5 +145,5 @@ export async function rank(context: SearchContext, phrase: Phrase): Promise<Rank
   const typed = await matchAsTyped(context, phrase);
   const corrected = await findMatches(context, suspectedTypos(phrase, typed));
   const ranked = [...typed, ...asCorrections(corrected, typed, phrase)].sort((a, b) => b.points - a.points);
-  return withTownFirst(withEachKind(eachOnce(ranked)));
+  return withTownFirst(withEachKind(eachOnce(ranked)), context);
 }

@@ -15,6 +15,8 @@ const MAX_WORDS = 12;
 const MAX_GUESSES = 5;
 /** Britain's, and those of four or six digits. */
 const FOREIGN_POSTAL_CODE = /^(?:[a-z]{1,2}\d\w? ?\d[a-z]{2}|\d{4}|\d{6})$/i;
+/** As typed into a search engine. */
+const WEATHER_WORDS = /\b(?:weather|forecast|wind ?chill|m[ée]t[ée]o)\b(?: (?:in|for|à) )?/gi;
 
 function toRow(match: Ranked): SearchRow {
   return {
@@ -91,7 +93,7 @@ async function searchAddress(context: SearchContext, text: string): Promise<Sear
     .filter((part) => part.trim() !== '');
   const ends = parts.length > 2 ? [parts[0], parts.at(-1)] : parts;
   const answers: SearchAnswer[] = [];
-  for (const attempt of new Set([text, parts.join(',')])) {
+  for (const attempt of new Set([text, parts.join(',').replace(WEATHER_WORDS, '')])) {
     const answer = await searchName(context, attempt);
     if (isSure(answer)) return answer;
     answers.push(answer);
