@@ -1,7 +1,15 @@
 import { expect, test } from 'vitest';
 
 import { defaultSettings } from './settings';
-import { emptyUserData, savedAt, saveRefusal, viewedPlace, withViewed, withElevation } from './user-data';
+import {
+  emptyUserData,
+  savedAt,
+  saveRefusal,
+  viewedPlace,
+  withViewed,
+  withElevation,
+  withListedHeight,
+} from './user-data';
 
 const HOME = { id: 'home', name: 'Home', lat: 49.8951, lon: -97.1384, createdAt: '' };
 const FIX = { name: 'Winnipeg', lat: 49.89513, lon: -97.13843 };
@@ -25,6 +33,13 @@ test('a summit beside a saved place keeps its own height', () => {
   const saved = [{ ...HOME, elevationM: 1_200 }];
   expect(viewedPlace({ ...data, saved })?.elevationM).toBe(1_200);
   expect(viewedPlace({ ...data, saved, lastViewed: { ...FIX, elevationM: 1_917 } })?.elevationM).toBe(1_917);
+});
+
+test('a saved place takes the height of a listed one only if it has that name, and no height of its own', () => {
+  const summit = { ...FIX, name: HOME.name, elevationM: 1_917 };
+  expect(withListedHeight(data, summit)).toEqual({ saved: [{ ...HOME, elevationM: 1_917 }] });
+  expect(withListedHeight(data, { ...summit, name: 'Hut' })).toEqual({});
+  expect(withListedHeight({ ...data, saved: [{ ...HOME, elevationM: 0 }] }, summit)).toEqual({});
 });
 
 test('a height is set and cleared on the viewed place and its saved copy alike', () => {

@@ -64,6 +64,16 @@ export function withViewed({ recent }: UserData, place: Place): Partial<UserData
   return { lastViewed: place, recent: [place, ...earlier].slice(0, MAX_RECENT_PLACES) };
 }
 
+/** A summit that was saved from the map has its name but no height, and would read milder in Saved than from Search. */
+export function withListedHeight(
+  { saved }: UserData,
+  { name, elevationM, ...point }: Place,
+): Partial<UserData> {
+  const known = savedAt(saved, point);
+  if (elevationM === undefined || known?.name !== name || known.elevationM !== undefined) return {};
+  return { saved: saved.map((place) => (place === known ? { ...place, elevationM } : place)) };
+}
+
 /** Sets or clears a place's height wherever that place is kept. */
 export function withElevation(
   { saved, recent, lastViewed }: UserData,

@@ -47,20 +47,22 @@ export function SearchScreen(): ReactNode {
     return () => clearTimeout(timer);
   }, [wanted]);
 
-  function openPoint(point: Coordinates): void {
-    places.view(format.namePoint(point, null));
-    goTo('/');
-  }
-  const locating = useLocate(openPoint);
-
   function openPlace(place: Place): void {
     places.view(place);
     goTo('/');
   }
 
+  const openPoint = (point: Coordinates): void => openPlace(format.namePoint(point, null));
+  const locating = useLocate(openPoint);
+
+  function openRow(row: Place): void {
+    places.viewListed(row);
+    goTo('/');
+  }
+
   // Enter acts as soon as the rows answer what the field holds.
   const chosen = submitted && found?.text === wanted && rowForEnter(found);
-  const openChosen = useEffectEvent(openPlace);
+  const openChosen = useEffectEvent(openRow);
   useEffect(() => {
     if (chosen) openChosen(chosen);
   }, [chosen]);
@@ -79,7 +81,8 @@ export function SearchScreen(): ReactNode {
   const isUnreadable = read.kind === 'outOfRange' || read.kind === 'shortened' || read.kind === 'noPosition';
   const unreadable = isUnreadable ? text[read.kind] : undefined;
   const notice = unreadable ?? (found && missOf(found, format));
-  const count = found && (found.rows.length > 0 ? text.count(found.rows.length) : text.restComing);
+  const lacking = search.status === 'failed' ? text.restFailed : text.restComing;
+  const count = found && (found.rows.length > 0 ? text.count(found.rows.length) : lacking);
 
   return (
     <Frame>
@@ -99,7 +102,7 @@ export function SearchScreen(): ReactNode {
         )}
         {unreadable && <NoticeText {...unreadable} />}
         {unreadable && <ChooseOnMap />}
-        {found && <Results found={found} onOpen={openPlace} />}
+        {found && <Results found={found} onOpen={openRow} />}
         {read.kind === 'none' && (
           <>
             <ListCard>

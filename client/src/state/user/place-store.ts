@@ -8,6 +8,7 @@ import {
   saveRefusal,
   type UserData,
   withElevation,
+  withListedHeight,
   withoutPlace,
   withPlaceBack,
   withPlaceMoved,
@@ -25,6 +26,8 @@ export type SaveOutcome = 'saved' | 'notStored' | SaveRefusal;
 export interface PlaceStore {
   /** A point need not wait for its name, here or in `save`: `relabel` adds it. */
   view(place: Place): void;
+  /** Views a row of the gazetteer. */
+  viewListed(place: Place): void;
   /** Grows with every place opened, so that slow work can tell whether it was overtaken. */
   viewCount(): number;
   save(place: Place): Promise<SaveOutcome>;
@@ -59,9 +62,9 @@ export function createPlaceStore(
     };
   }
 
-  function view(place: Place): void {
+  function view(place: Place, also?: Partial<UserData>): void {
     viewCount += 1;
-    void user.change(withViewed(data(), toKeep(place)));
+    void user.change({ ...withViewed(data(), toKeep(place)), ...also });
   }
 
   async function add(point: Coordinates, change: () => Partial<UserData>): Promise<SaveOutcome> {
@@ -97,7 +100,8 @@ export function createPlaceStore(
   }
 
   return {
-    view,
+    view: (place) => view(place),
+    viewListed: (place) => view(place, withListedHeight(data(), place)),
     viewCount: () => viewCount,
     save,
     remove(id) {
