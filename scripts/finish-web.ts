@@ -1,6 +1,7 @@
 import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
+import { DOWNLOAD_FOLDER, LARGE_TOWNS_FILE } from '@windchill/gazetteer/download-index';
 import { build } from 'esbuild';
 import { generateSW } from 'workbox-build';
 
@@ -35,8 +36,8 @@ async function writeServiceWorker(web: string): Promise<void> {
     swDest: join(web, 'sw.js'),
     globDirectory: web,
     globPatterns: ['**'],
-    // The app keeps the gazetteer itself, and only for those who need it.
-    globIgnores: ['places/**'],
+    // The app keeps the whole gazetteer itself, and only for those who need it.
+    globIgnores: [`${DOWNLOAD_FOLDER}/!(${LARGE_TOWNS_FILE})`],
     dontCacheBustURLsMatching: /^(?:_expo|assets)\//,
     maximumFileSizeToCacheInBytes: 4_000_000,
     navigateFallback: '/index.html',

@@ -54,6 +54,7 @@ export function usePlaceSearch(text: string | null, language: Language): PlaceSe
     status: hasFailed ? 'failed' : isPartial || outcome?.isPartial ? 'loading' : 'ready',
     found: outcome === 'failed' ? undefined : outcome,
     retry() {
+      if (download.lacksCode) void user.reload();
       placeList.load();
       setAttempt(attempt + 1);
     },

@@ -28,7 +28,7 @@ export const gazetteerFiles: GazetteerFiles = {
     }
     onProgress(0);
     // The large towns and SQLite get the link to themselves.
-    await Promise.allSettled([downloadLargeTowns(), afterUserDatabase()]);
+    await Promise.all([downloadLargeTowns().catch(() => undefined), afterUserDatabase()]);
     return open(await downloadDatabase(onProgress));
   },
   largeTowns: {

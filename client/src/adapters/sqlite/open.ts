@@ -2,6 +2,7 @@ import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 import { eraseAsOnlyUser, openAsOnlyUser } from './only-user';
 import type { DatabaseFile, Sql } from './storage';
+import { NotLoadedError } from '../../ports';
 
 const USER_FILE = 'wind-chill.db';
 
@@ -27,7 +28,10 @@ let opened: SQLiteDatabase | undefined;
 
 /** In a browser, of two databases that are the first to open at once, one fails and the other looks empty. */
 export async function afterUserDatabase(): Promise<void> {
-  await opening?.catch(() => undefined);
+  await opening?.catch((error: unknown) => {
+    // Without SQLite's code, no other database would ever open either.
+    if (error instanceof NotLoadedError) throw error;
+  });
 }
 
 export const userDatabase: DatabaseFile = {
