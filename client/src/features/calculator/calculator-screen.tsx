@@ -134,8 +134,8 @@ export function CalculatorScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // As tall as a result, so that the fields stay put while someone types.
-  result: { minHeight: 221, gap: space.m },
+  // As tall as the result for calm air, which the 3 of 30 km/h gives, so that the fields stay put while someone types.
+  result: { minHeight: 244, gap: space.m },
   prompt: { flexGrow: 1, borderRadius: radius.hero, paddingHorizontal: space.xl },
   fields: { alignItems: 'flex-start', rowGap: space.m },
   field: { flexGrow: 1, flexShrink: 1 },

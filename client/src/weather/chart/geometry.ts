@@ -24,6 +24,8 @@ export interface Geometry {
 
 const NEAR_LIMIT_C = 8;
 const MARGIN_DEG = 2;
+/** The limit's label leaves its line only where a curve would run through it. */
+const LABEL_GAPS = [2, 8, 14, 20];
 
 /** The unbroken stretches of a series. */
 export function runsOf(series: readonly unknown[]): Run[] {
@@ -100,19 +102,24 @@ export function limitLabelSpot(
       value === null ? { x: x(index), y: null } : { x: x(index), y: y(value) },
     ),
   );
-  const spots = [0.5, 0.25, 0.75, 0, 1].flatMap((share) =>
-    [lineY + 2, lineY - 2 - label.height].map((top) => {
-      const left = (width - label.width) * share;
-      const crossing = points.filter((point) => point.x > left - x(1) && point.x < left + label.width + x(1));
-      const inside = top >= 0 && top + label.height <= height;
-      const clearance = Math.min(
-        label.height,
-        ...crossing.map((point) =>
-          point.y === null ? label.height * 0.7 : Math.abs(point.y - top - label.height / 2),
-        ),
-      );
-      return { left, top, clearance: inside ? clearance : -1 };
-    }),
+  function spotAt(
+    left: number,
+    top: number,
+    mostClearance: number,
+  ): { left: number; top: number; clearance: number } {
+    const crossing = points.filter((point) => point.x > left - x(1) && point.x < left + label.width + x(1));
+    const clearances = crossing.map((point) =>
+      point.y === null ? label.height * 0.7 : Math.abs(point.y - top - label.height / 2),
+    );
+    const inside = top >= 0 && top + label.height <= height;
+    return { left, top, clearance: inside ? Math.min(mostClearance, ...clearances) : -1 };
+  }
+  const spots = LABEL_GAPS.flatMap((gap, tier) =>
+    [0.5, 0.25, 0.75, 0, 1].flatMap((share) =>
+      [lineY + gap, lineY - gap - label.height].map((top) =>
+        spotAt((width - label.width) * share, top, label.height * (tier === 0 ? 1 : 0.5)),
+      ),
+    ),
   );
   const { left, top } = spots.reduce((best, spot) => (spot.clearance > best.clearance ? spot : best));
   return { left, top };
