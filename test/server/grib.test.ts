@@ -52,11 +52,14 @@ test('a message cut anywhere is refused, even with its lengths mended', () => {
 test('a mutated message is refused, or gives a grid of the same size that holds possible weather', () => {
   const byte = fc.oneof(fc.nat(255), fc.constantFrom(0, 0x7f, 0x80, 0xff));
   const change = fc.tuple(fc.nat(MESSAGES.temp.length - 1), byte);
+  const room = readGrid(MESSAGES, STEP).temps.buffer;
   const outcomes = { read: 0, refused: 0 };
   fc.assert(
     fc.property(fc.array(change, { minLength: 1, maxLength: 4 }), (changes) => {
+      // Impossible weather, so that what the last run left there cannot pass for this one's.
+      new Int16Array(room, 0, 24 * 13).fill(9999);
       try {
-        const { temps } = readGrid({ ...MESSAGES, temp: changed(MESSAGES.temp, changes) }, STEP);
+        const { temps } = readGrid({ ...MESSAGES, temp: changed(MESSAGES.temp, changes) }, STEP, room);
         outcomes.read += 1;
         return temps.length === 24 * 13 && temps.every((tenths) => tenths > -1040 && tenths < 680);
       } catch (error) {
