@@ -64,6 +64,14 @@ export const openTab = (page: Page, name: string) => page.getByRole('tab', { nam
 export const linkTo = ({ lat, lon, name }: Place) =>
   `/?lat=${lat}&lon=${lon}&name=${encodeURIComponent(name)}`;
 
+/** Opens an address in the running app, as the browser's Forward does. A page load costs seconds. */
+export function followLink(page: Page, address: string) {
+  return page.evaluate((to) => {
+    history.pushState(null, '', to);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, address);
+}
+
 export async function openPlace(page: Page, place: Place) {
   await page.goto(linkTo(place));
   await expect(headline(page)).toBeVisible();

@@ -27,12 +27,13 @@ export const launchOptions = {
   ],
 };
 
-/** For tests, which open many windows: Chromium would start a spare process for each. */
+/** A test's page is gone in seconds, before a spare process or optimised code could pay for itself. */
 export const testLaunchOptions = {
   ...launchOptions,
   args: [
     ...launchOptions.args,
     `--disable-features=${UNUSED_FEATURES.join()},SpareRendererForSitePerProcess`,
+    '--js-flags=--no-turbofan,--no-wasm-tier-up,--no-wasm-dynamic-tiering',
   ],
 };
 

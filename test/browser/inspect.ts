@@ -8,7 +8,7 @@ const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
 export async function violations(page: Page) {
   if (await page.evaluate('typeof axe === "undefined"')) await page.evaluate(AXE);
-  const options = JSON.stringify({ runOnly: WCAG_22_AA, resultTypes: ['violations'] });
+  const options = JSON.stringify({ runOnly: WCAG_22_AA, resultTypes: ['violations'], selectors: false });
   const found = await page.evaluate<axe.Result[]>(`axe.run(${options}).then(({ violations }) => violations)`);
   return found.flatMap(({ id, nodes }) =>
     nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`),

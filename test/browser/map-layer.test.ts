@@ -2,11 +2,13 @@ import { once } from 'node:events';
 
 import { CATEGORY_FILLS } from '@windchill/core/exposure/colors';
 
-import { button, expect, shown, stage, test } from './app';
+import { button, expect, shown, stage, test, withoutGazetteer } from './app';
 import { tileOf } from './layer-tiles';
 import { expectPainted, openMap, OUTLINE_LAND, serveTiles } from './map-canvas';
 
 const GAP_COLOR = '#8C8C8C';
+
+test.beforeEach(({ page }) => withoutGazetteer(page));
 
 test("the built server's layer colours the map, over its tiles in both themes, until it is switched off", async ({
   page,

@@ -183,6 +183,7 @@ test('the outline returns when tiles fail, and when they hang', async ({ page })
   await openMap(page);
   for (const status of [503, null]) {
     await expectPainted(page, TILE_GROUND.positron);
+    await expect(page.getByRole('link', { name: 'Natural Earth' })).toBeHidden();
     await page.route(`${TILE_SERVER}/**/*.pbf`, (route) => status && route.fulfill({ status }));
     await button(page, 'Zoom in').click();
     await expectPainted(page, OUTLINE_LAND);

@@ -70,6 +70,8 @@ withOwnServer(
     await button(page, /^\w+day \d+ \w+/)
       .first()
       .click();
+    await expect(page).toHaveURL(/\/day\//);
+    await page.reload();
     await expect(shown(page, 'Hour by hour')).toBeVisible();
     await expect(page.getByTestId('hour').first()).toContainText('−33°');
     await button(page, 'Back').click();

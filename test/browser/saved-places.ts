@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import type { Place } from '@windchill/core/places/place';
 
-import { button, expect, headline, linkTo, openTab, shown, withoutGazetteer } from './app';
+import { button, expect, followLink, headline, linkTo, openTab, shown, withoutGazetteer } from './app';
 
 interface Point {
   x: number;
@@ -18,17 +18,11 @@ export const names = (page: Page) => page.getByTestId('saved-name');
 export const row = (page: Page, name: string) =>
   page.getByTestId('saved-row').filter({ has: page.getByText(name, { exact: true }) });
 
-/** Saves each place with its star. Only the first costs a page load: the router follows the history to the others. */
+/** Saves each place with its star. */
 export async function starPlaces(page: Page, places: Place[]) {
   await withoutGazetteer(page);
   for (const [index, place] of places.entries()) {
-    if (index === 0) await page.goto(linkTo(place));
-    else {
-      await page.evaluate((link) => {
-        history.pushState(null, '', link);
-        dispatchEvent(new PopStateEvent('popstate'));
-      }, linkTo(place));
-    }
+    await (index === 0 ? page.goto(linkTo(place)) : followLink(page, linkTo(place)));
     await button(page, 'Save place').click();
     await expect(button(page, 'Remove from Saved')).toBeVisible();
     await expect(shown(page, 'Added to Saved')).toBeVisible();

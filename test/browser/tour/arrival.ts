@@ -1,10 +1,10 @@
 import { choose, type Leg } from './leg';
-import { button } from '../app';
+import { button, followLink } from '../app';
 
 export const arrival: Leg = async ({ page, text: { common, place, shell }, at }) => {
   await page.goto('/nowhere');
   await at('an unknown route', shell.notFound.title);
-  await page.goto('/?lat=99&lon=0');
+  await followLink(page, '/?lat=99&lon=0');
   await at('a bad link', place.badLink);
   await button(page, common.goToStart).click();
   await page.context().grantPermissions([]);

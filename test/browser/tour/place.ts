@@ -3,7 +3,7 @@ import { DAY_MS } from '@windchill/core/forecast/local-time';
 import { type Leg, LONGEST_NAME } from './leg';
 import { IQALUIT, makeForecast, NOW_MS, WINNIPEG } from '../../forecasts';
 import { THREE_STATIONS } from '../../stations';
-import { button, closeDialog, expect, headline, openPlace, openTab } from '../app';
+import { button, closeDialog, expect, followLink, headline, linkTo, openPlace, openTab } from '../app';
 
 export const placeFromSearch: Leg = async ({ page, text: { common, weather }, at }) => {
   await page.route(
@@ -49,7 +49,8 @@ export const placeOffline: Leg = async ({ page, text: { common, place, weather }
 
 export const placeUnchecked: Leg = async ({ page, text: { alert }, at }) => {
   await page.route('**/alerts?*', (route) => route.fulfill({ status: 502 }));
-  await openPlace(page, IQALUIT);
+  await followLink(page, linkTo(IQALUIT));
+  await expect(page.getByRole('slider')).toBeVisible();
   await expect(button(page, alert.retry)).toBeVisible();
   await at('Place, a failed alert check', alert.failed);
 };
