@@ -1,6 +1,6 @@
 import { readPlaceLink } from '@windchill/core/places/place-link';
 import { languageOf } from '@windchill/core/user/settings';
-import { keptCount } from '@windchill/core/user/user-data';
+import { ownItemCount } from '@windchill/core/user/user-data';
 import { router } from 'expo-router';
 
 import { installServiceWorker, takeWaitingRelease } from './src/adapters/service-worker.web';
@@ -31,7 +31,7 @@ function keepSearchReady({ user, ports }: Store): void {
 /** Otherwise a browser that is short of room may delete it all. Firefox asks the person, so not before a first save. */
 function persistOnFirstSave({ user }: Store): void {
   const stop = user.subscribe(({ data }, last) => {
-    if (last.status !== 'ready' || keptCount(data) <= keptCount(last.data)) return;
+    if (last.status !== 'ready' || ownItemCount(data) <= ownItemCount(last.data)) return;
     stop();
     void navigator.storage.persist();
   });

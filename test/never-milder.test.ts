@@ -26,8 +26,9 @@ import { METRIC as format } from './formats';
 import { describeDay } from '../client/src/features/place/day-wording';
 import { limitBadge } from '../client/src/features/place/headline-wording';
 import { planBody } from '../client/src/features/plan/plan-message';
+import { describeRow } from '../client/src/features/saved/row-wording';
 import { weatherText } from '../client/src/i18n/catalogues/weather';
-import { glanceAt } from '../client/src/weather/wording/glance';
+import { briefGlanceAt, glanceAt } from '../client/src/weather/wording/glance';
 import { nextRoutineWords } from '../client/src/weather/wording/next-up';
 import { readingBody, sharedText } from '../client/src/weather/wording/shared-text';
 import { widgetReading } from '../client/src/weather/wording/widget-reading';
@@ -35,7 +36,7 @@ import { widgetTimeline } from '../client/src/weather/wording/widget-timeline';
 
 // Close together, so that calm air and wind chills often rank either way, and across the edge of a category.
 const air = fc.record({
-  tempC: fc.constantFrom(-40, -26, -24, -23, -20.5, -20, -17, -5, 0.2, 14),
+  tempC: fc.constantFrom(-40, -38, -33, -31, -26, -24, -23, -20.5, -20, -17, -5, 0.2, 14),
   windKmh: fc.constantFrom(0, 4.7, 6, 15, 30),
 });
 const mildHour = fc.constant({ tempC: -5, windKmh: 6 });
@@ -63,7 +64,7 @@ const CASES = fc
         unit: fc.constant('C'),
       }),
     }),
-    { numRuns: 500, unbiased: true },
+    { numRuns: 1000, unbiased: true },
   )
   .map(({ earlier, latest, latestHours, firstHour, current, limit, offsetMin, ...times }) => {
     const asOfMs = NOW_MS + times.asOfMin * MINUTE_MS;
@@ -122,6 +123,13 @@ const riskSaid = (text: string | null) =>
 function expectColdest(coldest: Coldest<Exposure> | null, covered: Exposure[]) {
   const chills = covered.filter(({ kind }) => kind === 'windChill').map(({ valueC }) => valueC);
   expect(coldest?.windChill?.valueC ?? Infinity).toBeLessThanOrEqual(Math.min(...chills));
+  const shown = Object.values(coldest ?? {}).filter((each) => each !== null);
+  expect(lowest(shown, 'valueC')).toBeLessThanOrEqual(
+    lowest(
+      covered.filter(({ category }) => category),
+      'valueC',
+    ),
+  );
   expect(worstSeverity(Object.values(coldest ?? {}))).toBeGreaterThanOrEqual(worstSeverity(covered));
 }
 
@@ -146,9 +154,9 @@ test('the cases hold every kind of trouble', () => {
 test('the chart and "Coldest" are never milder than the headline or an hour that they cover', () => {
   for (const { view, covered } of LASTING) {
     const next24 = covered.filter(({ index }) => index < 24);
-    const milder = next24.filter(({ index, rankC, tempC }) => {
+    const milder = next24.filter(({ index, rankC, tempC, valueC }) => {
       const { hour } = view.next24[index];
-      return !hour || hour.rankC > rankC || hour.tempC > tempC;
+      return !hour || hour.rankC > rankC || hour.tempC > tempC || hour.valueC > valueC;
     });
     expect(milder).toEqual([]);
     expectColdest(view.coldest, next24);
@@ -164,9 +172,11 @@ test('nor is a day’s row', () => {
       const own = covered.filter(({ date }) => date === day.date);
       expectColdest(day.coldest, own);
       expect(day.tempMinC).toBeLessThanOrEqual(Math.min(...own.map(({ tempC }) => tempC)));
-      expect(worstSeverity([describeDay(day, view.now, undefined, format).lowest])).toBeGreaterThanOrEqual(
-        worstSeverity(own),
-      );
+      const { lowest: pill, notes } = describeDay(day, view.now, undefined, format);
+      expect(worstSeverity([pill])).toBeGreaterThanOrEqual(worstSeverity(own));
+      const { windChill, calm } = day.coldest;
+      expect(pill?.valueC).toBe((windChill ?? calm)?.valueC);
+      if (windChill && calm) expect(notes).toContain(format.temp(calm.valueC));
     }
   }
 });
@@ -215,6 +225,17 @@ test('nor is the mark of the limit on Saved and Map', () => {
   for (const { view, covered, limit } of LASTING.filter(({ headline }) => headline)) {
     const past = underWay(covered).some((each) => isPast(limit, each));
     expect(glanceAt(view, null, limit, format).past).toBe(past);
+  }
+});
+
+test('nor is a marker or a saved row, by a category or by five degrees', () => {
+  for (const { view, covered, limit } of LASTING.filter(({ headline }) => headline)) {
+    const own = underWay(covered);
+    const { hour } = briefGlanceAt(view, null, limit, format);
+    expect(worstSeverity([hour])).toBe(worstSeverity(own));
+    expect(hour?.valueC).toBeLessThan(lowest(own, 'valueC') + 5);
+    const row = describeRow({ place: WINNIPEG, view, chosenAt: null, limit, failed: false }, format);
+    expect(riskSaid(row.conditions)).toBe(worstSeverity(own));
   }
 });
 

@@ -9,7 +9,7 @@ export interface GazetteerFiles {
 }
 
 /** Shares one attempt among its callers, and makes another after a failure. */
-export function untilDone<Value>(attempt: () => Promise<Value>): () => Promise<Value> {
+export function sharedAttempt<Value>(attempt: () => Promise<Value>): () => Promise<Value> {
   let current: Promise<Value> | undefined;
   return () =>
     (current ??= attempt().catch((error: unknown) => {
@@ -18,7 +18,7 @@ export function untilDone<Value>(attempt: () => Promise<Value>): () => Promise<V
     }));
 }
 
-const loadCode = untilDone(() => import('@windchill/gazetteer/gazetteer'));
+const loadCode = sharedAttempt(() => import('@windchill/gazetteer/gazetteer'));
 
 async function gazetteerOf(opening: Promise<Query>): Promise<Gazetteer> {
   const [{ createGazetteer }, query] = await Promise.all([loadCode(), opening]);
@@ -28,7 +28,7 @@ async function gazetteerOf(opening: Promise<Query>): Promise<Gazetteer> {
 export function createPlaceSearch({ openWhole, largeTowns }: GazetteerFiles): PlaceSearch {
   let listener: ProgressListener | undefined;
   let progress: number | undefined;
-  const whole = untilDone(() =>
+  const whole = sharedAttempt(() =>
     gazetteerOf(
       openWhole((fraction) => {
         progress = fraction;
@@ -36,7 +36,7 @@ export function createPlaceSearch({ openWhole, largeTowns }: GazetteerFiles): Pl
       }),
     ).finally(() => (progress = undefined)),
   );
-  const large = largeTowns ? untilDone(() => gazetteerOf(largeTowns.open())) : whole;
+  const large = largeTowns ? sharedAttempt(() => gazetteerOf(largeTowns.open())) : whole;
 
   return {
     async prefetch() {

@@ -103,3 +103,8 @@ test.each([
 ])('a calm hour beside the coldest wind chill, where it %s', (_, calm, other, told) => {
   expect(coldestOf([other, calm]).calm).toBe(told ? calm : null);
 });
+
+test('the coldest calm air has the lowest temperature, and the worst category of any', () => {
+  const { calm } = coldestOf([assess(-38, 0), assess(-36, 4.5)]);
+  expect(calm).toMatchObject({ valueC: -38, category: 'veryHigh' });
+});

@@ -18,6 +18,8 @@ export const CATEGORY_STARTS_C: Record<CategoryKey, number> = {
 /** Above this sustained wind, skin may freeze sooner than a band's times. */
 export const STRONG_WIND_KMH = 50;
 const NOTABLE_GUST_KMH = 20;
+/** Two sources often differ by a degree or two, which is not worth a line on screen. */
+export const NOTABLY_COLDER_C = 5;
 
 export interface Exposure {
   /** Whether the standard gives a wind chill, or why it does not. */
@@ -90,5 +92,9 @@ export function coldestOf<T extends Exposure>(exposures: readonly T[]): Coldest<
   const hidden = ({ kind, tempC, category }: T): boolean =>
     kind === 'tooCalm' &&
     (severity(category) > severity(windChill?.category ?? null) || tempC < (windChill?.valueC ?? -Infinity));
-  return { windChill, calm: worstOf(exposures.filter(hidden)) };
+  const calms = exposures.filter(hidden);
+  // Calm air shows its temperature, and the lowest need not be the worst exposure.
+  const [calm = null] = [...calms].sort((a, b) => a.tempC - b.tempC || a.rankC - b.rankC);
+  const category = worstOf(calms)?.category ?? null;
+  return { windChill, calm: calm && calm.category !== category ? { ...calm, category } : calm };
 }

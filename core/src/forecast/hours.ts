@@ -2,7 +2,7 @@ import { DAY_MS, HOUR_MS, localDate, type LocalTime, MINUTE_MS, parseStamp } fro
 import type { StoredForecast } from './merge';
 import type { DayPoint, HourPoint } from './schema';
 import type { Source } from './source';
-import { assess, type Exposure, severity } from '../exposure/exposure';
+import { assess, type Exposure, NOTABLY_COLDER_C, severity } from '../exposure/exposure';
 import { type Hazard, hazardsOf } from '../exposure/hazards';
 
 /** The weather at `at`, with its exposure. It covers the next 60 minutes, which need not be a whole UTC hour. */
@@ -11,6 +11,8 @@ export interface Hour extends Exposure, Omit<HourPoint, 'time'> {
   date: string;
   hazards: Hazard[];
   source: Source;
+  /** For an hour of an earlier forecast: a later one's estimate of its day, where that is far colder. */
+  colderEstimate?: Exposure;
 }
 
 /** One real hour. `hour` is null where the forecast lacks it. */
@@ -42,6 +44,19 @@ function toHour(point: HourPoint, source: Source): Hour {
   return Object.assign(assess(tempC, windKmh), derived, point);
 }
 
+/** Like with like: the day's hours are paired as an estimate is. */
+function markOutdated(hours: readonly Hour[], estimate: Estimate): void {
+  const own = hours.filter(({ date }) => date === estimate.date);
+  const earlier = own.filter(({ source }) => source.kept && source !== estimate.source);
+  if (earlier.length === 0) return;
+  const paired = assess(
+    Math.min(...own.map(({ tempC }) => tempC)),
+    Math.max(...own.map(({ windKmh }) => windKmh)),
+  );
+  if (Math.max(paired.rankC - estimate.rankC, paired.tempC - estimate.tempC) < NOTABLY_COLDER_C) return;
+  for (const hour of earlier) hour.colderEstimate = estimate;
+}
+
 function assessAll(forecast: StoredForecast): Assessed {
   const latest = { asOf: parseStamp(forecast.asOf), attribution: forecast.attribution, kept: false };
   const parts = [
@@ -58,6 +73,7 @@ function assessAll(forecast: StoredForecast): Assessed {
   const estimates = parts.flatMap(({ daily, source }) =>
     daily.map((day) => Object.assign(assess(day.tempMinC, day.windMaxKmh), { source }, day)),
   );
+  if (forecast.kept) for (const estimate of estimates) markOutdated(hours, estimate);
   const last = (hours.at(-1) ?? current).at;
   const lastDayMs = Math.max(Date.parse(localDate(last)), ...estimates.map(({ date }) => Date.parse(date)));
   const midnightMs = lastDayMs + DAY_MS - last.offsetMin * MINUTE_MS;
@@ -119,9 +135,13 @@ export function clocksChangeIn(slots: readonly Slot[]): boolean {
 
 /** The worse exposure of the two and the lower air, each taken separately. Time and sky stay the hour's. */
 export function withReading(hour: Hour, reading: Hour): Hour {
-  const { kind, windKmh, gustKmh, windDirDeg, valueC, rankC } = reading.rankC < hour.rankC ? reading : hour;
+  const [worse, other] = reading.rankC < hour.rankC ? [reading, hour] : [hour, reading];
+  const { rankC } = worse;
   const { category } = severity(reading.category) > severity(hour.category) ? reading : hour;
   const tempC = Math.min(hour.tempC, reading.tempC);
+  // Calm air shows its temperature, which can read milder than a wind chill that ranks just behind it.
+  const hidesChill = worse.kind !== 'windChill' && other.valueC < tempC;
+  const { kind, windKmh, gustKmh, windDirDeg, valueC } = hidesChill ? other : worse;
   const shownC = kind === 'windChill' ? valueC : tempC;
   const hazards = [...new Set([...hour.hazards, ...reading.hazards])];
   return { ...hour, kind, tempC, windKmh, gustKmh, windDirDeg, valueC: shownC, rankC, category, hazards };

@@ -2,7 +2,7 @@ import type { Limit } from './choices';
 import type { Exposure } from '../exposure/exposure';
 import { shownTemp, type TempUnit } from '../exposure/units';
 import type { Day } from '../forecast/days';
-import type { Slot } from '../forecast/hours';
+import type { Hour, Slot } from '../forecast/hours';
 import type { LocalTime } from '../forecast/local-time';
 import { spellsOf } from '../forecast/spells';
 import type { View } from '../forecast/view';
@@ -68,15 +68,16 @@ function dayVerdict({ slots, estimate }: Day, limit: ShownLimit): Verdict {
   return estimate && isPast(limit, estimate) ? 'past' : verdictOf(slots, limit);
 }
 
-/** Kept hours that all stay short of the limit count as unknown where a newer estimate is past it. */
-function doubtedSlots({ slots, estimate }: Day, limit: ShownLimit): Slot[] {
-  const doubted = estimate && isPast(limit, estimate) && verdictOf(slots, limit) === 'notPast';
-  return doubted ? slots.filter(({ hour }) => hour?.source.kept) : [];
+/** An hour of an earlier forecast gives no all-clear where its day's estimate is past the limit, and the hours do not show why. */
+export function isDoubted({ days }: View, hour: Hour | null, limit: ShownLimit): boolean {
+  const day = hour?.source.kept && !isPast(limit, hour) && days.find(({ date }) => date === hour.date);
+  if (!day || !day.estimate || !isPast(limit, day.estimate)) return false;
+  return hour.colderEstimate !== undefined || verdictOf(day.slots, limit) !== 'past';
 }
 
-export function limitOutlookOf({ timeline, days, now }: View, limit: ShownLimit): LimitOutlook {
-  const doubted = new Set(days.flatMap((day) => doubtedSlots(day, limit)));
-  const slots = timeline.map((slot) => (doubted.has(slot) ? { ...slot, hour: null } : slot));
+export function limitOutlookOf(view: View, limit: ShownLimit): LimitOutlook {
+  const { timeline, days, now } = view;
+  const slots = timeline.map((slot) => (isDoubted(view, slot.hour, limit) ? { ...slot, hour: null } : slot));
   return {
     ...nextSpell(slots, now, limit),
     days: new Map(days.map((day) => [day.date, dayVerdict(day, limit)])),

@@ -121,7 +121,7 @@ describe('when it speaks', () => {
       const circumstances = {
         forecastOf: () => makeForecast(),
         now: { ms, offsetMin: -300 },
-        keptFresh: true,
+        assumeFresh: true,
       };
       return brief(noticesOf(person(recess({ weekdays: [1] })), circumstances).notices[0]);
     };

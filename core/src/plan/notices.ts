@@ -122,14 +122,14 @@ interface Circumstances {
   /** The last call's decisions. */
   earlier?: readonly Decision[];
   /** For a preview: supposes that later fetches will confirm this forecast, so that it does not age. */
-  keptFresh?: boolean;
+  assumeFresh?: boolean;
 }
 
 function planRoutine(
   routine: Routine,
   place: Place,
   { limit, settings }: UserData,
-  { forecastOf, now, earlier = [], keptFresh }: Circumstances,
+  { forecastOf, now, earlier = [], assumeFresh }: Circumstances,
 ): NoticePlan {
   const forecast = forecastOf(place);
   const clock: PlaceClock = (ms) => (forecast ? placeTime(forecast, ms) : { ...now, ms });
@@ -153,7 +153,7 @@ function planRoutine(
     const wantedMs = Math.min(now.ms + SETTLE_MS, ...planned.map((each) => each.atMs));
     const atMs = late ? lateMs(span, now.ms, wantedMs, clock) : ownMs;
     const occurrence = schedule.occurrences[index];
-    const outing = occurrence && isTrusted(occurrence, keptFresh ? now.ms : atMs) ? occurrence : null;
+    const outing = occurrence && isTrusted(occurrence, assumeFresh ? now.ms : atMs) ? occurrence : null;
     const facts = outing ? factsOf(outing, routine) : [];
 
     if (update && facts.every((fact) => settled.some((each) => each.facts.includes(fact)))) return;

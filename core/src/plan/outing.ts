@@ -1,4 +1,4 @@
-import { isPast, type ShownLimit, type Verdict } from './limit';
+import { isDoubted, isPast, type ShownLimit, type Verdict } from './limit';
 import { worstOf } from '../exposure/exposure';
 import { type Hazard, HAZARDS } from '../exposure/hazards';
 import { withHeadwind } from '../exposure/own-speed';
@@ -61,11 +61,12 @@ export function outingOf(
   const deciding =
     worst && limit?.measure === 'air' ? known.reduce((a, b) => (b.tempC < a.tempC ? b : a)) : worst;
   const past = limit && deciding && isPast(limit, deciding);
+  const doubted = limit && known.some((hour) => isDoubted(view, hour, limit));
   return {
     worst,
     deciding,
     complete,
-    verdict: past ? 'past' : complete ? 'notPast' : 'unknown',
+    verdict: past ? 'past' : complete && !doubted ? 'notPast' : 'unknown',
     hours,
     hazards: HAZARDS.filter((hazard) => hours.some((hour) => hour?.hazards.includes(hazard))),
     sources: sourcesOf([...hours, hourAt(view, toMs + HOUR_MS - 1)]),

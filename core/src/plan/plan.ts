@@ -1,7 +1,7 @@
 import { bestWindows, type Windows } from './best-windows';
 import type { WindowSearch } from './choices';
 import { type LimitOutlook, limitOutlookOf, type ShownLimit, type Verdict, verdictOf } from './limit';
-import { type PlanSlot, timelineOf } from './timeline';
+import { type PlanSlot, planSlotsOf } from './plan-slots';
 import { slotsByDate } from '../forecast/days';
 import { addDays, localDate, type LocalTime } from '../forecast/local-time';
 import { FORECAST_DAYS } from '../forecast/schema';
@@ -38,7 +38,7 @@ export function planOf(
     limit,
     windowSearch,
     limitOutlook,
-    days: [...slotsByDate(timelineOf(view, point))]
+    days: [...slotsByDate(planSlotsOf(view, point))]
       .filter(([date]) => date <= lastDate)
       .map(([date, slots]) => ({
         date,

@@ -33,7 +33,7 @@ export function emptyUserData(settings: Settings): UserData {
 }
 
 /** How many things the person has kept on purpose. */
-export function keptCount({ saved, routines, limit }: UserData): number {
+export function ownItemCount({ saved, routines, limit }: UserData): number {
   return saved.length + routines.length + (limit ? 1 : 0);
 }
 

@@ -62,7 +62,7 @@ describe('markers', () => {
     return openMap({ disk, online: false });
   }
 
-  test('show cached numbers with their credit, fetch nothing, and open under the saved name', async () => {
+  test('offline, show cached numbers with their credit, fetch nothing, and open under the saved name', async () => {
     const { ports } = await withCachedWinnipeg();
     expect(marker('Home')).toHaveAccessibleName('Home, wind chill minus 33, high risk, Updated just now');
     expect(screen.getByRole('link', { name: 'Weather data by Open-Meteo.com' })).toBeVisible();
@@ -71,14 +71,19 @@ describe('markers', () => {
     expect(title('Home')).toBeOnTheScreen();
   });
 
-  test('that overlap merge, show their worst, count the unknown, and part when pressed', async () => {
+  test('are fetched, and where they overlap merge, show their worst, count the unknown, and part when pressed', async () => {
     const [gimli, selkirk] = [
       { name: 'Gimli', lat: 50.33, lon: -96.99 },
       { name: 'Selkirk', lat: 50.14, lon: -96.5 },
     ];
-    const { ports, store } = await openMap({ stored: { saved: savedPlaces(WINNIPEG, gimli, selkirk) } });
-    ports.weather.getForecast.mockResolvedValueOnce(makeForecast({ current: { tempC: -28 } }));
-    for (const place of [gimli, WINNIPEG]) await pass(0, () => store.weather.freshForecast(place));
+    const getForecast = async (lat: number) =>
+      lat === selkirk.lat
+        ? Promise.reject(new Error('502'))
+        : makeForecast({ current: { tempC: lat === gimli.lat ? -28 : -20 } });
+    await openMap({
+      stored: { saved: savedPlaces(WINNIPEG, gimli, selkirk) },
+      ports: { weather: { getForecast } },
+    });
     await dragTo(WINNIPEG);
     expect(marker('Worst of 3 places')).toHaveTextContent('−43°1 unknown3');
     await press(/^Worst of 3 places, Gimli, wind chill minus 43/);

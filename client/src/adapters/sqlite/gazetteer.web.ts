@@ -3,9 +3,9 @@ import { deserializeDatabaseAsync } from 'expo-sqlite';
 
 import { download } from './download.web';
 import { afterUserDatabase, sqlOf } from './open';
-import { downloadDatabase, keptDatabase } from './pieces.web';
+import { downloadDatabase, cachedDatabase } from './pieces.web';
 import type { Sql } from './storage';
-import { type GazetteerFiles, untilDone } from '../place-search';
+import { type GazetteerFiles, sharedAttempt } from '../place-search';
 
 /** In memory: importing it as a file would hold SQLite's one worker for seconds, and the person's writes with it. */
 async function open(file: Blob): Promise<Sql> {
@@ -13,7 +13,7 @@ async function open(file: Blob): Promise<Sql> {
   return sqlOf(await deserializeDatabaseAsync(new Uint8Array(await file.arrayBuffer())));
 }
 
-const downloadLargeTowns = untilDone(async () => {
+const downloadLargeTowns = sharedAttempt(async () => {
   const file = await download(LARGE_TOWNS_FILE);
   if ((await file.slice(0, 6).text()) !== 'SQLite') throw new Error('The download is not a database');
   return file;
@@ -21,7 +21,7 @@ const downloadLargeTowns = untilDone(async () => {
 
 export const gazetteerFiles: GazetteerFiles = {
   async openWhole(onProgress) {
-    const kept = await keptDatabase().catch(() => undefined);
+    const kept = await cachedDatabase().catch(() => undefined);
     if (kept) {
       // Any newer list is fetched for the next visit.
       return open(kept).finally(() => void downloadDatabase().catch(() => undefined));
@@ -32,7 +32,7 @@ export const gazetteerFiles: GazetteerFiles = {
     return open(await downloadDatabase(onProgress));
   },
   largeTowns: {
-    prefetch: () => keptDatabase().catch(downloadLargeTowns).then(afterUserDatabase),
+    prefetch: () => cachedDatabase().catch(downloadLargeTowns).then(afterUserDatabase),
     open: () => downloadLargeTowns().then(open),
   },
 };

@@ -44,7 +44,7 @@ function finish(index: Blob, pieces: Piece[]): Promise<void> {
 }
 
 /** Rejects unless all of it was kept. */
-export async function keptDatabase(): Promise<Blob> {
+export async function cachedDatabase(): Promise<Blob> {
   const pieces = await readIndex(await kept(INDEX_FILE));
   return new Blob(await Promise.all(pieces.map(({ file }) => kept(file))));
 }

@@ -16,13 +16,14 @@ function line({ title, detail }: Summary): string {
   return dotted(title, detail);
 }
 
-function limitLines({ limit, limitOutlook, days }: Plan, now: LocalTime, format: Format): string[] {
+function limitLines(plan: Plan, format: Format): string[] {
+  const { limit, limitOutlook, now } = plan;
   if (!limit || !limitOutlook) return [];
   const { labelled, myLimit } = planText[format.language];
   return [
     labelled(myLimit, limitName(limit, format)),
     line(limitSummary(limit, limitOutlook, now, format)),
-    ...Object.values(dayLines(days, now, format)),
+    ...dayLines(plan, format),
   ];
 }
 
@@ -53,7 +54,7 @@ function windowLines(plan: Plan, now: LocalTime, format: Format): string[] {
 export function planBody(plan: Plan, schedules: readonly PlacedSchedule[], viewed: View): ShareBody {
   return (now, format) =>
     [
-      limitLines(plan, now, format),
+      limitLines({ ...plan, now }, format),
       ...schedules.map((schedule) => routineLines({ ...schedule, now }, viewed, format)),
       windowLines(plan, now, format),
       [plan, ...schedules].some(({ limit }) => limit) ? [briefText[format.language].note] : [],

@@ -1,8 +1,7 @@
-import type { LocalTime } from '@windchill/core/forecast/local-time';
 import type { DailySpan } from '@windchill/core/plan/choices';
 import { DAY_MIN } from '@windchill/core/plan/daily-span';
 import type { Verdict } from '@windchill/core/plan/limit';
-import type { PlanDay } from '@windchill/core/plan/plan';
+import type { Plan } from '@windchill/core/plan/plan';
 
 import { planText } from '../../i18n/catalogues/plan';
 import { briefText } from '../../i18n/catalogues/plan-brief';
@@ -22,12 +21,8 @@ export function fullSpanLine(span: DailySpan, format: Format): string {
   return spanLine(span, format) + (overnight ? ` ${planText[format.language].nextDay}` : '');
 }
 
-/** "Not past your limit: Mon 11, Tue 12", and the days that cannot be told. Either may be empty. */
-export function dayLines(
-  days: readonly PlanDay[],
-  now: LocalTime,
-  format: Format,
-): { notPast: string; unknown: string } {
+/** "Not past your limit: Mon 11, Tue 12", which implies that the rest are past it, unless some cannot be told. */
+export function dayLines({ days, limit, now }: Plan, format: Format): string[] {
   const text = planText[format.language];
   const { verdict } = briefText[format.language];
   const line = (wanted: Verdict): string => {
@@ -35,5 +30,6 @@ export function dayLines(
     return names && text.labelled(verdict[wanted], names);
   };
   const unknown = line('unknown');
-  return { notPast: line('notPast') || (unknown ? line('past') : text.pastEveryDay), unknown };
+  if (!unknown) return limit ? [line('notPast') || text.pastEveryDay] : [];
+  return [...(limit ? [line('notPast'), line('past')] : []), unknown].filter(Boolean);
 }

@@ -1,7 +1,8 @@
 import type { StoredForecast } from '@windchill/core/forecast/merge';
-import { viewOf } from '@windchill/core/forecast/view';
+import { hourAt, viewOf } from '@windchill/core/forecast/view';
 
 import { chosenHour } from '../../weather/wording/glance';
+import { isNotablyColder } from '../../weather/wording/hour-under-way';
 
 /** The forecasts' positions, mildest first. One with no number goes last: unknown is not mild. */
 export function mildestFirst(
@@ -11,7 +12,10 @@ export function mildestFirst(
 ): number[] {
   return forecasts
     .map((forecast, index) => {
-      const hour = forecast && chosenHour(viewOf(forecast, nowMs), chosenMs);
+      const view = forecast && viewOf(forecast, nowMs);
+      // A row that warns of a colder forecast for this hour is ranked by that.
+      const warns = chosenMs === null && view?.headline && isNotablyColder(view.headline, null);
+      const hour = view && (warns ? hourAt(view, nowMs) : chosenHour(view, chosenMs));
       return { index, rankC: hour?.rankC ?? -Number.MAX_VALUE };
     })
     .sort((a, b) => b.rankC - a.rankC)

@@ -13,7 +13,7 @@ import Waves from 'lucide-react-native/icons/waves';
 import type { ReactNode } from 'react';
 
 import { ChooseOnMap, NoticeText } from './notice';
-import { missOf, rowDetail } from './wording';
+import { noMatchNotice, rowDetail } from './wording';
 import { searchText } from '../../i18n/catalogues/search';
 import { dotted } from '../../i18n/format/format';
 import type { Found } from '../../state/use-place-search';
@@ -36,7 +36,7 @@ const ICONS: Record<PlaceKind, LucideIcon> = {
 export function Results({ found, onOpen }: { found: Found; onOpen: (place: Place) => void }): ReactNode {
   const format = useFormat();
   const text = useText(searchText);
-  const miss = missOf(found, format);
+  const miss = noMatchNotice(found, format);
   return (
     <>
       {miss && <NoticeText {...miss} />}

@@ -11,7 +11,7 @@ import { ListStatus } from './list-status';
 import { ChooseOnMap, NoticeText } from './notice';
 import { Results } from './results';
 import { SearchBar } from './search-bar';
-import { missOf, rowForEnter } from './wording';
+import { noMatchNotice, rowForEnter } from './wording';
 import { commonText } from '../../i18n/catalogues/common';
 import { searchText } from '../../i18n/catalogues/search';
 import { useStore } from '../../state/store-context';
@@ -80,7 +80,7 @@ export function SearchScreen(): ReactNode {
 
   const isUnreadable = read.kind === 'outOfRange' || read.kind === 'shortened' || read.kind === 'noPosition';
   const unreadable = isUnreadable ? text[read.kind] : undefined;
-  const notice = unreadable ?? (found && missOf(found, format));
+  const notice = unreadable ?? (found && noMatchNotice(found, format));
   const lacking = search.status === 'failed' ? text.restFailed : text.restComing;
   const count = found && (found.rows.length > 0 ? text.count(found.rows.length) : lacking);
 

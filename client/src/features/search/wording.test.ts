@@ -1,7 +1,7 @@
 import type { SearchRow } from '@windchill/core/places/search-answer';
 import { expect, test } from 'vitest';
 
-import { missOf, rowDetail, rowForEnter } from './wording';
+import { noMatchNotice, rowDetail, rowForEnter } from './wording';
 import { createFormat } from '../../i18n/format/format';
 import type { Found } from '../../state/use-place-search';
 
@@ -38,7 +38,7 @@ test.each<[Partial<Found>, string | undefined, string?]>([
   [{ rows: [guess], missedArea: 'North Dakota' }, 'Nothing by that name in North Dakota', 'Similar names:'],
   [{ rows: [guess], missedArea: 'Yukon' }, 'Nothing by that name in Yukon', 'Similar names elsewhere:'],
 ])('answer %# has its notice', (answer, title, body = expect.any(String)) => {
-  expect(missOf(found(answer), english)).toEqual(title && { title, body });
+  expect(noMatchNotice(found(answer), english)).toEqual(title && { title, body });
 });
 
 test('Enter opens the first row or none, and among the large towns alone only a whole name', () => {

@@ -20,7 +20,7 @@ export function rowDetail(row: SearchRow, format: Format): string {
 }
 
 /** What stands above the rows, or in their place, where none is what was typed. */
-export function missOf(
+export function noMatchNotice(
   { rows, missedArea, postalCode, isPartial }: Found,
   { language }: Format,
 ): Notice | undefined {

@@ -38,6 +38,9 @@ export const en = {
   hoursFrom: (time: string) => `From ${time}`,
   estimatedDays: 'Estimated days',
   colderThisHour: (reading: string) => `This hour’s forecast is colder: ${reading}.`,
-  clockFast: (error: string) => `This device’s clock is ${error} fast. The app goes by the right time.`,
-  clockSlow: (error: string) => `This device’s clock is ${error} slow. The app goes by the right time.`,
+  colderEstimate: (reading: string) => `A newer estimate for this day is colder: ${reading}.`,
+  clockUnconfirmed:
+    'That was when it was last online. If the clock has been set since, the times here are wrong.',
+  clockFast: (error: string) => `This device’s clock is ${error} fast. The app corrects for it.`,
+  clockSlow: (error: string) => `This device’s clock is ${error} slow. The app corrects for it.`,
 };

@@ -20,5 +20,6 @@ export const en = {
   daysOld: (count: number) => `${count}+ days old`,
   spokenAge: (age: string) => `at least ${age} old`,
   checkClock: 'Check clock',
+  colderEstimate: (temp: string) => `Newer est. ${temp}`,
   strongWind: 'Skin freezes sooner',
 };

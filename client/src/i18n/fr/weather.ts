@@ -41,6 +41,10 @@ export const fr: typeof en = {
   hoursFrom: (time) => `Dès ${time}`,
   estimatedDays: 'Jours estimés',
   colderThisHour: (reading) => `La prévision de cette heure est plus froide\u00a0: ${reading}.`,
-  clockFast: (error) => `L’horloge de l’appareil avance de ${error}. L’application suit l’heure juste.`,
-  clockSlow: (error) => `L’horloge de l’appareil retarde de ${error}. L’application suit l’heure juste.`,
+  colderEstimate: (reading) =>
+    `Une estimation plus récente de cette journée est plus froide\u00a0: ${reading}.`,
+  clockUnconfirmed:
+    'Cela date de sa dernière connexion. Si l’horloge a été réglée depuis, les heures affichées sont fausses.',
+  clockFast: (error) => `L’horloge de l’appareil avance de ${error}. L’application en tient compte.`,
+  clockSlow: (error) => `L’horloge de l’appareil retarde de ${error}. L’application en tient compte.`,
 };

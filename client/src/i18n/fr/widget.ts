@@ -22,5 +22,6 @@ export const fr: typeof en = {
   daysOld: (count) => `Il y a ${count}+ jours`,
   spokenAge: (age) => `il y a au moins ${age}`,
   checkClock: 'Vérifiez l’heure',
+  colderEstimate: (temp) => `Est. récente ${temp}`,
   strongWind: 'La peau gèle plus vite',
 };

@@ -15,7 +15,7 @@ const CHECK_EVERY_MS = 5 * MINUTE_MS;
 /** Goes through the saved places, and fetches the stale ones that are still `wanted` when their turn comes. */
 type Round = (wanted: () => boolean) => Promise<unknown>;
 
-function createRound({ user, weather, ports }: Store): Round {
+function createRound({ user, weather, ports }: Store, withAlerts: boolean): Round {
   // Two queues, so that an agency that hangs holds up no forecast.
   const [forecasts, alerts] = [pLimit(AT_A_TIME), pLimit(AT_A_TIME)];
   return (wanted) => {
@@ -39,7 +39,7 @@ function createRound({ user, weather, ports }: Store): Round {
     }
     return Promise.all([
       inTurns(forecasts, FORECAST, wanted),
-      inTurns(alerts, ALERTS, () => wanted() && focusManager.isFocused()),
+      withAlerts && inTurns(alerts, ALERTS, () => wanted() && focusManager.isFocused()),
     ]);
   };
 }
@@ -52,9 +52,9 @@ export interface SavedRefresh {
 }
 
 /** Keeps the saved places' forecasts and alerts fresh while they are in sight and the app is in the foreground. */
-export function useSavedRefresh(inSight: boolean): SavedRefresh {
+export function useSavedRefresh(inSight: boolean, { alerts = true } = {}): SavedRefresh {
   const store = useStore();
-  const [round] = useState(() => createRound(store));
+  const [round] = useState(() => createRound(store, alerts));
   const count = useUserData(({ saved }) => saved.length);
   const [status, setStatus] = useState<SavedRefresh['status']>('idle');
 

@@ -3,7 +3,7 @@ import { ageOf, type Source } from '@windchill/core/forecast/source';
 import { hourAt, type View } from '@windchill/core/forecast/view';
 import { isPast, type ShownLimit } from '@windchill/core/plan/limit';
 
-import { notablyColderThisHour } from './hour-under-way';
+import { coldestThisHour, isNotablyColder, notablyColderThisHour } from './hour-under-way';
 import { forecastLabel, noReadingLine, updatedLine } from './source';
 import type { Format } from '../../i18n/format/format';
 
@@ -46,4 +46,16 @@ export function glanceAt(
     updated: updatedLine(source, view.now.ms, format),
     stale: ageOf(source, view.now.ms).stale,
   };
+}
+
+/** For a marker, which has no room to say that this hour's forecast is colder, and so shows that. */
+export function briefGlanceAt(
+  view: View,
+  chosenMs: number | null,
+  limit: ShownLimit | null,
+  format: Format,
+): Glance {
+  const { headline } = view;
+  const colder = headline && isNotablyColder(headline, limit) && coldestThisHour(headline, format);
+  return glanceAt(colder ? { ...view, headline: colder } : view, chosenMs, limit, format);
 }

@@ -1,4 +1,4 @@
-import { severity } from '@windchill/core/exposure/exposure';
+import { NOTABLY_COLDER_C, severity } from '@windchill/core/exposure/exposure';
 import { shownTemp } from '@windchill/core/exposure/units';
 import { withReading } from '@windchill/core/forecast/hours';
 import type { Headline } from '@windchill/core/forecast/view';
@@ -7,9 +7,6 @@ import { isPast, type ShownLimit } from '@windchill/core/plan/limit';
 import { describeReading } from './reading';
 import { weatherText } from '../../i18n/catalogues/weather';
 import { type Format, listed } from '../../i18n/format/format';
-
-/** A reading and its hour's forecast often differ by a degree or two, which is not worth a line on screen. */
-const NOTABLY_COLDER_C = 5;
 
 function readsLower(valueC: number, thanC: number, { tempUnit }: Format): boolean {
   return shownTemp(valueC, tempUnit) < shownTemp(thanC, tempUnit);
@@ -33,19 +30,23 @@ export function colderThisHour({ hour, asForecast }: Headline, format: Format): 
   return ways ? text.colderThisHour(ways) : undefined;
 }
 
-/** The same for a screen: only where the forecast is far colder, in a worse category, or alone past the limit. */
+/** This hour's forecast is far colder than the current reading, in a worse category, or alone past the limit. */
+export function isNotablyColder({ hour, asForecast }: Headline, limit: ShownLimit | null): boolean {
+  if (!asForecast) return false;
+  return (
+    hour.valueC - asForecast.valueC >= NOTABLY_COLDER_C ||
+    severity(asForecast.category) > severity(hour.category) ||
+    (limit !== null && isPast(limit, asForecast) && !isPast(limit, hour))
+  );
+}
+
+/** `colderThisHour` for a screen, which leaves small differences out. */
 export function notablyColderThisHour(
   headline: Headline | null,
   limit: ShownLimit | null,
   format: Format,
 ): string | undefined {
-  if (!headline?.asForecast) return undefined;
-  const { hour, asForecast } = headline;
-  const notable =
-    hour.valueC - asForecast.valueC >= NOTABLY_COLDER_C ||
-    severity(asForecast.category) > severity(hour.category) ||
-    (limit !== null && isPast(limit, asForecast) && !isPast(limit, hour));
-  return notable ? colderThisHour(headline, format) : undefined;
+  return headline && isNotablyColder(headline, limit) ? colderThisHour(headline, format) : undefined;
 }
 
 /**

@@ -31,7 +31,7 @@ export function verdictLine(
   if (verdict === 'past') return dotted(text.past(whose, format.temp(limit.valueC)), !complete && unknown);
   // Calm air counts by a number that is never shown, and its air temperature would overstate the margin.
   if (limit.measure === 'windChill' && deciding.kind === 'tooCalm') return text.short(whose);
-  const valueC = limit.measure === 'air' ? deciding.tempC : deciding.valueC;
+  const valueC = limit.measure === 'air' ? deciding.tempC : deciding.rankC;
   return text.shortBy(shownTemp(valueC, limit.unit) - shownTemp(limit.valueC, limit.unit), whose);
 }
 

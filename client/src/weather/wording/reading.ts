@@ -14,7 +14,7 @@ import { weatherText } from '../../i18n/catalogues/weather';
 import { dotted, type Format } from '../../i18n/format/format';
 
 /** Air and wind at one instant, with their exposure: forecast, measured or typed. */
-export type Reading = Exposure & Partial<Pick<Hour, 'gustKmh' | 'windDirDeg' | 'hazards'>>;
+export type Reading = Exposure & Partial<Pick<Hour, 'gustKmh' | 'windDirDeg' | 'hazards' | 'colderEstimate'>>;
 
 export interface Description {
   /** What the number is: "Wind chill" or "Air temperature". */
@@ -25,7 +25,7 @@ export interface Description {
   freezing: string | undefined;
   /** Why there is no wind chill. */
   reason: string | undefined;
-  /** All that makes it worse than its number: hazards, gusts, strong wind. Show them wherever it is shown. */
+  /** All that makes it worse than its number: hazards, gusts, strong wind, newer data. Show them wherever it is shown. */
   notes: string[];
   /** "Air −20° · NW 30 km/h · Gusts 46 km/h" */
   conditions: string;
@@ -50,8 +50,10 @@ export function shownValue({ kind, valueC }: Exposure, format: Format): string {
 export function describeReading(reading: Reading, format: Format): Description {
   const text = weatherText[format.language];
   const guidance = guidanceText[format.language];
-  const { kind, category, tempC, gustKmh, hazards = [] } = reading;
-  const name = kind === 'windChill' ? text.windChill : text.airTemperature;
+  const { kind, category, tempC, gustKmh, hazards = [], colderEstimate } = reading;
+  const nameOf = (exposure: Exposure): string =>
+    exposure.kind === 'windChill' ? text.windChill : text.airTemperature;
+  const name = nameOf(reading);
   const risk = category ? text.risk[category] : undefined;
   const freezeTime = category ? guidance.freezeTime[category] : undefined;
   const reasons = {
@@ -63,6 +65,8 @@ export function describeReading(reading: Reading, format: Format): Description {
     ...hazards.map((hazard) => skyText[format.language].hazard[hazard]),
     gustsFeelColder(reading) && text.gustsFeelColder,
     freezesSooner(reading) && guidance.strongWind(format.speed(STRONG_WIND_KMH)),
+    colderEstimate !== undefined &&
+      text.colderEstimate(`${nameOf(colderEstimate).toLowerCase()} ${format.temp(colderEstimate.valueC)}`),
   ].filter((note) => note !== false);
   const head = dotted(`${name} ${shownValue(reading, format)}`, kind === 'tooCalm' && text.lightWind, risk);
   return {

@@ -62,14 +62,15 @@ function conditionLines(hour: Hour, format: Format): string[] {
   const weather = weatherText[format.language];
   const wind = format.wind({ windKmh: hour.windKmh });
   const [hazard] = hour.hazards.map((each) => skyText[format.language].hazard[each]);
+  const warning = hour.colderEstimate ? text.colderEstimate(format.temp(hour.colderEstimate.valueC)) : hazard;
   if (hour.kind === 'windChill') {
-    const note = hazard ?? (freezesSooner(hour) ? text.strongWind : []);
+    const note = warning ?? (freezesSooner(hour) ? text.strongWind : []);
     return [dotted(`${weather.air} ${format.temp(hour.tempC)}`, wind), note].flat();
   }
   const gusts = gustsFeelColder(hour) && `${weather.gusts} ${format.speed(hour.gustKmh ?? 0)}`;
   return [
     hour.kind === 'tooWarm' ? text.tooWarm(format.tempWithUnit(MAX_TEMP_C)) : text.tooCalm,
-    hazard ?? (gusts ? dotted(wind, gusts) : `${weather.wind} ${wind}`),
+    warning ?? (gusts ? dotted(wind, gusts) : `${weather.wind} ${wind}`),
   ];
 }
 

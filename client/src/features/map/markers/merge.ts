@@ -1,21 +1,32 @@
+import { type Exposure, severity } from '@windchill/core/exposure/exposure';
 import type { Coordinates } from '@windchill/core/places/place';
 
 import { positionOf, type Size } from '../camera';
 
 const NO_VIEW = { width: 0, height: 0 };
 
+interface Shown {
+  place: Coordinates;
+  exposure?: Pick<Exposure, 'category' | 'valueC'> | null;
+}
+
+/** By what a marker shows, so that calm air at −33 never covers a wind chill of −38 of the same colour. */
+function worstFirst({ exposure: a }: Shown, { exposure: b }: Shown): number {
+  if (!a || !b) return Number(!a) - Number(!b);
+  return severity(b.category) - severity(a.category) || a.valueC - b.valueC;
+}
+
 /**
  * Groups the markers that would overlap. A group stands where its first member does, which is its worst, so no
- * group overlaps another. A marker without a rank has no weather, and comes last.
+ * group overlaps another. A marker without weather comes last.
  */
-export function mergeMarkers<Marker extends { place: Coordinates; rankC?: number }>(
+export function mergeMarkers<Marker extends Shown>(
   markers: readonly Marker[],
   zoom: number,
   { width, height }: Size,
 ): [Marker, ...Marker[]][] {
-  const rankOf = ({ rankC }: Marker): number => rankC ?? Number.MAX_VALUE;
   const groups: [Marker, ...Marker[]][] = [];
-  for (const marker of [...markers].sort((a, b) => rankOf(a) - rankOf(b))) {
+  for (const marker of [...markers].sort(worstFirst)) {
     const overlapped = groups.find(([worst]) => {
       const { left, bottom } = positionOf(marker.place, { ...worst.place, zoom }, NO_VIEW);
       return Math.abs(left) < width && Math.abs(bottom) < height;

@@ -48,12 +48,7 @@ export function SavedMarker({ group, picked, onPress }: SavedMarkerProps): React
     group.length > 1 && text.worstOf(group.length),
     name,
     glance?.hour
-      ? listed(
-          describeReading(glance.hour, format).spoken,
-          glance.remark,
-          format.aloud(glance.colder),
-          glance.updated,
-        )
+      ? listed(describeReading(glance.hour, format).spoken, glance.remark, glance.updated)
       : text.noWeather,
     past && verdict.past,
     stale && !glance?.stale && text.old,

@@ -1,6 +1,6 @@
 import { DAY_MIN, wallMinutes } from '@windchill/core/plan/daily-span';
 import type { PlanDay } from '@windchill/core/plan/plan';
-import type { PlanSlot } from '@windchill/core/plan/timeline';
+import type { PlanSlot } from '@windchill/core/plan/plan-slots';
 
 export const COLUMNS = 24;
 

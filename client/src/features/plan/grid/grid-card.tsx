@@ -59,13 +59,7 @@ export function GridCard({ plan }: { plan: Plan }): ReactNode {
         </View>
       </View>
       <GridLegend cells={cells} anyPast={days.some(({ verdict }) => verdict === 'past')} />
-      {limit && (
-        <Text size="secondary">
-          {Object.values(dayLines(days, now, format))
-            .filter(Boolean)
-            .join('\n')}
-        </Text>
-      )}
+      {limit && <Text size="secondary">{dayLines(plan, format).join('\n')}</Text>}
     </Card>
   );
 }

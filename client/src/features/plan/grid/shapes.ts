@@ -1,5 +1,5 @@
 import type { CategoryKey } from '@windchill/core/exposure/exposure';
-import type { Light } from '@windchill/core/plan/timeline';
+import type { Light } from '@windchill/core/plan/plan-slots';
 
 import { type Cell, COLUMNS } from './cells';
 import { palettes, type Scheme, swatchOf } from '../../../ui/tokens';

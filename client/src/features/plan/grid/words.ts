@@ -27,14 +27,13 @@ export function cellWords({ slot, date, row }: Cell, { days, limit, now }: Plan,
 }
 
 /** The picture in words: its coldest hour, the days that stay short of the limit, and what is unknown. */
-export function gridSummary({ days, limit, now }: Plan, format: Format): string {
+export function gridSummary(plan: Plan, format: Format): string {
+  const { days, now } = plan;
   const worst = worstOf(days.flatMap(({ slots }) => slots.flatMap(({ hour }) => hour ?? [])));
-  const { notPast, unknown } = dayLines(days, now, format);
   return format.aloud(
     planText[format.language].gridName,
     worst &&
       placeText[format.language].coldest(format.moment(worst.at, now), describeReading(worst, format).line),
-    limit && notPast,
-    unknown,
+    ...dayLines(plan, format),
   );
 }

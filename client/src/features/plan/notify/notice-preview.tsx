@@ -31,7 +31,7 @@ export function NoticePreview({ routine, place }: { routine: Routine; place: Pla
   const { ports } = useStore();
   const [earlier, setEarlier] = useState<Decision[]>();
   useEffect(() => void readDecisions(ports).then(setEarlier, () => setEarlier([])), [ports, nowMs]);
-  const circumstances = { forecastOf: () => forecast, now: deviceTime(nowMs), earlier, keptFresh: true };
+  const circumstances = { forecastOf: () => forecast, now: deviceTime(nowMs), earlier, assumeFresh: true };
   const [notice] = noticesOf({ ...data, routines: [routine] }, circumstances).notices;
   if (!earlier || (fetching && !forecast)) return null;
   if (!notice) return <Text size="secondary">{text.quiet}</Text>;

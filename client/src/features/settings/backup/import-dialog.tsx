@@ -1,6 +1,6 @@
 import type { Backup } from '@windchill/core/user/backup';
 import { mergeBackup } from '@windchill/core/user/backup-merge';
-import { keptCount } from '@windchill/core/user/user-data';
+import { ownItemCount } from '@windchill/core/user/user-data';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -39,7 +39,7 @@ export function ImportDialog({ backup, onImported, onClose }: ImportDialogProps)
   const text = useText(backupText);
   const common = useText(commonText);
   const [before] = useState(user.current().data);
-  const [whose, setWhose] = useState<(typeof WHOSE)[number]>(keptCount(before) > 0 ? 'mine' : 'backup');
+  const [whose, setWhose] = useState<(typeof WHOSE)[number]>(ownItemCount(before) > 0 ? 'mine' : 'backup');
   const [notStored, setNotStored] = useState(false);
 
   const merge = mergeBackup(before, backup, ports.newId);

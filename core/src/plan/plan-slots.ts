@@ -23,7 +23,7 @@ function lightOf(upAtStart: boolean, upAtEnd: boolean): Light {
 }
 
 /** Every real hour that a plan can touch, known or not, from the one under way. */
-export function timelineOf(view: View, point: Coordinates): PlanSlot[] {
+export function planSlotsOf(view: View, point: Coordinates): PlanSlot[] {
   const isSunUp = followSun(point);
   let upAtEnd: boolean | undefined;
   const slots = nextSlots(view, TIMELINE_HOURS);
