@@ -132,9 +132,11 @@ describe('refreshing', () => {
 
   test('a fast clock is named, and the headline is still the true present’s', async () => {
     const readingAt = (_: string, index: number) => (index < 2 ? { tempC: -30, windKmh: 40 } : { tempC: -5 });
-    await visit({ clockErrorMs: 150 * MINUTE_MS, scene: { readingAt } });
+    const { disk } = await visit({ clockErrorMs: 150 * MINUTE_MS, scene: { readingAt } });
     expect(headline()).toHaveTextContent('−48°');
-    expect(screen.getByText(/^This device’s clock is 2 h 30 min fast/)).toBeVisible();
+    expect(screen.getByText(/^This device’s clock is 2 h 30 min fast/)).not.toHaveTextContent(/last online/);
+    await startApp({ disk, clockErrorMs: 150 * MINUTE_MS, online: false });
+    expect(screen.getByText(/^This device’s clock is 2 h 30 min fast.*last online/)).toBeVisible();
   });
 
   test('a hanging backend never hides cached data, and times out after 10 s', async () => {

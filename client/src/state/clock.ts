@@ -22,6 +22,8 @@ export interface Clock {
   now(): number;
   /** How far the device's clock is ahead, or zero if it is within five minutes. */
   errorMs(): number;
+  /** Whether a response has shown that since the app started. */
+  isConfirmed(): boolean;
   /** For what the system schedules by its own clock. */
   toDeviceMs(ms: number): number;
   /** Reads the stored correction. Never rejects. */
@@ -80,6 +82,7 @@ export function createClock({ storage, device, serverClock }: Ports, user: UserS
   return {
     now: () => Date.now() - errorMs(),
     errorMs,
+    isConfirmed: () => measured,
     toDeviceMs: (ms) => ms + errorMs(),
     load,
     subscribe: (listener) => state.subscribe((next, last) => next.errorMs !== last.errorMs && listener()),

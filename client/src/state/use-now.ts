@@ -30,7 +30,7 @@ function subscribe(listener: () => void): () => void {
   };
 }
 
-function useClock(read: (clock: Clock) => number): number {
+function useClock<Value>(read: (clock: Clock) => Value): Value {
   const { clock } = useStore();
   const watch = useCallback(
     (listener: () => void) => {
@@ -50,4 +50,8 @@ export function useNow(): number {
 /** How far the device's clock is ahead of the backend's. Zero unless that is over five minutes, either way. */
 export function useClockErrorMs(): number {
   return useClock(({ errorMs }) => errorMs());
+}
+
+export function useIsClockConfirmed(): boolean {
+  return useClock(({ isConfirmed }) => isConfirmed());
 }

@@ -10,7 +10,7 @@ import { placeText } from '../../i18n/catalogues/place';
 import { weatherText } from '../../i18n/catalogues/weather';
 import type { Format } from '../../i18n/format/format';
 import type { Trouble } from '../../state/forecasts/trouble';
-import { useClockErrorMs } from '../../state/use-now';
+import { useClockErrorMs, useIsClockConfirmed } from '../../state/use-now';
 import { useOnline } from '../../state/use-online';
 import { Banner } from '../../ui/banner';
 import { goTo } from '../../ui/navigation';
@@ -18,11 +18,19 @@ import { useFormat, useText } from '../../ui/preferences';
 
 export function ClockBanner(): ReactNode {
   const format = useFormat();
-  const { clockFast, clockSlow } = useText(weatherText);
+  const { clockFast, clockSlow, clockUnconfirmed } = useText(weatherText);
+  const confirmed = useIsClockConfirmed();
   const errorMin = Math.round(useClockErrorMs() / MINUTE_MS);
   if (errorMin === 0) return null;
   const error = format.duration(Math.abs(errorMin) * MINUTE_MS);
-  return <Banner icon={ClockAlert} message={errorMin > 0 ? clockFast(error) : clockSlow(error)} />;
+  const message = errorMin > 0 ? clockFast(error) : clockSlow(error);
+  return (
+    <Banner
+      stale={!confirmed}
+      icon={ClockAlert}
+      message={confirmed ? message : `${message} ${clockUnconfirmed}`}
+    />
+  );
 }
 
 export function StaleBanner({ view, offline }: { view: View; offline: boolean }): ReactNode {
