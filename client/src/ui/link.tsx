@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Text, type TextProps } from './text';
 import { fontSize } from './tokens';
 
-interface ExternalLinkProps extends Pick<TextProps, 'size' | 'tone'> {
+interface ExternalLinkProps extends Pick<TextProps, 'size' | 'tone' | 'maxFontSizeMultiplier'> {
   text: string;
   url: string;
   /** A part of the text to show in its place. A screen reader still says it all. */
@@ -19,10 +19,11 @@ export function ExternalLink({
   shown,
   size = 'fine',
   tone = 'muted',
+  ...look
 }: ExternalLinkProps): ReactNode {
   return (
     <Link href={url} target="_blank" rel="noreferrer" aria-label={shown && text} style={styles.target}>
-      <Text size={size} tone={tone} style={styles.text}>
+      <Text {...look} size={size} tone={tone} style={styles.text}>
         {shown ?? text}
       </Text>
     </Link>

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { DAY_MS } from '@windchill/core/forecast/local-time';
+import { router } from 'expo-router';
 import { AccessibilityInfo, Platform } from 'react-native';
 
 import { ARCTIC, later, marker, openMap, sheet } from './helpers';
@@ -52,6 +53,29 @@ describe('the layer', () => {
     await pass(1_000);
     expect(drawnFrames()).toEqual([tilesOf('01-08T03')]);
     expect(screen.getByText(/colours for 22:00$/)).toBeVisible();
+  });
+
+  test('the colours of another day give way to grey after a second', async () => {
+    const { ports } = await openMap();
+    const tiles = later<undefined>();
+    ports.layer.loadTile.mockReturnValue(tiles.promise);
+    await press('Sat', 'radio');
+    await pass(100);
+    expect([drawnFrames().length, drawnGaps()]).toEqual([2, 0]);
+    await pass(1_000);
+    expect([drawnFrames(), notice()]).toEqual([[tilesOf('01-10T00')], null]);
+    expect(drawnGaps()).toBeGreaterThan(0);
+    await tiles.arrive(undefined);
+    expect(drawnGaps()).toBe(0);
+  });
+
+  test('returning to the map asks again for tiles that failed', async () => {
+    const { ports } = await openMap();
+    ports.layer.loadTile.mockRejectedValueOnce(new Error('502'));
+    await stepAhead(3);
+    await pass(0, () => router.navigate('/calculator'));
+    await pass(0, () => router.navigate('/map'));
+    expect([notice(), drawnGaps()]).toEqual([null, 0]);
   });
 
   test('a single failed tile is greyed and said, the map still takes taps, and Retry mends it', async () => {

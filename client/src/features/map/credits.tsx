@@ -16,7 +16,7 @@ export function Credits({ groups }: { groups: Attribution[][] }): ReactNode {
           credits.length > 0 && (
             <Row key={index} wrap style={[styles.group, floating]}>
               {credits.map((credit) => (
-                <ExternalLink key={credit.text} {...credit} size={11} />
+                <ExternalLink key={credit.text} {...credit} size={11} maxFontSizeMultiplier={1.2} />
               ))}
             </Row>
           ),

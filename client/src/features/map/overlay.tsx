@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Buttons, BUTTONS_LENGTH, type ButtonsProps } from './buttons';
 import { Credits } from './credits';
-import { LayerCard } from './layer/layer-card';
+import { LayerCard, LayerTrouble } from './layer/layer-card';
 import { useFloating } from './use-floating';
 import { commonText } from '../../i18n/catalogues/common';
 import { mapText } from '../../i18n/catalogues/map';
@@ -64,6 +64,7 @@ export function Overlay({
   const low = height - top - (wide ? 0 : covered) < BUTTONS_LENGTH + 2 * space.xl;
   // With little room, one notice of being offline is enough.
   const offline = !online && sheetHeight === 0 && !(low && buttons.layer.trouble === 'offline');
+  const troubleAlone = crowded && buttons.layer.trouble !== null;
   const toCalculator = { label: calculator, onPress: () => goTo('/calculator') };
   useEffect(() => {
     if (cardHeight > 0) onCovered(covered);
@@ -76,13 +77,14 @@ export function Overlay({
         <ScrollView
           style={[
             styles.notices,
-            (offline || locating.status !== 'idle') && { boxShadow: floating.boxShadow },
+            (offline || troubleAlone || locating.status !== 'idle') && { boxShadow: floating.boxShadow },
           ]}
           contentContainerStyle={styles.stack}
           bounces={false}
         >
           <LocationNotice {...locating} />
           {offline && <Banner stale icon={WifiOff} message={text.offline} action={toCalculator} />}
+          {troubleAlone && <LayerTrouble {...buttons.layer} />}
         </ScrollView>
       </View>
       {!crowded && (

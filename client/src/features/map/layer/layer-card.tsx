@@ -52,16 +52,29 @@ function Loading(): ReactNode {
 }
 
 interface LayerCardProps extends LayerState {
-  offlineAction: ComponentProps<typeof Banner>['action'];
+  offlineAction?: ComponentProps<typeof Banner>['action'];
+}
+
+export function LayerTrouble({ trouble, retry, offlineAction }: LayerCardProps): ReactNode {
+  const text = useText(mapLayerText);
+  const again = { label: useText(commonText).retry, onPress: retry };
+  const actions = { offline: offlineAction, failed: again, incomplete: again, outOfReach: undefined };
+  if (!trouble) return null;
+  return (
+    <Banner
+      stale
+      icon={trouble === 'offline' ? WifiOff : CloudOff}
+      message={text[trouble]}
+      action={actions[trouble]}
+    />
+  );
 }
 
 /** What the colours mean or why they are missing, and the time that the whole map shows. */
-export function LayerCard({ on, shown, loading, trouble, retry, offlineAction }: LayerCardProps): ReactNode {
+export function LayerCard(props: LayerCardProps): ReactNode {
+  const { on, shown, loading, trouble } = props;
   const text = useText(mapLayerText);
-  const common = useText(commonText);
   const { index, label } = useTimeChoice();
-  const again = { label: common.retry, onPress: retry };
-  const actions = { offline: offlineAction, failed: again, incomplete: again, outOfReach: undefined };
 
   return (
     <View style={styles.card}>
@@ -82,14 +95,7 @@ export function LayerCard({ on, shown, loading, trouble, retry, offlineAction }:
         )}
         {loading ? <Loading /> : shown && <Source {...shown} />}
       </Row>
-      {trouble && (
-        <Banner
-          stale
-          icon={trouble === 'offline' ? WifiOff : CloudOff}
-          message={text[trouble]}
-          action={actions[trouble]}
-        />
-      )}
+      <LayerTrouble {...props} />
       {(shown ?? (loading && !trouble)) && <Legend />}
       <TimeControl />
     </View>

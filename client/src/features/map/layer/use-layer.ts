@@ -63,7 +63,7 @@ export function useLayer(inView: Tile[]): LayerState {
   const list = useResource(LAYER, null, { fetch: useIsFocused() && on === true });
   const layer = on ? list.data : undefined;
   const frame = layer && frameAt(layer, ms);
-  const { picture, loading, incomplete, retry } = usePicture(frame?.tiles, inView);
+  const { picture, loading, incomplete, retry } = usePicture(frame, inView);
 
   function troubleOf(): LayerState['trouble'] {
     if (!on || (frame && !incomplete)) return null;

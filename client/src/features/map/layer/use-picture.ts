@@ -1,6 +1,8 @@
 import { onlineManager, useQueries } from '@tanstack/react-query';
+import { HOUR_MS } from '@windchill/core/forecast/local-time';
+import { type Frame, FRAME_HOURS } from '@windchill/core/layer/schema';
 import { type Tile, tileAddress } from '@windchill/core/layer/tile';
-import { useIsFocused } from 'expo-router';
+import { useIsFocused, useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { cornersOf } from './tiles-in-view';
@@ -11,6 +13,9 @@ import type { Picture, PictureFrame } from '../surface/contract';
 const REST_MS = 100;
 /** The map draws a tile a little after the app has seen it arrive. */
 const LINGER_MS = 600;
+/** Any longer, and a bare map or the colours of another day would be read as the answer. */
+const GREY_AFTER_MS = 1_000;
+const NEXT_FRAME_MS = FRAME_HOURS * HOUR_MS;
 const RETRY_EVERY_MS = 20_000;
 
 interface PictureState {
@@ -25,17 +30,18 @@ interface PictureState {
  * The app loads the tiles in view beside the map, to know which have come: Apple's map reports nothing of its
  * tiles, and MapLibre takes a 404 for an empty one.
  */
-export function usePicture(wanted: string | undefined, inView: Tile[]): PictureState {
+export function usePicture(wanted: Frame | undefined, inView: Tile[]): PictureState {
   const { ports } = useStore();
   const focused = useIsFocused();
-  const [rested, setRested] = useState<string>();
+  const [rested, setRested] = useState<Frame>();
   const [attempt, setAttempt] = useState(0);
   const [faultyId, setFaultyId] = useState<string>();
-  const [beneath, setBeneath] = useState<PictureFrame>();
+  const [beneath, setBeneath] = useState<PictureFrame & Frame>();
+  const [overdue, setOverdue] = useState(false);
 
   if (wanted && !rested) setRested(wanted);
-  const tiles = wanted && rested;
-  const frame = tiles ? { id: `layer-${attempt}-${tiles}`, tiles } : undefined;
+  const frame = wanted && rested && { ...rested, id: `layer-${attempt}-${rested.tiles}` };
+  const tiles = frame?.tiles;
   const loads = useQueries({
     queries: (tiles ? inView.map((tile) => tileAddress(tiles, tile)) : []).map((url) => ({
       queryKey: ['layer-tile', url],
@@ -48,12 +54,19 @@ export function usePicture(wanted: string | undefined, inView: Tile[]): PictureS
     })),
     combine: (results) => ({
       pending: results.some(({ isPending }) => isPending),
+      missing: results.map(({ isSuccess }) => !isSuccess),
       failed: results.map(({ isSuccess, errorUpdateCount }) => !isSuccess && errorUpdateCount > 0),
       refetches: results.filter(({ isError }) => isError).map(({ refetch }) => refetch),
     }),
   });
-  const gaps = inView.filter((_, index) => loads.failed[index]);
-  const incomplete = gaps.length > 0 || (frame !== undefined && frame.id === faultyId);
+  const loading = loads.pending || tiles !== wanted?.tiles;
+  const before = beneath?.id === frame?.id ? undefined : beneath;
+  const hasStandIn =
+    before && frame && Math.abs(Date.parse(before.time) - Date.parse(frame.time)) <= NEXT_FRAME_MS;
+  const misleading = loads.pending && !hasStandIn;
+  if (overdue && !loading) setOverdue(false);
+  const gaps = inView.filter((_, index) => (overdue ? loads.missing : loads.failed)[index]);
+  const incomplete = loads.failed.includes(true) || (frame !== undefined && frame.id === faultyId);
 
   const moveOn = useEffectEvent(() => {
     if (!loads.pending) setBeneath(frame);
@@ -62,7 +75,16 @@ export function usePicture(wanted: string | undefined, inView: Tile[]): PictureS
   useEffect(() => {
     const timer = setTimeout(() => moveOn(), REST_MS);
     return () => clearTimeout(timer);
-  }, [wanted]);
+  }, [wanted?.tiles]);
+
+  useEffect(() => {
+    if (!misleading) return;
+    const timer = setTimeout(() => {
+      setOverdue(true);
+      setBeneath(undefined);
+    }, GREY_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [misleading]);
 
   const dropBeneath = useEffectEvent(() => setBeneath(frame));
   useEffect(() => {
@@ -75,7 +97,9 @@ export function usePicture(wanted: string | undefined, inView: Tile[]): PictureS
     setAttempt((count) => count + 1);
   }
 
-  const retryByItself = useEffectEvent(retry);
+  const retryByItself = useEffectEvent(() => incomplete && retry());
+  const navigation = useNavigation();
+  useEffect(() => navigation.addListener('focus', () => retryByItself()), [navigation]);
   useEffect(() => {
     if (!incomplete || !focused) return;
     const timer = setInterval(() => retryByItself(), RETRY_EVERY_MS);
@@ -88,11 +112,11 @@ export function usePicture(wanted: string | undefined, inView: Tile[]): PictureS
 
   return {
     picture: {
-      frames: frame ? [...(beneath && beneath.id !== frame.id ? [beneath] : []), frame] : [],
+      frames: frame ? [...(before ? [before] : []), frame] : [],
       gaps: gaps.map(cornersOf),
       onFault: (id) => id === frame?.id && setFaultyId(id),
     },
-    loading: loads.pending || tiles !== wanted,
+    loading,
     incomplete,
     retry,
   };

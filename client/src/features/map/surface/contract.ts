@@ -26,7 +26,7 @@ export interface PictureFrame {
 export interface Picture {
   /** Lowest first. The frame before stays beneath a new one until that has come, so the map is never blank. */
   frames: PictureFrame[];
-  /** Closed rings around the tiles that could not be loaded. */
+  /** Closed rings around the tiles that could not be loaded, or are long in coming. */
   gaps: Coordinates[][];
   /** For a map that can tell that a tile of this frame failed. */
   onFault: (id: string) => void;
