@@ -130,6 +130,9 @@ describe('comparing', () => {
     expect(cells.props.d.match(/M\d+/g)).toEqual([`M${6 * 12}`]);
     expect(screen.queryByTestId('drag-handle')).toBeNull();
     expect(store.user.current().data.saved.map(({ name }) => name)).toEqual(ORDER);
+    await press('Options for Winnipeg');
+    expect(screen.queryByText(/^Move|Position/)).toBeNull();
+    await press('Close');
     await press('My own order');
     expect(names()).toEqual(ORDER);
   });

@@ -13,12 +13,14 @@ export type DialogStep = 'menu' | 'rename';
 export interface PlaceDialogProps {
   place: SavedPlace;
   firstStep: DialogStep;
+  /** The list is in the person's own order. */
+  movable: boolean;
   onClose: () => void;
   onDelete: () => void;
 }
 
 /** One dialog for both steps, because iOS will not present a modal while it dismisses another. */
-export function PlaceDialog({ place, firstStep, onClose, onDelete }: PlaceDialogProps): ReactNode {
+export function PlaceDialog({ place, firstStep, movable, onClose, onDelete }: PlaceDialogProps): ReactNode {
   const text = useText(savedText);
   const name = useDistinctName(place);
   const [renaming, setRenaming] = useState(firstStep === 'rename');
@@ -27,7 +29,13 @@ export function PlaceDialog({ place, firstStep, onClose, onDelete }: PlaceDialog
       {renaming ? (
         <RenameForm place={place} onClose={onClose} />
       ) : (
-        <PlaceMenu place={place} onRename={() => setRenaming(true)} onDelete={onDelete} onClose={onClose} />
+        <PlaceMenu
+          place={place}
+          movable={movable}
+          onRename={() => setRenaming(true)}
+          onDelete={onDelete}
+          onClose={onClose}
+        />
       )}
     </Dialog>
   );

@@ -1,9 +1,9 @@
 import type { SavedPlace } from '@windchill/core/places/place';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { type FlatList, GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { useListMeasures } from './list-measures';
 import { Order } from './order';
@@ -49,11 +49,14 @@ function Rows({ saved, sorted, actions }: PlaceListProps & { saved: SavedPlace[]
   const { places } = useStore();
   const measures = useListMeasures();
   const dragging = useDrag((from, to) => saved[from] && places.move(saved[from].id, to));
+  const list = useRef<FlatList<SavedPlace>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [sorted]);
   return (
     <GestureHandlerRootView>
       <DraggableFlatList
         {...measures}
         {...dragging}
+        ref={list}
         testID="saved-list"
         data={saved}
         keyExtractor={({ id }) => id}
@@ -74,7 +77,11 @@ function Rows({ saved, sorted, actions }: PlaceListProps & { saved: SavedPlace[]
 export function PlaceList(props: PlaceListProps): ReactNode {
   const saved = useUserData((data) => data.saved);
   return (
-    <Order saved={saved} rankBy={useCachedForecasts(props.sorted ? saved : [])}>
+    <Order
+      saved={saved}
+      rankBy={useCachedForecasts(props.sorted ? saved : [])}
+      onChange={props.actions.setShownOrder}
+    >
       <Rows {...props} saved={saved} />
     </Order>
   );

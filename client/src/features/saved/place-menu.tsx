@@ -22,13 +22,14 @@ import { space } from '../../ui/tokens';
 
 interface PlaceMenuProps {
   place: SavedPlace;
+  movable: boolean;
   onRename: () => void;
   onDelete: () => void;
   onClose: () => void;
 }
 
 /** All that the gestures do, for gloves, keyboards and screen readers. */
-export function PlaceMenu({ place, onRename, onDelete, onClose }: PlaceMenuProps): ReactNode {
+export function PlaceMenu({ place, movable, onRename, onDelete, onClose }: PlaceMenuProps): ReactNode {
   const { places } = useStore();
   const format = useFormat();
   const text = useText(savedText);
@@ -54,13 +55,17 @@ export function PlaceMenu({ place, onRename, onDelete, onClose }: PlaceMenuProps
   return (
     <>
       <Text size="secondary" tone="muted" style={styles.about}>
-        {dotted(format.area(place) || format.coordinates(place), text.position(index + 1, saved.length))}
+        {dotted(
+          format.area(place) || format.coordinates(place),
+          movable && text.position(index + 1, saved.length),
+        )}
       </Text>
       <View style={styles.rows}>
         <ListRow icon={Pencil} title={text.rename} onPress={onRename} style={styles.row} />
-        {moves.map(({ to, ...row }) => (
-          <ListRow key={row.title} {...row} onPress={() => moveTo(to)} style={styles.row} />
-        ))}
+        {movable &&
+          moves.map(({ to, ...row }) => (
+            <ListRow key={row.title} {...row} onPress={() => moveTo(to)} style={styles.row} />
+          ))}
         <ListRow icon={Trash} tone="danger" title={common.delete} onPress={onDelete} style={styles.row} />
       </View>
       <Button kind="secondary" label={common.close} onPress={onClose} />

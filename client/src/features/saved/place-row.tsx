@@ -100,8 +100,10 @@ export function PlaceRow({ stored, held, onGrab, actions }: PlaceRowProps): Reac
   function swipeAway(): void {
     const place = swiped.current ?? shown.current;
     if (place) actions.remove(place);
-    // The row stays if the deletion cannot be stored.
+    // The row stays if the deletion cannot be stored, or if it now shows another place.
     swipeable.current?.close();
+    // Snaps it back, but alone would leave the red ground drawn.
+    swipeable.current?.reset();
   }
 
   return (

@@ -56,7 +56,11 @@ function Panel({ cached }: { cached: CachedForecast[] }): ReactNode {
   );
 
   return (
-    <ScrollView style={wide ? styles.aside : [styles.foot, { borderColor: colors.line }]}>
+    <ScrollView
+      style={
+        wide ? styles.aside : [styles.foot, status === 'done' && styles.tall, { borderColor: colors.line }]
+      }
+    >
       {wide && (
         <Card title={text.trip}>
           <Text tone="muted">{text.tripBody}</Text>
@@ -83,8 +87,9 @@ function Panel({ cached }: { cached: CachedForecast[] }): ReactNode {
 const BELOW_HEADER = 80;
 
 const styles = StyleSheet.create({
-  // With the largest text it scrolls, and leaves the list its half.
-  foot: { flexGrow: 0, maxHeight: '50%', paddingHorizontal: space.l, borderTopWidth: 1 },
+  // With the largest text it scrolls, and leaves the list its room.
+  foot: { flexGrow: 0, maxHeight: '25%', paddingHorizontal: space.l, borderTopWidth: 1 },
+  tall: { maxHeight: '50%' },
   aside: { flexGrow: 0, width: '40%', marginTop: BELOW_HEADER, paddingRight: space.l },
   outcome: { paddingTop: space.m },
   line: { rowGap: 0 },

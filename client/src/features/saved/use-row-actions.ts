@@ -1,4 +1,4 @@
-import type { SavedPlace } from '@windchill/core/places/place';
+import { nameAmong, type SavedPlace } from '@windchill/core/places/place';
 import { type RefObject, useEffect, useRef, useState } from 'react';
 import { AccessibilityInfo, Platform, type View } from 'react-native';
 
@@ -13,6 +13,8 @@ export interface RowActions {
   remove(place: SavedPlace): void;
   /** Notes where focus goes when this place's dialog closes. */
   setAnchor(id: string, view: View | null): void;
+  /** Null for the person's own. */
+  setShownOrder(order: SavedPlace[] | null): void;
 }
 
 function moveFocus(view: View | null): void {
@@ -27,9 +29,10 @@ export function useRowActions(page: RefObject<View | null>): {
 } {
   const { places, user } = useStore();
   const toasts = useSaveToasts();
-  const [editing, setEditing] = useState<{ place: SavedPlace; firstStep: DialogStep } | null>(null);
+  const [editing, setEditing] = useState<Omit<PlaceDialogProps, 'onClose' | 'onDelete'> | null>(null);
   const [focus, setFocus] = useState<{ id?: string } | null>(null);
   const anchors = useRef(new Map<string | undefined, View | null>());
+  const shownOrder = useRef<SavedPlace[]>(null);
 
   useEffect(() => {
     if (focus) moveFocus(anchors.current.get(focus.id) ?? page.current);
@@ -45,9 +48,10 @@ export function useRowActions(page: RefObject<View | null>): {
       places.view(place);
       goTo('/');
     },
-    edit: (place, firstStep) => setEditing({ place, firstStep }),
-    remove: ({ id, name }) => toasts.removed(name, places.remove(id)),
+    edit: (place, firstStep) => setEditing({ place, firstStep, movable: !shownOrder.current }),
+    remove: (place) => toasts.removed(nameAmong(user.current().data.saved, place), places.remove(place.id)),
     setAnchor: (id, view) => void anchors.current.set(id, view),
+    setShownOrder: (order) => void (shownOrder.current = order),
   };
 
   return {
@@ -56,10 +60,10 @@ export function useRowActions(page: RefObject<View | null>): {
       ...editing,
       onClose: () => close(editing.place),
       onDelete() {
-        const { saved } = user.current().data;
-        const index = saved.findIndex(({ id }) => id === editing.place.id);
+        const rows = shownOrder.current ?? user.current().data.saved;
+        const index = rows.findIndex(({ id }) => id === editing.place.id);
         actions.remove(editing.place);
-        close(saved[index + 1] ?? saved[index - 1]);
+        close(rows[index + 1] ?? rows[index - 1]);
       },
     },
   };

@@ -45,7 +45,9 @@ function dragOrTap(follow: (finger: { x: number }) => void): ComposedGesture {
     .failOffsetY([-12, 12])
     .onStart(follow)
     .onUpdate(follow);
-  return Gesture.Race(drag, Gesture.Tap().runOnJS(true).onStart(follow));
+  // A gloved finger stays down for longer than the library's half second.
+  const tap = Gesture.Tap().runOnJS(true).maxDuration(10_000).maxDeltaY(12).onStart(follow);
+  return Gesture.Race(drag, tap);
 }
 
 /** A finger moves within the chosen day. Keys and screen readers go on into the next. */

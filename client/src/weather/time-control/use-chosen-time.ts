@@ -1,5 +1,6 @@
 import { placeTime } from '@windchill/core/forecast/hours';
 import { type TimeStop, timeStops } from '@windchill/core/forecast/time-stops';
+import { nameAmong } from '@windchill/core/places/place';
 import { viewedPlace } from '@windchill/core/user/user-data';
 import { useIsFocused } from 'expo-router';
 import { useCallback, useMemo, useSyncExternalStore } from 'react';
@@ -50,6 +51,7 @@ export function useTimeChoice(): TimeChoice {
   const nowMs = useNow();
   const chosenMs = useChosenMs();
   const place = useUserData((data) => viewedPlace(data) ?? data.saved[0] ?? null);
+  const name = useUserData(({ saved }) => place && nameAmong(saved, place));
   const forecast = useCachedForecasts(place ? [place] : [])[0]?.forecast;
 
   const [stops, clockAt] = useMemo(() => {
@@ -59,7 +61,7 @@ export function useTimeChoice(): TimeChoice {
 
   function labelOf(ms: number): string {
     const time = format.moment(clockAt(ms), stops[0].at);
-    return place && forecast ? text.onPlaceClock(time, place.name) : text.onDeviceClock(time);
+    return name && forecast ? text.onPlaceClock(time, name) : text.onDeviceClock(time);
   }
 
   const choose = useCallback<TimeChoice['choose']>(
