@@ -122,7 +122,9 @@ withOwnServer(
     expect(kept).toEqual(
       expect.arrayContaining(['/index.html', ...icons.map(({ src }: { src: string }) => src)]),
     );
-    expect(kept.filter((path) => /^\/(?:weather|alerts|observations|layer)|\.db$/.test(path))).toEqual([]);
+    expect(kept.filter((path) => /^\/(?:weather|alerts|observations|layer)|\.db$/.test(path))).toEqual([
+      expect.stringMatching(/^\/places\/.*\/large-towns\.db$/),
+    ]);
 
     const gazetteer = page.waitForRequest('**/*.db');
     await page.evaluate(() => dispatchEvent(new Event('appinstalled')));
