@@ -19,7 +19,7 @@ const SHIPPED_AS_MODULES = [
 ];
 
 const FILES = {
-  ios: '<rootDir>/test/{screens,client}/*.test.ts',
+  ios: '<rootDir>/test/{screens,client}/**/*.test.{ts,tsx}',
   android: '<rootDir>/test/{screens/suites,client/device-adapters}.test.ts',
 };
 

@@ -9,3 +9,6 @@ jest.mock('expo-haptics', () => ({
 
 // React records a stack for every element that it makes, and Jest has raised this to 100.
 Error.stackTraceLimit = 10;
+
+// The preset wraps this same function in a mock, which would record each of React's millions of calls.
+performance.now = Date.now;
