@@ -53,3 +53,14 @@ test('a frame stays until the next has come, and a tile that is not found turns 
   await page.clock.fastForward(20_000);
   await expectPainted(page, CATEGORY_FILLS.severe);
 });
+
+test('a sheet that leaves the card no room does not hide that the colours failed', async ({ page }) => {
+  await page.setViewportSize({ width: 375, height: 667 });
+  await stage(page);
+  await page.route('**/layer', (route) => route.fulfill({ status: 502 }));
+  await openMap(page);
+  await page.mouse.click(100, 150);
+  await expect(page.getByTestId('sheet')).toBeVisible();
+  await expect(page.getByRole('slider', { name: 'Time' })).toBeHidden();
+  await expect(shown(page, /^The colours could not be loaded/)).toBeVisible();
+});

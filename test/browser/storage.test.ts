@@ -42,7 +42,7 @@ test('when the code that reads the data fails to download, erasing is not offere
   await openPlace(page, WINNIPEG);
   await button(page, 'Save place').click();
   await expect(shown(page, 'Added to Saved')).toBeVisible();
-  for (const code of ['**/*.wasm', '**/database-*.js']) {
+  for (const code of ['**/*.wasm', '**/database-*.js', '**/worker-*.js']) {
     await context.route(code, (route) => route.abort());
     await page.goto('/');
     await expect(shown(page, /could not be loaded\. Check your connection/)).toBeVisible();
@@ -51,6 +51,21 @@ test('when the code that reads the data fails to download, erasing is not offere
     await button(page, 'Try again').click();
     await expect(button(page, 'Remove from Saved')).toBeVisible();
   }
+});
+
+test('without SQLite’s worker a search fails rather than hangs, and Retry mends it', async ({
+  page,
+  context,
+}) => {
+  await context.route('**/worker-*.js', (route) => route.abort());
+  await page.goto('/');
+  await button(page, 'Continue without stored data').click();
+  await button(page, 'Search').click();
+  await expect(shown(page, /^The list of places could not be loaded/)).toBeVisible();
+  await context.unrouteAll();
+  await Promise.all([page.waitForEvent('load'), button(page, 'Retry').click()]);
+  await page.getByLabel('Search places').fill('toronto');
+  await expect(button(page, /^Toronto.*Ontario/).first()).toBeVisible();
 });
 
 test('a first visit that ran out of room recovers by itself once there is plenty', async ({
