@@ -37,8 +37,7 @@ function clockSettingMs(): number {
 }
 
 export function createClock({ storage, device, serverClock }: Ports, user: UserStore): Clock {
-  const state = createStore(() => ({ errorMs: 0, seenMs: 0, settingMs: 0 }));
-  let measured = false;
+  const state = createStore(() => ({ errorMs: 0, seenMs: 0, settingMs: 0, measured: false }));
   let loading: Promise<void> | undefined;
   let storedErrorMs = 0;
 
@@ -54,7 +53,7 @@ export function createClock({ storage, device, serverClock }: Ports, user: UserS
     const stored = await storage.deviceState.get(STORED_AS).catch(() => undefined);
     if (!v.is(CorrectionSchema, stored)) return;
     storedErrorMs = stored.errorMs;
-    if (!measured) state.setState({ ...stored, settingMs: clockSettingMs() });
+    if (!state.getState().measured) state.setState({ ...stored, settingMs: clockSettingMs() });
   }
 
   async function load(): Promise<void> {
@@ -71,7 +70,7 @@ export function createClock({ storage, device, serverClock }: Ports, user: UserS
   }
 
   serverClock.watchTime((serverMs) => {
-    measured = true;
+    state.setState({ measured: true });
     const aheadMs = Date.now() - serverMs;
     if (Math.abs(aheadMs) <= WRONG_PAST_MS) void correct(0);
     else void correct(Math.abs(aheadMs - errorMs()) < JITTER_MS ? errorMs() : aheadMs);
@@ -82,9 +81,13 @@ export function createClock({ storage, device, serverClock }: Ports, user: UserS
   return {
     now: () => Date.now() - errorMs(),
     errorMs,
-    isConfirmed: () => measured,
+    isConfirmed: () => state.getState().measured,
     toDeviceMs: (ms) => ms + errorMs(),
     load,
-    subscribe: (listener) => state.subscribe((next, last) => next.errorMs !== last.errorMs && listener()),
+    subscribe: (listener) =>
+      state.subscribe((next, last) => {
+        if (next.errorMs !== last.errorMs || (next.errorMs !== 0 && next.measured !== last.measured))
+          listener();
+      }),
   };
 }

@@ -19,6 +19,7 @@ import { Banner } from '../../ui/banner';
 import { Card } from '../../ui/layout';
 import { useText } from '../../ui/preferences';
 import { space } from '../../ui/tokens';
+import { ClockBanner } from '../../weather/gate/banners';
 import { TimeControl } from '../../weather/time-control/time-control';
 
 /** As many as fill a phone's screen. */
@@ -31,6 +32,7 @@ function ListHead(): ReactNode {
   const online = useOnline();
   return (
     <>
+      <ClockBanner />
       {!online && <Banner stale icon={WifiOff} message={offline} />}
       <Card style={styles.control}>
         <TimeControl />

@@ -70,7 +70,9 @@ export function createWeatherStore(
     // The library adds this to the time of the fetch. After the clock is set back that time is still to come, so even
     // zero would keep the response fresh until then.
     if (dataUpdatedAt > Date.now()) return -Infinity;
-    return old ? 0 : resource.freshMs;
+    // The clock may have been put right while the app was closed, which only a response can show.
+    const clockInDoubt = resource.asOfMs && clock.errorMs() !== 0 && !clock.isConfirmed();
+    return old || clockInDoubt ? 0 : resource.freshMs;
   }
 
   const query: WeatherStore['query'] = (resource, params, options) => ({
