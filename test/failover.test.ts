@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@windchill/core/forecast/local-time';
+import { DAY_MS, HOUR_MS, localDate, MINUTE_MS } from '@windchill/core/forecast/local-time';
 import { mergeForecast } from '@windchill/core/forecast/merge';
 import { type Headline, viewOf } from '@windchill/core/forecast/view';
 import { MILDEST_HOUR } from '@windchill/core/plan/choices';
@@ -9,6 +9,7 @@ import { describe, expect, test } from 'vitest';
 import { makeForecast, NOW_MS, WINNIPEG } from './forecasts';
 import { METRIC as format } from './formats';
 import { dayLines } from '../client/src/features/plan/wording';
+import { mildestFirst } from '../client/src/features/saved/mildest-first';
 import { describeRow } from '../client/src/features/saved/row-wording';
 import { outingLine } from '../client/src/weather/wording/outing';
 import { readingBody, sharedText } from '../client/src/weather/wording/shared-text';
@@ -62,9 +63,29 @@ describe('where the newer estimate for their day is −46', () => {
     expect(widgetReading(WINNIPEG, { ...view, headline }, format).details.small).toContain('Newer est. −46°');
   });
 
-  test('the plan names that day among those that cannot be told', () => {
-    const view = viewOf(fallback, NOW_MS + 20 * MINUTE_MS);
-    const plan = planOf(view, WINNIPEG, { limit, windowSearch: MILDEST_HOUR });
+  test.each([fallback, merged])('the plan names that day as past the limit', (forecast) => {
+    const plan = planOf(viewOf(forecast, NOW_MS + 20 * MINUTE_MS), WINNIPEG, {
+      limit,
+      windowSearch: MILDEST_HOUR,
+    });
     expect(dayLines(plan, format)).toContain('Past your limit: Mon 11');
   });
+
+  test('neither a best window nor "Mildest first" recommends it', () => {
+    const sundayNightMs = BUS_MS - 9 * HOUR_MS;
+    const windowSearch = { ...MILDEST_HOUR, aheadHours: 48 };
+    const { windows } = planOf(viewOf(merged, sundayNightMs), WINNIPEG, { limit: null, windowSearch });
+    expect(localDate(windows.best[0].from)).toBe('2027-01-12');
+    expect(mildestFirst([merged, makeForecast()], sundayNightMs, BUS_MS)).toEqual([1, 0]);
+  });
+});
+
+test('on the day that the fallback’s hours end in the cold, the kept ones after them give no all-clear', () => {
+  const cold = makeForecast({ readingAt: (_, index) => (index < 60 ? { tempC: -30 } : null) });
+  const view = viewOf(mergeForecast(makeForecast({ readingAt: () => mild }), cold), NOW_MS);
+  const bus = outingOf(view, BUS_MS - DAY_MS, BUS_MS - DAY_MS, limit);
+  expect([bus.verdict, outingLine(bus, { limit }, format)]).toEqual([
+    'unknown',
+    expect.stringContaining(NOTE),
+  ]);
 });

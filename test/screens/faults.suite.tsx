@@ -6,6 +6,7 @@ import { createBackend } from '../../client/src/adapters/backend';
 import { palettes } from '../../client/src/ui/tokens';
 import { makeForecast, NOW_MS, WINNIPEG } from '../forecasts';
 import { button, pass, press, savedPlaces, type Start, startApp } from './app';
+import { marker, openMap } from './map/helpers';
 
 const TOAST = 'Could not update the weather. Showing the last forecast.';
 const BUSY_TOAST = 'The weather service is busy, try again. Showing the last forecast.';
@@ -137,6 +138,23 @@ describe('refreshing', () => {
     expect(screen.getByText(/^This device’s clock is 2 h 30 min fast/)).not.toHaveTextContent(/last online/);
     await startApp({ disk, clockErrorMs: 150 * MINUTE_MS, online: false });
     expect(screen.getByText(/^This device’s clock is 2 h 30 min fast.*last online/)).toBeVisible();
+    await startApp({ disk, clockErrorMs: 150 * MINUTE_MS });
+    expect(screen.getByText(/^This device’s clock/)).not.toHaveTextContent(/last online/);
+  });
+
+  test('a fallback’s far colder estimate for tomorrow stands beside the kept hours, and on the marker', async () => {
+    const { disk } = await startApp({ stored: { saved: savedPlaces(WINNIPEG), lastViewed: WINNIPEG } });
+    const short = makeForecast({ asOfMs: LATER_MS, readingAt: (_, index) => (index < 2 ? {} : null) });
+    const daily = [...short.daily, { date: '2027-01-08', tempMinC: -30, tempMaxC: -30, windMaxKmh: 30 }];
+    await startApp({
+      disk,
+      nowMs: LATER_MS,
+      ports: { weather: { getForecast: async () => ({ ...short, daily }) } },
+    });
+    expect(screen.getByText(/^Newer estimate: .*, −46°$/)).toBeVisible();
+    await openMap({ disk, nowMs: LATER_MS, online: false });
+    await press('Fri', 'radio');
+    expect(marker('Winnipeg')).toHaveTextContent('−46°Estimate');
   });
 
   test('a hanging backend never hides cached data, and times out after 10 s', async () => {

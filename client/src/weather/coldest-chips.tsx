@@ -1,5 +1,5 @@
-import type { Coldest } from '@windchill/core/exposure/exposure';
-import type { Hour } from '@windchill/core/forecast/hours';
+import { type Coldest, type Exposure, worstOf } from '@windchill/core/exposure/exposure';
+import type { Hour, Slot } from '@windchill/core/forecast/hours';
 import type { LocalTime } from '@windchill/core/forecast/local-time';
 import type { ReactNode } from 'react';
 
@@ -13,28 +13,27 @@ import { Statement } from '../ui/statement';
 interface ColdestChipsProps {
   coldest: Coldest<Hour>;
   now: LocalTime;
-  /** Every hour is known. Only then can it be said that no wind chill is expected. */
-  complete: boolean;
+  slots: readonly Slot[];
 }
 
-/** The coldest wind chill, and beside it any calm hour that is worse. */
-export function ColdestChips({ coldest: { windChill, calm }, now, complete }: ColdestChipsProps): ReactNode {
+/** The coldest wind chill, and beside it any calm hour or newer estimate that is worse. */
+export function ColdestChips({ coldest: { windChill, calm }, now, slots }: ColdestChipsProps): ReactNode {
   const format = useFormat();
   const text = useText(placeText);
   const { risk } = useText(weatherText);
 
-  function chip(hour: Hour, phrase: (time: string, temp: string) => string): ReactNode {
-    const time = hour.at.ms <= now.ms ? text.now : format.moment(hour.at, now);
-    const riskName = hour.category && risk[hour.category];
+  const timeOf = ({ at }: Hour): string => (at.ms <= now.ms ? text.now : format.moment(at, now));
+  // Only with every hour known can it be said that no wind chill is expected.
+  const complete = slots.every(({ hour }) => hour);
+  const estimate = worstOf(slots.flatMap(({ hour }) => hour?.colderEstimate ?? []));
+
+  function chip(exposure: Exposure, when: string, phrase: (when: string, temp: string) => string): ReactNode {
+    const { category, valueC } = exposure;
+    const words = phrase(when, format.temp(valueC));
+    const riskName = category && risk[category];
     return (
-      <Statement
-        says={format.aloud(phrase(time, format.temp(hour.valueC)), riskName)}
-        style={{ maxWidth: '100%' }}
-      >
-        <Chip
-          category={hour.category}
-          label={dotted(phrase(time, format.temp(hour.valueC)), hour === calm && riskName)}
-        />
+      <Statement says={format.aloud(words, riskName)} style={{ maxWidth: '100%' }}>
+        <Chip category={category} label={dotted(words, exposure === calm && riskName)} />
       </Statement>
     );
   }
@@ -42,9 +41,10 @@ export function ColdestChips({ coldest: { windChill, calm }, now, complete }: Co
   return (
     <>
       {windChill
-        ? chip(windChill, text.coldest)
-        : complete && <Chip category={null} label={text.noWindChill} />}
-      {calm && chip(calm, text.calmAt)}
+        ? chip(windChill, timeOf(windChill), text.coldest)
+        : complete && !estimate && <Chip category={null} label={text.noWindChill} />}
+      {calm && chip(calm, timeOf(calm), text.calmAt)}
+      {estimate && chip(estimate, format.day(estimate.date, now), text.newerEstimate)}
     </>
   );
 }

@@ -28,7 +28,7 @@ export function HoursCard({ title, coldest, Chart, children, ...chart }: HoursCa
   if (!coldest) return null;
   const complete = slots.every(({ hour }) => hour);
   return (
-    <Card title={title} aside={<ColdestChips coldest={coldest} now={now} complete={complete} />}>
+    <Card title={title} aside={<ColdestChips coldest={coldest} now={now} slots={slots} />}>
       <View style={{ height: chartRowsOf(slots).total }}>
         <Chart {...chart} coldest={coldest.windChill ?? coldest.calm} />
       </View>

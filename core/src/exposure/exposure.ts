@@ -80,6 +80,11 @@ export function worstOf<T extends Exposure>(exposures: readonly T[]): T | null {
   return worst;
 }
 
+/** Orders by what is shown, colour and then number, so that calm air at −33 never passes a wind chill of −38. */
+export function mildestShownFirst(a: Pick<Exposure, 'category' | 'valueC'>, b: typeof a): number {
+  return severity(a.category) - severity(b.category) || b.valueC - a.valueC;
+}
+
 export interface Coldest<T extends Exposure> {
   /** The lowest wind chill. */
   windChill: T | null;

@@ -12,7 +12,7 @@ export interface Hour extends Exposure, Omit<HourPoint, 'time'> {
   hazards: Hazard[];
   source: Source;
   /** For an hour of an earlier forecast: a later one's estimate of its day, where that is far colder. */
-  colderEstimate?: Exposure;
+  colderEstimate?: Estimate;
 }
 
 /** One real hour. `hour` is null where the forecast lacks it. */
@@ -44,14 +44,15 @@ function toHour(point: HourPoint, source: Source): Hour {
   return Object.assign(assess(tempC, windKmh), derived, point);
 }
 
-/** Like with like: the day's hours are paired as an estimate is. */
+/** Like with like: the day's earlier hours are paired as an estimate is. */
 function markOutdated(hours: readonly Hour[], estimate: Estimate): void {
-  const own = hours.filter(({ date }) => date === estimate.date);
-  const earlier = own.filter(({ source }) => source.kept && source !== estimate.source);
+  const earlier = hours.filter(
+    ({ date, source }) => date === estimate.date && source.kept && source !== estimate.source,
+  );
   if (earlier.length === 0) return;
   const paired = assess(
-    Math.min(...own.map(({ tempC }) => tempC)),
-    Math.max(...own.map(({ windKmh }) => windKmh)),
+    Math.min(...earlier.map(({ tempC }) => tempC)),
+    Math.max(...earlier.map(({ windKmh }) => windKmh)),
   );
   if (Math.max(paired.rankC - estimate.rankC, paired.tempC - estimate.tempC) < NOTABLY_COLDER_C) return;
   for (const hour of earlier) hour.colderEstimate = estimate;

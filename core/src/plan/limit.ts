@@ -68,11 +68,12 @@ function dayVerdict({ slots, estimate }: Day, limit: ShownLimit): Verdict {
   return estimate && isPast(limit, estimate) ? 'past' : verdictOf(slots, limit);
 }
 
-/** An hour of an earlier forecast gives no all-clear where its day's estimate is past the limit, and the hours do not show why. */
+/** An hour of an earlier forecast gives no all-clear where its day's estimate is past the limit, and none of those hours is. */
 export function isDoubted({ days }: View, hour: Hour | null, limit: ShownLimit): boolean {
   const day = hour?.source.kept && !isPast(limit, hour) && days.find(({ date }) => date === hour.date);
   if (!day || !day.estimate || !isPast(limit, day.estimate)) return false;
-  return hour.colderEstimate !== undefined || verdictOf(day.slots, limit) !== 'past';
+  const agrees = day.readings.some((each) => each.source.kept && isPast(limit, each));
+  return hour.colderEstimate !== undefined || !agrees;
 }
 
 export function limitOutlookOf(view: View, limit: ShownLimit): LimitOutlook {

@@ -14,7 +14,7 @@ const QUARTER_MS = QUARTER_MIN * MINUTE_MS;
 /** The step that windows are made of. Every zone's offset, and so every forecast hour, is on a quarter hour. */
 export interface Quarter {
   at: LocalTime;
-  /** At its start. */
+  /** At its start, or a newer and far colder estimate of its day. */
   exposure: Exposure | null;
   hazard: boolean;
   wet: boolean;
@@ -41,9 +41,10 @@ export function quartersOf(view: View, point: Coordinates, search: WindowSearch)
     for (const change of changes) if (change.ms <= ms) at.offsetMin = change.offsetMin;
     const allowed = ms + QUARTER_MS <= endMs && isAllowed(at);
     const hour = hourAt(view, ms);
+    const exposure = exposureAt(view, ms);
     quarters.push({
       at,
-      exposure: exposureAt(view, ms),
+      exposure: exposure && (hour?.colderEstimate ?? exposure),
       hazard: hour !== null && hour.hazards.length > 0,
       wet: hour !== null && precipTypeOf(hour) !== null,
       leftInHour: Math.ceil(((hour?.at.ms ?? ms) + HOUR_MS - ms) / QUARTER_MS),

@@ -1,6 +1,6 @@
 import type { DailySpan } from '@windchill/core/plan/choices';
 import { DAY_MIN } from '@windchill/core/plan/daily-span';
-import type { Verdict } from '@windchill/core/plan/limit';
+import { type Verdict, verdictOf } from '@windchill/core/plan/limit';
 import type { Plan } from '@windchill/core/plan/plan';
 
 import { planText } from '../../i18n/catalogues/plan';
@@ -21,7 +21,7 @@ export function fullSpanLine(span: DailySpan, format: Format): string {
   return spanLine(span, format) + (overnight ? ` ${planText[format.language].nextDay}` : '');
 }
 
-/** "Not past your limit: Mon 11, Tue 12", which implies that the rest are past it, unless some cannot be told. */
+/** "Not past your limit: Mon 11, Tue 12", which implies that the rest are past it, unless the grid cannot show that. */
 export function dayLines({ days, limit, now }: Plan, format: Format): string[] {
   const text = planText[format.language];
   const { verdict } = briefText[format.language];
@@ -30,6 +30,7 @@ export function dayLines({ days, limit, now }: Plan, format: Format): string[] {
     return names && text.labelled(verdict[wanted], names);
   };
   const unknown = line('unknown');
-  if (!unknown) return limit ? [line('notPast') || text.pastEveryDay] : [];
+  const pastByEstimate = days.some((day) => day.verdict === 'past' && verdictOf(day.slots, limit) !== 'past');
+  if (!unknown && !pastByEstimate) return limit ? [line('notPast') || text.pastEveryDay] : [];
   return [...(limit ? [line('notPast'), line('past')] : []), unknown].filter(Boolean);
 }

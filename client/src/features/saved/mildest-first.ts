@@ -1,3 +1,4 @@
+import { mildestShownFirst } from '@windchill/core/exposure/exposure';
 import type { StoredForecast } from '@windchill/core/forecast/merge';
 import { hourAt, viewOf } from '@windchill/core/forecast/view';
 
@@ -16,8 +17,8 @@ export function mildestFirst(
       // A row that warns of a colder forecast for this hour is ranked by that.
       const warns = chosenMs === null && view?.headline && isNotablyColder(view.headline, null);
       const hour = view && (warns ? hourAt(view, nowMs) : chosenHour(view, chosenMs));
-      return { index, rankC: hour?.rankC ?? -Number.MAX_VALUE };
+      return { index, shown: hour?.colderEstimate ?? hour };
     })
-    .sort((a, b) => b.rankC - a.rankC)
+    .sort(({ shown: a }, { shown: b }) => (a && b ? mildestShownFirst(a, b) : Number(!a) - Number(!b)))
     .map(({ index }) => index);
 }

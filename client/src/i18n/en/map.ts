@@ -13,6 +13,7 @@ export const en = {
   },
   naming: 'Finding the nearest town…',
   away: (distance: string) => `${distance} away`,
+  estimate: 'Estimate',
   forecast: 'Forecast',
   old: 'Old data',
   worstOf: (count: number) => `Worst of ${count} places`,

@@ -24,6 +24,7 @@ export const en = {
   hoursMissing: 'Some hours are missing from this forecast.',
   daysMissing: 'Some days are missing from this forecast.',
   outlook: '10-day cold outlook',
+  newerEstimate: (day: string, temp: string) => `Newer estimate: ${day}, ${temp}`,
   lowest: 'Lowest wind chill',
   noWindChillDay: 'No wind chill',
   est: 'est.',

@@ -15,6 +15,7 @@ export const fr: typeof en = {
   },
   naming: 'Recherche de la localité…',
   away: (distance) => `à ${distance}`,
+  estimate: 'Estimation',
   forecast: 'Prévision',
   old: 'Pas à jour',
   worstOf: (count) => `Le pire de ${count} lieux`,

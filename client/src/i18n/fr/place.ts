@@ -26,6 +26,7 @@ export const fr: typeof en = {
   hoursMissing: 'Il manque des heures dans cette prévision.',
   daysMissing: 'Il manque des jours dans cette prévision.',
   outlook: 'Le froid sur 10 jours',
+  newerEstimate: (day, temp) => `Estimation plus récente\u00a0: ${day}, ${temp}`,
   lowest: 'Refroidissement le plus bas',
   noWindChillDay: 'Sans objet',
   est: 'est.',

@@ -1,4 +1,4 @@
-import { type Exposure, severity } from '@windchill/core/exposure/exposure';
+import { type Exposure, mildestShownFirst } from '@windchill/core/exposure/exposure';
 import type { Coordinates } from '@windchill/core/places/place';
 
 import { positionOf, type Size } from '../camera';
@@ -10,10 +10,8 @@ interface Shown {
   exposure?: Pick<Exposure, 'category' | 'valueC'> | null;
 }
 
-/** By what a marker shows, so that calm air at −33 never covers a wind chill of −38 of the same colour. */
 function worstFirst({ exposure: a }: Shown, { exposure: b }: Shown): number {
-  if (!a || !b) return Number(!a) - Number(!b);
-  return severity(b.category) - severity(a.category) || a.valueC - b.valueC;
+  return a && b ? mildestShownFirst(b, a) : Number(!a) - Number(!b);
 }
 
 /**

@@ -36,14 +36,18 @@ export function SavedMarker({ group, picked, onPress }: SavedMarkerProps): React
   const padding = 7 * useTextScale();
   const { verdict } = useText(briefText);
 
-  const [{ place, glance }] = group;
+  const [{ place, glance, exposure }] = group;
   const name = useDistinctName(place);
   const hours = group.flatMap((marker) => marker.glance?.hour ?? []);
   const past = group.some((marker) => marker.glance?.past);
   const stale = group.some((marker) => marker.glance?.hour && marker.glance.stale);
   const unknown =
     hours.length > 0 && hours.length < group.length && text.unknown(group.length - hours.length);
-  const caption = unknown || (stale && text.old) || (glance?.hour && glance.remark && text.forecast);
+  const caption =
+    unknown ||
+    (stale && text.old) ||
+    (glance?.hour?.colderEstimate && text.estimate) ||
+    (glance?.hour && glance.remark && text.forecast);
   const says = listed(
     group.length > 1 && text.worstOf(group.length),
     name,
@@ -59,8 +63,8 @@ export function SavedMarker({ group, picked, onPress }: SavedMarkerProps): React
     <StatementButton says={says} onPress={onPress} style={[styles.target, { padding }]}>
       <View style={[styles.ring, picked && { borderColor: colors.text }]}>
         <View style={[styles.rim, floating, stale && { backgroundColor: colors.staleBackground }]}>
-          {glance?.hour ? (
-            <Pill exposure={glance.hour} past={past} />
+          {exposure ? (
+            <Pill exposure={exposure} past={past} />
           ) : (
             <View style={styles.star}>
               <Icon of={Star} size={18} tone="accent" filled />

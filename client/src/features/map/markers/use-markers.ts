@@ -1,3 +1,4 @@
+import type { Exposure } from '@windchill/core/exposure/exposure';
 import { viewOf } from '@windchill/core/forecast/view';
 import type { SavedPlace } from '@windchill/core/places/place';
 import { useIsFocused } from 'expo-router';
@@ -19,6 +20,8 @@ interface Marker {
   place: SavedPlace;
   /** Undefined where the device has no forecast for the place. */
   glance: Glance | undefined;
+  /** Its one number. */
+  exposure: Exposure | null | undefined;
 }
 
 /** The worst first. */
@@ -40,7 +43,7 @@ export function useMarkers({ saved, cached }: SavedWeather, zoom: number): Marke
   const markers = saved.map((place, index) => {
     const forecast = cached[index]?.forecast;
     const glance = forecast && briefGlanceAt(viewOf(forecast, nowMs), chosenMs, limit, format);
-    return { place, glance, exposure: glance?.hour };
+    return { place, glance, exposure: glance?.hour?.colderEstimate ?? glance?.hour };
   });
   return mergeMarkers(markers, zoom, { width: MARKER.width * scale, height: MARKER.height * scale });
 }
