@@ -73,9 +73,9 @@ export function usePicture(wanted: Frame | undefined, inView: Tile[]): PictureSt
     setRested(wanted);
   });
   useEffect(() => {
-    const timer = setTimeout(() => moveOn(), REST_MS);
+    const timer = focused ? setTimeout(() => moveOn(), REST_MS) : undefined;
     return () => clearTimeout(timer);
-  }, [wanted?.tiles]);
+  }, [wanted?.tiles, focused]);
 
   useEffect(() => {
     if (!misleading) return;
