@@ -23,7 +23,7 @@ import { ClockBanner } from '../../weather/gate/banners';
 import { TimeControl } from '../../weather/time-control/time-control';
 
 /** As many as fill a phone's screen. */
-const FIRST_ROWS = 6;
+const FIRST_ROWS = 5;
 /** Kept for each row that is not drawn yet, or a long list would seem to end after the first few. */
 const LEAST_ROW_HEIGHT = 92;
 

@@ -10,12 +10,13 @@ type ListValues = Parameters<NonNullable<ListProps['onAnimValInit']>>[0];
 
 /** The list's pan gesture covers all of it, and would contest every scroll unless out of reach until a row is held. */
 const OUT_OF_REACH = 100_000;
-/** Screens of rows to draw, half of the spare one above and half below. */
-const WINDOW = 2;
+/** Screens of rows to draw. At the top, where the slider is, none is drawn that would only follow it unseen. */
+const WINDOW = { atTop: 1, scrolled: 2 };
 
 /** The props that make the draggable list behave when it is longer than the screen. */
 export function useDrag(onMove: (from: number, to: number) => void): Partial<ListProps> {
   const [holding, setHolding] = useState(false);
+  const [atTop, setAtTop] = useState(true);
   const [halfScreensCarried, setHalfScreensCarried] = useState(0);
   const list = useRef<ListValues>(null);
   const outerScrollOffset = useSharedValue(0);
@@ -24,7 +25,7 @@ export function useDrag(onMove: (from: number, to: number) => void): Partial<Lis
     outerScrollOffset,
     activationDistance: holding ? 1 : OUT_OF_REACH,
     // Few rows make picking one up quick, but one whose own place is no longer drawn would vanish from the hand.
-    windowSize: WINDOW + halfScreensCarried,
+    windowSize: (atTop ? WINDOW.atTop : WINDOW.scrolled) + halfScreensCarried,
     onAnimValInit: (values) => {
       list.current = values;
     },
@@ -37,6 +38,7 @@ export function useDrag(onMove: (from: number, to: number) => void): Partial<Lis
     // Not reset at the drop: rows put away before they are measured again would make the list jump.
     // The list also keeps calling the first function that it was given, so this one cannot read `holding`.
     onScrollOffsetChange: (offset) => {
+      setAtTop(offset <= 0);
       if (!list.current || list.current.activeIndexAnim.get() < 0) return setHalfScreensCarried(0);
       const screens =
         Math.abs(offset + outerScrollOffset.get()) / Math.max(1, list.current.containerSize.get());
