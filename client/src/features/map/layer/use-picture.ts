@@ -60,12 +60,12 @@ export function usePicture(wanted: Frame | undefined, inView: Tile[]): PictureSt
     }),
   });
   const loading = loads.pending || tiles !== wanted?.tiles;
-  const before = beneath?.id === frame?.id ? undefined : beneath;
+  const before = beneath && frame && beneath.id !== frame.id ? beneath : undefined;
   const hasStandIn =
     before && frame && Math.abs(Date.parse(before.time) - Date.parse(frame.time)) <= NEXT_FRAME_MS;
   const misleading = loads.pending && !hasStandIn;
   if (overdue && !loading) setOverdue(false);
-  const gaps = inView.filter((_, index) => (overdue ? loads.missing : loads.failed)[index]);
+  const greyed = overdue ? loads.missing : loads.failed;
   const incomplete = loads.failed.includes(true) || (frame !== undefined && frame.id === faultyId);
 
   const moveOn = useEffectEvent(() => {
@@ -113,7 +113,7 @@ export function usePicture(wanted: Frame | undefined, inView: Tile[]): PictureSt
   return {
     picture: {
       frames: frame ? [...(before ? [before] : []), frame] : [],
-      gaps: gaps.map(cornersOf),
+      gaps: inView.filter((_, index) => greyed[index]).map(cornersOf),
       onFault: (id) => id === frame?.id && setFaultyId(id),
     },
     loading,

@@ -34,6 +34,7 @@ interface Tiles {
 /** Follows what a map reports of its tiles. After a failure it tries again each minute, and on reconnecting. */
 export function useTiles(): Tiles {
   const url = tileStyleUrl(useScheme());
+  const focused = useIsFocused();
   const [drawn, setDrawn] = useState<StyleSpecification>();
   const [failed, setFailed] = useState<StyleSpecification>();
   const stall = useRef<ReturnType<typeof setTimeout>>(undefined);
@@ -42,11 +43,13 @@ export function useTiles(): Tiles {
   const { data: style } = useQuery({
     queryKey: ['tile-style', url],
     queryFn: url ? () => fetchTileStyle(url) : skipToken,
-    enabled: useIsFocused(),
+    // Switched on again it would ask at once, so a recent failure keeps it on.
+    enabled: ({ state }) => focused || Date.now() - state.errorUpdatedAt < MINUTE_MS,
     staleTime: Infinity,
     structuralSharing: false,
-    refetchInterval: ({ state }) => broken(state.data) && MINUTE_MS,
-    refetchOnReconnect: ({ state }) => broken(state.data) && 'always',
+    refetchInterval: ({ state }) => focused && broken(state.data) && MINUTE_MS,
+    refetchOnReconnect: ({ state }) => focused && broken(state.data) && 'always',
+    refetchOnWindowFocus: focused,
   });
 
   useEffect(() => () => clearTimeout(stall.current), []);
