@@ -10,8 +10,8 @@ type ListValues = Parameters<NonNullable<ListProps['onAnimValInit']>>[0];
 
 /** The list's pan gesture covers all of it, and would contest every scroll unless out of reach until a row is held. */
 const OUT_OF_REACH = 100_000;
-/** Screens of rows to draw. At the top, where the slider is, none is drawn that would only follow it unseen. */
-const WINDOW = { atTop: 1, scrolled: 2 };
+/** Screens of rows to draw. At the top, where the slider is, only enough for the Tab key to start a scroll. */
+const WINDOW = { atTop: 1.1, scrolled: 2 };
 
 /** The props that make the draggable list behave when it is longer than the screen. */
 export function useDrag(onMove: (from: number, to: number) => void): Partial<ListProps> {
