@@ -30,7 +30,8 @@ export function dayLines({ days, limit, now }: Plan, format: Format): string[] {
     return names && text.labelled(verdict[wanted], names);
   };
   const unknown = line('unknown');
+  if (!limit) return unknown ? [unknown] : [];
   const pastByEstimate = days.some((day) => day.verdict === 'past' && verdictOf(day.slots, limit) !== 'past');
-  if (!unknown && !pastByEstimate) return limit ? [line('notPast') || text.pastEveryDay] : [];
-  return [...(limit ? [line('notPast'), line('past')] : []), unknown].filter(Boolean);
+  if (unknown || pastByEstimate) return [line('notPast'), line('past'), unknown].filter(Boolean);
+  return [line('notPast') || text.pastEveryDay];
 }
